@@ -1,0 +1,84 @@
+import { z } from "zod";
+import { duressSchema } from "./duress.schema";
+import { nurseCallSchema } from "./nurse-call.schema";
+
+export const CALL_ALERT_REASONS = [
+  "raised",
+  "forwarded",
+  "escalated",
+  /** Another period has passed at the top level. */
+  "repeated",
+  /** Widened: the phones of `names` did not get it. */
+  "undelivered",
+  /** Widened: `names` cannot attend. */
+  "declined",
+  /** Widened: `names` asked for help and nobody new would have heard. */
+  "help_needed",
+  /** Its holder, in `names`, left. */
+  "handed_back",
+  /** It was already waiting when this person became responsible for it. */
+  "waiting",
+  "new_reason",
+  "upgraded",
+  "pressed_again",
+  "reminder",
+  "overdue",
+] as const;
+export type CallAlertReason = (typeof CALL_ALERT_REASONS)[number];
+
+export const DURESS_ALERT_REASONS = [
+  "raised",
+  "repeated",
+  "pressed_again",
+  "undelivered",
+  "declined",
+  "responder_withdrew",
+  "waiting",
+  "reminder",
+  "test",
+] as const;
+export type DuressAlertReason = (typeof DURESS_ALERT_REASONS)[number];
+
+/** The comments give each one's `notice.values`. */
+export const NOTICE_REASONS = [
+  /** label, endsAt */
+  "shift_ending",
+  /** label, endsAt */
+  "shift_ended",
+  /** label, by */
+  "shift_changed",
+  /** name, label, endsAt */
+  "covering",
+  /** label */
+  "break_over",
+  /** label */
+  "call_point_faulty",
+  /** ward, rooms */
+  "rooms_uncovered",
+  /** No values. */
+  "notification_test",
+] as const;
+export type NoticeReason = (typeof NOTICE_REASONS)[number];
+
+export const noticeSchema = z.object({
+  /** The shift assignment, call point, ward or user that it is about. */
+  subjectId: z.string(),
+  values: z.record(z.string(), z.string()),
+});
+
+export const alertSchema = z.object({
+  type: z.literal("alert"),
+  alertId: z.string(),
+  kind: z.enum(["request", "duress", "notice"]),
+  reason: z.enum([
+    ...CALL_ALERT_REASONS,
+    ...DURESS_ALERT_REASONS,
+    ...NOTICE_REASONS,
+  ]),
+  /** The people that the reason speaks of, at most five. */
+  names: z.array(z.string()),
+  request: nurseCallSchema.optional(),
+  duress: duressSchema.optional(),
+  notice: noticeSchema.optional(),
+});
+export type Alert = z.output<typeof alertSchema>;

@@ -1,0 +1,103 @@
+import { z } from "zod";
+import { alertRoundSchema, auditEventSchema } from "./audit.schema";
+import {
+  idSchema,
+  instantSchema,
+  optionalTextSchema,
+  personSchema,
+  tappedSchema,
+} from "./common.schema";
+
+export const DURESS_COUNTDOWN_SEC = 5;
+export const DURESS_CANCEL_WINDOW_SEC = 30;
+export const WHEREABOUTS_MINUTES = 15;
+
+/** Where the location came from, so that responders know how far to trust it. */
+const locationKindSchema = z.enum([
+  "chosen",
+  "checked_in",
+  "attending_call",
+  "assigned_room",
+  "assigned_area",
+  "unknown",
+]);
+export type LocationKind = z.output<typeof locationKindSchema>;
+
+export const duressSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  version: z.number(),
+  raisedBy: z.string(),
+  raisedByName: z.string(),
+  roomId: z.string().nullable(),
+  roomCode: z.string().nullable(),
+  wardId: z.string().nullable(),
+  wardName: z.string().nullable(),
+  /** Whole on its own: "Ward B, room 12A". */
+  locationText: z.string(),
+  locationKind: locationKindSchema,
+  state: z.enum(["active", "responding", "resolved", "cancelled"]),
+  responderIds: z.array(z.string()),
+  responders: z.array(personSchema),
+  deliveredCount: z.number(),
+  isTest: z.boolean(),
+  /** Set while the server holds the countdown. */
+  holdUntil: instantSchema.nullable(),
+  /** When others were first alerted. The 30 s for cancelling count from here. */
+  alertedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  resolvedAt: instantSchema.nullable(),
+  resolvedBy: z.string().nullable(),
+  /** The note given on resolving, or the reason for cancelling. */
+  closingNote: z.string().nullable(),
+});
+export type DuressEvent = z.output<typeof duressSchema>;
+
+export function isUnfinishedDuress(event: Pick<DuressEvent, "state">): boolean {
+  return event.state === "active" || event.state === "responding";
+}
+
+export const duressDetailSchema = duressSchema.extend({
+  timeline: z.array(auditEventSchema),
+  alerts: z.array(alertRoundSchema),
+});
+export type DuressDetail = z.output<typeof duressDetailSchema>;
+
+const placeSchema = z.object({
+  roomId: idSchema.nullish(),
+  locationText: optionalTextSchema("The location", 120),
+});
+export type DuressPlace = z.output<typeof placeSchema>;
+
+export const raiseDuressSchema = tappedSchema.extend(placeSchema.shape).extend({
+  holdSec: z
+    .number()
+    .min(0)
+    .max(
+      DURESS_COUNTDOWN_SEC,
+      `The countdown is at most ${DURESS_COUNTDOWN_SEC} seconds.`
+    )
+    .nullish(),
+});
+export type RaiseDuress = z.output<typeof raiseDuressSchema>;
+
+export const relocateDuressSchema = placeSchema.refine(
+  (place) => place.roomId ?? place.locationText,
+  "Choose a room or say where you are."
+);
+
+export const resolveDuressSchema = z.object({
+  note: optionalTextSchema("The note", 500),
+});
+
+export const cancelDuressSchema = z.object({
+  reason: optionalTextSchema("The reason", 200),
+});
+
+/** "I'm in": null clears it. */
+export const setWhereaboutsSchema = z.object({ roomId: idSchema.nullable() });
+
+export const whereaboutsSchema = z.object({
+  roomId: z.string().nullable(),
+  expiresAt: instantSchema.nullable(),
+});

@@ -1,0 +1,192 @@
+import { z } from "zod";
+import { alertRoundSchema, auditEventSchema } from "./audit.schema";
+import {
+  idSchema,
+  instantSchema,
+  optionalTextSchema,
+  personSchema,
+  tappedSchema,
+} from "./common.schema";
+import { roomCodeSchema } from "./directory.schema";
+import { PRIORITIES, prioritySchema, type Priority } from "./site.schema";
+
+export const REASON_ICONS = [
+  "toilet",
+  "pain",
+  "medication",
+  "drink",
+  "fall",
+  "iv",
+  "breathing",
+  "comfort",
+  "other",
+] as const;
+export const reasonIconSchema = z.enum(REASON_ICONS, "Choose a reason.");
+export type ReasonIcon = z.output<typeof reasonIconSchema>;
+
+/** The priority that each icon of the bedside page raises. */
+export const PRIORITY_OF_REASON: Record<ReasonIcon, Priority> = {
+  fall: "emergency",
+  breathing: "emergency",
+  pain: "urgent",
+  iv: "urgent",
+  toilet: "assistance",
+  medication: "assistance",
+  drink: "routine",
+  comfort: "routine",
+  other: "routine",
+};
+
+export const RISK_FLAGS = [
+  "falls",
+  "confusion",
+  "infection",
+  "allergy",
+  "aggression",
+  "swallowing",
+  "hearing",
+  "sight",
+] as const;
+const riskFlagSchema = z.enum(RISK_FLAGS);
+export type RiskFlag = z.output<typeof riskFlagSchema>;
+
+export const callStateSchema = z.enum([
+  "open",
+  "accepted",
+  "forwarded",
+  "completed",
+]);
+export type CallState = z.output<typeof callStateSchema>;
+
+/** The only moves. Pass on, take over and a bedside clear each make two. */
+export const CALL_MOVES: Record<CallState, readonly CallState[]> = {
+  open: ["accepted"],
+  accepted: ["forwarded", "completed"],
+  forwarded: ["accepted"],
+  completed: [],
+};
+
+/** Nobody has taken it yet. */
+export function isWaiting(call: { state: CallState }): boolean {
+  return call.state === "open" || call.state === "forwarded";
+}
+
+export function outranks(priority: Priority, other: Priority): boolean {
+  return PRIORITIES.indexOf(priority) < PRIORITIES.indexOf(other);
+}
+
+export const nurseCallSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  /** Rises with every change, so that a late frame never replaces a newer one. */
+  version: z.number(),
+  roomId: z.string().nullable(),
+  roomCode: z.string().nullable(),
+  wardId: z.string().nullable(),
+  wardName: z.string().nullable(),
+  /** What a gateway sent, when it matched no room. */
+  locationText: z.string().nullable(),
+  patientLabel: z.string(),
+  riskFlags: z.array(riskFlagSchema),
+  priority: prioritySchema,
+  reasonIcon: reasonIconSchema,
+  /** Every reason pressed, in order. */
+  reasonIcons: z.array(reasonIconSchema),
+  note: z.string().nullable(),
+  source: z.enum(["manual", "bedside"]),
+  raisedBy: z.string().nullable(),
+  state: callStateSchema,
+  assigneeId: z.string().nullable(),
+  assigneeName: z.string().nullable(),
+  toRoleId: z.string().nullable(),
+  toRoleName: z.string().nullable(),
+  escalationLevel: z.number(),
+  overdue: z.boolean(),
+  pressCount: z.number(),
+  /** How many people's phones have it. */
+  deliveredCount: z.number(),
+  /** When it next escalates or, once accepted, reminds or goes overdue. */
+  nextDueAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  acceptedAt: instantSchema.nullable(),
+  completedAt: instantSchema.nullable(),
+  outcomeCode: z.string().nullable(),
+});
+export type NurseCall = z.output<typeof nurseCallSchema>;
+
+/** The order of every list: by priority, then oldest first. */
+export function compareCalls<Time extends string | number>(
+  left: { priority: Priority; createdAt: Time },
+  right: { priority: Priority; createdAt: Time }
+): number {
+  return (
+    PRIORITIES.indexOf(left.priority) - PRIORITIES.indexOf(right.priority) ||
+    Number(left.createdAt > right.createdAt) -
+      Number(left.createdAt < right.createdAt)
+  );
+}
+
+export const nurseCallDetailSchema = nurseCallSchema.extend({
+  timeline: z.array(auditEventSchema),
+  alerts: z.array(alertRoundSchema),
+  /** The same occupant's other calls in the 24 hours before this one, newest first. */
+  priorCalls: z.array(nurseCallSchema),
+  /** What happens at `nextDueAt`, and whom it would reach as the ward stands now. */
+  next: z
+    .object({
+      step: z.enum(["escalation", "repeat", "reminder", "overdue"]),
+      reaches: z.array(personSchema),
+    })
+    .nullable(),
+});
+export type NurseCallDetail = z.output<typeof nurseCallDetailSchema>;
+
+export const callListQuerySchema = z.object({
+  scope: z.enum(["mine", "site"]).default("mine"),
+});
+
+const patientLabelSchema = optionalTextSchema("The patient's name", 80);
+
+export const raiseCallSchema = tappedSchema
+  .extend({
+    roomId: idSchema.nullish(),
+    roomCode: roomCodeSchema.nullish(),
+    priority: prioritySchema,
+    reasonIcon: reasonIconSchema,
+    note: optionalTextSchema("The note", 500),
+    patientLabel: patientLabelSchema,
+  })
+  .refine((call) => call.roomId ?? call.roomCode, {
+    path: ["roomCode"],
+    error: "Choose a room.",
+  });
+export type RaiseCall = z.output<typeof raiseCallSchema>;
+
+export const forwardCallSchema = z
+  .object({ toUserId: idSchema.nullish(), toRoleId: idSchema.nullish() })
+  .refine(
+    (target) => Boolean(target.toUserId) !== Boolean(target.toRoleId),
+    "Choose one person or one role."
+  );
+export type ForwardCall = z.output<typeof forwardCallSchema>;
+
+export const completeCallSchema = tappedSchema.extend({
+  outcomeCode: z
+    .string("Choose an outcome.")
+    .trim()
+    .min(1, "Choose an outcome."),
+});
+
+export const occupantSchema = z.object({
+  roomId: z.string(),
+  patientLabel: z.string(),
+  riskFlags: z.array(riskFlagSchema),
+});
+export type Occupant = z.output<typeof occupantSchema>;
+
+/** Edits the current occupant. A new person is a discharge, then this. */
+export const occupantChangeSchema = z.object({
+  patientLabel: patientLabelSchema,
+  riskFlags: z.array(riskFlagSchema).max(RISK_FLAGS.length).optional(),
+});
+export type OccupantChange = z.output<typeof occupantChangeSchema>;

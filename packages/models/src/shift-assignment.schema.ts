@@ -1,0 +1,70 @@
+import { z } from "zod";
+import {
+  idListSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  optionalTextSchema,
+} from "./common.schema";
+
+export const SHIFT_WARNING_MINUTES = 10;
+export const MAX_SHIFT_DAYS = 14;
+
+export const shiftAssignmentSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  userId: z.string(),
+  userName: z.string(),
+  assignmentId: z.string(),
+  shiftId: z.string().nullable(),
+  label: z.string(),
+  roomIds: z.array(z.string()),
+  roleIds: z.array(z.string()),
+  wardId: z.string().nullable(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  /** False once somebody has ended it. One that ran out stays true. */
+  active: z.boolean(),
+  /** Its holder started or confirmed it on a phone. */
+  confirmed: z.boolean(),
+  breakEndsAt: instantSchema.nullable(),
+  coverUserId: z.string().nullable(),
+  coverName: z.string().nullable(),
+});
+export type ShiftAssignment = z.output<typeof shiftAssignmentSchema>;
+
+export const startShiftSchema = z
+  .object({
+    assignmentId: idSchema,
+    shiftId: idSchema.nullish(),
+    startsAt: instantInputSchema.nullish(),
+    endsAt: instantInputSchema.nullish(),
+    userId: idSchema.nullish(),
+    /** "Change rooms": this record ends as the new one starts, with no gap. */
+    replacesId: idSchema.nullish(),
+  })
+  .refine((start) => start.shiftId ?? start.endsAt, {
+    path: ["shiftId"],
+    error: "Choose a shift or an end time.",
+  });
+export type StartShift = z.output<typeof startShiftSchema>;
+
+export const extendShiftSchema = z.object({ endsAt: instantInputSchema });
+
+export const takeBreakSchema = z.object({
+  minutes: z
+    .int("Give the break in whole minutes.")
+    .min(1, "A break is at least 1 minute.")
+    .max(240, "A break is at most 4 hours."),
+  coverUserId: idSchema.nullish(),
+});
+
+/** A lead's change to one person's copy of an assignment. */
+export const adjustShiftSchema = z.object({
+  label: optionalTextSchema("The assignment's name", 80),
+  roomIds: idListSchema(2000).optional(),
+  roleIds: idListSchema(50).optional(),
+  startsAt: instantInputSchema.optional(),
+  endsAt: instantInputSchema.optional(),
+});
+export type AdjustShift = z.output<typeof adjustShiftSchema>;

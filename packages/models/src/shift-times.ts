@@ -1,0 +1,61 @@
+import { TZDate } from "@date-fns/tz";
+import { addDays, format, set } from "date-fns";
+import type { Shift } from "./directory.schema";
+
+type Pattern = Pick<Shift, "startTime" | "endTime">;
+
+export interface Period {
+  startsAt: number;
+  endsAt: number;
+}
+
+// Noon is safe from daylight-saving jumps in every zone.
+function noonOn(date: string, timeZone: string): TZDate {
+  const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
+  return new TZDate(year, month - 1, day, 12, timeZone);
+}
+
+/** The site's calendar date at an instant, as `2027-01-06`. */
+export function siteDate(at: number, timeZone: string): string {
+  return format(new TZDate(at, timeZone), "yyyy-MM-dd");
+}
+
+export function addSiteDays(date: string, days: number): string {
+  return format(addDays(noonOn(date, "UTC"), days), "yyyy-MM-dd");
+}
+
+/** The instant at which the site's clocks read `time` on `date`. */
+export function siteInstant(
+  date: string,
+  time: string,
+  timeZone: string
+): number {
+  const [hours, minutes] = time.split(":").map(Number);
+  return set(noonOn(date, timeZone), { hours, minutes }).getTime();
+}
+
+/** The run of a pattern that begins on `date`. */
+export function shiftOn(
+  pattern: Pattern,
+  date: string,
+  timeZone: string
+): Period {
+  const endDate =
+    pattern.endTime > pattern.startTime ? date : addSiteDays(date, 1);
+  return {
+    startsAt: siteInstant(date, pattern.startTime, timeZone),
+    endsAt: siteInstant(endDate, pattern.endTime, timeZone),
+  };
+}
+
+/** The run under way at an instant, which may have begun yesterday, or else the next. */
+export function shiftAround(
+  pattern: Pattern,
+  at: number,
+  timeZone: string
+): Period {
+  const today = siteDate(at, timeZone);
+  const run = (days: number) =>
+    shiftOn(pattern, addSiteDays(today, days), timeZone);
+  return [run(-1), run(0)].find((period) => period.endsAt > at) ?? run(1);
+}

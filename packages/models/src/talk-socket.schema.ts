@@ -1,0 +1,3 @@
+/** Frames for voice calls, voicemail and messages. */
+export const talkClientFrames = [] as const;
+export const talkServerFrames = [] as const;
