@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** Keeps what it holds clear of the status bar, the home bar and the keyboard. */
+export function Frame({ children }: { children: ReactNode }) {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    // The keyboard covers the home bar, so that inset is not added twice.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}
+    >
+      <View
+        className="flex-1 bg-page"
+        style={{
+          paddingTop: top,
+          paddingRight: right,
+          paddingBottom: bottom,
+          paddingLeft: left,
+        }}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

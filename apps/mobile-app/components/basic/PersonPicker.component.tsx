@@ -1,0 +1,139 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
+import type { ShiftAssignment, User } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useUsers } from "@/services/directory/useDirectory";
+import { useOnShift } from "@/services/directory/useOnShift";
+import { Avatar } from "./Avatar.component";
+import { Icon } from "./Icon.component";
+import { ListRow } from "./ListRow.component";
+import { matchesSearch } from "./picking";
+import { QueryState } from "./QueryState.component";
+import { Text } from "./Text.component";
+import { SearchField } from "./TextField.component";
+
+const SEARCH_FROM_PEOPLE = 8;
+const MAX_ROWS = 30;
+
+interface PersonPickerProps {
+  onPick: (person: User) => void;
+  /** Otherwise every active member, those on shift first. */
+  onShiftOnly?: boolean;
+  excludeIds?: readonly string[];
+  /** Makes the rows checkboxes. */
+  selectedIds?: readonly string[];
+  /** Whoever holds one of these comes first. */
+  nearRoomIds?: readonly string[];
+  disabled?: boolean;
+}
+
+export function PersonPicker({
+  onPick,
+  onShiftOnly = false,
+  excludeIds = [],
+  selectedIds,
+  nearRoomIds = [],
+  disabled,
+}: PersonPickerProps) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const users = useUsers();
+  const onShift = useOnShift();
+
+  const shiftsByUser = new Map<string, ShiftAssignment[]>();
+  for (const shift of onShift.data ?? [])
+    shiftsByUser.set(shift.userId, [
+      ...(shiftsByUser.get(shift.userId) ?? []),
+      shift,
+    ]);
+
+  const describe = (user: User) => {
+    const shifts = shiftsByUser.get(user.id) ?? [];
+    const onBreak = shifts.some((shift) => shift.breakEndsAt !== null);
+    const near = shifts.some((shift) =>
+      nearRoomIds.some((id) => shift.roomIds.includes(id))
+    );
+    const labels = [
+      ...(onBreak ? [t("common.people.onBreak")] : []),
+      ...shifts.map((shift) => shift.label),
+    ];
+    return {
+      user,
+      subtitle: labels.join(" · ") || t("common.people.offShift"),
+      rank: shifts.length === 0 ? 3 : onBreak ? 2 : Number(!near),
+    };
+  };
+
+  const list = (members: User[]) => {
+    const people = members
+      .filter(
+        (user) =>
+          user.active &&
+          !excludeIds.includes(user.id) &&
+          (!onShiftOnly || shiftsByUser.has(user.id))
+      )
+      .map(describe)
+      .sort((left, right) => left.rank - right.rank);
+    const matching = people.filter(({ user, subtitle }) =>
+      matchesSearch(search, user.displayName, subtitle)
+    );
+    const nobody = onShiftOnly
+      ? "common.people.none"
+      : "common.people.noneAtAll";
+    return (
+      <View className="gap-2">
+        {(people.length > SEARCH_FROM_PEOPLE || search !== "") && (
+          <SearchField
+            label={t("common.people.search")}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+        {matching.slice(0, MAX_ROWS).map(({ user, subtitle }) => {
+          const selected = selectedIds?.includes(user.id);
+          return (
+            <ListRow
+              key={user.id}
+              title={user.displayName}
+              subtitle={subtitle}
+              leading={<Avatar name={user.displayName} />}
+              role={selectedIds ? "checkbox" : "button"}
+              aria-checked={selected}
+              trailing={
+                selectedIds && (
+                  <Icon
+                    icon={selected ? CheckCircleIcon : CircleIcon}
+                    size={28}
+                    colour="accentText"
+                    weight={selected ? "fill" : "regular"}
+                  />
+                )
+              }
+              disabled={disabled}
+              onPress={() => onPick(user)}
+            />
+          );
+        })}
+        {matching.length > MAX_ROWS && (
+          <Text variant="caption" colour="muted">
+            {t("common.people.more", { count: matching.length - MAX_ROWS })}
+          </Text>
+        )}
+        {matching.length === 0 && (
+          <Text colour="muted">
+            {t(people.length === 0 ? nobody : "common.noMatches")}
+          </Text>
+        )}
+      </View>
+    );
+  };
+
+  const picker = <QueryState query={users}>{list}</QueryState>;
+  return onShiftOnly ? (
+    <QueryState query={onShift}>{() => picker}</QueryState>
+  ) : (
+    picker
+  );
+}

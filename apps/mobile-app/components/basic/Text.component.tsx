@@ -1,0 +1,38 @@
+import { tva } from "@gluestack-ui/utils/nativewind-utils";
+import type { Colour } from "@nurse-call/config";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+
+const variants = {
+  display: "font-title text-5xl leading-tight",
+  title: "font-title text-3xl",
+  heading: "font-title text-xl",
+  body: "font-body text-base",
+  label: "font-strong text-base",
+  caption: "font-body text-sm",
+  captionStrong: "font-strong text-sm",
+};
+
+const textStyle = tva({ variants: { variant: variants } });
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  colour?: Colour;
+}
+
+export function Text({
+  variant = "body",
+  colour = "ink",
+  className = "",
+  ...text
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={textStyle({ variant, class: `text-${colour} ${className}` })}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { InfoIcon } from "phosphor-react-native/src/icons/Info";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { View } from "react-native";
+import { useToasts } from "@/services/toast/toast";
+import { Icon } from "./Icon.component";
+import { Text } from "./Text.component";
+
+const toastIcons = {
+  info: InfoIcon,
+  success: CheckCircleIcon,
+  danger: WarningCircleIcon,
+};
+
+/** Taps pass through, so a toast never stands between a nurse and a button. */
+export function ToastHost() {
+  const toasts = useToasts((state) => state.toasts);
+  return (
+    <View
+      role="status"
+      className="pointer-events-none absolute inset-x-4 bottom-2 items-center gap-2"
+    >
+      {toasts.map(({ message, tone }) => {
+        const colour = tone === "danger" ? "onEmergency" : "page";
+        return (
+          <View
+            key={message}
+            className={`max-w-full flex-row items-center gap-2 rounded-card px-4 py-3 shadow-lg ${tone === "danger" ? "bg-emergency" : "bg-ink"}`}
+          >
+            <Icon
+              icon={toastIcons[tone]}
+              colour={colour}
+              size={20}
+              weight="fill"
+            />
+            <Text variant="label" colour={colour} className="shrink">
+              {message}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

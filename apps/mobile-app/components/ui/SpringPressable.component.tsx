@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from "react";
+import {
+  Animated,
+  Platform,
+  Pressable,
+  View,
+  type PressableProps,
+} from "react-native";
+
+export interface SpringPressableProps extends Omit<
+  PressableProps,
+  "children" | "onPressIn" | "onPressOut"
+> {
+  /** Styles what is drawn. `className` places it among its siblings. */
+  surfaceClassName: string;
+  children: ReactNode;
+}
+
+export function SpringPressable({
+  surfaceClassName,
+  children,
+  ...pressable
+}: SpringPressableProps) {
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number) => {
+    Animated.spring(scale, {
+      toValue,
+      speed: 40,
+      bounciness: 8,
+      useNativeDriver: Platform.OS !== "web",
+    }).start();
+  };
+
+  return (
+    <Pressable
+      role="button"
+      onPressIn={() => springTo(0.96)}
+      onPressOut={() => springTo(1)}
+      {...pressable}
+    >
+      <Animated.View style={{ flexGrow: 1, transform: [{ scale }] }}>
+        <View className={`grow ${surfaceClassName}`}>{children}</View>
+      </Animated.View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,4 @@
+import type { ComponentType } from "react";
+
+/** Between the profile and Log out, in the order shown. */
+export const settingsSections: ComponentType[] = [];

@@ -1,0 +1,17 @@
+import { common } from "./common";
+import { requests } from "./requests";
+import { shell } from "./shell";
+
+export const en = {
+  common,
+  shell,
+  requests,
+  /** A timeline's wording, by entity type and then action. */
+  audit: {
+    nurse_call: requests.audit,
+  },
+  /** Why a round of alerts went out, by entity type and then reason. */
+  alertRound: {
+    nurse_call: requests.round,
+  },
+};

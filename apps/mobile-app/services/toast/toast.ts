@@ -1,0 +1,34 @@
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+
+export interface Toast {
+  message: string;
+  tone: "info" | "success" | "danger";
+}
+
+const MAX_TOASTS = 3;
+const SHOWN_FOR_MS = { info: 6_000, success: 3_000, danger: 10_000 };
+
+export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+export function dismissToast(toast: Toast): void {
+  useToasts.setState(({ toasts }) => ({
+    toasts: toasts.filter((shown) => shown !== toast),
+  }));
+}
+
+export function showToast(message: string, tone: Toast["tone"] = "info"): void {
+  const toast = { message, tone };
+  useToasts.setState(({ toasts }) => ({
+    toasts: [
+      ...toasts.filter((shown) => shown.message !== message),
+      toast,
+    ].slice(-MAX_TOASTS),
+  }));
+  AccessibilityInfo.announceForAccessibility(message);
+  setTimeout(() => dismissToast(toast), SHOWN_FOR_MS[tone]);
+}
+
+export function clearToasts(): void {
+  useToasts.setState({ toasts: [] });
+}

@@ -1,0 +1,44 @@
+import { palettes, radii } from "@nurse-call/config";
+import type { Config } from "tailwindcss";
+import plugin from "tailwindcss/plugin";
+import nativewind from "nativewind/preset";
+
+const colourNames = Object.keys(palettes.light);
+
+function variablesOf(palette: Record<string, string>) {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, value]) => [`--colour-${name}`, value])
+  );
+}
+
+export default {
+  content: ["./{app,components,features}/**/*.{ts,tsx}"],
+  presets: [nativewind],
+  // The kit builds these two from a `colour` prop.
+  safelist: colourNames.flatMap((name) => [`text-${name}`, `bg-${name}`]),
+  theme: {
+    extend: {
+      colors: Object.fromEntries(
+        colourNames.map((name) => [name, `var(--colour-${name})`])
+      ),
+      borderRadius: Object.fromEntries(
+        Object.entries(radii).map(([name, size]) => [name, `${size}px`])
+      ),
+      fontFamily: {
+        title: ["Lato_900Black"],
+        body: ["DMSans_400Regular"],
+        strong: ["DMSans_700Bold"],
+      },
+    },
+  },
+  plugins: [
+    plugin((tailwind) => {
+      tailwind.addBase({
+        ":root": variablesOf(palettes.light),
+        "@media (prefers-color-scheme: dark)": {
+          ":root": variablesOf(palettes.dark),
+        },
+      });
+    }),
+  ],
+} satisfies Config;
