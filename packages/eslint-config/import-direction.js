@@ -1,0 +1,118 @@
+import { TESTS } from "./base.js";
+
+/** What each folder of the API may import: `uses` freely, `types` with `import type` only. */
+const API_LAYERS = {
+  cli: {
+    uses: [
+      "server",
+      "demo",
+      "routes",
+      "controllers",
+      "realtime",
+      "scheduler",
+      "services",
+      "rules",
+      "repositories",
+      "db",
+      "lib",
+    ],
+  },
+  server: {
+    uses: [
+      "demo",
+      "routes",
+      "controllers",
+      "realtime",
+      "scheduler",
+      "services",
+      "rules",
+      "repositories",
+      "db",
+      "lib",
+    ],
+  },
+  demo: {
+    uses: ["services", "rules", "repositories", "lib"],
+    types: ["server", "realtime", "db"],
+  },
+  routes: { uses: ["controllers", "lib"], types: ["services"] },
+  controllers: { uses: ["services", "lib"] },
+  realtime: { uses: ["services", "lib"], types: ["db"] },
+  scheduler: { uses: ["services", "lib"] },
+  services: { uses: ["rules", "repositories", "lib"], types: ["db"] },
+  repositories: { uses: ["db", "lib"], types: ["rules"] },
+  db: { uses: ["lib"], types: ["rules"] },
+  lib: { uses: [] },
+  rules: { uses: [] },
+};
+
+/** How any layer says no to a caller. */
+const SHARED_MODULE = "rules/refusal";
+
+function restrict(files, patterns) {
+  return {
+    files: [files],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  };
+}
+
+const noClientInApi = {
+  regex: "^@nurse-call/api-client",
+  message: "The API never imports its client.",
+};
+
+const onlyTypesOfApi = {
+  regex: "^@nurse-call/api(/|$)",
+  allowTypeImports: true,
+  message: "Only the API's types may leave it.",
+};
+
+const onlyModels = {
+  regex: "^(?!\\.|@nurse-call/models$)",
+  message: "Rules are pure: they import the models and each other.",
+};
+
+function layerConfig([layer, { uses, types = [] }]) {
+  const closed = Object.keys(API_LAYERS)
+    .filter((other) => other !== layer && !uses.includes(other))
+    .map((other) => ({
+      regex: `^(\\.\\./)+(?!${SHARED_MODULE}$)${other}(/|$)`,
+      allowTypeImports: types.includes(other),
+      message: `${layer} may not import ${other}.`,
+    }));
+  return restrict(`apps/api/src/${layer}/**`, [
+    ...closed,
+    layer === "rules" ? onlyModels : noClientInApi,
+  ]);
+}
+
+export const importDirection = [
+  ...Object.entries(API_LAYERS).map(layerConfig),
+  {
+    files: ["apps/api/src/rules/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "Date",
+          property: "now",
+          message: "Rules are given the time.",
+        },
+      ],
+    },
+  },
+  restrict("packages/{models,config}/**", [
+    { regex: "^@nurse-call/", message: "This package is a leaf." },
+  ]),
+  restrict("{packages/api-client,apps/web-app}/**", [onlyTypesOfApi]),
+  restrict("apps/mobile-app/**", [
+    onlyTypesOfApi,
+    {
+      regex: "^phosphor-react-native$",
+      allowTypeImports: true,
+      message: "Import each icon from its own file: the barrel adds 1 MB.",
+    },
+  ]),
+];
