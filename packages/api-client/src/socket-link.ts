@@ -1,0 +1,118 @@
+import {
+  CLOSE_UNAUTHORISED,
+  SILENCE_LIMIT_MS,
+  serverFrameSchema,
+  type ClientFrame,
+} from "@nurse-call/models";
+import ReconnectingWebSocket from "partysocket/ws";
+import { createLinkEvents, type LiveLink } from "./live-link";
+import "./message-event";
+
+const PROBE_TIMEOUT_MS = 3_000;
+const CONNECT_TIMEOUT_MS = 8_000;
+
+function between(low: number, high: number): number {
+  return low + Math.random() * (high - low);
+}
+
+function parseFrame(data: unknown) {
+  try {
+    return serverFrameSchema.parse(JSON.parse(String(data)));
+  } catch {
+    // A newer server may send frames that this build does not know.
+    return null;
+  }
+}
+
+export function createLiveLink(options: {
+  getBaseUrl: () => string;
+}): LiveLink {
+  const events = createLinkEvents();
+  let socket: ReconnectingWebSocket | null = null;
+  let silence: ReturnType<typeof setTimeout> | undefined;
+
+  /**
+   * Chromium holds each new socket back for up to 5 s after a run of failed ones.
+   * So retries knock over HTTP, and open a socket only once the server answers.
+   */
+  async function socketUrl(): Promise<string> {
+    const baseUrl = options.getBaseUrl();
+    if (socket?.retryCount) {
+      await fetch(`${baseUrl}/health`, {
+        method: "HEAD",
+        mode: "no-cors",
+        signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
+      });
+    }
+    return `${baseUrl.replace(/^http/, "ws")}/ws`;
+  }
+
+  function transmit(frame: ClientFrame): boolean {
+    return socket?.send(JSON.stringify(frame)) ?? false;
+  }
+
+  function reconnect(): void {
+    socket?.reconnect();
+  }
+
+  function expectFrame(): void {
+    clearTimeout(silence);
+    silence = setTimeout(reconnect, SILENCE_LIMIT_MS);
+  }
+
+  function close(): void {
+    const closing = socket;
+    socket = null;
+    clearTimeout(silence);
+    closing?.close();
+    events.setStatus(null);
+  }
+
+  function open(token: string): void {
+    close();
+    const opened = new ReconnectingWebSocket(socketUrl, null, {
+      // Read at each retry. The jitter spreads a ward's phones out after a restart,
+      // and the low ceiling lets a waiting alert sound within 2 s of the link returning.
+      get minReconnectionDelay() {
+        return between(100, 400);
+      },
+      get maxReconnectionDelay() {
+        return between(600, 1_200);
+      },
+      reconnectionDelayGrowFactor: 2,
+      connectionTimeout: CONNECT_TIMEOUT_MS,
+      maxEnqueuedMessages: 0,
+    });
+    socket = opened;
+
+    const lost = () => {
+      if (socket !== opened) return;
+      clearTimeout(silence);
+      events.setStatus("down");
+    };
+    opened.onerror = lost;
+    opened.onclose = ({ code }) => {
+      if (socket !== opened || code !== CLOSE_UNAUTHORISED) return lost();
+      close();
+      events.setStatus("refused");
+    };
+    opened.onopen = () => {
+      transmit({ type: "hello", token });
+      expectFrame();
+    };
+    opened.onmessage = ({ data }) => {
+      expectFrame();
+      const frame = parseFrame(data);
+      if (frame?.type === "ping") transmit({ type: "pong" });
+      if (frame) events.emit(frame);
+    };
+  }
+
+  return {
+    ...events.listening,
+    open,
+    close,
+    reconnect,
+    send: (frame) => events.isUp() && transmit(frame),
+  };
+}
