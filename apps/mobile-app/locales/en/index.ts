@@ -1,9 +1,11 @@
 import { common } from "./common";
+import { phone } from "./phone";
 import { requests } from "./requests";
 import { shell } from "./shell";
 
 export const en = {
   common,
+  phone,
   shell,
   requests,
   /** A timeline's wording, by entity type and then action. */

@@ -1,0 +1,53 @@
+import {
+  isUnfinishedDuress,
+  PRIORITIES,
+  type Alert,
+  type DuressEvent,
+  type NurseCall,
+} from "@nurse-call/models";
+
+export const ALERT_TONES = ["duress", ...PRIORITIES] as const;
+export type AlertTone = (typeof ALERT_TONES)[number];
+
+export function toneOf(alert: Alert): AlertTone {
+  return alert.request?.priority ?? "duress";
+}
+
+/** A newer alert about the same thing takes the place of an older one. */
+export function subjectOf({ request, duress, notice, reason }: Alert): string {
+  return request?.id ?? duress?.id ?? `${reason}:${notice?.subjectId ?? ""}`;
+}
+
+function raisedAt({ request, duress }: Alert): string {
+  return request?.createdAt ?? duress?.createdAt ?? "";
+}
+
+function byUrgency(left: Alert, right: Alert): number {
+  return (
+    ALERT_TONES.indexOf(toneOf(left)) - ALERT_TONES.indexOf(toneOf(right)) ||
+    raisedAt(left).localeCompare(raisedAt(right))
+  );
+}
+
+export function withAlert(alerts: Alert[], alert: Alert): Alert[] {
+  return [
+    ...alerts.filter((other) => subjectOf(other) !== subjectOf(alert)),
+    alert,
+  ].sort(byUrgency);
+}
+
+export function withCall(alerts: Alert[], request: NurseCall): Alert[] {
+  const alert = alerts.find((other) => other.request?.id === request.id);
+  if (!alert?.request || alert.request.version > request.version) return alerts;
+  return request.state === "completed"
+    ? alerts.filter((other) => other !== alert)
+    : withAlert(alerts, { ...alert, request });
+}
+
+export function withDuress(alerts: Alert[], duress: DuressEvent): Alert[] {
+  const alert = alerts.find((other) => other.duress?.id === duress.id);
+  if (!alert?.duress || alert.duress.version > duress.version) return alerts;
+  return isUnfinishedDuress(duress)
+    ? withAlert(alerts, { ...alert, duress })
+    : alerts.filter((other) => other !== alert);
+}

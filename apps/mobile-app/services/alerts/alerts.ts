@@ -1,0 +1,96 @@
+import type { Alert } from "@nurse-call/models";
+import { stopAll, type Stop } from "@/lib/stop";
+import { callIdOf, useQueue } from "@/services/queue/queue.store";
+import { onFrame, sendFrame } from "@/services/socket/socket";
+import {
+  ALERT_TONES,
+  toneOf,
+  withAlert,
+  withCall,
+  withDuress,
+} from "./alerts.rules";
+import {
+  closeAlert,
+  closedAlertIds,
+  removeAlerts,
+  useAlerts,
+} from "./alerts.store";
+import { canSound, chime, holdTones, onCanSoundChange } from "./sound";
+
+/** Received on this connection, and not acknowledged because nothing could be heard. */
+const unheard = new Map<string, Alert>();
+const chimed = new Set<string>();
+
+function acknowledge(): void {
+  if (!canSound()) return;
+  for (const { alertId, kind } of unheard.values()) {
+    const isShown = useAlerts
+      .getState()
+      .notices.some((notice) => notice.alertId === alertId);
+    if (kind === "notice" && isShown && !chimed.has(alertId)) {
+      chimed.add(alertId);
+      chime("notice");
+    }
+    sendFrame({ type: "ack", alertId });
+  }
+  unheard.clear();
+}
+
+/** The person has answered it, though the server may not know yet. */
+function isAnswered({ request }: Alert): boolean {
+  return useQueue
+    .getState()
+    .actions.some((action) => callIdOf(action) === request?.id);
+}
+
+function receive(alert: Alert): void {
+  if (!closedAlertIds.read()?.includes(alert.alertId) && !isAnswered(alert)) {
+    useAlerts.setState(({ alerts, notices }) =>
+      alert.kind === "notice"
+        ? { notices: withAlert(notices, alert) }
+        : { alerts: withAlert(alerts, alert) }
+    );
+  }
+  unheard.set(alert.alertId, alert);
+  acknowledge();
+}
+
+function soundOpenAlerts(): void {
+  holdTones(ALERT_TONES, useAlerts.getState().alerts.map(toneOf));
+}
+
+export function startAlerts(): Stop {
+  return stopAll(
+    useAlerts.subscribe(soundOpenAlerts),
+    onCanSoundChange(acknowledge),
+    useQueue.subscribe(() => {
+      for (const { alertId } of useAlerts.getState().alerts.filter(isAnswered))
+        closeAlert(alertId);
+    }),
+    onFrame("ready", () => {
+      unheard.clear();
+      useAlerts.setState({ alerts: [] });
+    }),
+    onFrame("alert", receive),
+    onFrame("alert.ended", ({ alertId }) => {
+      unheard.delete(alertId);
+      removeAlerts((alert) => alert.alertId === alertId);
+    }),
+    onFrame("request.changed", ({ request }) =>
+      useAlerts.setState(({ alerts }) => ({
+        alerts: withCall(alerts, request),
+      }))
+    ),
+    onFrame("duress.changed", ({ duress }) =>
+      useAlerts.setState(({ alerts }) => ({
+        alerts: withDuress(alerts, duress),
+      }))
+    ),
+    () => {
+      unheard.clear();
+      chimed.clear();
+      closedAlertIds.write(null);
+      useAlerts.setState({ alerts: [], notices: [] });
+    }
+  );
+}

@@ -1,0 +1,60 @@
+import { Platform, Vibration } from "react-native";
+import { stopAll, type Stop } from "@/lib/stop";
+import { loop, playOnce, useSpeaker } from "@/lib/tones/speaker";
+import { LOOPS, type Chime, type Loop } from "@/lib/tones/tones";
+import {
+  isRaisingDuress,
+  useDuressLane,
+} from "@/services/queue/duress-lane.store";
+
+const BUZZ_PATTERN = [0, 400, 200, 400];
+
+const held = new Set<Loop>();
+let heard: Loop | null = null;
+
+/** False in a browser before its first tap, and on the phone of someone who has raised duress. */
+export function canSound(): boolean {
+  return useSpeaker.getState().unlocked && !isRaisingDuress();
+}
+
+export function onCanSoundChange(handler: () => void): Stop {
+  let could = canSound();
+  const check = () => {
+    if (could === canSound()) return;
+    could = !could;
+    handler();
+  };
+  return stopAll(useSpeaker.subscribe(check), useDuressLane.subscribe(check));
+}
+
+function playMostUrgent(): void {
+  const tone = isRaisingDuress()
+    ? null
+    : (LOOPS.find((candidate) => held.has(candidate)) ?? null);
+  if (tone === heard) return;
+  heard = tone;
+  loop(tone);
+  if (tone && Platform.OS !== "web") Vibration.vibrate(BUZZ_PATTERN);
+}
+
+/** Asks for a tone to repeat until it is let go. A more urgent one is heard in its place. */
+export function holdTone(tone: Loop, holding: boolean): void {
+  holdTones([tone], holding ? [tone] : []);
+}
+
+/** Of `tones`, holds exactly `holding`. */
+export function holdTones(tones: readonly Loop[], holding: Loop[]): void {
+  for (const tone of tones) held.delete(tone);
+  for (const tone of holding) held.add(tone);
+  playMostUrgent();
+}
+
+export function chime(tone: Chime): void {
+  if (canSound()) playOnce(tone);
+}
+
+export function startSound(): Stop {
+  return stopAll(useDuressLane.subscribe(playMostUrgent), () =>
+    holdTones(LOOPS, [])
+  );
+}

@@ -1,0 +1,17 @@
+import { createApiClient } from "@nurse-call/api-client";
+import { useSession } from "@/services/session/session.store";
+import { serverUrl } from "./server-address";
+
+export { ApiError, UnreachableError, unwrap } from "@nurse-call/api-client";
+
+let tokenRefused: (() => void) | undefined;
+
+export function onTokenRefused(handler: () => void): void {
+  tokenRefused = handler;
+}
+
+export const { api, apiFetch } = createApiClient({
+  getBaseUrl: serverUrl,
+  getToken: () => useSession.getState().token,
+  onUnauthorised: () => tokenRefused?.(),
+});

@@ -1,0 +1,47 @@
+import { isTransient } from "@nurse-call/api-client";
+import {
+  focusManager,
+  QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+
+// React Query stops retrying while the app is out of view, and a phone on shift lives in a pocket.
+focusManager.setEventListener(() => undefined);
+focusManager.setFocused(true);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: "offlineFirst",
+      retry: (failures, error) => failures < 2 && isTransient(error),
+      // The socket's `ready` refetches instead.
+      refetchOnReconnect: false,
+      refetchOnWindowFocus: false,
+      // Kept for the next dead spot. Log out clears everything.
+      gcTime: Infinity,
+    },
+    // Only the action queue may wait for the link. Any other write fails where the user can see it.
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+/** Refetches what starts with `queryKey`, or everything, because the server has changed. */
+export function refetch(queryKey: QueryKey = []): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    // Invalidating does not restart a first fetch, whose answer may predate the change.
+    if (
+      query.state.data === undefined &&
+      query.state.fetchStatus === "fetching"
+    ) {
+      query.promise
+        ?.then(() =>
+          queryClient.invalidateQueries({
+            queryKey: query.queryKey,
+            exact: true,
+          })
+        )
+        .catch(() => undefined);
+    }
+  }
+  void queryClient.invalidateQueries({ queryKey });
+}

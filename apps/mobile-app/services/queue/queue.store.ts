@@ -1,0 +1,61 @@
+import type {
+  completeCallSchema,
+  QueuedAction,
+  raiseCallSchema,
+} from "@nurse-call/models";
+import { z } from "zod";
+import { create } from "zustand";
+import { stored } from "@/lib/storage/stored";
+
+export type RaiseBody = Omit<z.input<typeof raiseCallSchema>, "tappedAt">;
+
+const tapped = z.object({ tappedAt: z.string() });
+
+/** A body is kept exactly as tapped: the server compares it with the first one under its key. */
+const actionSchema = z.discriminatedUnion("kind", [
+  z.object({
+    kind: z.literal("accept"),
+    idempotencyKey: z.string(),
+    callId: z.string(),
+    body: tapped,
+  }),
+  z.object({
+    kind: z.literal("complete"),
+    idempotencyKey: z.string(),
+    callId: z.string(),
+    body: z.custom<
+      z.input<typeof completeCallSchema> & z.output<typeof tapped>
+    >(),
+  }),
+  z.object({
+    kind: z.literal("raise"),
+    idempotencyKey: z.string(),
+    body: z.custom<RaiseBody & z.output<typeof tapped>>(),
+  }),
+]);
+export type Action = z.output<typeof actionSchema>;
+
+export const useQueue = create<{ actions: Action[] }>(() => ({ actions: [] }));
+
+/** What the server has not confirmed yet, oldest first. */
+export function useQueuedActions(): Action[] {
+  return useQueue((queue) => queue.actions);
+}
+
+/** Under its own key, apart from the cache, and for one user: it outlives a refused token. */
+export function savedQueueOf(userId: string) {
+  return stored(`queue.${userId}`, z.array(actionSchema));
+}
+
+export function callIdOf(action: Action): string | null {
+  return action.kind === "raise" ? null : action.callId;
+}
+
+export function toPost(action: Action): QueuedAction {
+  const { idempotencyKey, body } = action;
+  const path =
+    action.kind === "raise"
+      ? "/requests"
+      : `/requests/${action.callId}/${action.kind}`;
+  return { idempotencyKey, path, body };
+}

@@ -1,0 +1,191 @@
+import { ApiError, isTransient } from "@nurse-call/api-client";
+import {
+  MAX_TICKET_ACTIONS,
+  nurseCallSchema,
+  toIso,
+  type Membership,
+  type NurseCall,
+} from "@nurse-call/models";
+import { t } from "i18next";
+import uuid from "react-native-uuid";
+import type { Stop } from "@/lib/stop";
+import { queryClient, refetch } from "@/services/api/query-client";
+import { serverNow } from "@/services/clock/clock";
+import { applyCall } from "@/services/requests/request-cache";
+import { isOnline } from "@/services/socket/useOnline";
+import { showToast } from "@/services/toast/toast";
+import { post } from "./post";
+import {
+  callIdOf,
+  savedQueueOf,
+  toPost,
+  useQueue,
+  type Action,
+  type RaiseBody,
+} from "./queue.store";
+
+export type QueueResult =
+  | { status: "sent"; call: NurseCall }
+  | { status: "queued" }
+  | { status: "refused"; error: Error };
+
+/** One place on the sign-out ticket is kept for duress. */
+const MAX_QUEUED = MAX_TICKET_ACTIONS - 1;
+const CALLER_WAITS_MS = 3_000;
+
+let saved: ReturnType<typeof savedQueueOf> | null = null;
+const waitingCallers = new Map<Action, (result: QueueResult) => void>();
+
+/** By identity, so that a send left over from an earlier sign-in finds itself dropped. */
+function isQueued(action: Action): boolean {
+  return useQueue.getState().actions.includes(action);
+}
+
+function tellCaller(action: Action, result: QueueResult): boolean {
+  waitingCallers.get(action)?.(result);
+  return waitingCallers.delete(action);
+}
+
+function remove(leaving: Action[]): void {
+  const keys = new Set(leaving.map((action) => action.idempotencyKey));
+  const stays = (action: Action) => !keys.has(action.idempotencyKey);
+  // Read afresh, since another browser tab may have added to it.
+  const onDisk = saved?.read()?.filter(stays) ?? [];
+  saved?.write(onDisk.length > 0 ? onDisk : null);
+  useQueue.setState(({ actions }) => ({ actions: actions.filter(stays) }));
+}
+
+function refusalText(action: Action, error: Error): string {
+  const takenBy = error instanceof ApiError ? error.body.takenBy : undefined;
+  return takenBy
+    ? t("phone.queue.taken", { name: takenBy.displayName })
+    : t(`phone.queue.refused.${action.kind}`, { reason: error.message });
+}
+
+function refuse(action: Action, error: Error): void {
+  const callerKnows = tellCaller(action, { status: "refused", error });
+  if (action.kind !== "raise" || !callerKnows)
+    showToast(refusalText(action, error), "danger");
+}
+
+function drop(action: Action, error: Error): void {
+  const callId = callIdOf(action);
+  const lostTheCall =
+    callId !== null && error instanceof ApiError && error.status === 409;
+  const later = useQueue
+    .getState()
+    .actions.filter(
+      (other) => lostTheCall && other !== action && callIdOf(other) === callId
+    );
+  remove([action, ...later]);
+  refuse(action, error);
+  for (const other of later) tellCaller(other, { status: "refused", error });
+  refetch(["requests"]);
+}
+
+/**
+ * React Query orders the sends and retries them. It never saves or restores them: its
+ * own snapshot is late, leaves out what is in flight and is thrown away with the cache.
+ */
+function send(action: Action): void {
+  const mutation = queryClient.getMutationCache().build(queryClient, {
+    scope: { id: "action-queue" },
+    networkMode: "always",
+    mutationFn: async () =>
+      isQueued(action) ? post(toPost(action), nurseCallSchema) : null,
+    retry(_failures, error) {
+      if (!isTransient(error)) return false;
+      tellCaller(action, { status: "queued" });
+      return true;
+    },
+    retryDelay: (failures) =>
+      Math.min(250 * 2 ** failures, 1_000) * (1 + Math.random()),
+    onSuccess(call) {
+      if (!call || !isQueued(action)) return;
+      applyCall(
+        call,
+        action.kind === "accept" && call.state === "accepted" ? true : undefined
+      );
+      remove([action]);
+      tellCaller(action, { status: "sent", call });
+    },
+    onError(error) {
+      // After a 401 it is no longer queued here, and stays on disk for the next sign-in.
+      if (isQueued(action)) drop(action, error);
+    },
+  });
+  // onError has dealt with a refusal.
+  mutation.execute(undefined).catch(() => undefined);
+}
+
+function enqueue(action: Action): Promise<QueueResult> {
+  const { actions } = useQueue.getState();
+  const callId = callIdOf(action);
+  const isDoubleTap = actions.some(
+    (other) =>
+      callId !== null &&
+      callIdOf(other) === callId &&
+      other.kind === action.kind
+  );
+  if (isDoubleTap) return Promise.resolve({ status: "queued" });
+
+  return new Promise((resolve) => {
+    waitingCallers.set(action, resolve);
+    if (actions.length >= MAX_QUEUED)
+      return refuse(action, new Error(t("phone.queue.full")));
+    const onDisk = saved?.write([...(saved.read() ?? []), action]);
+    if (!onDisk && !isOnline())
+      return refuse(action, new Error(t("phone.queue.notSaved")));
+
+    useQueue.setState({ actions: [...actions, action] });
+    send(action);
+    const stopWaiting = () => tellCaller(action, { status: "queued" });
+    if (isOnline()) setTimeout(stopWaiting, CALLER_WAITS_MS);
+    else stopWaiting();
+  });
+}
+
+function tappedNow() {
+  return { tappedAt: toIso(serverNow()) };
+}
+
+export function queueAccept(callId: string): Promise<QueueResult> {
+  return enqueue({
+    kind: "accept",
+    idempotencyKey: uuid.v4(),
+    callId,
+    body: tappedNow(),
+  });
+}
+
+export function queueComplete(
+  callId: string,
+  outcomeCode: string
+): Promise<QueueResult> {
+  return enqueue({
+    kind: "complete",
+    idempotencyKey: uuid.v4(),
+    callId,
+    body: { outcomeCode, ...tappedNow() },
+  });
+}
+
+export function queueRaise(body: RaiseBody): Promise<QueueResult> {
+  return enqueue({
+    kind: "raise",
+    idempotencyKey: uuid.v4(),
+    body: { ...body, ...tappedNow() },
+  });
+}
+
+export function startQueue({ user }: Membership): Stop {
+  saved = savedQueueOf(user.id);
+  const actions = saved.read() ?? [];
+  useQueue.setState({ actions });
+  for (const action of actions) send(action);
+
+  return () => {
+    saved = null;
+    useQueue.setState({ actions: [] });
+  };
+}

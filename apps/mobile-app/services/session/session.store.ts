@@ -1,0 +1,33 @@
+import type { Membership, Site, User } from "@nurse-call/models";
+import { useState } from "react";
+import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+interface SessionState {
+  status: "restoring" | "signedOut" | "signedIn";
+  user: User | null;
+  site: Site | null;
+  token: string | null;
+  /** The server ended the last sign-in, and the person did not ask for that. */
+  expired: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({
+  status: "restoring",
+  user: null,
+  site: null,
+  token: null,
+  expired: false,
+}));
+
+/** For signed-in screens. One that is on its way out after Log out keeps its last member. */
+export function useMember(): Membership {
+  const member = useSession(
+    useShallow(({ user, site }) => (user && site ? { user, site } : null))
+  );
+  const [last, setLast] = useState(member);
+  if (member && member !== last) setLast(member);
+  const shown = member ?? last;
+  if (!shown) throw new Error("useMember needs a signed-in screen.");
+  return shown;
+}
