@@ -11,6 +11,8 @@ const serverUrl = NURSE_CALL_SERVER_URL
   ? new URL(NURSE_CALL_SERVER_URL).origin
   : undefined;
 const allowHttp = serverUrl?.startsWith("http:") ?? false;
+// The server has the web build under /app. A phone's bundled assets must not move there.
+const exportsWeb = process.argv.some((argument) => /(^|=)web$/.test(argument));
 const tonesFolder = path.dirname(
   require.resolve("@nurse-call/config/tones/duress.wav")
 );
@@ -62,7 +64,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
-  experiments: { baseUrl: "/app" },
+  experiments: { baseUrl: exportsWeb ? "/app" : "" },
   extra: { serverUrl },
   plugins: [
     "expo-router",

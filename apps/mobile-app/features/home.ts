@@ -4,6 +4,10 @@ import type { Href } from "expo-router";
 import type { ParseKeys } from "i18next";
 import type { Icon } from "phosphor-react-native";
 import type { ComponentType } from "react";
+import {
+  ReadinessWarnings,
+  StayOpenNote,
+} from "@/components/advanced/readiness/ReadinessCard.component";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -19,7 +23,7 @@ export const homeTiles: HomeTile[] = [
 ];
 
 /** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
-export const homeCards: ComponentType[] = [];
+export const homeCards: ComponentType[] = [ReadinessWarnings];
 
 /** Under the tiles. */
-export const homeFooterCards: ComponentType[] = [];
+export const homeFooterCards: ComponentType[] = [StayOpenNote];

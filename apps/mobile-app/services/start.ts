@@ -1,10 +1,20 @@
+import { keeper } from "@/lib/duty/keeper";
+import { startPushGateway } from "@/lib/push/push-gateway";
 import { prepareSpeaker } from "@/lib/tones/speaker";
 import { startAlerts } from "./alerts/alerts";
+import {
+  prepareNotifications,
+  startNotifications,
+} from "./alerts/notifications";
 import { startSound } from "./alerts/sound";
 import { startSavedCache } from "./api/saved-cache";
 import { restoreClock } from "./clock/clock";
+import { startKeepAlive, startLeavingWatch } from "./duty/keep-alive";
+import { startLostLinkAlarm } from "./duty/lost-link";
+import { startShiftWatch } from "./duty/on-shift";
 import { startDuressLane } from "./queue/duress-lane";
 import { startQueue } from "./queue/queue";
+import { startReadiness } from "./readiness/readiness";
 import { startRequestCache } from "./requests/request-cache";
 import { duringSession, restoreSession } from "./session/session";
 import { startSocket, watchNetwork } from "./socket/socket";
@@ -18,13 +28,22 @@ export function startServices(): void {
   restoreClock();
   watchNetwork();
   prepareSpeaker();
+  keeper.prepare();
+  prepareNotifications();
 
   duringSession(startSavedCache);
   duringSession(startRequestCache);
   duringSession(startDuressLane);
   duringSession(startQueue);
   duringSession(startSound);
+  duringSession(startPushGateway);
+  duringSession(startNotifications);
   duringSession(startAlerts);
+  duringSession(startReadiness);
+  duringSession(startShiftWatch);
+  duringSession(startLostLinkAlarm);
+  duringSession(startKeepAlive);
+  duringSession(startLeavingWatch);
   duringSession(startSocket);
 
   restoreSession();

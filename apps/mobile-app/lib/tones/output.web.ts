@@ -8,7 +8,7 @@ export const output: Output = {
     "userActivation" in navigator && navigator.userActivation.hasBeenActive,
 
   prepare({ tapped, blocked }) {
-    for (const gesture of ["click", "touchend", "keydown"]) {
+    for (const gesture of ["click", "keydown"]) {
       addEventListener(gesture, tapped, { capture: true, passive: true });
     }
     // expo-audio drops the promise that `play()` returns, so its refusals surface here.

@@ -1,4 +1,5 @@
 import type { Alert } from "@nurse-call/models";
+import { pushGateway } from "@/lib/push/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import { onFrame, sendFrame } from "@/services/socket/socket";
@@ -71,7 +72,7 @@ export function startAlerts(): Stop {
       unheard.clear();
       useAlerts.setState({ alerts: [] });
     }),
-    onFrame("alert", receive),
+    pushGateway.onReceive(receive),
     onFrame("alert.ended", ({ alertId }) => {
       unheard.delete(alertId);
       removeAlerts((alert) => alert.alertId === alertId);

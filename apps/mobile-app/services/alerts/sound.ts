@@ -8,9 +8,12 @@ import {
 } from "@/services/queue/duress-lane.store";
 
 const BUZZ_PATTERN = [0, 400, 200, 400];
+/** Some phones mute a notification in vibrate mode, and these two cannot be risked. */
+const ALWAYS_PLAYED: readonly Loop[] = ["duress", "emergency"];
 
 const held = new Set<Loop>();
 let heard: Loop | null = null;
+let notificationsSound = false;
 
 /** False in a browser before its first tap, and on the phone of someone who has raised duress. */
 export function canSound(): boolean {
@@ -28,9 +31,10 @@ export function onCanSoundChange(handler: () => void): Stop {
 }
 
 function playMostUrgent(): void {
+  const playable = notificationsSound ? ALWAYS_PLAYED : LOOPS;
   const tone = isRaisingDuress()
     ? null
-    : (LOOPS.find((candidate) => held.has(candidate)) ?? null);
+    : (playable.find((candidate) => held.has(candidate)) ?? null);
   if (tone === heard) return;
   heard = tone;
   loop(tone);
@@ -50,7 +54,13 @@ export function holdTones(tones: readonly Loop[], holding: Loop[]): void {
 }
 
 export function chime(tone: Chime): void {
-  if (canSound()) playOnce(tone);
+  if (canSound() && !notificationsSound) playOnce(tone);
+}
+
+/** While notifications are making the sound, playing it here too would blur its rhythm. */
+export function leaveToNotifications(leaving: boolean): void {
+  notificationsSound = leaving;
+  playMostUrgent();
 }
 
 export function startSound(): Stop {

@@ -21,6 +21,10 @@ export function openLink(): void {
   if (token) link.open(token);
 }
 
+export function closeLink(): void {
+  link.close();
+}
+
 /** Runs for the life of the app, signed in or not. */
 export function watchNetwork(): void {
   // A LAN without internet is online, and no outside address is ever probed.

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Icon } from "@/components/basic/Icon.component";
+import { Text } from "@/components/basic/Text.component";
+import { useSpeaker } from "@/lib/tones/speaker";
+import { useTappedPath } from "@/services/alerts/notifications";
+import { useDuty } from "@/services/duty/duty.store";
+import { snoozeLostLink } from "@/services/duty/lost-link";
+
+/** It needs no handler: any tap on the page unlocks the speaker. */
+function SoundLockedStrip() {
+  const { t } = useTranslation();
+  if (useSpeaker((speaker) => speaker.unlocked)) return null;
+  return (
+    <Pressable
+      role="button"
+      className="min-h-12 flex-row items-center justify-center gap-2 bg-dangerTint px-4 py-2 active:opacity-70"
+    >
+      <Icon icon={BellSlashIcon} size={18} colour="dangerText" weight="bold" />
+      <Text variant="captionStrong" colour="dangerText" className="shrink">
+        {t("phone.readiness.soundLocked")}
+      </Text>
+    </Pressable>
+  );
+}
+
+function LostLinkBanner() {
+  const { t } = useTranslation();
+  const lostLink = useDuty((duty) => duty.lostLink);
+  if (lostLink === "no") return null;
+  return (
+    <View className="w-full max-w-screen-sm self-center px-2 pt-2">
+      <Banner
+        tone="danger"
+        icon={BellSlashIcon}
+        title={t("phone.duty.notReceiving")}
+        body={t("phone.duty.findWifi")}
+      >
+        {lostLink === "sounding" && (
+          <Button
+            variant="secondary"
+            label={t("phone.action.snooze")}
+            onPress={snoozeLostLink}
+          />
+        )}
+      </Banner>
+    </View>
+  );
+}
+
+function useOpenTappedNotification(): void {
+  const path = useTappedPath((tapped) => tapped.path);
+  useEffect(() => {
+    if (!path) return;
+    useTappedPath.setState({ path: null });
+    router.navigate(path);
+  }, [path]);
+}
+
+/** On every signed-in screen. */
+export function PhoneBanners() {
+  useOpenTappedNotification();
+  return (
+    <>
+      <SoundLockedStrip />
+      <LostLinkBanner />
+    </>
+  );
+}

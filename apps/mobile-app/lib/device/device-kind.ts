@@ -1,0 +1,10 @@
+import { Platform } from "react-native";
+
+export function isPhoneBrowser(): boolean {
+  return Platform.OS === "web" && matchMedia("(pointer: coarse)").matches;
+}
+
+/** Whether alerts stop once the app is out of view. */
+export function needsToStayOpen(): boolean {
+  return Platform.OS === "ios" || isPhoneBrowser();
+}
