@@ -24,7 +24,10 @@ export function Grid({
   const fitting = Math.floor(
     width / (minCellWidth * Math.max(1, window.fontScale))
   );
-  const columns = Math.max(1, Math.min(maxColumns, fitting));
+  const cells = Children.toArray(children).filter(isValidElement);
+  const widest = Math.max(1, Math.min(maxColumns, fitting));
+  // Four cells that miss one row look better as two and two.
+  const columns = cells.length === 4 && widest === 3 ? 2 : widest;
 
   return (
     <View
@@ -35,17 +38,15 @@ export function Grid({
       }
       {...view}
     >
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((cell) => (
-          <View
-            key={cell.key}
-            className="p-1"
-            style={{ width: `${Math.floor(10_000 / columns) / 100}%` }}
-          >
-            {cell}
-          </View>
-        ))}
+      {cells.map((cell) => (
+        <View
+          key={cell.key}
+          className="p-1"
+          style={{ width: `${Math.floor(10_000 / columns) / 100}%` }}
+        >
+          {cell}
+        </View>
+      ))}
     </View>
   );
 }

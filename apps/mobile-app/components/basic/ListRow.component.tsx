@@ -33,7 +33,7 @@ export function ListRow({
     <>
       {icon ? <IconBadge icon={icon} /> : leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{title}</Text>
+        {title ? <Text variant="label">{title}</Text> : null}
         {subtitle ? (
           <Text variant="caption" colour="muted">
             {subtitle}

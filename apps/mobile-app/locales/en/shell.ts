@@ -9,6 +9,17 @@ export const shell = {
     title: "This screen could not be shown",
     body: "Try again. If it keeps happening, tell your administrator.",
   },
+  notice: {
+    shift_ending: "Your shift ends at {{endsAt}}: {{label}}",
+    shift_ended: "Your shift has ended, and alerts for {{label}} have stopped",
+    shift_changed: "{{by}} changed your shift: {{label}}",
+    covering: "You are covering {{label}} for {{name}} until {{endsAt}}",
+    break_over: "Your break is over. Calls for {{label}} come to you again",
+    call_point_faulty: "Call point not responding: {{label}}",
+    rooms_uncovered: "Nobody can be reached for {{ward}}: {{rooms}}",
+    notification_test: "Test alert received. Alerts reach this device",
+  },
+  dismissNotice: "Dismiss notice",
   settings: {
     title: "Settings",
     lead: "Shift lead",
@@ -27,6 +38,7 @@ export const shell = {
     needsSetup: "This server has no site yet",
     needsSetupBody:
       "Open the set-up link that the server printed when it started. It creates your site and its administrator.",
+    expired: "You were signed out. Sign in again to receive calls.",
     demo: "Try the demo as",
   },
 };

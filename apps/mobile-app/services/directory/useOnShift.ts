@@ -11,12 +11,11 @@ export function useOnShift() {
   });
 }
 
-export function useOwnRoomIds(): Set<string> {
+export function useOwnShifts() {
   const { user } = useMember();
-  const { data = [] } = useOnShift();
-  return new Set(
-    data
-      .filter((shift) => shift.userId === user.id)
-      .flatMap((shift) => shift.roomIds)
-  );
+  return useOnShift().data?.filter((shift) => shift.userId === user.id);
+}
+
+export function useOwnRoomIds(): Set<string> {
+  return new Set(useOwnShifts()?.flatMap((shift) => shift.roomIds));
 }

@@ -36,6 +36,7 @@ export function SignInScreen() {
 
 function SignInForm() {
   const welcome = useWelcome();
+  const expired = useSession((session) => session.expired);
   const form = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { username: "", password: "" },
@@ -89,6 +90,7 @@ function SignInForm() {
           </Text>
           <Text colour="muted">{t("shell.signIn.tagline")}</Text>
         </View>
+        {expired && <Banner tone="warning" title={t("shell.signIn.expired")} />}
         {welcome.data?.needsSetup && (
           <Banner
             title={t("shell.signIn.needsSetup")}

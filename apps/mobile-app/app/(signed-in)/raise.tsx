@@ -1,0 +1,1 @@
+export { RaiseScreen as default } from "@/components/advanced/raise/RaiseScreen.component";

@@ -1,0 +1,107 @@
+import type { NurseCall } from "@nurse-call/models";
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { PriorityBadge } from "@/components/basic/Badge.component";
+import { Button } from "@/components/basic/Button.component";
+import { ChipGroup } from "@/components/basic/Chip.component";
+import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Icon } from "@/components/basic/Icon.component";
+import { Text } from "@/components/basic/Text.component";
+import { reasonIcons } from "@/lib/theme/call-looks";
+import type { QueuedStep } from "@/services/requests/call-actions.rules";
+import {
+  placeOf,
+  reasonsOf,
+  standingOf,
+} from "@/services/requests/call-wording";
+import { CallMarks } from "./CallMarks.component";
+
+interface CallRowProps {
+  call: NurseCall;
+  viewerId: string;
+  queued?: QueuedStep;
+  /** Must keep its identity, or every row is drawn again. */
+  onReassign?: (callId: string) => void;
+}
+
+export const CallRow = memo(function CallRow({
+  call,
+  viewerId,
+  queued,
+  onReassign,
+}: CallRowProps) {
+  const { t } = useTranslation();
+  const accepted = call.state === "accepted";
+  const standing = (
+    <Text
+      variant="captionStrong"
+      colour={accepted ? "accentText" : "ink"}
+      className="shrink"
+    >
+      {standingOf(call, viewerId)}
+    </Text>
+  );
+
+  return (
+    <View
+      testID="request-row"
+      className="grow flex-row overflow-hidden rounded-card bg-card"
+    >
+      <View testID="priority-bar" className={`w-2.5 bg-${call.priority}`} />
+      <View className="flex-1">
+        <Pressable
+          role="button"
+          onPress={() => router.push(`/requests/${call.id}`)}
+          className="grow gap-2 p-3 active:opacity-70"
+        >
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Text
+              variant={call.roomCode ? "title" : "heading"}
+              className="min-w-12 max-w-full"
+            >
+              {call.roomCode ?? placeOf(call)}
+            </Text>
+            <View className="min-w-28 flex-1">
+              <View className="flex-row items-center gap-1.5">
+                <Icon
+                  icon={reasonIcons[call.reasonIcon]}
+                  size={20}
+                  weight="fill"
+                />
+                <Text variant="label" className="shrink">
+                  {reasonsOf(call)}
+                </Text>
+              </View>
+              <Text variant="caption" colour="muted" numberOfLines={2}>
+                {[call.patientLabel, call.wardName].filter(Boolean).join(" · ")}
+              </Text>
+            </View>
+            <Elapsed since={call.createdAt} variant="label" />
+          </View>
+          <ChipGroup>
+            <PriorityBadge priority={call.priority} />
+            <CallMarks call={call} queued={queued} />
+            {!onReassign && (
+              <View className="ml-auto max-w-full">{standing}</View>
+            )}
+          </ChipGroup>
+        </Pressable>
+        {onReassign && (
+          <View className="ml-3 flex-row items-center justify-between border-t border-line">
+            {standing}
+            <Button
+              variant="quiet"
+              label={t("requests.board.reassign")}
+              aria-label={t("requests.board.reassignPlace", {
+                place: placeOf(call),
+              })}
+              onPress={() => onReassign(call.id)}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});

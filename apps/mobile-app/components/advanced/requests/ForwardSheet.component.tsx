@@ -1,0 +1,137 @@
+import { IdentificationBadgeIcon } from "phosphor-react-native/src/icons/IdentificationBadge";
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import type { ForwardCall, NurseCall } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ListRow } from "@/components/basic/ListRow.component";
+import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { Tabs } from "@/components/basic/Tabs.component";
+import { Text } from "@/components/basic/Text.component";
+import { useRoles, useUsers } from "@/services/directory/useDirectory";
+import { useOnShift } from "@/services/directory/useOnShift";
+import { placeOf } from "@/services/requests/call-wording";
+import { useForwardCall } from "@/services/requests/useCallActions";
+import { useMember } from "@/services/session/session.store";
+
+function RolePicker({
+  onPick,
+  disabled,
+}: {
+  onPick: (roleId: string) => void;
+  disabled: boolean;
+}) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const roles = useRoles();
+  const { data: users = [] } = useUsers();
+  const { data: shifts = [] } = useOnShift();
+
+  const countHolders = (roleId: string) => {
+    const byAccount = new Set(
+      users
+        .filter(({ roleIds }) => roleIds.includes(roleId))
+        .map(({ id }) => id)
+    );
+    const held = shifts.filter(
+      ({ userId, roleIds }) =>
+        userId !== user.id &&
+        (roleIds.includes(roleId) || byAccount.has(userId))
+    );
+    return new Set(held.map(({ userId }) => userId)).size;
+  };
+
+  return (
+    <QueryState query={roles}>
+      {(all) => {
+        const offered = all
+          .filter((role) => role.active)
+          .map((role) => ({ ...role, count: countHolders(role.id) }))
+          .sort(
+            (left, right) => Math.sign(right.count) - Math.sign(left.count)
+          );
+        return (
+          <View className="gap-2">
+            {offered.map(({ id, name, count }) => (
+              <ListRow
+                key={id}
+                icon={IdentificationBadgeIcon}
+                title={name}
+                subtitle={
+                  count > 0
+                    ? t("requests.forward.onShift", { count })
+                    : t("requests.forward.nobody")
+                }
+                disabled={disabled || count === 0}
+                onPress={() => onPick(id)}
+              />
+            ))}
+            {offered.length === 0 && (
+              <Text colour="muted">{t("requests.forward.noRoles")}</Text>
+            )}
+          </View>
+        );
+      }}
+    </QueryState>
+  );
+}
+
+interface ForwardSheetProps {
+  call: NurseCall;
+  onClose: () => void;
+  onForwarded: () => void;
+}
+
+export function ForwardSheet({
+  call,
+  onClose,
+  onForwarded,
+}: ForwardSheetProps) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const [tab, setTab] = useState<"people" | "roles">("people");
+  const forward = useForwardCall(call.id);
+  const send = (target: ForwardCall) =>
+    forward.mutate(target, { onSuccess: onForwarded });
+
+  return (
+    <Sheet
+      open
+      title={t("requests.forward.title", { place: placeOf(call) })}
+      onClose={onClose}
+    >
+      <Tabs
+        value={tab}
+        onChange={setTab}
+        tabs={[
+          {
+            value: "people",
+            label: t("requests.forward.people"),
+            icon: UsersIcon,
+          },
+          {
+            value: "roles",
+            label: t("requests.forward.roles"),
+            icon: IdentificationBadgeIcon,
+          },
+        ]}
+      />
+      {tab === "people" ? (
+        <PersonPicker
+          onShiftOnly
+          excludeIds={call.assigneeId ? [user.id, call.assigneeId] : [user.id]}
+          nearRoomIds={call.roomId ? [call.roomId] : []}
+          disabled={forward.isPending}
+          onPick={(person) => send({ toUserId: person.id })}
+        />
+      ) : (
+        <RolePicker
+          disabled={forward.isPending}
+          onPick={(toRoleId) => send({ toRoleId })}
+        />
+      )}
+    </Sheet>
+  );
+}

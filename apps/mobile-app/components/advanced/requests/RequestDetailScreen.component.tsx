@@ -1,0 +1,137 @@
+import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
+import { ArrowFatLinesUpIcon } from "phosphor-react-native/src/icons/ArrowFatLinesUp";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/basic/Button.component";
+import { IconChoice } from "@/components/basic/IconChoice.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { goBack, Screen } from "@/components/basic/Screen.component";
+import { queueAccept } from "@/services/queue/queue";
+import {
+  actionsFor,
+  type CallActions,
+} from "@/services/requests/call-actions.rules";
+import { placeOf } from "@/services/requests/call-wording";
+import {
+  findCachedCall,
+  requestDetailQuery,
+} from "@/services/requests/request-cache";
+import {
+  useCallSignal,
+  useQueuedSteps,
+} from "@/services/requests/useCallActions";
+import { useMember } from "@/services/session/session.store";
+import { CallContext } from "./CallContext.component";
+import { CallHistory } from "./CallHistory.component";
+import { CallStanding } from "./CallStanding.component";
+import { ForwardSheet } from "./ForwardSheet.component";
+import { OutcomeSheet } from "./OutcomeSheet.component";
+
+const actionIcons = {
+  accept: CheckIcon,
+  takeOver: CheckIcon,
+  complete: CheckCircleIcon,
+  forward: ArrowBendUpRightIcon,
+  escalate: ArrowFatLinesUpIcon,
+  decline: ProhibitIcon,
+  keep: ClockCountdownIcon,
+};
+
+interface CallScreenProps {
+  call: NurseCall;
+  /** Missing while only the list's copy of the call is at hand. */
+  detail: NurseCallDetail | undefined;
+  children: ReactNode;
+}
+
+function CallScreen({ call, detail, children }: CallScreenProps) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
+  const queued = useQueuedSteps().get(call.id);
+  const signal = useCallSignal(call.id);
+  const alerted =
+    detail?.alerts.some(({ audience }) =>
+      audience.some(({ id }) => id === user.id)
+    ) ?? false;
+  const { main, others } = actionsFor(call, { user, alerted, queued });
+
+  const act = (
+    action: NonNullable<CallActions["main"]> | CallActions["others"][number]
+  ) => {
+    if (action === "complete" || action === "forward") setSheet(action);
+    else if (action === "accept" || action === "takeOver")
+      void queueAccept(call.id);
+    else if (!signal.isPending)
+      signal.mutate(action, {
+        onSuccess: action === "decline" ? goBack : undefined,
+      });
+  };
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <Screen
+      title={placeOf(call)}
+      subtitle={call.wardName ?? undefined}
+      footer={
+        main && (
+          <Button
+            size="critical"
+            icon={actionIcons[main]}
+            label={t(`requests.action.${main}`)}
+            onPress={() => act(main)}
+          />
+        )
+      }
+    >
+      <CallContext call={call} />
+      <CallStanding call={call} next={detail?.next} queued={queued} />
+      {others.length > 0 && (
+        <IconChoice
+          label={t("requests.action.more")}
+          columns={others.length}
+          choices={others.map((value) => ({
+            value,
+            label: t(`requests.action.${value}`),
+            icon: actionIcons[value],
+          }))}
+          onChoose={act}
+        />
+      )}
+      {children}
+      {sheet === "complete" && main === "complete" && (
+        <OutcomeSheet call={call} onClose={closeSheet} onChosen={goBack} />
+      )}
+      {sheet === "forward" && others.includes("forward") && (
+        <ForwardSheet call={call} onClose={closeSheet} onForwarded={goBack} />
+      )}
+    </Screen>
+  );
+}
+
+export function RequestDetailScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(requestDetailQuery(id));
+  const call = query.data ?? findCachedCall(id);
+  const history = (
+    <QueryState query={query}>
+      {(detail) => <CallHistory detail={detail} />}
+    </QueryState>
+  );
+
+  if (!call)
+    return <Screen title={t("requests.detailTitle")}>{history}</Screen>;
+  return (
+    <CallScreen call={call} detail={query.data}>
+      {history}
+    </CallScreen>
+  );
+}

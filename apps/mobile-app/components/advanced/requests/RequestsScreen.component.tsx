@@ -1,0 +1,95 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import type { NurseCall } from "@nurse-call/models";
+import { FlashList } from "@shopify/flash-list";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DuressRow } from "@/components/advanced/duress/DuressRow.component";
+import { Button } from "@/components/basic/Button.component";
+import { EmptyState } from "@/components/basic/EmptyState.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { useOwnShifts } from "@/services/directory/useOnShift";
+import { useDuressEvents } from "@/services/duress/useDuressEvents";
+import { requestListQuery } from "@/services/requests/request-cache";
+import { useQueuedSteps } from "@/services/requests/useCallActions";
+import { useMember } from "@/services/session/session.store";
+import { CallRow } from "./CallRow.component";
+import { QueuedRaises } from "./QueuedRaises.component";
+
+const NO_CALLS: NurseCall[] = [];
+
+function NoRequests() {
+  const { t } = useTranslation();
+  const offShift = useOwnShifts()?.length === 0;
+  return (
+    <EmptyState
+      icon={CheckCircleIcon}
+      title={t("requests.empty.title")}
+      body={t(offShift ? "requests.empty.offShift" : "requests.empty.body")}
+      action={
+        offShift && (
+          <Button
+            label={t("requests.empty.startShift")}
+            onPress={() => router.push("/shift-start")}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function RequestsScreen() {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const calls = useQuery(requestListQuery("mine"));
+  const { data: duressEvents = [] } = useDuressEvents();
+  const queuedSteps = useQueuedSteps();
+
+  return (
+    <Screen
+      title={t("requests.title")}
+      scroll={false}
+      actions={
+        <Button
+          variant="secondary"
+          icon={PlusIcon}
+          label={t("requests.raise.short")}
+          aria-label={t("requests.raise.title")}
+          onPress={() => router.push("/raise")}
+        />
+      }
+    >
+      <FlashList
+        data={calls.data ?? NO_CALLS}
+        keyExtractor={(call) => call.id}
+        // Otherwise a new emergency would land above the top edge, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            <CallRow
+              call={item}
+              viewerId={user.id}
+              queued={queuedSteps.get(item.id)}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="gap-2 pb-2">
+            {duressEvents.map((event) => (
+              <DuressRow key={event.id} event={event} />
+            ))}
+            <QueuedRaises />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={calls}>
+            {() => duressEvents.length === 0 && <NoRequests />}
+          </QueryState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import type { Alert } from "@nurse-call/models";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Banner } from "@/components/basic/Banner.component";
+import { IconButton } from "@/components/basic/Button.component";
+import { tones, type Tone } from "@/components/basic/tones";
+import { noticeActions } from "@/features/notices";
+import { wordingFor } from "@/lib/i18n/wording";
+import { useSiteTime } from "@/lib/time/useSiteTime";
+import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
+
+const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
+  shift_ended: "danger",
+  call_point_faulty: "danger",
+  rooms_uncovered: "danger",
+  notification_test: "success",
+};
+
+function Notice({ alert }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const siteTime = useSiteTime();
+  const { endsAt, ...values } = alert.notice?.values ?? {};
+  const tone = noticeTones[alert.reason] ?? "warning";
+  const Action = noticeActions[alert.reason];
+  return (
+    <Banner
+      tone={tone}
+      title={wordingFor("shell.notice", alert.reason, {
+        ...values,
+        endsAt: endsAt ? siteTime.time(endsAt) : "",
+      })}
+      trailing={
+        <IconButton
+          icon={XIcon}
+          label={t("shell.dismissNotice")}
+          colour={tones[tone].text}
+          className="-m-2"
+          onPress={() => closeAlert(alert.alertId)}
+        />
+      }
+    >
+      {Action && <Action alert={alert} />}
+    </Banner>
+  );
+}
+
+export function Notices() {
+  const notices = useAlerts((state) => state.notices);
+  if (notices.length === 0) return null;
+  return (
+    <View className="max-h-[30%] w-full max-w-screen-sm self-center">
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName="gap-2 px-2 pt-2"
+      >
+        {notices.map((alert) => (
+          <Notice key={alert.alertId} alert={alert} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ComponentType } from "react";
+import { FaultyCallPoints } from "@/components/advanced/board/BoardSummary.component";
+
+/** Above the board's wards. A card with nothing to say draws nothing. */
+export const boardCards: ComponentType[] = [FaultyCallPoints];

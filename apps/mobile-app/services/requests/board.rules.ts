@@ -1,0 +1,47 @@
+import {
+  compareNaturally,
+  type DuressEvent,
+  type NurseCall,
+} from "@nurse-call/models";
+
+export interface BoardWard {
+  /** `none` gathers what has no ward. */
+  id: string;
+  name: string | null;
+  duress: DuressEvent[];
+  calls: NurseCall[];
+}
+
+const NO_WARD = "none";
+
+/** Wards with a duress event come first, then what has no ward, and so nobody's own eye on it. */
+export function groupByWard(
+  calls: readonly NurseCall[],
+  duress: readonly DuressEvent[]
+): BoardWard[] {
+  const wards = new Map<string, BoardWard>();
+  const wardOf = ({ wardId, wardName }: NurseCall | DuressEvent) => {
+    const id = wardId ?? NO_WARD;
+    const ward = wards.get(id) ?? { id, name: wardName, duress: [], calls: [] };
+    wards.set(id, ward);
+    return ward;
+  };
+  for (const event of duress) wardOf(event).duress.push(event);
+  for (const call of calls) wardOf(call).calls.push(call);
+  return [...wards.values()].sort(
+    (left, right) =>
+      Math.sign(right.duress.length) - Math.sign(left.duress.length) ||
+      compareNaturally(left.name ?? "", right.name ?? "")
+  );
+}
+
+/** A duress event is shown whichever ward is chosen. */
+export function narrowToWard(
+  wards: BoardWard[],
+  wardId: string | null
+): BoardWard[] {
+  if (wardId === null) return wards;
+  return wards
+    .map((ward) => (ward.id === wardId ? ward : { ...ward, calls: [] }))
+    .filter((ward) => ward.calls.length + ward.duress.length > 0);
+}

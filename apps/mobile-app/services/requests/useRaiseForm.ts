@@ -1,0 +1,90 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { outranks, raiseCallSchema, type Priority } from "@nurse-call/models";
+import { router } from "expo-router";
+import { t } from "i18next";
+import { useForm, useWatch } from "react-hook-form";
+import { showFormError } from "@/lib/errors";
+import { useOwnShifts } from "@/services/directory/useOnShift";
+import {
+  useRoomGroups,
+  type WardRoom,
+} from "@/services/directory/useRoomGroups";
+import { queueRaise } from "@/services/queue/queue";
+import { showToast } from "@/services/toast/toast";
+import { roomsMatching } from "./room-code.rules";
+
+export function describeQueuedRaise(priority: Priority): string {
+  const queued = t("requests.queued.raise");
+  return outranks(priority, "assistance")
+    ? `${queued}. ${t("requests.queued.seekHelp")}`
+    : queued;
+}
+
+export function useRaiseForm() {
+  const form = useForm({
+    resolver: zodResolver(raiseCallSchema),
+    defaultValues: { roomId: null, roomCode: "", note: "" },
+  });
+  const [roomId, roomCode] = useWatch({
+    control: form.control,
+    name: ["roomId", "roomCode"],
+  });
+
+  const groups = useRoomGroups(true).data;
+  const rooms = groups?.flatMap((group) => group.rooms) ?? [];
+  const ownRooms = groups?.find((group) => group.own);
+  const ownWardIds = new Set(
+    [...(ownRooms?.rooms ?? []), ...(useOwnShifts() ?? [])].map(
+      ({ wardId }) => wardId
+    )
+  );
+  const candidates = roomsMatching(roomCode ?? "", rooms, ownWardIds);
+  const room =
+    rooms.find(({ id }) => id === roomId) ??
+    (candidates.length === 1 ? candidates[0] : undefined);
+
+  const chooseRoom = ({ id, code }: WardRoom) => {
+    form.setValue("roomId", id);
+    form.setValue("roomCode", code, { shouldValidate: true });
+  };
+
+  const submit = form.handleSubmit(
+    async ({ priority, reasonIcon, note, roomCode: code }) => {
+      // Without the list of rooms, the server resolves the code.
+      if (groups && !room) {
+        const message =
+          candidates.length > 1
+            ? t("requests.raise.whichWard")
+            : t("requests.raise.noSuchRoom", { code });
+        form.setError("roomCode", { message }, { shouldFocus: true });
+        return;
+      }
+      const result = await queueRaise({
+        ...(room ? { roomId: room.id } : { roomCode: code }),
+        priority,
+        reasonIcon,
+        note,
+      });
+      if (result.status === "refused") {
+        showFormError(form, result.error);
+      } else if (result.status === "sent") {
+        router.replace(`/requests/${result.call.id}`);
+      } else {
+        showToast(describeQueuedRaise(priority), "danger");
+        router.dismissTo("/requests");
+      }
+    },
+    // The field at fault may be scrolled out of view.
+    (errors) => {
+      const problem = (
+        errors.roomCode ??
+        errors.reasonIcon ??
+        errors.priority ??
+        errors.note
+      )?.message;
+      showToast(t("requests.raise.incomplete", { problem }));
+    }
+  );
+
+  return { form, room, ownRooms, candidates, chooseRoom, submit };
+}
