@@ -1,0 +1,65 @@
+import {
+  adjustShiftSchema,
+  extendShiftSchema,
+  listOf,
+  shiftAssignmentSchema,
+  startShiftSchema,
+  takeBreakSchema,
+} from "@nurse-call/models";
+import { z } from "zod";
+import {
+  changeShift,
+  listShifts,
+  startShift,
+} from "../services/shift-assignment.service";
+import { endpoint, whole } from "./endpoint";
+
+const answer = shiftAssignmentSchema;
+const listQuerySchema = z.object({
+  scope: z.enum(["on_shift", "mine"]).default("on_shift"),
+});
+
+export const shiftAssignmentController = {
+  list: endpoint(
+    {
+      summary: "List who is on shift, or the caller's own shifts",
+      query: listQuerySchema,
+      answer: listOf(answer),
+    },
+    async ({ context, query }) => whole(await listShifts(context, query.scope))
+  ),
+  start: endpoint(
+    {
+      summary: "Start, confirm or roster a shift",
+      body: startShiftSchema,
+      answer,
+      status: 201,
+    },
+    ({ context, body }) => startShift(context, body)
+  ),
+  adjust: endpoint(
+    {
+      summary: "Change one person's rooms, roles or times",
+      body: adjustShiftSchema,
+      answer,
+    },
+    ({ context, id, body }) =>
+      changeShift(context, id, { type: "adjust", changes: body })
+  ),
+  end: endpoint({ summary: "End a shift", answer }, ({ context, id }) =>
+    changeShift(context, id, { type: "end", why: "ended" })
+  ),
+  extend: endpoint(
+    { summary: "Extend a shift", body: extendShiftSchema, answer },
+    ({ context, id, body }) =>
+      changeShift(context, id, { type: "extend", endsAt: body.endsAt })
+  ),
+  takeBreak: endpoint(
+    { summary: "Take a break", body: takeBreakSchema, answer },
+    ({ context, id, body: { minutes, coverUserId = null } }) =>
+      changeShift(context, id, { type: "break", minutes, coverUserId })
+  ),
+  resume: endpoint({ summary: "End a break", answer }, ({ context, id }) =>
+    changeShift(context, id, { type: "resume" })
+  ),
+};

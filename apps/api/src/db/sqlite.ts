@@ -1,0 +1,36 @@
+import BetterSqlite from "better-sqlite3";
+import { SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
+import { LRUCache } from "lru-cache";
+
+class TransactionalAdapter extends SqliteAdapter {
+  // SQLite can roll a migration back, although Kysely assumes not.
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class TransactionalDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new TransactionalAdapter();
+  }
+}
+
+export function sqliteDialect(file: string): SqliteDialect {
+  const connection = new BetterSqlite(file);
+  connection.pragma("journal_mode = WAL");
+  // A reopened file falls back to NORMAL, which can lose an acknowledged write.
+  connection.pragma("synchronous = FULL");
+  // Without this, INSERT OR REPLACE gets past the triggers that refuse deletes.
+  connection.pragma("recursive_triggers = ON");
+
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  return new TransactionalDialect({
+    database: {
+      prepare: (text) => statements.memo(text),
+      close: () => connection.close(),
+    },
+  });
+}

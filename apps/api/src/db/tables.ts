@@ -1,0 +1,45 @@
+import type { Generated, Kysely } from "kysely";
+import type {
+  DirectoryKind,
+  DirectoryRecords,
+  SiteRecord,
+} from "../rules/directory";
+import type { DuressRecord } from "../rules/duress/duress-record";
+import type { CallRecord } from "../rules/nurse-call/call-record";
+import type {
+  AlertRecord,
+  AuditRecord,
+  CodeRecord,
+  DeadlineRecord,
+  DeviceRecord,
+  IdempotencyRecord,
+  OccupantRecord,
+  ReceiptRecord,
+  SessionRecord,
+  WhereaboutsRecord,
+} from "../rules/records";
+import type { ShiftRecord } from "../rules/shift.rules";
+import type { Row } from "./row";
+
+type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
+
+export interface Tables extends DirectoryTables {
+  sites: Row<SiteRecord> & { rosterVersion: Generated<number> };
+  shiftAssignments: Row<ShiftRecord>;
+  nurseCalls: Row<CallRecord>;
+  duressEvents: Row<DuressRecord>;
+  occupants: Row<OccupantRecord>;
+  devices: Row<DeviceRecord>;
+  alerts: Row<AlertRecord>;
+  receipts: ReceiptRecord;
+  auditEvents: Row<AuditRecord> & { id: Generated<number> };
+  passwords: { userId: string; hash: string };
+  sessions: SessionRecord;
+  codes: CodeRecord;
+  deadlines: DeadlineRecord;
+  idempotencyKeys: IdempotencyRecord;
+  whereabouts: WhereaboutsRecord;
+}
+
+/** The database or an open transaction. Inside one, use only the transaction's own. */
+export type Db = Kysely<Tables>;

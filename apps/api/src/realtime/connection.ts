@@ -1,0 +1,106 @@
+import {
+  PING_EVERY_MS,
+  SILENCE_LIMIT_MS,
+  toIso,
+  type ReadinessFault,
+  type ServerFrame,
+} from "@nurse-call/models";
+import type { WebSocket } from "ws";
+import type { Caller } from "../services/engine/context";
+
+const FIRST_RESEND_MS = 2000;
+const LONGEST_RESEND_MS = 15_000;
+// A phone this far behind has stopped reading. It gets what it needs when it reconnects.
+const MOST_BYTES_WAITING = 8 * 1024 * 1024;
+const AS_TEXT = { binary: false };
+
+/** A frame, encoded once however many sockets it goes to. */
+export interface Outgoing {
+  frame: ServerFrame;
+  bytes: Buffer;
+}
+
+export function encodeFrame(frame: ServerFrame): Outgoing {
+  return { frame, bytes: Buffer.from(JSON.stringify(frame)) };
+}
+
+/** One socket, from its opening to its close. */
+export class Connection {
+  /** Null until its hello has been checked. */
+  caller: Caller | null = null;
+  hasSaidHello = false;
+  faults: readonly ReadinessFault[] = [];
+  heardAt: number;
+  #pingAt: number;
+  /** Frames that arrived while the greeting was being read, to follow it. */
+  #held: Outgoing[] | null = [];
+  #unacknowledged?: Map<
+    string,
+    { bytes: Buffer; resendAt: number; gapMs: number }
+  >;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly openedAt: number
+  ) {
+    this.heardAt = openedAt;
+    this.#pingAt = openedAt + PING_EVERY_MS;
+  }
+
+  greet(greeting: ServerFrame[], now: number): void {
+    const held = this.#held ?? [];
+    this.#held = null;
+    for (const outgoing of [...greeting.map(encodeFrame), ...held])
+      this.send(outgoing, now);
+  }
+
+  send(outgoing: Outgoing, now: number): void {
+    if (this.#held) return void this.#held.push(outgoing);
+    const { frame, bytes } = outgoing;
+    this.#write(bytes);
+    if (frame.type === "alert") {
+      (this.#unacknowledged ??= new Map()).set(frame.alertId, {
+        bytes,
+        resendAt: now + FIRST_RESEND_MS,
+        gapMs: FIRST_RESEND_MS,
+      });
+    } else if (frame.type === "alert.ended") {
+      this.stopResending(frame.alertId);
+    }
+  }
+
+  stopResending(alertId: string): void {
+    this.#unacknowledged?.delete(alertId);
+    if (this.#unacknowledged?.size === 0) this.#unacknowledged = undefined;
+  }
+
+  /** Pings, resends and gives a silent link up. `serverTime` is what the phone sets its display by. */
+  keepAlive(now: number, serverTime: number): void {
+    if (now - this.heardAt >= SILENCE_LIMIT_MS) return this.socket.terminate();
+    if (this.#held) return;
+    if (now >= this.#pingAt) {
+      this.#pingAt = Math.max(this.#pingAt + PING_EVERY_MS, now + 1);
+      this.send(
+        encodeFrame({ type: "ping", serverTime: toIso(serverTime) }),
+        now
+      );
+    }
+    for (const alert of this.#unacknowledged?.values() ?? []) {
+      if (now < alert.resendAt) continue;
+      alert.gapMs = Math.min(alert.gapMs * 2, LONGEST_RESEND_MS);
+      alert.resendAt = now + alert.gapMs;
+      this.#write(alert.bytes);
+    }
+  }
+
+  // A socket that fails must never keep a frame from the next one.
+  #write(bytes: Buffer): void {
+    try {
+      if (this.socket.bufferedAmount > MOST_BYTES_WAITING)
+        this.socket.terminate();
+      else this.socket.send(bytes, AS_TEXT);
+    } catch {
+      this.socket.terminate();
+    }
+  }
+}

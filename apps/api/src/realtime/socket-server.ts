@@ -1,0 +1,184 @@
+import {
+  CLOSE_UNAUTHORISED,
+  clientFrameSchema,
+  HELLO_WITHIN_MS,
+  MAX_FRAME_BYTES,
+  toIso,
+  type ClientFrame,
+} from "@nurse-call/models";
+import type { IncomingMessage } from "node:http";
+import type { Duplex } from "node:stream";
+import { WebSocketServer, type WebSocket } from "ws";
+import type { Cancel, Clock } from "../lib/clock";
+import { Refusal } from "../rules/refusal";
+import { alertsSoundingFor } from "../services/delivery.service";
+import type { Engine } from "../services/engine/engine";
+import { identify } from "../services/session.service";
+import { Connection, encodeFrame } from "./connection";
+import { handleMemberFrame } from "./frame-handlers";
+import { ReceiptBatcher } from "./receipt-batcher";
+import type { Switchboard } from "./switchboard";
+
+const SWEEP_EVERY_MS = 500;
+const CLOSE_TRY_AGAIN = 1013;
+
+function parseFrame(text: string): ClientFrame | undefined {
+  try {
+    return clientFrameSchema.safeParse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}
+
+function ignore(): void {}
+
+/** Takes sockets at `/ws`, checks their hello and keeps them alive. */
+export class SocketServer {
+  readonly receipts: ReceiptBatcher;
+  readonly #server = new WebSocketServer({
+    noServer: true,
+    path: "/ws",
+    maxPayload: MAX_FRAME_BYTES,
+    clientTracking: false,
+  });
+  readonly #connections = new Set<Connection>();
+  readonly #working = new Set<Promise<void>>();
+  #cancelSweep: Cancel = ignore;
+
+  /** `linkClock` times pings, silence and resends. It is the engine's clock outside tests. */
+  constructor(
+    private readonly engine: Engine,
+    private readonly switchboard: Switchboard,
+    private readonly linkClock: Clock
+  ) {
+    this.receipts = new ReceiptBatcher(engine);
+    this.#sweep();
+  }
+
+  get count(): number {
+    return this.#connections.size;
+  }
+
+  upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
+    this.#server.handleUpgrade(request, socket, head, (opened) =>
+      this.#open(opened)
+    );
+  }
+
+  /** Resolves once every frame received so far has been acted on. */
+  async idle(): Promise<void> {
+    await Promise.all(this.#working);
+    await this.receipts.flush();
+  }
+
+  /** Each phone reconnects by itself and is told afresh what should be sounding. */
+  dropAll(): void {
+    for (const connection of this.#connections) {
+      this.switchboard.remove(connection);
+      connection.socket.terminate();
+    }
+  }
+
+  async close(): Promise<void> {
+    this.#cancelSweep();
+    this.#server.close();
+    this.dropAll();
+    await Promise.all(this.#working);
+    await this.receipts.close();
+  }
+
+  #open(socket: WebSocket): void {
+    const connection = new Connection(socket, this.linkClock.now());
+    this.#connections.add(connection);
+    // The library closes the socket after any error.
+    socket.on("error", ignore);
+    socket.on("close", () => {
+      this.#connections.delete(connection);
+      this.switchboard.remove(connection);
+    });
+    socket.on("message", (data: Buffer) => {
+      connection.heardAt = this.linkClock.now();
+      const work: Promise<void> = this.#receive(
+        connection,
+        parseFrame(data.toString())
+      )
+        .catch((error: unknown) => this.#fail(connection, error))
+        .finally(() => this.#working.delete(work));
+      this.#working.add(work);
+    });
+  }
+
+  async #receive(
+    connection: Connection,
+    frame: ClientFrame | undefined
+  ): Promise<void> {
+    if (!connection.hasSaidHello) return this.#greet(connection, frame);
+    const { caller } = connection;
+    if (!caller || frame?.type === "pong") return;
+    if (!frame || frame.type === "hello")
+      throw new Refusal(400, "invalid", "That frame was not understood.");
+    if (caller.kind !== "member")
+      throw new Refusal(403, "forbidden", "This key can only listen.");
+    const { engine, switchboard, receipts } = this;
+    return handleMemberFrame(frame, {
+      engine,
+      caller,
+      connection,
+      switchboard,
+      receipts,
+    });
+  }
+
+  async #greet(
+    connection: Connection,
+    frame: ClientFrame | undefined
+  ): Promise<void> {
+    const { engine, switchboard } = this;
+    connection.hasSaidHello = true;
+    const refuse = () =>
+      switchboard.dismiss(connection, CLOSE_UNAUTHORISED, "Not signed in");
+    if (frame?.type !== "hello") return refuse();
+    const caller = await identify(engine, frame.token);
+    if (!caller) return refuse();
+    if (!this.#connections.has(connection)) return;
+
+    // Listening starts before reading, so that nothing falls between the two.
+    switchboard.add(connection, caller);
+    const alerts =
+      caller.kind === "member" ? await alertsSoundingFor(engine, caller) : [];
+    // A revocation just before listening started would have been missed.
+    if (!(await identify(engine, frame.token))) return refuse();
+    connection.greet(
+      [{ type: "ready", serverTime: toIso(engine.clock.now()) }, ...alerts],
+      this.linkClock.now()
+    );
+  }
+
+  #fail(connection: Connection, error: unknown): void {
+    if (error instanceof Refusal)
+      return connection.send(
+        encodeFrame({ type: "error", message: error.message }),
+        this.linkClock.now()
+      );
+    this.engine.log.error({ err: error }, "A socket's frame failed");
+    this.switchboard.dismiss(connection, CLOSE_TRY_AGAIN, "Try again");
+  }
+
+  #sweep(): void {
+    const now = this.linkClock.now();
+    const serverTime = this.engine.clock.now();
+    for (const connection of this.#connections) {
+      if (
+        !connection.hasSaidHello &&
+        now - connection.openedAt >= HELLO_WITHIN_MS
+      ) {
+        connection.hasSaidHello = true;
+        this.switchboard.dismiss(connection, CLOSE_UNAUTHORISED, "No hello");
+      }
+      connection.keepAlive(now, serverTime);
+    }
+    this.#cancelSweep = this.linkClock.at(now + SWEEP_EVERY_MS, () =>
+      this.#sweep()
+    );
+  }
+}

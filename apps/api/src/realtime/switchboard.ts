@@ -1,0 +1,100 @@
+import { CLOSE_UNAUTHORISED, type ReadinessFault } from "@nurse-call/models";
+import type { Clock } from "../lib/clock";
+import { addTo } from "../rules/sets";
+import type { Caller } from "../services/engine/context";
+import {
+  address,
+  type Presence,
+  type Publication,
+  type Publisher,
+} from "../services/engine/ports";
+import { encodeFrame, type Connection } from "./connection";
+
+function addressesOf(caller: Caller): string[] {
+  if (caller.kind === "member")
+    return [
+      caller.userId,
+      address.session(caller.sessionId),
+      address.staff(caller.siteId),
+    ];
+  if (caller.kind === "display")
+    return [caller.deviceId, address.walls(caller.siteId)];
+  return caller.roomId === null
+    ? [caller.deviceId]
+    : [caller.deviceId, address.bedside(caller.roomId)];
+}
+
+/** This node's sockets by address. On a single node it is also the publisher and the presence. */
+export class Switchboard implements Publisher, Presence {
+  /** Told when a user's reachability or readiness on this node may have changed. */
+  onPresenceChange?: (userId: string) => void;
+  readonly #byAddress = new Map<string, Connection[]>();
+  readonly #leftAt = new Map<string, number>();
+  readonly #startedAt: number;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly linkClock: Clock
+  ) {
+    this.#startedAt = clock.now();
+  }
+
+  add(connection: Connection, caller: Caller): void {
+    connection.caller = caller;
+    for (const key of addressesOf(caller))
+      addTo(this.#byAddress, key, connection);
+    if (caller.kind === "member") this.onPresenceChange?.(caller.userId);
+  }
+
+  remove(connection: Connection): void {
+    const { caller } = connection;
+    if (!caller) return;
+    connection.caller = null;
+    for (const key of addressesOf(caller)) {
+      const others =
+        this.#byAddress.get(key)?.filter((other) => other !== connection) ?? [];
+      if (others.length > 0) this.#byAddress.set(key, others);
+      else this.#byAddress.delete(key);
+    }
+    if (caller.kind !== "member") return;
+    this.#leftAt.set(caller.userId, this.clock.now());
+    this.onPresenceChange?.(caller.userId);
+  }
+
+  /** Closes a socket, and stops counting on it without waiting for the other end. */
+  dismiss(connection: Connection, code: number, reason: string): void {
+    this.remove(connection);
+    connection.socket.close(code, reason);
+  }
+
+  deliver({ frames, revoked }: Publication): void {
+    for (const key of revoked) {
+      for (const connection of this.#byAddress.get(key) ?? [])
+        this.dismiss(connection, CLOSE_UNAUTHORISED, "Signed out");
+    }
+    const now = this.linkClock.now();
+    for (const { to, frame } of frames) {
+      const outgoing = encodeFrame(frame);
+      for (const key of to)
+        for (const connection of this.#byAddress.get(key) ?? [])
+          connection.send(outgoing, now);
+    }
+  }
+
+  stage(_db: unknown, publication: Publication): Promise<() => void> {
+    return Promise.resolve(() => this.deliver(publication));
+  }
+
+  unreachableSince(userId: string): number | null {
+    return this.#byAddress.has(userId)
+      ? null
+      : (this.#leftAt.get(userId) ?? this.#startedAt);
+  }
+
+  faultsOf(userId: string): readonly ReadinessFault[] {
+    const faults = (this.#byAddress.get(userId) ?? []).map(
+      (connection) => connection.faults
+    );
+    return faults.sort((a, b) => a.length - b.length)[0] ?? [];
+  }
+}

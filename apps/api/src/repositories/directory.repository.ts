@@ -1,0 +1,137 @@
+import type { Role, Room, Shift, Ward } from "@nurse-call/models";
+import type { Db } from "../db/tables";
+import {
+  Directory,
+  type AssignmentRecord,
+  type DirectoryKind,
+  type DirectoryRecords,
+  type SiteRecord,
+  type UserRecord,
+} from "../rules/directory";
+import {
+  recordStore,
+  rowDecoder,
+  toRow,
+  type RecordStore,
+} from "./record-store";
+
+export const directoryStores: {
+  [Kind in DirectoryKind]: RecordStore<DirectoryRecords[Kind]>;
+} = {
+  wards: recordStore<Ward>("wards", { active: "boolean" }),
+  rooms: recordStore<Room>("rooms", { active: "boolean" }),
+  roles: recordStore<Role>("roles", { active: "boolean" }),
+  shifts: recordStore<Shift>("shifts", { active: "boolean" }),
+  users: recordStore<UserRecord>("users", {
+    active: "boolean",
+    isLead: "boolean",
+    isAdmin: "boolean",
+    roleIds: "json",
+  }),
+  assignments: recordStore<AssignmentRecord>("assignments", {
+    active: "boolean",
+    wholeWard: "boolean",
+    roomIds: "json",
+    roleIds: "json",
+  }),
+};
+
+const siteFromRow = rowDecoder<SiteRecord>({
+  active: "boolean",
+  settings: "json",
+});
+
+export async function loadDirectory(
+  db: Db,
+  siteId: string
+): Promise<Directory> {
+  const load = async <Kind extends DirectoryKind>(kind: Kind) =>
+    new Map(
+      (await directoryStores[kind].all(db, siteId)).map((record) => [
+        record.id,
+        record,
+      ])
+    );
+  const site = await db
+    .selectFrom("sites")
+    .select(["id", "name", "timeZone", "settings", "active"])
+    .where("id", "=", siteId)
+    .executeTakeFirstOrThrow();
+  return new Directory(siteFromRow(site), {
+    wards: await load("wards"),
+    rooms: await load("rooms"),
+    roles: await load("roles"),
+    users: await load("users"),
+    assignments: await load("assignments"),
+    shifts: await load("shifts"),
+  });
+}
+
+export async function insertSite(db: Db, site: SiteRecord): Promise<void> {
+  await db.insertInto("sites").values(toRow(site)).execute();
+}
+
+export async function updateSite(
+  db: Db,
+  { id, ...fields }: SiteRecord
+): Promise<void> {
+  await db
+    .updateTable("sites")
+    .set(toRow(fields))
+    .where("id", "=", id)
+    .execute();
+}
+
+export async function hasAnySite(db: Db): Promise<boolean> {
+  return (
+    (await db.selectFrom("sites").select("id").limit(1).execute()).length > 0
+  );
+}
+
+/** Takes the site's write lock, on either database, and reads its roster's version. */
+export async function lockSite(db: Db, siteId: string): Promise<number> {
+  const { rosterVersion } = await db
+    .updateTable("sites")
+    .set((row) => ({ rosterVersion: row.ref("rosterVersion") }))
+    .where("id", "=", siteId)
+    .returning("rosterVersion")
+    .executeTakeFirstOrThrow();
+  return rosterVersion;
+}
+
+export async function readRosterVersion(
+  db: Db,
+  siteId: string
+): Promise<number> {
+  const { rosterVersion } = await db
+    .selectFrom("sites")
+    .select("rosterVersion")
+    .where("id", "=", siteId)
+    .executeTakeFirstOrThrow();
+  return rosterVersion;
+}
+
+export async function writeRosterVersion(
+  db: Db,
+  siteId: string,
+  rosterVersion: number
+): Promise<void> {
+  await db
+    .updateTable("sites")
+    .set({ rosterVersion })
+    .where("id", "=", siteId)
+    .execute();
+}
+
+/** Usernames are unique on a server, so this looks across sites. */
+export async function findUserByKey(
+  db: Db,
+  usernameKey: string
+): Promise<UserRecord | undefined> {
+  const row = await db
+    .selectFrom("users")
+    .selectAll()
+    .where("usernameKey", "=", usernameKey)
+    .executeTakeFirst();
+  return row && directoryStores.users.fromRow(row);
+}

@@ -1,0 +1,66 @@
+import type { Db } from "../db/tables";
+import type { CallRecord } from "../rules/nurse-call/call-record";
+import { recordStore } from "./record-store";
+
+export const callStore = recordStore<CallRecord>("nurseCalls", {
+  overdue: "boolean",
+  riskFlags: "json",
+  reasonIcons: "json",
+  routing: "json",
+});
+
+const MOST_PRIOR_CALLS = 100;
+
+const unfinished = (db: Db, siteId: string) =>
+  db
+    .selectFrom("nurseCalls")
+    .selectAll()
+    .where("siteId", "=", siteId)
+    .where("completedAt", "is", null);
+
+export async function unfinishedCalls(
+  db: Db,
+  siteId: string
+): Promise<CallRecord[]> {
+  return (await unfinished(db, siteId).execute()).map(callStore.fromRow);
+}
+
+/** With a null room, the calls from places that matched no room. */
+export async function unfinishedCallsIn(
+  db: Db,
+  siteId: string,
+  roomId: string | null
+): Promise<CallRecord[]> {
+  const rows = await unfinished(db, siteId)
+    .where("roomId", roomId === null ? "is" : "=", roomId)
+    .execute();
+  return rows.map(callStore.fromRow);
+}
+
+export function roomsAttendedBy(db: Db, userId: string) {
+  return db
+    .selectFrom("nurseCalls")
+    .select(["roomId", "heldSince"])
+    .where("assigneeId", "=", userId)
+    .where("heldSince", "is not", null)
+    .$narrowType<{ heldSince: number }>()
+    .execute();
+}
+
+export async function callsInRoomBetween(
+  db: Db,
+  roomId: string,
+  from: number,
+  to: number
+): Promise<CallRecord[]> {
+  const rows = await db
+    .selectFrom("nurseCalls")
+    .selectAll()
+    .where("roomId", "=", roomId)
+    .where("createdAt", ">=", from)
+    .where("createdAt", "<=", to)
+    .orderBy("createdAt", "desc")
+    .limit(MOST_PRIOR_CALLS)
+    .execute();
+  return rows.map(callStore.fromRow);
+}

@@ -1,0 +1,45 @@
+import type { Period } from "@nurse-call/models";
+import type { Db } from "../db/tables";
+import type { ShiftRecord } from "../rules/shift.rules";
+import { recordStore } from "./record-store";
+
+export const shiftStore = recordStore<ShiftRecord>("shiftAssignments", {
+  active: "boolean",
+  roomIds: "json",
+  roleIds: "json",
+});
+
+/** Those of a site, or of one person, that touch a period, by start. Ended ones are included. */
+export async function shiftsDuring(
+  db: Db,
+  owner: { siteId: string } | { userId: string },
+  period: Period
+): Promise<ShiftRecord[]> {
+  const rows = await db
+    .selectFrom("shiftAssignments")
+    .selectAll()
+    .where((row) =>
+      "siteId" in owner
+        ? row("siteId", "=", owner.siteId)
+        : row("userId", "=", owner.userId)
+    )
+    .where("endsAt", ">", period.startsAt)
+    .where("startsAt", "<", period.endsAt)
+    .execute();
+  return rows
+    .map(shiftStore.fromRow)
+    .sort((a, b) => a.startsAt - b.startsAt || a.createdAt - b.createdAt);
+}
+
+/** Those running or still to come. */
+export async function shiftsAhead(
+  db: Db,
+  owner: { siteId: string } | { userId: string },
+  now: number
+): Promise<ShiftRecord[]> {
+  const shifts = await shiftsDuring(db, owner, {
+    startsAt: now,
+    endsAt: Number.MAX_SAFE_INTEGER,
+  });
+  return shifts.filter((shift) => shift.active);
+}

@@ -1,0 +1,18 @@
+import { Hono } from "hono";
+import type { AppEnv } from "../controllers/http";
+import { authRoutes } from "./auth.routes";
+import { deviceRoutes } from "./device.routes";
+import { directoryRoutes } from "./directory.routes";
+import { duressRoutes } from "./duress.routes";
+import { nurseCallRoutes } from "./nurse-call.routes";
+import { shiftAssignmentRoutes } from "./shift-assignment.routes";
+
+export const apiRoutes = new Hono<AppEnv>()
+  .route("/", authRoutes)
+  .route("/", directoryRoutes)
+  .route("/", shiftAssignmentRoutes)
+  .route("/", nurseCallRoutes)
+  .route("/", duressRoutes)
+  .route("/", deviceRoutes);
+
+export type AppType = typeof apiRoutes;

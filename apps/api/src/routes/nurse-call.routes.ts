@@ -1,0 +1,21 @@
+import { Hono } from "hono";
+import { members } from "../controllers/access";
+import type { AppEnv } from "../controllers/http";
+import {
+  nurseCallController as call,
+  occupantController as occupant,
+} from "../controllers/nurse-call.controller";
+
+export const nurseCallRoutes = new Hono<AppEnv>()
+  .get("/requests", members, call.list)
+  .post("/requests", members, call.raise)
+  .get("/requests/:id", members, call.get)
+  .post("/requests/:id/accept", members, call.accept)
+  .post("/requests/:id/forward", members, call.forward)
+  .post("/requests/:id/complete", members, call.complete)
+  .post("/requests/:id/escalate", members, call.escalate)
+  .post("/requests/:id/decline", members, call.decline)
+  .post("/requests/:id/keep", members, call.keep)
+  .get("/occupants", members, occupant.list)
+  .patch("/rooms/:id/occupant", members, occupant.change)
+  .post("/rooms/:id/discharge", members, occupant.discharge);

@@ -1,0 +1,87 @@
+import { isUnfinishedDuress, type DuressAlertReason } from "@nurse-call/models";
+import { secondsFrom, type Draft } from "../decision";
+import type { World } from "../roster";
+import { union, within, without } from "../sets";
+import type { DuressRecord } from "./duress-record";
+
+const DELIVER_WITHIN_SEC = 5;
+
+export type DuressDraft = Draft<DuressRecord>;
+
+function nearbyStaff(event: DuressRecord, { staffing }: World): string[] {
+  const wardIds =
+    event.wardId === null ? staffing.wardsOf(event.raisedBy) : [event.wardId];
+  return union(...wardIds.map((id) => staffing.wardStaff(id, "throughBreaks")));
+}
+
+/** Everyone for whom the event should be sounding now. */
+function audienceOf(event: DuressRecord, world: World): string[] {
+  const { beyondShift, callingAll, declined, reminded } = event.routing;
+  if (!isUnfinishedDuress(event) || event.alertedAt === null) return [];
+  if (event.isTest) return [event.raisedBy];
+
+  const onShift = world.staffing.everyone("throughBreaks");
+  const everyone = beyondShift ? union(onShift, world.signedIn) : onShift;
+  const called = without(
+    callingAll ? everyone : nearbyStaff(event, world),
+    declined,
+    event.responderIds,
+    [event.raisedBy]
+  );
+  return reminded.length === 0
+    ? called
+    : union(called, within(reminded, union(onShift, event.responderIds)));
+}
+
+/** Brings the sounding up to date with the audience: newcomers are alerted and the rest stop. */
+export function sound(
+  draft: DuressDraft,
+  reason: DuressAlertReason,
+  again: readonly string[] = []
+): void {
+  const { routing } = draft.record;
+  const audience = audienceOf(draft.record, draft.world);
+  const told = without(audience, without(routing.sounding, again));
+  routing.sounding = audience;
+  if (told.length > 0) draft.rounds.push({ reason, audience: told });
+}
+
+export function callBeyondShift(
+  draft: DuressDraft,
+  why: "undelivered" | "declined" | "waiting"
+): void {
+  const { routing } = draft.record;
+  routing.deliveryDueAt = null;
+  if (routing.beyondShift) return;
+  routing.beyondShift = true;
+  draft.audit.push({ action: "widened", details: { why } });
+  sound(draft, why);
+}
+
+/** A fresh round to everyone, those who closed it or could not respond too. */
+export function callForHelp(
+  draft: DuressDraft,
+  reason: DuressAlertReason,
+  exceptIds: string[] = []
+): void {
+  const { record: event, world } = draft;
+  const { routing } = event;
+  event.holdUntil = null;
+  event.alertedAt ??= world.now;
+  Object.assign(routing, {
+    callingAll: true,
+    declined: exceptIds,
+    reminded: event.responderIds,
+    lastAlertedAt: world.now,
+  });
+  if (event.state === "active")
+    routing.stepDueAt = secondsFrom(world.now, world.settings.duressRealertSec);
+
+  routing.beyondShift ||=
+    without(world.staffing.everyone("throughBreaks"), exceptIds, [
+      event.raisedBy,
+    ]).length === 0;
+  if (!routing.beyondShift && !event.isTest)
+    routing.deliveryDueAt ??= secondsFrom(world.now, DELIVER_WITHIN_SEC);
+  sound(draft, reason, routing.sounding);
+}

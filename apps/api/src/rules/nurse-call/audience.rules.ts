@@ -1,0 +1,90 @@
+import { isWaiting } from "@nurse-call/models";
+import type { World } from "../roster";
+import { union, without } from "../sets";
+import type { Breaks } from "../staffing";
+import type { CallRecord, Circle } from "./call-record";
+
+function breaksFor(call: CallRecord): Breaks {
+  return call.priority === "emergency" || call.escalationLevel >= 3
+    ? "throughBreaks"
+    : "skipBreaks";
+}
+
+export function membersOf(
+  circle: Circle,
+  call: CallRecord,
+  world: World,
+  breaks = breaksFor(call)
+): string[] {
+  const { staffing } = world;
+  switch (circle) {
+    case "named":
+      return staffing.onShiftAmong(call.routing.named, breaks);
+    case "holders":
+      return call.roomId === null
+        ? []
+        : staffing.holders({ roomId: call.roomId }, breaks);
+    case "leads":
+      return staffing.leads(call.wardId, breaks);
+    case "ward":
+      return staffing.wardStaff(call.wardId, breaks);
+    case "shift":
+      return staffing.everyone(breaks);
+    case "signedIn":
+      return [...world.signedIn];
+  }
+}
+
+/** The person or the role's holders that a call is forwarded to, while they are on shift. */
+export function forwardTargets(
+  call: CallRecord,
+  world: World,
+  breaks = breaksFor(call)
+): string[] {
+  if (call.state !== "forwarded") return [];
+  if (call.toRoleId !== null)
+    return world.staffing.holders({ roleId: call.toRoleId }, breaks);
+  return call.assigneeId === null
+    ? []
+    : world.staffing.onShiftAmong([call.assigneeId], "throughBreaks");
+}
+
+/** Everyone for whom the call should be sounding now. */
+export function audienceOf(
+  call: CallRecord,
+  world: World,
+  breaks = breaksFor(call)
+): string[] {
+  const { circles, declined, passedOn, holder } = call.routing;
+  const members = circles.map((circle) =>
+    membersOf(circle, call, world, breaks)
+  );
+  const called = without(
+    union(forwardTargets(call, world, breaks), ...members),
+    declined,
+    passedOn
+  );
+  if (isWaiting(call)) return called;
+  const others = without(called, [call.assigneeId]);
+  return holder?.nudged && call.assigneeId !== null
+    ? [call.assigneeId, ...others]
+    : others;
+}
+
+/** Those in the audience who could bring help: not its holder, nor whoever asked for it. */
+export function helpersAmong(userIds: string[], call: CallRecord): string[] {
+  return without(userIds, [
+    call.routing.helpSeekerId,
+    isWaiting(call) ? null : call.assigneeId,
+  ]);
+}
+
+/** Everyone whose own list has the call. */
+export function listedFor(call: CallRecord, world: World): string[] {
+  const { everAlerted, passedOn } = call.routing;
+  const holders = membersOf("holders", call, world, "throughBreaks");
+  return without(
+    union(holders, everAlerted, call.assigneeId ? [call.assigneeId] : []),
+    passedOn
+  );
+}

@@ -1,0 +1,125 @@
+import { isWaiting } from "@nurse-call/models";
+import { secondsFrom } from "../decision";
+import { union, without } from "../sets";
+import { forwardTargets, membersOf } from "./audience.rules";
+import type { CallDraft, Circle } from "./call-record";
+import {
+  addCircles,
+  findSomebody,
+  newHelpers,
+  tell,
+  widen,
+} from "./paging.rules";
+
+export function afterOnePeriod({ record: call, world }: CallDraft): number {
+  return secondsFrom(world.now, world.settings.escalateAfterSec[call.priority]);
+}
+
+function riseOneLevel(draft: CallDraft): "everyone" {
+  const { record: call, world } = draft;
+  const level = ++call.escalationLevel;
+  addCircles(draft, [...call.routing.earlierCircles, "named", "holders"]);
+  if (level >= 2) addCircles(draft, ["leads"]);
+  if (
+    level >= 3 ||
+    (level === 2 &&
+      world.staffing.leads(call.wardId, "skipBreaks").length === 0)
+  ) {
+    addCircles(draft, ["shift"]);
+  }
+  Object.assign(call.routing, {
+    earlierCircles: [],
+    declined: [],
+    passedOn: [],
+  });
+  return "everyone";
+}
+
+/** At the top only those nearest are alerted again, so that a whole site is not worn down. */
+function repeatAtTop(draft: CallDraft): string[] | "everyone" {
+  const { record: call, world } = draft;
+  const { routing } = call;
+  const circles: Circle[] = ["holders", "leads"];
+  if (call.escalationLevel >= 3)
+    circles.push(call.priority === "emergency" ? "shift" : "ward");
+  addCircles(draft, circles);
+
+  const nearest = union(
+    forwardTargets(call, world),
+    ...circles.map((circle) => membersOf(circle, call, world))
+  );
+  const unmuted =
+    nearest.length > 0 ? nearest : union(routing.declined, routing.passedOn);
+  routing.declined = without(routing.declined, unmuted);
+  routing.passedOn = without(routing.passedOn, unmuted);
+  return nearest.length > 0 ? nearest : "everyone";
+}
+
+export function nudgeHolder({ record: { routing }, world }: CallDraft): void {
+  routing.holder &&= { ...routing.holder, nudged: true, nudgedAt: world.now };
+}
+
+/** `byUserId` is null when the timer ran out, and otherwise whoever tapped Escalate now. */
+export function escalate(draft: CallDraft, byUserId: string | null): void {
+  const { record: call, world } = draft;
+  const manual = byUserId !== null;
+  const atTop = call.escalationLevel >= world.settings.maxEscalationLevel;
+  const again = atTop ? repeatAtTop(draft) : riseOneLevel(draft);
+  const reason = atTop ? "repeated" : "escalated";
+  draft.audit.push({
+    action: reason,
+    details: { level: call.escalationLevel, manual },
+  });
+
+  if (manual) call.routing.helpSeekerId = byUserId;
+  if (isWaiting(call)) {
+    call.nextDueAt = afterOnePeriod(draft);
+    findSomebody(draft);
+  } else if (byUserId !== call.assigneeId) {
+    nudgeHolder(draft);
+  }
+
+  const reachesNobodyNew = newHelpers(draft).length === 0;
+  const aboutIds = manual ? [byUserId] : [];
+  tell(draft, reason, {
+    again,
+    aboutIds,
+    confirm: manual && !reachesNobodyNew,
+  });
+  if (manual && reachesNobodyNew) widen(draft, "help_needed", { aboutIds });
+}
+
+export function remindHolder(draft: CallDraft): void {
+  const { record: call } = draft;
+  nudgeHolder(draft);
+  call.routing.holder &&= { ...call.routing.holder, reminded: true };
+  call.nextDueAt = afterOnePeriod(draft);
+  draft.audit.push({ action: "reminded" });
+  tell(draft, "reminder", { again: call.assigneeId ? [call.assigneeId] : [] });
+}
+
+/** First the leads, then one more circle each period. */
+export function goOverdue(draft: CallDraft): void {
+  const { record: call } = draft;
+  const wasOverdue = call.overdue;
+  const aboutIds = call.assigneeId ? [call.assigneeId] : [];
+  call.overdue = true;
+  call.nextDueAt = afterOnePeriod(draft);
+  call.routing.declined = [];
+  call.routing.passedOn = [];
+  draft.audit.push({ action: "overdue" });
+
+  if (!wasOverdue) addCircles(draft, ["leads"]);
+  const others = without(call.routing.sounding, aboutIds);
+  const leads = without(membersOf("leads", call, draft.world), aboutIds);
+  if (!wasOverdue && leads.length > 0) {
+    return tell(draft, "overdue", { again: others, aboutIds, confirm: true });
+  }
+  // Whoever declined earlier is back in the audience, and must not pass for someone new.
+  tell(draft, "overdue", { again: others, aboutIds });
+  widen(draft, "overdue", { aboutIds });
+  if (without(call.routing.sounding, aboutIds).length === 0) {
+    nudgeHolder(draft);
+    tell(draft, "overdue", { again: "everyone", aboutIds });
+  }
+}

@@ -1,0 +1,223 @@
+import {
+  CALL_MOVES,
+  isWaiting,
+  type CallState,
+  type ForwardCall,
+} from "@nurse-call/models";
+import { secondsFrom, type Actor } from "../decision";
+import { conflict, forbidden, invalid } from "../refusal";
+import { union, without } from "../sets";
+import { forwardTargets } from "./audience.rules";
+import type { CallDraft } from "./call-record";
+import { afterOnePeriod } from "./escalation.rules";
+import { findSomebody, stopAwaiting, tell } from "./paging.rules";
+
+/** Makes legal moves only, and returns them for the audit log. */
+function move({ record: call }: CallDraft, ...moves: CallState[]): CallState[] {
+  for (const state of moves) {
+    if (!CALL_MOVES[call.state].includes(state))
+      throw new Error(`A call cannot go from ${call.state} to ${state}`);
+    call.state = state;
+  }
+  return moves;
+}
+
+/** Each change of hands starts with nobody being told. */
+function changeHands(draft: CallDraft, assigneeId: string | null): void {
+  const { record: call } = draft;
+  const { routing } = call;
+  Object.assign(call, {
+    assigneeId,
+    toRoleId: null,
+    overdue: false,
+    heldSince: null,
+  });
+  Object.assign(routing, {
+    earlierCircles: union(routing.earlierCircles, routing.circles),
+    circles: [],
+    helpSeekerId: null,
+    holder: null,
+  });
+  stopAwaiting(draft);
+}
+
+function restartCompletionTimer({ record: call, world }: CallDraft): void {
+  const wasOnShift =
+    call.assigneeId !== null && world.staffing.isOnShift(call.assigneeId);
+  call.routing.holder = {
+    wasOnShift,
+    nudged: false,
+    nudgedAt: null,
+    reminded: false,
+  };
+  call.nextDueAt = secondsFrom(
+    world.now,
+    world.settings.completeWithinSec[call.priority]
+  );
+}
+
+export function takenBy({ record: call, world }: CallDraft): Error {
+  const holder = world.directory.person(call.assigneeId ?? "");
+  return conflict("taken", `Taken by ${holder.displayName}`, {
+    takenBy: holder,
+  });
+}
+
+function requireHolderOrLead(
+  { record: call, world }: CallDraft,
+  actor: Actor
+): void {
+  if (isWaiting(call))
+    throw conflict("not_accepted", "Accept this call first.");
+  if (call.assigneeId !== actor.userId && !actor.isLead) {
+    throw forbidden(
+      `${world.directory.nameOf(call.assigneeId)} has this call. Only they or a lead can do that.`
+    );
+  }
+}
+
+export function accept(draft: CallDraft, actor: Actor): void {
+  const { record: call, world } = draft;
+  if (isWaiting(call)) {
+    call.routing.pausedMs = Math.max(
+      0,
+      (call.nextDueAt ?? world.now) - world.now
+    );
+    draft.audit.push({
+      action: "accepted",
+      details: { moves: move(draft, "accepted") },
+    });
+  } else if (call.assigneeId === actor.userId) {
+    return;
+  } else if (call.overdue) {
+    const fromName = world.directory.nameOf(call.assigneeId);
+    draft.audit.push({
+      action: "taken_over",
+      details: { moves: move(draft, "forwarded", "accepted"), fromName },
+    });
+  } else {
+    throw takenBy(draft);
+  }
+  changeHands(draft, actor.userId);
+  call.acceptedAt ??= world.now;
+  call.heldSince = world.now;
+  call.routing.named = union(call.routing.named, [actor.userId]);
+  call.routing.passedOn = without(call.routing.passedOn, [actor.userId]);
+  restartCompletionTimer(draft);
+}
+
+/** "Still with it". Help that the holder asked for is not called off. */
+export function keep(draft: CallDraft, actor: Actor): void {
+  const { record: call } = draft;
+  requireHolderOrLead(draft, actor);
+  if (call.overdue) {
+    call.overdue = false;
+    if (call.routing.helpSeekerId === null) call.routing.circles = [];
+  }
+  restartCompletionTimer(draft);
+  draft.audit.push({ action: "kept" });
+}
+
+export function forward(
+  draft: CallDraft,
+  actor: Actor,
+  target: ForwardCall
+): void {
+  const { record: call, world } = draft;
+  const { routing } = call;
+  const { toUserId = null, toRoleId = null } = target;
+  const passingOn = isWaiting(call);
+  if (!passingOn) requireHolderOrLead(draft, actor);
+
+  const toName =
+    world.directory.nameOf(toUserId) ??
+    world.directory.get("roles", toRoleId)?.name ??
+    "";
+  const giverId = passingOn ? actor.userId : call.assigneeId;
+  if (toUserId !== null && toUserId === giverId)
+    throw invalid("toUserId", "Choose someone else to forward it to.");
+  const giverIds = without(union([actor.userId, giverId ?? actor.userId]), [
+    toUserId,
+  ]);
+
+  const moves = passingOn
+    ? move(draft, "accepted", "forwarded")
+    : move(draft, "forwarded");
+  changeHands(draft, toUserId);
+  call.toRoleId = toRoleId;
+  const targets = without(forwardTargets(call, world), giverIds);
+  if (targets.length === 0) {
+    throw toUserId === null
+      ? conflict("no_holder", `Nobody else who is free holds ${toName} now.`)
+      : conflict("not_on_shift", `${toName} is not on shift.`);
+  }
+
+  if (!passingOn) {
+    const firstAtLevel = routing.forwardedAtLevel !== call.escalationLevel;
+    routing.forwardedAtLevel = call.escalationLevel;
+    // Otherwise a call could be passed round for ever without escalating.
+    call.nextDueAt = firstAtLevel
+      ? afterOnePeriod(draft)
+      : world.now + Math.max(1, routing.pausedMs ?? 0);
+  }
+  Object.assign(routing, {
+    named: union(routing.named, targets),
+    passedOn: without(union(routing.passedOn, giverIds), targets),
+    declined: without(routing.declined, targets),
+    receivedBy: [],
+  });
+  draft.audit.push({
+    action: passingOn ? "passed_on" : "forwarded",
+    details: { moves, toUserId, toRoleId, toName },
+  });
+  tell(draft, "forwarded", {
+    again: "everyone",
+    aboutIds: [actor.userId],
+    confirm: true,
+  });
+}
+
+export function handBack(draft: CallDraft, holderId: string): void {
+  const { record: call, world } = draft;
+  const fromName = world.directory.nameOf(holderId);
+  draft.audit.push({
+    action: "handed_back",
+    details: { moves: move(draft, "forwarded"), fromName },
+  });
+  changeHands(draft, null);
+  Object.assign(call.routing, { declined: [], passedOn: [], receivedBy: [] });
+  call.nextDueAt = afterOnePeriod(draft);
+  findSomebody(draft);
+  tell(draft, "handed_back", {
+    again: "everyone",
+    aboutIds: [holderId],
+    confirm: true,
+  });
+}
+
+export function finish(
+  draft: CallDraft,
+  action: string,
+  outcomeCode: string
+): void {
+  const { record: call, world } = draft;
+  const holderId = isWaiting(call) ? null : call.assigneeId;
+  const moves = isWaiting(call)
+    ? move(draft, "accepted", "completed")
+    : move(draft, "completed");
+  changeHands(draft, holderId);
+  Object.assign(call, { outcomeCode, completedAt: world.now, nextDueAt: null });
+  draft.audit.push({ action, details: { moves, outcomeCode } });
+}
+
+export function complete(
+  draft: CallDraft,
+  actor: Actor,
+  outcomeCode: string
+): void {
+  if (!draft.world.settings.outcomeCodes.includes(outcomeCode)) {
+    throw invalid("outcomeCode", "Choose one of this site's outcomes.");
+  }
+  requireHolderOrLead(draft, actor);
+  finish(draft, "completed", outcomeCode);
+}

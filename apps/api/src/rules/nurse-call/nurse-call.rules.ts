@@ -1,0 +1,224 @@
+import {
+  isWaiting,
+  type ForwardCall,
+  type NurseCallDetail,
+  type Priority,
+  type ReasonIcon,
+} from "@nurse-call/models";
+import type { Actor, Decision } from "../decision";
+import { conflict } from "../refusal";
+import type { World } from "../roster";
+import { union, within, without } from "../sets";
+import { audienceOf, forwardTargets } from "./audience.rules";
+import { clearAtBedside, pressAgain } from "./bedside.rules";
+import type { CallDraft, CallRecord } from "./call-record";
+import {
+  afterOnePeriod,
+  escalate,
+  goOverdue,
+  remindHolder,
+} from "./escalation.rules";
+import {
+  accept,
+  complete,
+  forward,
+  handBack,
+  keep,
+  takenBy,
+} from "./holding.rules";
+import {
+  findSomebody,
+  hasHelpers,
+  stopAwaiting,
+  tell,
+  watchUnreceived,
+  widen,
+} from "./paging.rules";
+
+export type CallAction =
+  | { type: "accept" | "escalate" | "decline" | "keep" }
+  | { type: "forward"; target: ForwardCall }
+  | { type: "complete"; outcomeCode: string };
+
+export type CallEvent =
+  | (CallAction & { actor: Actor })
+  | { type: "raise" | "clear" | "due" | "undelivered" | "rosterChanged" }
+  | { type: "press"; priority: Priority; reasonIcon: ReasonIcon }
+  | { type: "received"; userIds: string[] }
+  | { type: "phoneLeft"; userId: string };
+
+function raise(draft: CallDraft): void {
+  const { record: call } = draft;
+  const { priority, reasonIcon, source, raisedBy } = call;
+  draft.audit.push({
+    action: "raised",
+    details: { priority, reasonIcon, source },
+  });
+  call.nextDueAt = afterOnePeriod(draft);
+  if (priority === "emergency") call.routing.helpSeekerId = raisedBy;
+  findSomebody(draft);
+  tell(draft, "raised", { confirm: true });
+  widenForHelpSeeker(draft);
+}
+
+function widenForHelpSeeker(draft: CallDraft): void {
+  const { helpSeekerId } = draft.record.routing;
+  if (helpSeekerId !== null && !hasHelpers(draft))
+    widen(draft, "help_needed", { aboutIds: [helpSeekerId] });
+}
+
+function decline(draft: CallDraft, userId: string): void {
+  const { record: call } = draft;
+  const { routing } = call;
+  if (call.state === "accepted" && call.assigneeId === userId) {
+    throw conflict(
+      "held_by_you",
+      "You have this call. Forward it to someone else."
+    );
+  }
+  if (routing.declined.includes(userId)) return;
+  const wasSounding = routing.sounding.includes(userId);
+  routing.declined = [...routing.declined, userId];
+  draft.audit.push({ action: "declined" });
+  tell(draft, "waiting");
+  if (wasSounding && !hasHelpers(draft))
+    widen(draft, "declined", { aboutIds: routing.declined });
+}
+
+function receive(draft: CallDraft, userIds: string[]): void {
+  const { routing } = draft.record;
+  routing.receivedBy = union(
+    routing.receivedBy,
+    within(userIds, routing.sounding)
+  );
+  if (within(userIds, routing.awaiting).length > 0) stopAwaiting(draft);
+}
+
+function losePhone(draft: CallDraft, userId: string): void {
+  const { routing } = draft.record;
+  if (!isWaiting(draft.record) || !routing.receivedBy.includes(userId)) return;
+  routing.receivedBy = without(routing.receivedBy, [userId]);
+  if (routing.receivedBy.length === 0)
+    widen(draft, "undelivered", { aboutIds: [userId] });
+}
+
+/** Takes the call back from anyone who has gone, and finds it somebody else. */
+function followRoster(draft: CallDraft): void {
+  const { record: call, world } = draft;
+  const { routing, assigneeId } = call;
+
+  if (routing.holder && assigneeId !== null) {
+    const onShift = world.staffing.isOnShift(assigneeId);
+    if (
+      !world.signedIn.has(assigneeId) ||
+      (routing.holder.wasOnShift && !onShift)
+    )
+      return handBack(draft, assigneeId);
+    routing.holder = { ...routing.holder, wasOnShift: onShift };
+    return;
+  }
+
+  const lostTarget =
+    (assigneeId ?? call.toRoleId) !== null &&
+    forwardTargets(call, world).length === 0;
+  if (lostTarget) {
+    Object.assign(call, { assigneeId: null, toRoleId: null });
+    routing.passedOn = [];
+  }
+  const leftWithNobody =
+    !routing.circles.includes("signedIn") &&
+    audienceOf(call, world, "skipBreaks").length === 0;
+  if (lostTarget || leftWithNobody) {
+    draft.audit.push({ action: "rerouted", details: { lostTarget } });
+    findSomebody(draft);
+  }
+}
+
+function passTime(draft: CallDraft): void {
+  const { record: call } = draft;
+  if (isWaiting(call)) escalate(draft, null);
+  else if (call.overdue || call.routing.holder?.reminded) goOverdue(draft);
+  else remindHolder(draft);
+}
+
+function apply(draft: CallDraft, event: CallEvent): void {
+  switch (event.type) {
+    case "raise":
+      return raise(draft);
+    case "accept":
+      return accept(draft, event.actor);
+    case "forward":
+      return forward(draft, event.actor, event.target);
+    case "complete":
+      return complete(draft, event.actor, event.outcomeCode);
+    case "keep":
+      return keep(draft, event.actor);
+    case "decline":
+      return decline(draft, event.actor.userId);
+    case "escalate":
+      return escalate(draft, event.actor.userId);
+    case "press":
+      return pressAgain(draft, event.priority, event.reasonIcon);
+    case "clear":
+      return clearAtBedside(draft);
+    case "due":
+      return passTime(draft);
+    case "undelivered":
+      return widen(draft, "undelivered", {
+        aboutIds: draft.record.routing.awaiting,
+      });
+    case "received":
+      return receive(draft, event.userIds);
+    case "phoneLeft":
+      return losePhone(draft, event.userId);
+    case "rosterChanged":
+      followRoster(draft);
+      tell(draft, "waiting");
+      if (isWaiting(draft.record)) widenForHelpSeeker(draft);
+  }
+}
+
+export function decideCall(
+  call: CallRecord,
+  event: CallEvent,
+  world: World
+): Decision<CallRecord> {
+  const draft: CallDraft = {
+    record: { ...call, routing: { ...call.routing } },
+    audit: [],
+    rounds: [],
+    world,
+  };
+  if (call.state === "completed") {
+    if (!("actor" in event)) return draft;
+    const beatenToIt =
+      event.type === "accept" &&
+      call.assigneeId !== null &&
+      call.assigneeId !== event.actor.userId;
+    throw beatenToIt
+      ? takenBy(draft)
+      : conflict("completed", "This call is already completed.");
+  }
+  apply(draft, event);
+  tell(draft, "waiting");
+  watchUnreceived(draft);
+  return draft;
+}
+
+/** What the call's next deadline would do as the ward stands now. */
+export function foresee(
+  call: CallRecord,
+  world: World
+): NurseCallDetail["next"] {
+  if (call.nextDueAt === null) return null;
+  const { record, rounds } = decideCall(call, { type: "due" }, world);
+  const waitingStep =
+    record.escalationLevel > call.escalationLevel ? "escalation" : "repeat";
+  const heldStep = record.overdue ? "overdue" : "reminder";
+  return {
+    step: isWaiting(call) ? waitingStep : heldStep,
+    reaches: union(...rounds.map((round) => round.audience)).map((id) =>
+      world.directory.person(id)
+    ),
+  };
+}

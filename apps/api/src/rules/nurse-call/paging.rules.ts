@@ -1,0 +1,125 @@
+import { isWaiting, type CallAlertReason } from "@nurse-call/models";
+import { secondsFrom } from "../decision";
+import { union, within, without } from "../sets";
+import { audienceOf, helpersAmong } from "./audience.rules";
+import type { CallDraft, Circle } from "./call-record";
+
+const WIDENING: Circle[] = ["holders", "leads", "ward", "shift", "signedIn"];
+const NOBODY_ROSTERED: Circle[] = ["holders", "leads", "shift", "signedIn"];
+
+interface Telling {
+  /** Who hears it afresh although it is already sounding for them. */
+  again?: readonly string[] | "everyone";
+  aboutIds?: string[];
+  /** Widen unless one of those told acknowledges in time. */
+  confirm?: boolean;
+}
+
+export function addCircles(
+  { record: { routing } }: CallDraft,
+  circles: Circle[]
+): void {
+  routing.circles = union(routing.circles, circles);
+}
+
+function awaitDelivery(
+  { record: call, world }: CallDraft,
+  userIds: string[]
+): void {
+  const { routing } = call;
+  const dueAt = secondsFrom(
+    world.now,
+    world.settings.deliverWithinSec[call.priority]
+  );
+  routing.awaiting = union(routing.awaiting, helpersAmong(userIds, call));
+  // With every circle in play there is nobody left to widen to.
+  const canWiden =
+    routing.awaiting.length > 0 && !routing.circles.includes("signedIn");
+  routing.deliveryDueAt = canWiden
+    ? Math.min(routing.deliveryDueAt ?? Infinity, dueAt)
+    : null;
+}
+
+export function stopAwaiting({ record: { routing } }: CallDraft): void {
+  routing.awaiting = [];
+  routing.deliveryDueAt = null;
+}
+
+/** Brings the sounding up to date with the audience: newcomers are alerted and the rest stop. */
+export function tell(
+  draft: CallDraft,
+  reason: CallAlertReason,
+  telling: Telling = {}
+): void {
+  const { record: call, world } = draft;
+  const { routing } = call;
+  const { again = [], aboutIds, confirm = false } = telling;
+  const audience = audienceOf(call, world);
+  const told =
+    again === "everyone"
+      ? audience
+      : without(audience, without(routing.sounding, again));
+
+  routing.sounding = audience;
+  routing.awaiting = within(routing.awaiting, audience);
+  if (routing.awaiting.length === 0) stopAwaiting(draft);
+  if (isWaiting(call))
+    routing.receivedBy = within(routing.receivedBy, audience);
+  if (told.length === 0) return;
+
+  routing.everAlerted = union(routing.everAlerted, told);
+  draft.rounds.push({ reason, audience: told, aboutIds });
+  if (confirm || routing.deliveryDueAt !== null) awaitDelivery(draft, told);
+}
+
+/** A waiting call that no phone has is always on its way to the next circle. */
+export function watchUnreceived(draft: CallDraft): void {
+  const { routing } = draft.record;
+  if (
+    isWaiting(draft.record) &&
+    routing.receivedBy.length === 0 &&
+    routing.deliveryDueAt === null
+  ) {
+    awaitDelivery(draft, routing.sounding);
+  }
+}
+
+/** Falls back from the holders to the leads and beyond, until somebody not on a break would hear. */
+export function findSomebody(draft: CallDraft): void {
+  for (const circle of NOBODY_ROSTERED) {
+    if (audienceOf(draft.record, draft.world, "skipBreaks").length > 0) return;
+    addCircles(draft, [circle]);
+  }
+}
+
+/** Those who would hear the call now and are not hearing it yet. */
+export function newHelpers({ record: call, world }: CallDraft): string[] {
+  return helpersAmong(
+    without(audienceOf(call, world), call.routing.sounding),
+    call
+  );
+}
+
+type WideningReason = "undelivered" | "declined" | "help_needed" | "overdue";
+
+/** Adds the next circle that holds someone new. With none, whoever turns up next is told. */
+export function widen(
+  draft: CallDraft,
+  why: WideningReason,
+  telling: Telling
+): void {
+  const circles = isWaiting(draft.record) ? WIDENING : WIDENING.slice(1);
+  draft.record.routing.deliveryDueAt = null;
+  for (const circle of circles) {
+    addCircles(draft, [circle]);
+    if (newHelpers(draft).length > 0) {
+      draft.audit.push({ action: "widened", details: { circle, why } });
+      break;
+    }
+  }
+  tell(draft, why, { ...telling, confirm: true });
+}
+
+export function hasHelpers({ record: call }: CallDraft): boolean {
+  return helpersAmong(call.routing.sounding, call).length > 0;
+}

@@ -1,0 +1,91 @@
+import type { Alert, Device, Occupant } from "@nurse-call/models";
+import type { AuditDetails } from "./decision";
+
+/** One round of sounding, with its whole audience in one row. */
+export interface AlertRecord {
+  id: string;
+  siteId: string;
+  kind: Alert["kind"];
+  subjectId: string;
+  reason: Alert["reason"];
+  names: string[];
+  values: Record<string, string>;
+  audience: string[];
+  /** Those for whom it has not ended. Null once it has ended for all. */
+  sounding: string[] | null;
+  createdAt: number;
+}
+
+export interface ReceiptRecord {
+  alertId: string;
+  sessionId: string;
+  userId: string;
+  at: number;
+}
+
+export interface AuditRecord {
+  siteId: string;
+  entityType: string;
+  entityId: string;
+  action: string;
+  actorId: string | null;
+  at: number;
+  details: AuditDetails;
+}
+
+export interface DeadlineRecord {
+  kind: string;
+  subjectId: string;
+  siteId: string;
+  dueAt: number;
+}
+
+export type SessionEnd =
+  "logged_out" | "expired" | "deactivated" | "password_changed";
+
+export interface SessionRecord {
+  id: string;
+  siteId: string;
+  userId: string;
+  tokenHash: string;
+  /** Null once the sign-out ticket has been used. */
+  ticketHash: string | null;
+  createdAt: number;
+  lastSeenAt: number;
+  endedBy: SessionEnd | null;
+}
+
+export interface DeviceRecord extends Omit<Device, "lastHeardAt"> {
+  siteId: string;
+  keyHash: string;
+  lastHeardAt: number | null;
+}
+
+export interface OccupantRecord extends Occupant {
+  siteId: string;
+  /** New for each person in the room, so that nobody sees an earlier one's calls. */
+  stayId: string;
+}
+
+/** A one-time secret that travels in a link. */
+export interface CodeRecord {
+  codeHash: string;
+  purpose: "first_run" | "join" | "pairing";
+  subjectId: string;
+  siteId: string | null;
+  expiresAt: number;
+}
+
+export interface IdempotencyRecord {
+  callerId: string;
+  key: string;
+  fingerprint: string;
+  recordId: string;
+  createdAt: number;
+}
+
+export interface WhereaboutsRecord {
+  userId: string;
+  roomId: string | null;
+  setAt: number;
+}

@@ -1,0 +1,29 @@
+import { sendNotificationTest } from "./delivery.service";
+import { markFaulty } from "./device.service";
+import { changeDuress } from "./duress.lifecycle";
+import { expireNotice } from "./engine/alerting";
+import type { Tx } from "./engine/transaction";
+import { changeCall } from "./nurse-call.lifecycle";
+import { expireIfIdle } from "./session.service";
+import { passShiftTime } from "./shift.lifecycle";
+
+/** What each kind of deadline does. The kinds are stored, so renaming one needs a migration. */
+export const deadlineHandlers: Record<
+  string,
+  (tx: Tx, subjectId: string) => Promise<void>
+> = {
+  "call.step": (tx, id) => changeCall(tx, id, { type: "due" }),
+  "call.delivery": (tx, id) => changeCall(tx, id, { type: "undelivered" }),
+  "duress.step": (tx, id) => changeDuress(tx, id, { type: "due" }),
+  "duress.delivery": (tx, id) => changeDuress(tx, id, { type: "undelivered" }),
+  "duress.responders": (tx, id) =>
+    changeDuress(tx, id, {
+      type: "checkResponders",
+      unreachableSince: (userId) => tx.presence.unreachableSince(userId),
+    }),
+  "shift.step": passShiftTime,
+  "session.expiry": expireIfIdle,
+  "call_point.silence": markFaulty,
+  "notice.expiry": expireNotice,
+  "notification.test": sendNotificationTest,
+};

@@ -1,0 +1,136 @@
+import { alertSchema, type Alert } from "@nurse-call/models";
+import {
+  alertStore,
+  insertReceipts,
+  setSounding,
+  soundingFor,
+  type AlertHead,
+} from "../repositories/alert.repository";
+import { postponeDeadlines } from "../repositories/deadline.repository";
+import { unfinishedCalls } from "../repositories/nurse-call.repository";
+import type { ReceiptRecord } from "../rules/records";
+import { groupBy, without } from "../rules/sets";
+import { changeDuress, presentDuress, requireDuress } from "./duress.lifecycle";
+import { alertFrame, notify, type AlertPayload } from "./engine/alerting";
+import { write, type Context, type Member } from "./engine/context";
+import type { Engine } from "./engine/engine";
+import type { Scope, Tx } from "./engine/transaction";
+import {
+  applyToCall,
+  changeCall,
+  presentCall,
+  requireCall,
+} from "./nurse-call.lifecycle";
+
+const RECONNECT_GRACE_MS = 15_000;
+// Time enough to lock the phone first.
+const NOTIFICATION_TEST_DELAY_MS = 5000;
+
+async function payloadOf(
+  scope: Scope,
+  { kind, subjectId }: AlertHead
+): Promise<AlertPayload> {
+  if (kind === "request")
+    return {
+      request: presentCall(await requireCall(scope, subjectId), scope.world),
+    };
+  if (kind === "duress")
+    return {
+      duress: presentDuress(await requireDuress(scope, subjectId), scope.world),
+    };
+  return {};
+}
+
+/** What should be sounding for a person now, each with its record as it stands. */
+export async function alertsSoundingFor(
+  engine: Engine,
+  { siteId, userId }: Member
+): Promise<Alert[]> {
+  const heads = await soundingFor(engine.db, siteId, userId);
+  if (heads.length === 0) return [];
+  const scope = await engine.read(siteId);
+  const alerts: Alert[] = [];
+  for (const head of heads)
+    alerts.push(
+      alertSchema.parse(alertFrame(head, await payloadOf(scope, head)))
+    );
+  return alerts;
+}
+
+/** Stores a batch of acknowledgements. One from someone who was not alerted is ignored. */
+export function recordReceipts(
+  engine: Engine,
+  siteId: string,
+  receipts: ReceiptRecord[]
+): Promise<void> {
+  return engine.transact(siteId, async (tx) => {
+    for (const [alertId, claimed] of groupBy(
+      receipts,
+      (receipt) => receipt.alertId
+    )) {
+      const alert = await alertStore.find(tx.db, siteId, alertId);
+      if (!alert) continue;
+      const audience = new Set(alert.audience);
+      const genuine = claimed.filter(({ userId }) => audience.has(userId));
+      await insertReceipts(tx.db, genuine);
+
+      const sounding = new Set(alert.sounding);
+      const userIds = genuine
+        .map(({ userId }) => userId)
+        .filter((id) => alert.kind === "duress" || sounding.has(id));
+      if (userIds.length === 0) continue;
+      if (alert.kind === "request")
+        await changeCall(tx, alert.subjectId, { type: "received", userIds });
+      else if (alert.kind === "duress")
+        await changeDuress(tx, alert.subjectId, { type: "received", userIds });
+      else await setSounding(tx.db, alertId, without([...sounding], userIds));
+    }
+  });
+}
+
+/** A phone said that it is about to stop listening, so the calls that only it had move on. */
+export function releaseCallsOf(
+  engine: Engine,
+  { siteId, userId }: Member
+): Promise<void> {
+  return engine.transact(siteId, async (tx) => {
+    if (tx.presence.unreachableSince(userId) === null) return;
+    for (const call of await unfinishedCalls(tx.db, siteId)) {
+      if (call.routing.receivedBy.includes(userId))
+        await applyToCall(tx, call, { type: "phoneLeft", userId });
+    }
+  });
+}
+
+/** After a start, silence from a phone means only that it has not reconnected yet. */
+export function allowTimeToReconnect(engine: Engine): Promise<void> {
+  return postponeDeadlines(
+    engine.db,
+    ["call.delivery", "duress.delivery", "call_point.silence"],
+    engine.clock.now() + RECONNECT_GRACE_MS
+  );
+}
+
+export function requestNotificationTest(context: Context) {
+  const { userId } = context.caller;
+  return write(
+    context,
+    (tx) => {
+      tx.setDeadline(
+        "notification.test",
+        userId,
+        tx.now + NOTIFICATION_TEST_DELAY_MS
+      );
+      tx.audit("user", userId, "notification_tested");
+      return Promise.resolve(userId);
+    },
+    ({ now }) => ({ dueAt: now + NOTIFICATION_TEST_DELAY_MS })
+  );
+}
+
+export function sendNotificationTest(tx: Tx, userId: string): Promise<void> {
+  return notify(tx, userId, {
+    reason: "notification_test",
+    audience: [userId],
+  });
+}

@@ -1,0 +1,195 @@
+import {
+  WHEREABOUTS_MINUTES,
+  type DuressPlace,
+  type RaiseDuress,
+} from "@nurse-call/models";
+import { randomUUID } from "node:crypto";
+import {
+  findWhereabouts,
+  saveWhereabouts,
+  unfinishedDuress,
+} from "../repositories/duress.repository";
+import { roomsAttendedBy } from "../repositories/nurse-call.repository";
+import {
+  isPrivate,
+  unraisedDuress,
+  type DuressLocation,
+} from "../rules/duress/duress-record";
+import type { DuressAction } from "../rules/duress/duress.rules";
+import {
+  chosenLocation,
+  likelyLocation,
+  type Sighting,
+} from "../rules/duress/location.rules";
+import { found, notFound } from "../rules/refusal";
+import { alertRoundsOf, timelineOf } from "./audit.service";
+import {
+  applyToDuress,
+  presentDuress,
+  requireDuress,
+} from "./duress.lifecycle";
+import { isSupervisor, read, write, type Context } from "./engine/context";
+import type { Scope, Tx } from "./engine/transaction";
+
+const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * 60_000;
+
+async function checkedIn(
+  { db, now }: Scope,
+  userId: string
+): Promise<Sighting | null> {
+  const { roomId = null, setAt = 0 } =
+    (await findWhereabouts(db, userId)) ?? {};
+  return roomId !== null && now < setAt + WHEREABOUTS_MS
+    ? { kind: "checked_in", roomId, at: setAt }
+    : null;
+}
+
+/** A room that we do not know never holds up a call for help. */
+async function locate(
+  tx: Tx,
+  userId: string,
+  place: DuressPlace
+): Promise<DuressLocation> {
+  const chosen = chosenLocation(userId, place, tx.world);
+  if (chosen) return chosen;
+  const checkIn = await checkedIn(tx, userId);
+  const attending = (await roomsAttendedBy(tx.db, userId)).flatMap(
+    ({ roomId, heldSince }): Sighting[] =>
+      roomId === null ? [] : [{ kind: "attending_call", roomId, at: heldSince }]
+  );
+  return likelyLocation(
+    userId,
+    checkIn ? [checkIn, ...attending] : attending,
+    tx.world
+  );
+}
+
+async function answerWithEvent(scope: Scope, id: string) {
+  return presentDuress(await requireDuress(scope, id), scope.world);
+}
+
+export function raiseDuress(
+  context: Context,
+  input: RaiseDuress,
+  isTest = false
+) {
+  const { userId } = context.caller;
+  const holdSec = input.holdSec ?? 0;
+  return write(
+    { ...context, tappedAt: input.tappedAt },
+    async (tx) => {
+      const location = await locate(tx, userId, input);
+      const current = (await unfinishedDuress(tx.db, tx.siteId, userId)).find(
+        (event) => event.isTest === isTest
+      );
+      if (current)
+        return (
+          await applyToDuress(tx, current, { type: "press", holdSec, location })
+        ).id;
+      const event = unraisedDuress(
+        {
+          ...location,
+          id: randomUUID(),
+          siteId: tx.siteId,
+          raisedBy: userId,
+          isTest,
+        },
+        tx.now
+      );
+      return (await applyToDuress(tx, event, { type: "raise", holdSec })).id;
+    },
+    answerWithEvent
+  );
+}
+
+function act(context: Context, id: string, actionIn: (tx: Tx) => DuressAction) {
+  const { caller } = context;
+  return write(
+    context,
+    async (tx) => {
+      const event = await requireDuress(tx, id);
+      if (isPrivate(event) && event.raisedBy !== caller.userId)
+        throw notFound("duress alert");
+      await applyToDuress(tx, event, { ...actionIn(tx), actor: caller });
+      return id;
+    },
+    answerWithEvent
+  );
+}
+
+export function actOnDuress(
+  context: Context,
+  id: string,
+  action: DuressAction
+) {
+  return act(context, id, () => action);
+}
+
+export function relocateDuress(
+  context: Context,
+  id: string,
+  place: DuressPlace
+) {
+  return act(context, id, (tx) => ({
+    type: "relocate",
+    location: found(
+      chosenLocation(context.caller.userId, place, tx.world),
+      "room"
+    ),
+  }));
+}
+
+export async function listDuress(context: Context) {
+  const { db, siteId, world } = await read(context);
+  return (await unfinishedDuress(db, siteId))
+    .filter(
+      (event) =>
+        !event.isTest &&
+        (!isPrivate(event) || event.raisedBy === context.caller.userId)
+    )
+    .map((event) => presentDuress(event, world));
+}
+
+export async function describeDuress(context: Context, id: string) {
+  const { caller } = context;
+  const scope = await read(context);
+  const event = await requireDuress(scope, id);
+  if (
+    isPrivate(event) &&
+    event.raisedBy !== caller.userId &&
+    !isSupervisor(caller)
+  )
+    throw notFound("duress alert");
+  return {
+    ...presentDuress(event, scope.world),
+    timeline: await timelineOf(scope, id),
+    alerts: await alertRoundsOf(scope, id),
+  };
+}
+
+async function answerWithWhereabouts(scope: Scope, userId: string) {
+  const checkIn = await checkedIn(scope, userId);
+  return {
+    roomId: checkIn?.roomId ?? null,
+    expiresAt: checkIn && checkIn.at + WHEREABOUTS_MS,
+  };
+}
+
+export async function getWhereabouts(context: Context) {
+  return answerWithWhereabouts(await read(context), context.caller.userId);
+}
+
+/** Not audited: it would be a log of where staff go, and only a duress event needs it. */
+export function setWhereabouts(context: Context, roomId: string | null) {
+  const { userId } = context.caller;
+  return write(
+    context,
+    async (tx) => {
+      if (roomId !== null)
+        found(tx.world.directory.get("rooms", roomId), "room");
+      await saveWhereabouts(tx.db, { userId, roomId, setAt: tx.now });
+      return userId;
+    },
+    answerWithWhereabouts
+  );
+}

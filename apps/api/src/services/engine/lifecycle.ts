@@ -1,0 +1,102 @@
+import { isDeepStrictEqual } from "node:util";
+import type { RecordStore } from "../../repositories/record-store";
+import type { Deadlines, Decision, Round } from "../../rules/decision";
+import type { World } from "../../rules/roster";
+import { union, within, without } from "../../rules/sets";
+import {
+  endRounds,
+  finalRounds,
+  firstNames,
+  startRound,
+  type AlertPayload,
+} from "./alerting";
+import type { Tx } from "./transaction";
+
+interface Alarming {
+  id: string;
+  /** 0 until it is first stored. */
+  version: number;
+  routing: { sounding: string[] };
+}
+
+/** What the engine needs to know of something that sounds until it is dealt with. */
+interface Lifecycle<Subject, Event> {
+  entityType: string;
+  alertKind: "request" | "duress";
+  store: RecordStore<Subject>;
+  decide: (record: Subject, event: Event, world: World) => Decision<Subject>;
+  deadlinesOf: (record: Subject) => Deadlines;
+  payloadOf: (record: Subject, world: World) => AlertPayload;
+  /** The silent update, to those whose screens show the record. */
+  announce: (tx: Tx, before: Subject, after: Subject, rounds: Round[]) => void;
+}
+
+/** Makes the one function that applies a lifecycle's decisions: record, audit, alerts and deadlines. */
+export function applier<Subject extends Alarming, Event>(
+  lifecycle: Lifecycle<Subject, Event>
+) {
+  const {
+    entityType,
+    alertKind,
+    store,
+    decide,
+    deadlinesOf,
+    payloadOf,
+    announce,
+  } = lifecycle;
+
+  return async (tx: Tx, before: Subject, event: Event): Promise<Subject> => {
+    const { world } = tx;
+    const decision = decide(before, event, world);
+    const isUnchanged =
+      decision.audit.length === 0 &&
+      decision.rounds.length === 0 &&
+      isDeepStrictEqual(decision.record, before);
+    if (isUnchanged) return before;
+
+    const after = { ...decision.record, version: before.version + 1 };
+    await (before.version === 0
+      ? store.insert(tx.db, after)
+      : store.update(tx.db, before, after));
+    tx.moveDeadlines(after.id, deadlinesOf(before), deadlinesOf(after));
+    for (const { action, details } of decision.audit)
+      tx.audit(entityType, after.id, action, details);
+
+    const rounds = finalRounds(decision.rounds, after.routing.sounding);
+    const wasSounding = before.routing.sounding;
+    if (wasSounding.length > 0) {
+      const superseded = within(
+        wasSounding,
+        union(...rounds.map((round) => round.audience))
+      );
+      await endRounds(tx, after.id, [
+        ...without(wasSounding, after.routing.sounding),
+        ...superseded,
+      ]);
+    }
+    for (const round of rounds) {
+      const alertId = await startRound(
+        tx,
+        alertKind,
+        after.id,
+        round,
+        payloadOf(after, world)
+      );
+      const { reason, audience } = round;
+      tx.audit(
+        entityType,
+        after.id,
+        "alerted",
+        {
+          alertId,
+          reason,
+          count: audience.length,
+          names: firstNames(tx, audience),
+        },
+        null
+      );
+    }
+    announce(tx, before, after, rounds);
+    return after;
+  };
+}
