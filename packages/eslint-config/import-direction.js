@@ -37,8 +37,8 @@ const API_LAYERS = {
   },
   routes: { uses: ["controllers", "lib"], types: ["services"] },
   controllers: { uses: ["services", "lib"] },
-  realtime: { uses: ["services", "lib"], types: ["db"] },
-  scheduler: { uses: ["services", "lib"] },
+  realtime: { uses: ["services", "lib"], types: ["rules", "db"] },
+  scheduler: { uses: ["services", "lib"], types: ["rules"] },
   services: { uses: ["rules", "repositories", "lib"], types: ["db"] },
   repositories: { uses: ["db", "lib"], types: ["rules"] },
   db: { uses: ["lib"], types: ["rules"] },
@@ -46,8 +46,8 @@ const API_LAYERS = {
   rules: { uses: [] },
 };
 
-/** How any layer says no to a caller. */
-const SHARED_MODULE = "rules/refusal";
+/** Open to every layer: how to say no to a caller, and set arithmetic. */
+const SHARED_MODULES = "rules/(refusal|sets)";
 
 function restrict(files, patterns) {
   return {
@@ -77,7 +77,7 @@ function layerConfig([layer, { uses, types = [] }]) {
   const closed = Object.keys(API_LAYERS)
     .filter((other) => other !== layer && !uses.includes(other))
     .map((other) => ({
-      regex: `^(\\.\\./)+(?!${SHARED_MODULE}$)${other}(/|$)`,
+      regex: `^(\\.\\./)+(?!${SHARED_MODULES}$)${other}(/|$)`,
       allowTypeImports: types.includes(other),
       message: `${layer} may not import ${other}.`,
     }));
