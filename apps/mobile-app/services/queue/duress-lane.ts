@@ -100,7 +100,8 @@ async function raise(press: Press): Promise<void> {
 
 async function cancel(press: Press): Promise<void> {
   // With no answer to the raise, only the server knows whether it arrived.
-  const eventId = press.eventId ?? (await fetchOwnEvent())?.id;
+  const eventId =
+    press.eventId ?? (lane.getState().event ?? (await fetchOwnEvent()))?.id;
   if (!eventId || !current(press)) return update(press, null);
   try {
     cancelPosted = true;
@@ -144,7 +145,8 @@ function mustWait(step: Step, press: Press): boolean {
   // Raises may overlap, since they share a key, but one must not join an event that is being cancelled.
   if (step === "raise") return cancelPosted;
   // A cancel cannot ask whether the raise arrived while the raise is still on its way.
-  return inFlight[step] > 0 || (!press.eventId && inFlight.raise > 0);
+  const arrived = press.eventId !== null || lane.getState().event !== null;
+  return inFlight[step] > 0 || (!arrived && inFlight.raise > 0);
 }
 
 async function attempt(press: Press): Promise<void> {
