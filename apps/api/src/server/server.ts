@@ -72,6 +72,11 @@ export async function startServer(
 
   const app = new Hono<AppEnv>()
     .route("/", apiRoutes)
+    .get("/health", (http) =>
+      scheduler.isHealthy
+        ? http.json({ status: "ok" })
+        : http.json({ status: "failing" }, 503)
+    )
     .onError(answerError)
     .notFound(answerUnknownPath);
   if (options.webRoot) app.route("/", webApps(options.webRoot));
