@@ -11,3 +11,4 @@ export * from "./site.schema";
 export * from "./socket.schema";
 export * from "./shift-times";
 export * from "./wall.schema";
+export * from "./report.schema";

@@ -6,9 +6,11 @@ import { directoryRoutes } from "./directory.routes";
 import { duressRoutes } from "./duress.routes";
 import { nurseCallRoutes } from "./nurse-call.routes";
 import { shiftAssignmentRoutes } from "./shift-assignment.routes";
+import { wallRoutes } from "./wall.routes";
 
 export const apiRoutes = new Hono<AppEnv>()
   .route("/", authRoutes)
+  .route("/", wallRoutes)
   .route("/", directoryRoutes)
   .route("/", shiftAssignmentRoutes)
   .route("/", nurseCallRoutes)

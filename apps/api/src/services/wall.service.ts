@@ -31,6 +31,15 @@ export async function describeWall(
   const duress = (await unfinishedDuress(db, siteId)).filter(
     (event) => !isPrivate(event)
   );
+  const uncovered = directory
+    .all("rooms")
+    .filter(
+      (room) =>
+        room.active &&
+        world.staffing
+          .holders({ roomId: room.id }, "skipBreaks")
+          .every((id) => scope.presence.unreachableSince(id) !== null)
+    );
 
   return {
     title: ward?.name ?? directory.site.name,
@@ -42,9 +51,6 @@ export async function describeWall(
       ...event,
       place: publicPlaceOf(event, directory),
     })),
-    uncovered: roomCodesByWard(
-      uncoveredRooms(scope).filter(belongs),
-      directory
-    ),
+    uncovered: roomCodesByWard(uncovered.filter(belongs), directory),
   };
 }

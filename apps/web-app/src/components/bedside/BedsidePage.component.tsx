@@ -1,0 +1,56 @@
+import { WifiHighIcon } from "@phosphor-icons/react";
+import { useTranslation } from "react-i18next";
+import { useWakeLock } from "../../lib/useWakeLock";
+import { useBedside } from "../../services/bedside/useBedside";
+import { Button } from "../basic/Button.component";
+import { FullPageNotice } from "../basic/FullPageNotice.component";
+import { CallButtons } from "./CallButtons.component";
+import { StatusPanel } from "./StatusPanel.component";
+
+export function BedsidePage({ deviceKey }: { deviceKey: string }) {
+  const { t } = useTranslation();
+  const {
+    connection,
+    roomCode,
+    call,
+    status,
+    press,
+    clear,
+    canClear,
+    clearFailed,
+  } = useBedside(deviceKey);
+  useWakeLock();
+
+  if (connection === "revoked") return <FullPageNotice notice="revoked" />;
+  if (roomCode === null) return <FullPageNotice notice="noRoom" />;
+
+  return (
+    <main className="flex min-h-dvh flex-col gap-2.5 p-3 md:gap-4 md:p-6">
+      <title>{t("bedside.title")}</title>
+      <header className="flex items-center justify-between gap-3 px-1">
+        <h1 className="font-title text-2xl font-black md:text-3xl">
+          {roomCode ? t("room", { code: roomCode }) : t("bedside.title")}
+        </h1>
+        {connection === "live" && (
+          <p className="flex items-center gap-2 text-lg text-accent-text md:text-xl">
+            <WifiHighIcon aria-hidden weight="bold" className="size-6" />
+            {t("bedside.connected")}
+          </p>
+        )}
+      </header>
+      <StatusPanel status={status} attendingName={call?.attendingName ?? ""}>
+        {canClear && (
+          <Button onClick={clear}>
+            {t("bedside.clear")}
+            {clearFailed && (
+              <span role="alert" className="block text-base text-danger-text">
+                {t("bedside.clearFailed")}
+              </span>
+            )}
+          </Button>
+        )}
+      </StatusPanel>
+      <CallButtons asked={call?.reasonIcons ?? []} onPress={press} />
+    </main>
+  );
+}

@@ -1,0 +1,72 @@
+import { PRIORITY_OF_REASON, type ReasonIcon } from "@nurse-call/models";
+import { BellRingingIcon, CheckCircleIcon } from "@phosphor-icons/react";
+import { useTranslation } from "react-i18next";
+import { REASON_GLYPHS } from "../../lib/looks";
+
+const NAMED_NEEDS = [
+  "fall",
+  "breathing",
+  "pain",
+  "iv",
+  "toilet",
+  "medication",
+  "drink",
+  "comfort",
+] as const;
+
+interface Props {
+  asked: readonly ReasonIcon[];
+  onPress: (reason: ReasonIcon) => void;
+}
+
+function AskedMark() {
+  const { t } = useTranslation();
+  return (
+    <CheckCircleIcon
+      role="img"
+      aria-label={t("bedside.asked")}
+      weight="fill"
+      className="absolute top-1.5 right-1.5 size-7 md:top-3 md:right-3 md:size-10"
+    />
+  );
+}
+
+export function CallButtons({ asked, onPress }: Props) {
+  const { t } = useTranslation();
+  return (
+    <div className="grid flex-1 auto-rows-fr grid-cols-2 gap-2.5 md:gap-4 landscape:grid-cols-4">
+      <button
+        type="button"
+        onClick={() => onPress("other")}
+        className="relative col-span-full flex items-center justify-center gap-4 rounded-sheet bg-accent p-3 font-title text-3xl font-black text-on-accent md:text-6xl"
+      >
+        <BellRingingIcon
+          aria-hidden
+          weight="fill"
+          className="size-12 shrink-0 md:size-24"
+        />
+        {t("bedside.callNurse")}
+        {asked.includes("other") && <AskedMark />}
+      </button>
+      {NAMED_NEEDS.map((reason) => {
+        const Glyph = REASON_GLYPHS[reason];
+        const isAsked = asked.includes(reason);
+        return (
+          <button
+            key={reason}
+            type="button"
+            data-alarm={PRIORITY_OF_REASON[reason]}
+            onClick={() => onPress(reason)}
+            className={`relative flex flex-col items-center justify-center gap-0.5 rounded-sheet border-2 p-1 text-xl font-bold md:gap-1 md:text-3xl ${isAsked ? "border-ink bg-tint" : "border-line bg-card"}`}
+          >
+            <span className="rounded-full bg-alarm p-2 text-on-alarm md:p-3.5">
+              <Glyph aria-hidden weight="bold" className="size-9 md:size-16" />
+            </span>
+            {t(`reason.${reason}`)}
+            {isAsked && <AskedMark />}
+          </button>
+        );
+      })}
+    </div>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  CheckCircleIcon,
+  HandTapIcon,
+  HourglassIcon,
+  PersonSimpleRunIcon,
+  WarningIcon,
+  WifiSlashIcon,
+  type Icon,
+} from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { BedsideStatusName } from "../../services/bedside/bedside-status";
+
+const CALM = "bg-card";
+const GOOD = "bg-tint";
+const DOUBT = "bg-warning-tint text-warning-text";
+const BAD = "bg-alarm text-on-alarm";
+
+const LOOKS: Record<BedsideStatusName, [Icon, string]> = {
+  idle: [HandTapIcon, CALM],
+  connecting: [HourglassIcon, CALM],
+  sending: [HourglassIcon, CALM],
+  cleared: [CheckCircleIcon, CALM],
+  delivered: [CheckCircleIcon, GOOD],
+  clearNoted: [CheckCircleIcon, GOOD],
+  attending: [PersonSimpleRunIcon, "bg-accent text-on-accent"],
+  undelivered: [HourglassIcon, DOUBT],
+  offline: [WifiSlashIcon, BAD],
+  offlineAfterCall: [WifiSlashIcon, BAD],
+  unsent: [WifiSlashIcon, BAD],
+  refused: [WarningIcon, BAD],
+};
+
+interface Props {
+  status: BedsideStatusName;
+  attendingName: string;
+  children: ReactNode;
+}
+
+/** As tall when idle as when busy, so that the buttons below stay under the finger. */
+export function StatusPanel({ status, attendingName, children }: Props) {
+  const { t } = useTranslation();
+  const [Glyph, colours] = LOOKS[status];
+  return (
+    <section
+      data-alarm="emergency"
+      className={`flex min-h-56 shrink-0 flex-col justify-center gap-3 rounded-sheet p-4 md:min-h-64 md:px-8 md:landscape:min-h-44 md:landscape:flex-row md:landscape:items-center md:landscape:gap-6 ${colours}`}
+    >
+      <div
+        role="status"
+        className="flex items-center gap-3 md:gap-6 md:landscape:flex-1"
+      >
+        <Glyph
+          aria-hidden
+          weight="fill"
+          className="size-12 shrink-0 md:size-24"
+        />
+        <div className="min-w-0 space-y-1">
+          <h2 className="font-title text-[1.75rem]/tight font-black wrap-anywhere md:text-5xl/tight">
+            {t(`bedside.status.${status}.title`, { name: attendingName })}
+          </h2>
+          <p className="text-lg/snug md:text-2xl/snug">
+            {t(`bedside.status.${status}.body`)}
+          </p>
+        </div>
+      </div>
+      {children}
+    </section>
+  );
+}

@@ -1,0 +1,56 @@
+import type { WallDuress } from "@nurse-call/models";
+import { ShieldWarningIcon } from "@phosphor-icons/react";
+import { useTranslation } from "react-i18next";
+import { formatAge } from "./wall-times";
+
+const MOST_BANDS = 3;
+
+export function DuressBands({
+  events,
+  now,
+}: {
+  events: WallDuress[];
+  now: number;
+}) {
+  const { t } = useTranslation();
+  if (events.length === 0) return null;
+  return (
+    <section
+      role="alert"
+      data-alarm="duress"
+      className="rounded-sheet border-[0.15em] border-ink bg-alarm px-[0.6em] py-[0.3em] font-bold text-on-alarm"
+    >
+      {events.slice(0, MOST_BANDS).map((event) => (
+        <p
+          key={event.id}
+          className="flex items-center gap-x-[0.6em] portrait:flex-wrap"
+        >
+          <ShieldWarningIcon
+            aria-hidden
+            weight="fill"
+            size="1.8em"
+            className="shrink-0"
+          />
+          <span className="font-title text-[1.6em] font-black uppercase">
+            {t("wall.duress")}
+          </span>
+          <span className="grow truncate font-title text-[1.6em] font-black">
+            {event.place ?? t("wall.placeOnPhone")}
+          </span>
+          <span className="shrink-0">
+            {t(
+              event.state === "active"
+                ? "wall.duressActive"
+                : "wall.duressResponding"
+            )}
+            {" · "}
+            {formatAge(event.createdAt, now)}
+          </span>
+        </p>
+      ))}
+      {events.length > MOST_BANDS && (
+        <p>{t("wall.moreDuress", { count: events.length - MOST_BANDS })}</p>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Wall } from "@nurse-call/models";
+import { WifiSlashIcon } from "@phosphor-icons/react";
+import { useTranslation } from "react-i18next";
+import { formatClock } from "./wall-times";
+
+/** Takes the place of the calls, and in no priority's colour: old tiles would be read as true. */
+export function StaleCover({ wall }: { wall: Wall | undefined }) {
+  const { t } = useTranslation();
+  const lastCalls =
+    wall?.calls.map((call) => call.roomCode ?? call.locationText) ?? [];
+  const lastPlaces = [
+    ...(wall?.duress.map((event) =>
+      [t("wall.duress"), event.place].join(" ")
+    ) ?? []),
+    ...lastCalls,
+  ];
+  return (
+    <div className="flex min-h-0 flex-1 rounded-sheet bg-[repeating-linear-gradient(-45deg,var(--ink)_0_1em,var(--page)_1em_2em)] p-[1em]">
+      <div
+        role="alert"
+        className="flex min-w-0 flex-1 flex-col items-center justify-center gap-[0.5em] rounded-card bg-ink p-[1em] text-center text-page"
+      >
+        <WifiSlashIcon aria-hidden weight="bold" size="5em" />
+        <h2 className="font-title text-[2.2em]/tight font-black">
+          {t("wall.stale")}
+        </h2>
+        <p className="text-[1.1em]">
+          {wall
+            ? t("wall.staleSince", {
+                time: formatClock(wall.serverTime, wall.timeZone),
+              })
+            : t("wall.neverLive")}
+        </p>
+        {lastPlaces.length > 0 && (
+          <p className="line-clamp-3 text-[1.1em] font-bold">
+            {t("wall.lastKnown", { places: lastPlaces.join(", ") })}
+          </p>
+        )}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,139 @@
+export const en = {
+  retry: "Try again",
+  room: "Room {{code}}",
+  priority: {
+    emergency: "Emergency",
+    urgent: "Urgent",
+    assistance: "Assistance",
+    routine: "Routine",
+  },
+  reason: {
+    toilet: "Toilet",
+    pain: "Pain",
+    medication: "Medication",
+    drink: "Drink",
+    fall: "Fall",
+    iv: "IV drip",
+    breathing: "Breathing",
+    comfort: "Comfort",
+    other: "Other",
+  },
+  page: {
+    connecting: { title: "Connecting", body: "This takes a moment." },
+    unpaired: {
+      title: "This screen is not set up",
+      body: "It cannot call anyone yet. Ask a member of staff for its link or QR code.",
+    },
+    revoked: {
+      title: "This screen has been switched off",
+      body: "It cannot send or show calls. Ask a member of staff for a new link or QR code.",
+    },
+    spentLink: {
+      title: "This link no longer works",
+      body: "A link works once, and only for a short time. Ask a member of staff for a new one.",
+    },
+    unreachable: {
+      title: "Not connected",
+      body: "Check the Wi-Fi, then try again.",
+    },
+    noRoom: {
+      title: "This link has no room",
+      body: "It was made for a wired system. Ask a member of staff for this room's own link.",
+    },
+    broken: {
+      title: "This screen has stopped working",
+      body: "Try again. If you need help now, use the call bell or call out.",
+    },
+    keepPairing: "Keep using this screen as it was",
+  },
+  bedside: {
+    title: "Nurse call",
+    connected: "Connected",
+    callNurse: "Call a nurse",
+    asked: "You asked for this",
+    clear: "I no longer need help",
+    clearFailed: "That did not go through. Your call is still on.",
+    status: {
+      idle: {
+        title: "What do you need?",
+        body: "Touch a button to call a nurse.",
+      },
+      connecting: {
+        title: "Connecting",
+        body: "You can already touch a button.",
+      },
+      offline: {
+        title: "Not connected",
+        body: "This screen cannot reach the nurses. Use the call bell, or call out for help.",
+      },
+      offlineAfterCall: {
+        title: "Not connected",
+        body: "Your call was sent before the connection was lost. If nobody comes, use the call bell or call out.",
+      },
+      sending: { title: "Sending your call", body: "This takes a moment." },
+      unsent: {
+        title: "Your call has not been sent",
+        body: "We keep trying. Use the call bell, or call out for help.",
+      },
+      refused: {
+        title: "Your call has not been sent",
+        body: "Use the call bell, or call out for help.",
+      },
+      undelivered: {
+        title: "Your call was sent",
+        body: "Nobody has received it yet. If it cannot wait, use the call bell or call out.",
+      },
+      delivered: {
+        title: "Your call was sent",
+        body: "It has reached a nurse's phone.",
+      },
+      attending: {
+        title: "{{name}} is on the way",
+        body: "Touch a button if you need anything else.",
+      },
+      clearNoted: {
+        title: "Someone will still check on you",
+        body: "Only a member of staff can end this kind of call.",
+      },
+      cleared: {
+        title: "Your call was cancelled",
+        body: "Touch a button if you need help again.",
+      },
+    },
+  },
+  wall: {
+    title: "Wall board",
+    live: "Live",
+    summary: "{{waiting}} waiting · {{taken}} taken",
+    calm: "No calls waiting",
+    calls: "Calls",
+    unknownPlace: "Location unknown",
+    justNow: "Just now",
+    minutes: "{{minutes}} min",
+    hours: "{{hours}} h {{minutes}} min",
+    waiting: "Waiting",
+    forwarded: "Passed to {{name}}",
+    taken: "{{name}} has it",
+    overdue: "Overdue: {{name}}",
+    undelivered: "Nobody has received this",
+    level: "Level {{level}}",
+    more: "{{count}} more",
+    duress: "Duress",
+    placeOnPhone: "Check your phone",
+    duressActive: "Nobody is responding yet",
+    duressResponding: "Help is on the way",
+    moreDuress_other: "Duress in {{count}} more places. Check your phone.",
+    moreDuress_one: "Duress in 1 more place. Check your phone.",
+    uncovered_one: "1 room is not covered",
+    uncovered_other: "{{count}} rooms are not covered",
+    stale: "Not live. Calls are not showing here.",
+    staleSince:
+      "The connection was lost at {{time}}. Use your phone and check the rooms.",
+    lastKnown: "Unfinished at that time: {{places}}",
+    neverLive:
+      "The server cannot be reached. Use your phone and check the rooms.",
+    soundOff: "Sound is off. Tap to turn it on.",
+    hush: "Quiet for {{minutes}} min",
+    hushed: "Quiet for now",
+  },
+} as const;
