@@ -1,3 +1,7 @@
+import { BedIcon } from "phosphor-react-native/src/icons/Bed";
+import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
+import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
+import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import type { User } from "@nurse-call/models";
 import type { Href } from "expo-router";
@@ -8,6 +12,11 @@ import {
   ReadinessWarnings,
   StayOpenNote,
 } from "@/components/advanced/readiness/ReadinessCard.component";
+import { isLeadOrAdmin } from "@/lib/access";
+import {
+  useOpenCount,
+  useSiteOpenCount,
+} from "@/services/requests/useOpenCount";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -19,6 +28,21 @@ export interface HomeTile {
 
 /** In the order shown. */
 export const homeTiles: HomeTile[] = [
+  {
+    label: "requests.title",
+    icon: BellRingingIcon,
+    href: "/requests",
+    useBadge: useOpenCount,
+  },
+  { label: "requests.raise.title", icon: PlusCircleIcon, href: "/raise" },
+  { label: "requests.rooms.title", icon: BedIcon, href: "/rooms" },
+  {
+    label: "requests.board.title",
+    icon: KanbanIcon,
+    href: "/board",
+    useBadge: useSiteOpenCount,
+    visibleTo: isLeadOrAdmin,
+  },
   { label: "shell.settings.title", icon: GearSixIcon, href: "/settings" },
 ];
 

@@ -42,7 +42,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-page">
       <View
-        className={`min-h-[72px] flex-row flex-wrap items-center gap-x-2 py-3 ${column}`}
+        className={`min-h-[72px] flex-row flex-wrap content-center items-center gap-x-2 py-3 ${column}`}
       >
         <View className="max-w-full grow flex-row items-center gap-1">
           {back !== false && (

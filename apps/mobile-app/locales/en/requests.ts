@@ -71,6 +71,7 @@ export const requests = {
       overdue: "Alerts the leads in",
     },
     reaches: "Will reach {{names}}",
+    you: "you",
     reachesNobody: "Nobody is there to reach",
     andMore: "{{names}} and {{count}} more",
     prior: "Prior calls in 24 hours",

@@ -1,9 +1,9 @@
-import type { Occupant, OccupantChange } from "@nurse-call/models";
+import type { NurseCall, Occupant, OccupantChange } from "@nurse-call/models";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
 
-const queryKey = ["directory", "occupants"];
+const queryKey = ["ward", "occupants"];
 
 export function useOccupants() {
   return useQuery({
@@ -13,11 +13,8 @@ export function useOccupants() {
   });
 }
 
-async function refresh() {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey }),
-    queryClient.invalidateQueries({ queryKey: ["requests", "detail"] }),
-  ]);
+function refresh() {
+  return queryClient.invalidateQueries({ queryKey });
 }
 
 export function useSaveOccupant(roomId: string) {
@@ -34,4 +31,16 @@ export function useDischarge(roomId: string) {
       unwrap(api.rooms[":id"].discharge.$post({ param: { id: roomId } })),
     onSuccess: refresh,
   });
+}
+
+/** A call keeps the patient's details as they were when it was raised. While it is open, newer ones are shown. */
+export function usePatientOf(
+  call: NurseCall
+): Pick<Occupant, "patientLabel" | "riskFlags"> {
+  const current = useOccupants().data?.find(
+    ({ roomId }) => roomId === call.roomId
+  );
+  const samePerson =
+    call.patientLabel === "" || call.patientLabel === current?.patientLabel;
+  return current && samePerson && call.state !== "completed" ? current : call;
 }

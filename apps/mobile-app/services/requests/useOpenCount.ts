@@ -3,11 +3,9 @@ import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { requestListQuery } from "./request-cache";
 
 function useCount(scope: "mine" | "site"): number {
-  const { data: calls = 0 } = useQuery({
-    ...requestListQuery(scope),
-    select: (list) => list.length,
-  });
-  return calls + (useDuressEvents().data?.length ?? 0);
+  const { data: calls = [] } = useQuery(requestListQuery(scope));
+  const { data: duressEvents = [] } = useDuressEvents();
+  return calls.length + duressEvents.length;
 }
 
 export function useOpenCount(): number {

@@ -9,6 +9,7 @@ import { ChipGroup } from "@/components/basic/Chip.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { reasonIcons } from "@/lib/theme/call-looks";
+import { usePatientOf } from "@/services/occupants/useOccupants";
 import { reasonsOf } from "@/services/requests/call-wording";
 import { RiskMarks } from "./CallMarks.component";
 import { PriorityBand } from "./PriorityBand.component";
@@ -17,6 +18,7 @@ import { PriorityBand } from "./PriorityBand.component";
 export function CallContext({ call }: { call: NurseCall }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
+  const { patientLabel, riskFlags } = usePatientOf(call);
   const room =
     call.roomId && call.roomCode
       ? { id: call.roomId, code: call.roomCode }
@@ -34,8 +36,8 @@ export function CallContext({ call }: { call: NurseCall }) {
           />
           <View className="flex-1">
             <Text variant="heading">{reasonsOf(call)}</Text>
-            <Text colour={call.patientLabel ? "ink" : "muted"}>
-              {call.patientLabel || t("requests.detail.noPatient")}
+            <Text colour={patientLabel ? "ink" : "muted"}>
+              {patientLabel || t("requests.detail.noPatient")}
             </Text>
           </View>
           {room && call.state !== "completed" && (
@@ -48,9 +50,9 @@ export function CallContext({ call }: { call: NurseCall }) {
             />
           )}
         </View>
-        {call.riskFlags.length > 0 && (
+        {riskFlags.length > 0 && (
           <ChipGroup role="group" aria-label={t("requests.rooms.risks")}>
-            <RiskMarks flags={call.riskFlags} />
+            <RiskMarks flags={riskFlags} />
           </ChipGroup>
         )}
         {call.note ? (

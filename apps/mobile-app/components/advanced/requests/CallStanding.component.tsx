@@ -25,10 +25,14 @@ import { listNames, standingOf } from "@/services/requests/call-wording";
 import { useMember } from "@/services/session/session.store";
 import { CallMarks } from "./CallMarks.component";
 
-function describeReach(people: readonly Person[]): string {
+function describeReach(people: readonly Person[], viewerId: string): string {
   if (people.length === 0) return t("requests.detail.reachesNobody");
   return t("requests.detail.reaches", {
-    names: listNames(people.map((person) => person.displayName)),
+    names: listNames(
+      people.map(({ id, displayName }) =>
+        id === viewerId ? t("requests.detail.you") : displayName
+      )
+    ),
   });
 }
 
@@ -87,7 +91,7 @@ export function CallStanding({ call, next, queued }: CallStandingProps) {
               variant="caption"
               colour={next.reaches.length > 0 ? "muted" : "dangerText"}
             >
-              {describeReach(next.reaches)}
+              {describeReach(next.reaches, user.id)}
             </Text>
           </View>
         </View>

@@ -19,7 +19,7 @@ export function PriorityBand({
   const { icon, fill, text } = priorityLooks[call.priority];
   return (
     <View
-      className={`min-h-12 flex-row flex-wrap items-center gap-x-2 px-4 bg-${fill}`}
+      className={`min-h-12 flex-row flex-wrap content-center items-center gap-x-2 px-4 bg-${fill}`}
     >
       <Icon icon={icon} colour={text} weight="fill" />
       <Text variant="heading" colour={text} className="grow">

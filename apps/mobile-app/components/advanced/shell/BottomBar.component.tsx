@@ -7,6 +7,7 @@ import { CountBadge } from "@/components/basic/Badge.component";
 import { Icon, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { bottomBarControls } from "@/features/overlays";
+import { useOpenCount } from "@/services/requests/useOpenCount";
 import { Slots } from "./Slots.component";
 
 interface BarLinkProps {
@@ -47,6 +48,7 @@ function BarLink({ href, label, icon, count = 0 }: BarLinkProps) {
 }
 
 export function BottomBar() {
+  const openCount = useOpenCount();
   const { t } = useTranslation();
   return (
     <View className="w-full max-w-screen-sm self-center px-2 pb-2 pt-1">
@@ -63,6 +65,7 @@ export function BottomBar() {
           href="/requests"
           label={t("requests.title")}
           icon={BellRingingIcon}
+          count={openCount}
         />
       </View>
     </View>

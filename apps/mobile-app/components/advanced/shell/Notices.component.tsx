@@ -6,9 +6,9 @@ import { Banner } from "@/components/basic/Banner.component";
 import { IconButton } from "@/components/basic/Button.component";
 import { tones, type Tone } from "@/components/basic/tones";
 import { noticeActions } from "@/features/notices";
-import { wordingFor } from "@/lib/i18n/wording";
-import { useSiteTime } from "@/lib/time/useSiteTime";
 import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
+import { noticeText } from "@/services/alerts/notice-text";
+import { useMember } from "@/services/session/session.store";
 
 const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   shift_ended: "danger",
@@ -19,17 +19,13 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
 
 function Notice({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const siteTime = useSiteTime();
-  const { endsAt, ...values } = alert.notice?.values ?? {};
+  const { site } = useMember();
   const tone = noticeTones[alert.reason] ?? "warning";
   const Action = noticeActions[alert.reason];
   return (
     <Banner
       tone={tone}
-      title={wordingFor("shell.notice", alert.reason, {
-        ...values,
-        endsAt: endsAt ? siteTime.time(endsAt) : "",
-      })}
+      title={noticeText(alert, site.timeZone)}
       trailing={
         <IconButton
           icon={XIcon}

@@ -30,7 +30,9 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
           <PortalHost layer="top" />
           <ToastHost />
         </View>
-        <BottomBar />
+        <View className={covered ? "bg-black/60" : "bg-transparent"}>
+          <BottomBar />
+        </View>
       </Frame>
       <Slots components={fullScreenOverlays} />
     </View>

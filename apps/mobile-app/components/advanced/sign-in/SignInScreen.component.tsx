@@ -7,6 +7,7 @@ import { Redirect } from "expo-router";
 import { t } from "i18next";
 import { useForm } from "react-hook-form";
 import { ScrollView, View } from "react-native";
+import { ChangeServerButton } from "@/components/advanced/server/ServerSettings.component";
 import { SignedOutFrame } from "@/components/advanced/shell/SignedOutFrame.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Banner } from "@/components/basic/Banner.component";
@@ -145,6 +146,7 @@ function SignInForm() {
             busy={attempt.isPending}
             onPress={submit}
           />
+          <ChangeServerButton />
         </View>
       </ScrollView>
     </SignedOutFrame>
