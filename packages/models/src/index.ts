@@ -12,3 +12,6 @@ export * from "./socket.schema";
 export * from "./shift-times";
 export * from "./wall.schema";
 export * from "./report.schema";
+export * from "./message.schema";
+export * from "./voice-call.schema";
+export * from "./voicemail.schema";

@@ -50,7 +50,7 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   /** Something without a frame of its own changed: fetch it again. */
   z.object({
     type: z.literal("stale"),
-    topic: z.enum(["directory", "shifts", "devices", "ward"]),
+    topic: z.enum(["directory", "shifts", "devices", "ward", "talk"]),
   }),
   z.object({ type: z.literal("error"), message: z.string() }),
   ...talkServerFrames,

@@ -19,6 +19,14 @@ import type {
   WhereaboutsRecord,
 } from "../rules/records";
 import type { ShiftRecord } from "../rules/shift.rules";
+import type {
+  CallLogRecord,
+  MessageRecord,
+  ReadMarkRecord,
+  ThreadRecord,
+  VoiceCallRecord,
+  VoicemailRecord,
+} from "../rules/talk/talk-records";
 import type { Row } from "./row";
 
 type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
@@ -39,6 +47,13 @@ export interface Tables extends DirectoryTables {
   deadlines: DeadlineRecord;
   idempotencyKeys: IdempotencyRecord;
   whereabouts: WhereaboutsRecord;
+  voiceCalls: Row<VoiceCallRecord>;
+  callLog: Row<CallLogRecord> & { id: Generated<number> };
+  voicemails: Row<VoicemailRecord>;
+  voicemailAudio: { id: string; bytes: Buffer };
+  threads: Row<ThreadRecord>;
+  readMarks: ReadMarkRecord;
+  messages: MessageRecord;
 }
 
 /** The database or an open transaction. Inside one, use only the transaction's own. */

@@ -1,0 +1,90 @@
+import type { CallTarget, VoiceCall } from "@nurse-call/models";
+
+/** One end of a call: the sign-in that holds it, and when that device last said so. */
+export interface CallEnd {
+  userId: string;
+  sessionId: string;
+  heardAt: number;
+}
+
+export interface CallRouting {
+  /** In ringing order, fixed when the call is placed. */
+  holderIds: string[];
+  /** Those whose turn has come, busy or not. The call is in their recent calls. */
+  triedIds: string[];
+  declinedIds: string[];
+  ringEndsAt: number | null;
+  /** The caller's, and then the answerer's. */
+  ends: CallEnd[];
+}
+
+export interface VoiceCallRecord extends CallTarget {
+  id: string;
+  siteId: string;
+  /** 0 until it is first stored. */
+  version: number;
+  wardId: string | null;
+  callerId: string;
+  targetName: string;
+  state: VoiceCall["state"];
+  ringingId: string | null;
+  answeredBy: string | null;
+  startedAt: number;
+  answeredAt: number | null;
+  endedAt: number | null;
+  endReason: VoiceCall["endReason"];
+  routing: CallRouting;
+}
+
+/** A line of one person's recent calls. */
+export interface CallLogRecord {
+  userId: string;
+  callId: string;
+  isUnseenMiss: boolean;
+}
+
+export interface VoicemailRecord {
+  id: string;
+  siteId: string;
+  wardId: string | null;
+  callRecordId: string;
+  fromUserId: string;
+  toUserId: string;
+  /** Counts from 1 in each inbox. */
+  position: number;
+  format: "m4a" | "webm";
+  durationSec: number;
+  played: boolean;
+  createdAt: number;
+}
+
+export interface ThreadRecord {
+  id: string;
+  siteId: string;
+  participantIds: string[];
+  /** The same people always share the same thread. */
+  participantsKey: string;
+  lastPosition: number;
+  /** Highest for the site's thread that last had a message. */
+  recency: number;
+}
+
+export interface ReadMarkRecord {
+  userId: string;
+  threadId: string;
+  readPosition: number;
+}
+
+export interface MessageRecord {
+  id: string;
+  siteId: string;
+  wardId: string | null;
+  threadId: string;
+  position: number;
+  fromUserId: string;
+  text: string;
+  roomId: string | null;
+  roomCode: string | null;
+  createdAt: number;
+  editedAt: number | null;
+}
