@@ -211,27 +211,36 @@ test("the wall board shows duress silently, fits a busy site, and goes stale wit
   );
   await ward.bedside("1").press("emergency", "breathing");
   await expectTone(wall, "emergency");
+  await ward.people.ben.onCall(
+    await ward.bedside("1").press("routine", "drink"),
+    "escalate"
+  );
+  await expect(tiles(wall).first()).toHaveText(/Emergency.*Breathing.*Level 1/);
   await expectAccessible(wall);
   await capture(wall, "wall-few");
 
   for (let bay = 1; bay <= 20; bay++) {
-    await ward
-      .bedside()
-      .press("routine", "comfort", {
-        roomCode: bay % 2 ? `BAY-${bay}` : `Day room by the east lift ${bay}`,
-      });
+    await ward.bedside().press("routine", "comfort", {
+      roomCode: bay % 2 ? `BAY-${bay}` : `Day room by the east lift ${bay}`,
+    });
   }
-  await expect(tiles(wall).last()).toHaveText(/9 more\s*1 Urgent\s*8 Routine/);
+  await expect(tiles(wall).last()).toHaveText(
+    /13 more\s*1 Urgent\s*12 Routine/
+  );
   await expect(tiles(wall).last()).toBeInViewport({ ratio: 1 });
   await capture(wall, "wall-busy");
+  await wall.setViewportSize({ width: 820, height: 1180 });
+  await expect(tiles(wall).last()).toBeInViewport({ ratio: 1 });
+  await capture(wall, "wall-portrait");
 
   await wall.route("**/wall", (route) => route.abort());
   await ward.restart();
   await expect(wall.getByRole("alert")).toContainText("Not live");
   await expect(tiles(wall)).toHaveCount(0);
+  await wall.clock.setSystemTime(Date.now() + 31_000);
   await expectTone(wall, "lost_link");
   await capture(wall, "wall-stale");
 
   await wall.unroute("**/wall");
-  await expect(tiles(wall)).toHaveCount(16);
+  await expect(tiles(wall)).toHaveCount(12);
 });

@@ -10,7 +10,7 @@ const wallCallSchema = nurseCallSchema.pick({
   wardName: true,
   locationText: true,
   priority: true,
-  reasonIcons: true,
+  reasonIcon: true,
   state: true,
   assigneeName: true,
   escalationLevel: true,

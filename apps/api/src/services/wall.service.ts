@@ -6,6 +6,7 @@ import {
 import type { z } from "zod";
 import { unfinishedDuress } from "../repositories/duress.repository";
 import { unfinishedCalls } from "../repositories/nurse-call.repository";
+import { uncoveredRooms } from "../rules/coverage.rules";
 import { isPrivate } from "../rules/duress/duress-record";
 import { publicPlaceOf, roomCodesByWard } from "../rules/wall.rules";
 import { read, type Context, type KeyHolder } from "./engine/context";
@@ -31,15 +32,6 @@ export async function describeWall(
   const duress = (await unfinishedDuress(db, siteId)).filter(
     (event) => !isPrivate(event)
   );
-  const uncovered = directory
-    .all("rooms")
-    .filter(
-      (room) =>
-        room.active &&
-        world.staffing
-          .holders({ roomId: room.id }, "skipBreaks")
-          .every((id) => scope.presence.unreachableSince(id) !== null)
-    );
 
   return {
     title: ward?.name ?? directory.site.name,
@@ -51,6 +43,9 @@ export async function describeWall(
       ...event,
       place: publicPlaceOf(event, directory),
     })),
-    uncovered: roomCodesByWard(uncovered.filter(belongs), directory),
+    uncovered: roomCodesByWard(
+      uncoveredRooms(scope).filter(belongs),
+      directory
+    ),
   };
 }

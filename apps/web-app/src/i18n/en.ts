@@ -44,7 +44,7 @@ export const en = {
       title: "This screen has stopped working",
       body: "Try again. If you need help now, use the call bell or call out.",
     },
-    keepPairing: "Keep using this screen as it was",
+    keepPairing: "Keep using this screen",
   },
   bedside: {
     title: "Nurse call",

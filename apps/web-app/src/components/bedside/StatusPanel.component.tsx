@@ -23,7 +23,10 @@ const LOOKS: Record<BedsideStatusName, [Icon, string]> = {
   cleared: [CheckCircleIcon, CALM],
   delivered: [CheckCircleIcon, GOOD],
   clearNoted: [CheckCircleIcon, GOOD],
-  attending: [PersonSimpleRunIcon, "bg-accent text-on-accent"],
+  attending: [
+    PersonSimpleRunIcon,
+    `${GOOD} inset-ring-4 inset-ring-accent-text`,
+  ],
   undelivered: [HourglassIcon, DOUBT],
   offline: [WifiSlashIcon, BAD],
   offlineAfterCall: [WifiSlashIcon, BAD],
@@ -44,7 +47,7 @@ export function StatusPanel({ status, attendingName, children }: Props) {
   return (
     <section
       data-alarm="emergency"
-      className={`flex min-h-56 shrink-0 flex-col justify-center gap-3 rounded-sheet p-4 md:min-h-64 md:px-8 md:landscape:min-h-44 md:landscape:flex-row md:landscape:items-center md:landscape:gap-6 ${colours}`}
+      className={`sticky top-0 z-10 flex min-h-56 shrink-0 flex-col justify-center gap-3 rounded-sheet p-4 md:min-h-64 md:px-8 md:landscape:min-h-44 md:landscape:flex-row md:landscape:items-center md:landscape:gap-6 ${colours}`}
     >
       <div
         role="status"

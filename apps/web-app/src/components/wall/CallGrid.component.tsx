@@ -6,8 +6,8 @@ import { formatAge } from "./wall-times";
 
 // Nobody scrolls a wall, so tiles shrink until they would not be legible across a room.
 const DENSEST = {
-  tiles: 16,
-  grid: "grid-cols-2 grid-rows-8 landscape:grid-cols-4 landscape:grid-rows-4",
+  tiles: 12,
+  grid: "grid-cols-2 grid-rows-6 landscape:grid-cols-4 landscape:grid-rows-3",
 };
 const LAYOUTS = [
   { tiles: 4, grid: "grid-rows-4 landscape:grid-cols-2 landscape:grid-rows-2" },
@@ -25,7 +25,7 @@ function OverflowTile({ calls }: { calls: WallCall[] }) {
   })).filter(({ count }) => count > 0);
   return (
     <li className="[container-type:size]">
-      <div className="flex h-full flex-col justify-center gap-[0.4em] rounded-sheet bg-card p-[0.55em] text-[length:min(11cqh,5.5cqw)]/tight font-bold">
+      <div className="flex h-full flex-col justify-center gap-[0.4em] rounded-sheet bg-card p-[0.55em] text-[length:min(13cqh,6cqw)]/tight font-bold">
         <h2 className="font-title text-[2.4em]/none font-black">
           {t("wall.more", { count: calls.length })}
         </h2>

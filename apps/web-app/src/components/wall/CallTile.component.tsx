@@ -7,10 +7,10 @@ const SHORT_PLACE_LENGTH = 4;
 const ROOM_CODE_LENGTH = 8;
 
 function placeSize(place: string): string {
-  if (place.length <= SHORT_PLACE_LENGTH) return "text-[3.6em]/none";
+  if (place.length <= SHORT_PLACE_LENGTH) return "text-[3.3em]/none";
   return place.length <= ROOM_CODE_LENGTH
     ? "text-[2em]/none wrap-anywhere"
-    : "line-clamp-3 text-[1.1em]/tight wrap-anywhere";
+    : "line-clamp-2 text-[1.1em]/tight wrap-anywhere";
 }
 
 function progressOf(call: WallCall): string {
@@ -31,14 +31,13 @@ interface Props {
 export const CallTile = memo(function CallTile({ call, age, showWard }: Props) {
   const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
   const place = call.roomCode ?? call.locationText ?? t("wall.unknownPlace");
-  const reason = call.reasonIcons.at(-1) ?? "other";
-  const ReasonGlyph = REASON_GLYPHS[reason];
+  const ReasonGlyph = REASON_GLYPHS[call.reasonIcon];
   const inTrouble =
     call.overdue || (isWaiting(call) && call.deliveredCount === 0);
   return (
     <li data-alarm={call.priority} className="[container-type:size]">
       <div
-        className={`flex h-full flex-col justify-between overflow-hidden rounded-sheet p-[0.55em] text-[length:min(12cqh,6.6cqw)]/tight font-bold ${needsSomeone(call) ? "bg-alarm text-on-alarm" : "border-l-[0.5em] border-alarm bg-card"}`}
+        className={`flex h-full flex-col justify-between overflow-hidden rounded-sheet p-[0.55em] text-[length:min(14cqh,6.4cqw)]/tight font-bold ${needsSomeone(call) ? "bg-alarm text-on-alarm" : "border-l-[0.5em] border-alarm bg-card"}`}
       >
         <p className="flex items-center gap-[0.3em] whitespace-nowrap">
           <PriorityGlyph aria-hidden weight="fill" className="shrink-0" />
@@ -53,7 +52,7 @@ export const CallTile = memo(function CallTile({ call, age, showWard }: Props) {
             {showWard && <p className="truncate">{call.wardName}</p>}
             <p className="flex items-center justify-end gap-[0.2em]">
               <ReasonGlyph aria-hidden weight="bold" className="shrink-0" />
-              <span className="truncate">{t(`reason.${reason}`)}</span>
+              <span className="truncate">{t(`reason.${call.reasonIcon}`)}</span>
             </p>
             {call.escalationLevel > 0 && (
               <p>{t("wall.level", { level: call.escalationLevel })}</p>

@@ -10,7 +10,7 @@ export function StaleCover({ wall }: { wall: Wall | undefined }) {
     wall?.calls.map((call) => call.roomCode ?? call.locationText) ?? [];
   const lastPlaces = [
     ...(wall?.duress.map((event) =>
-      [t("wall.duress"), event.place].join(" ")
+      [t("wall.duress"), event.place].filter(Boolean).join(": ")
     ) ?? []),
     ...lastCalls,
   ];
@@ -33,7 +33,7 @@ export function StaleCover({ wall }: { wall: Wall | undefined }) {
         </p>
         {lastPlaces.length > 0 && (
           <p className="line-clamp-3 text-[1.1em] font-bold">
-            {t("wall.lastKnown", { places: lastPlaces.join(", ") })}
+            {t("wall.lastKnown", { places: lastPlaces.join(" · ") })}
           </p>
         )}
       </div>

@@ -13,8 +13,8 @@ import { formatClock } from "./wall-times";
 
 export function WallPage({ deviceKey }: { deviceKey: string }) {
   const { t } = useTranslation();
-  const { wall, serverNow, connection } = useWall(deviceKey);
-  const sound = useWallSound(wall?.calls ?? [], connection === "lost");
+  const { wall, serverNow, connection, longLost } = useWall(deviceKey);
+  const sound = useWallSound(wall?.calls ?? [], longLost);
   useWakeLock();
 
   if (connection === "revoked" || connection === "connecting")

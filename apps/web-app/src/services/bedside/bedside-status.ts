@@ -25,7 +25,7 @@ export function bedsideStatus({
   if (connection === "lost") return call ? "offlineAfterCall" : "offline";
   if (connection === "connecting") return "connecting";
   if (!call) return afterClear?.state === "completed" ? "cleared" : "idle";
-  if (call.attendingName) return "attending";
-  if (call.deliveredCount === 0) return "undelivered";
-  return afterClear?.id === call.id ? "clearNoted" : "delivered";
+  if (!call.attendingName && call.deliveredCount === 0) return "undelivered";
+  if (afterClear?.id === call.id) return "clearNoted";
+  return call.attendingName ? "attending" : "delivered";
 }
