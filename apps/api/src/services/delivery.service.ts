@@ -11,6 +11,7 @@ import { unfinishedCalls } from "../repositories/nurse-call.repository";
 import type { ReceiptRecord } from "../rules/records";
 import { groupBy, without } from "../rules/sets";
 import { changeDuress, presentDuress, requireDuress } from "./duress.lifecycle";
+import { CALL_POINT_SILENCE_MS } from "./device.service";
 import { alertFrame, notify, type AlertPayload } from "./engine/alerting";
 import { write, type Context, type Member } from "./engine/context";
 import type { Engine } from "./engine/engine";
@@ -103,10 +104,15 @@ export function releaseCallsOf(
 }
 
 /** After a start, silence from a phone means only that it has not reconnected yet. */
-export function allowTimeToReconnect(engine: Engine): Promise<void> {
-  return postponeDeadlines(
+export async function allowTimeToReconnect(engine: Engine): Promise<void> {
+  await postponeDeadlines(
     engine.db,
-    ["call.delivery", "duress.delivery", "call_point.silence"],
+    ["call_point.silence"],
+    engine.clock.now() + CALL_POINT_SILENCE_MS
+  );
+  await postponeDeadlines(
+    engine.db,
+    ["call.delivery", "duress.delivery"],
     engine.clock.now() + RECONNECT_GRACE_MS
   );
 }

@@ -17,7 +17,7 @@ import type { Engine } from "./engine/engine";
 import { address } from "./engine/ports";
 import type { Scope, Tx } from "./engine/transaction";
 
-const SILENCE_LIMIT_MS = 90_000;
+export const CALL_POINT_SILENCE_MS = 90_000;
 
 type Kind = Device["kind"];
 
@@ -168,7 +168,11 @@ export function heartbeat(context: Context<KeyHolder>) {
         lastHeardAt: tx.now,
         faulty: false,
       });
-      tx.setDeadline("call_point.silence", deviceId, tx.now + SILENCE_LIMIT_MS);
+      tx.setDeadline(
+        "call_point.silence",
+        deviceId,
+        tx.now + CALL_POINT_SILENCE_MS
+      );
       if (device.faulty) {
         record(tx, device, "recovered");
         await endRounds(tx, deviceId);

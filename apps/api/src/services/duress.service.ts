@@ -79,9 +79,11 @@ export function raiseDuress(
     { ...context, tappedAt: input.tappedAt },
     async (tx) => {
       const location = await locate(tx, userId, input);
-      const current = (await unfinishedDuress(tx.db, tx.siteId, userId)).find(
-        (event) => event.isTest === isTest
-      );
+      const own = await unfinishedDuress(tx.db, tx.siteId, userId);
+      const current = own.find((event) => event.isTest === isTest);
+      // A self-test that was still sounding would give a real alarm away.
+      const selfTest = own.find((event) => event.isTest && !isTest);
+      if (selfTest) await applyToDuress(tx, selfTest, { type: "due" });
       if (current)
         return (
           await applyToDuress(tx, current, { type: "press", holdSec, location })

@@ -35,7 +35,7 @@ async function record(
   found(tx.world.directory.get("rooms", roomId), "room");
   await saveOccupant(tx.db, { ...occupant, siteId: tx.siteId, stayId });
   tx.audit("room", roomId, action, { patientLabel, riskFlags });
-  tx.markStale("ward", [address.staff(tx.siteId)]);
+  tx.markStale("directory", [address.staff(tx.siteId)]);
   return roomId;
 }
 

@@ -110,13 +110,14 @@ export function widen(
 ): void {
   const circles = isWaiting(draft.record) ? WIDENING : WIDENING.slice(1);
   draft.record.routing.deliveryDueAt = null;
-  for (const circle of circles) {
-    addCircles(draft, [circle]);
-    if (newHelpers(draft).length > 0) {
-      draft.audit.push({ action: "widened", details: { circle, why } });
-      break;
-    }
-  }
+  const wasExhausted = draft.record.routing.circles.includes("signedIn");
+  const circle = circles.find((next) => {
+    addCircles(draft, [next]);
+    return newHelpers(draft).length > 0;
+  });
+  if (circle) draft.audit.push({ action: "widened", details: { circle, why } });
+  else if (!wasExhausted)
+    draft.audit.push({ action: "nobody_left", details: { why } });
   tell(draft, why, { ...telling, confirm: true });
 }
 
