@@ -64,7 +64,11 @@ export function createApiClient(options: ApiClientOptions) {
     throw failure;
   }
 
-  return { api: hc<AppType>("", { fetch: apiFetch }), apiFetch };
+  // With no base, `hc` always hands over a path.
+  const api = hc<AppType>("", {
+    fetch: (path: unknown, init?: RequestInit) => apiFetch(String(path), init),
+  });
+  return { api, apiFetch };
 }
 
 type SuccessBody<Answer> =

@@ -8,7 +8,8 @@ import ReconnectingWebSocket from "partysocket/ws";
 import { createLinkEvents, type LiveLink } from "./live-link";
 import "./message-event";
 
-const PROBE_TIMEOUT_MS = 3_000;
+const KNOCK_EVERY_MS = 800;
+const KNOCK_TIMEOUT_MS = 4_000;
 const CONNECT_TIMEOUT_MS = 8_000;
 
 function between(low: number, high: number): number {
@@ -24,11 +25,28 @@ function parseFrame(data: unknown) {
   }
 }
 
+/** Settles with the first answer or failure. A knock that a dead spot swallowed does not hold up the next. */
+function knock(url: string): Promise<unknown> {
+  let again: ReturnType<typeof setInterval> | undefined;
+  return new Promise((resolve, reject) => {
+    const once = () =>
+      void fetch(url, {
+        method: "HEAD",
+        mode: "no-cors",
+        cache: "no-store",
+        signal: AbortSignal.timeout(KNOCK_TIMEOUT_MS),
+      }).then(resolve, reject);
+    again = setInterval(once, KNOCK_EVERY_MS);
+    once();
+  }).finally(() => clearInterval(again));
+}
+
 export function createLiveLink(options: {
   getBaseUrl: () => string;
 }): LiveLink {
   const events = createLinkEvents();
   let socket: ReconnectingWebSocket | null = null;
+  let attempts = 0;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
   /**
@@ -37,13 +55,7 @@ export function createLiveLink(options: {
    */
   async function socketUrl(): Promise<string> {
     const baseUrl = options.getBaseUrl();
-    if (socket?.retryCount) {
-      await fetch(`${baseUrl}/health`, {
-        method: "HEAD",
-        mode: "no-cors",
-        signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
-      });
-    }
+    if (attempts++ > 0) await knock(`${baseUrl}/health`);
     return `${baseUrl.replace(/^http/, "ws")}/ws`;
   }
 
@@ -70,6 +82,7 @@ export function createLiveLink(options: {
 
   function open(token: string): void {
     close();
+    attempts = 0;
     const opened = new ReconnectingWebSocket(socketUrl, null, {
       // Read at each retry. The jitter spreads a ward's phones out after a restart,
       // and the low ceiling lets a waiting alert sound within 2 s of the link returning.

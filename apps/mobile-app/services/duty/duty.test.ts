@@ -64,3 +64,17 @@ test("a phone that has not been asked for notifications is asked at sign-in", as
   await signedInPhone();
   expect(device.opened).toEqual(["permission prompt"]);
 });
+
+test("a LAN without internet is online, no network is not, and nothing outside is probed", async () => {
+  await signedInPhone();
+  const netInfo = require("@react-native-community/netinfo");
+  const { isOnline } = require("@/services/socket/useOnline");
+  const [report] = netInfo.addEventListener.mock.calls[0];
+  report({ isConnected: true, isInternetReachable: false });
+  expect(isOnline()).toBe(true);
+  report({ isConnected: false, isInternetReachable: false });
+  expect(isOnline()).toBe(false);
+  expect(netInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(
+    false
+  );
+});

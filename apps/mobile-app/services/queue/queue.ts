@@ -109,7 +109,7 @@ function send(action: Action): void {
       remove([action]);
       tellCaller(action, { status: "sent", call });
     },
-    onError(error) {
+    onError(error: Error) {
       // After a 401 it is no longer queued here, and stays on disk for the next sign-in.
       if (isQueued(action)) drop(action, error);
     },
