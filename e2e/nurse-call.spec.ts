@@ -30,7 +30,7 @@ test("check 2, targeted nurse call: only the room's holder is alerted, and the c
   await ben.getByRole("radio", { name: "Pain" }).click();
   await expect(ben.getByRole("radio", { name: "Urgent" })).toBeChecked();
   await button(ben, "Send request").click();
-  await expect(ben.getByText("There is no room 99.")).toBeVisible();
+  await expect(ben.getByText("Not sent. There is no room 99.")).toBeVisible();
   await ben.getByLabel("Room", { exact: true }).fill("3");
   await inspect(ben, "raise");
   await button(ben, "Send request").click();
@@ -234,4 +234,40 @@ test("Can't attend passes a call up, and a forgotten call is kept, goes overdue 
     assigneeId: ward.people.lee.id,
     overdue: false,
   });
+});
+
+test("a code that two other wards share asks which, and a request raised offline says that nobody has been told", async ({
+  openWard,
+  phoneOf,
+}) => {
+  const ward = await openWard({ ana: "float", dee: "21-24" });
+  const room = await ward.admin.post("/rooms", {
+    wardId: ward.wards["Ward B"].id,
+    code: "12B",
+  });
+  const ana = await phoneOf(ward, "ana", { size: "narrow" });
+
+  await button(ana, "Raise request").click();
+  await expectAccessible(ana);
+  await ana.getByLabel("Room", { exact: true }).fill("12b");
+  await expect(ana.getByRole("radio", { name: /^Room 12B, Ward/ })).toHaveCount(
+    2
+  );
+  await ana.getByRole("radio", { name: "Fall" }).click();
+  await button(ana, "Send request").click();
+  await expect(
+    ana.getByText("Not sent. More than one ward has that room.")
+  ).toBeVisible();
+
+  await ana.getByRole("radio", { name: "Room 12B, Ward B" }).click();
+  await ana.context().setOffline(true);
+  await button(ana, "Send request").click();
+  const warning = ana.getByText("Nobody has been told yet. Seek help directly");
+  await expect(warning).toBeVisible();
+
+  await ana.context().setOffline(false);
+  await expect(warning).toHaveCount(0);
+  expect(await ward.admin.list("/requests?scope=site")).toMatchObject([
+    { roomId: room.id, priority: "emergency", reasonIcon: "fall" },
+  ]);
 });

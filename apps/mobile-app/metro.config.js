@@ -13,6 +13,6 @@ config.resolver.resolveRequest = (context, name, platform) =>
 module.exports = withNativeWind(config, {
   input: "./global.css",
   configPath: "./tailwind.config.ts",
-  // The browser's rem, so that `min-h-12` is 48 points on a phone too.
+  // The browser's rem, so that `text-base` is 16 points on a phone too.
   inlineRem: 16,
 });

@@ -1,5 +1,6 @@
 import { palettes, radii } from "@nurse-call/config";
 import type { Config } from "tailwindcss";
+import defaultTheme from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
 import nativewind from "nativewind/preset";
 
@@ -17,10 +18,21 @@ export default {
   // The kit builds these two from a `colour` prop.
   safelist: colourNames.flatMap((name) => [`text-${name}`, `bg-${name}`]),
   theme: {
+    // In pixels, so that large text in a browser gets the room, as it does on a phone.
+    spacing: Object.fromEntries(
+      Object.entries(defaultTheme.spacing).map(([step, size]) => [
+        step,
+        size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
+      ])
+    ),
     extend: {
-      colors: Object.fromEntries(
-        colourNames.map((name) => [name, `var(--colour-${name})`])
-      ),
+      colors: {
+        // Tailwind's reset paints placeholders in this grey, whose own value is too faint to read.
+        gray: { 400: "var(--colour-muted)" },
+        ...Object.fromEntries(
+          colourNames.map((name) => [name, `var(--colour-${name})`])
+        ),
+      },
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, size]) => [name, `${size}px`])
       ),

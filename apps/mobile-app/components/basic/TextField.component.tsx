@@ -4,7 +4,6 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { usePalette } from "@/lib/theme/usePalette";
 import { IconButton } from "./Button.component";
 import { Icon } from "./Icon.component";
 import { Text } from "./Text.component";
@@ -41,17 +40,15 @@ export function TextField({
   className = "",
   ...input
 }: TextFieldProps) {
-  const palette = usePalette();
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="captionStrong">{label}</Text>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={palette.muted}
         maxFontSizeMultiplier={2}
         textAlignVertical={input.multiline ? "top" : "center"}
-        className={`rounded-control border bg-page px-3 py-2.5 font-body text-base text-ink ${input.multiline ? "min-h-20" : "min-h-12"} ${error ? "border-dangerText" : "border-muted"}`}
+        className={`rounded-control border bg-page px-3 py-2.5 font-body text-base text-ink placeholder:text-muted ${input.multiline ? "min-h-20" : "min-h-12"} ${error ? "border-dangerText" : "border-muted"}`}
         {...input}
       />
       {hint && !error ? (
@@ -72,21 +69,19 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <View className="justify-center">
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         maxFontSizeMultiplier={2}
-        className="min-h-12 rounded-control border border-muted bg-page px-11 py-2 font-body text-base text-ink"
+        className="min-h-12 rounded-control border border-muted bg-page px-11 py-2 font-body text-base text-ink placeholder:text-muted"
       />
       <View className="pointer-events-none absolute left-3">
         <Icon icon={MagnifyingGlassIcon} size={20} colour="muted" />

@@ -1,8 +1,9 @@
 import type { AuditEvent } from "@nurse-call/models";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { View } from "react-native";
 import { wordingFor } from "@/lib/i18n/wording";
 import { useSiteTime } from "@/lib/time/useSiteTime";
+import { serverNow } from "@/services/clock/clock";
 import { Text } from "./Text.component";
 
 const LATE_FROM_MS = 5_000;
@@ -20,28 +21,45 @@ interface TimelineProps {
   valuesOf?: (event: AuditEvent) => Record<string, string>;
 }
 
+function wordEvent(
+  event: AuditEvent,
+  ownValues?: Record<string, string>
+): string {
+  const details = Object.entries(event.details).map(
+    ([name, detail]) => [name, textOf(detail)] as const
+  );
+  const values = {
+    ...Object.fromEntries(details),
+    actor: event.actorName ?? t("common.timeline.system"),
+    ...ownValues,
+  };
+  // Any kind of record can be corrected.
+  const prefix =
+    event.action === "corrected"
+      ? "common.timeline"
+      : `audit.${event.entityType}`;
+  return wordingFor(prefix, event.action, values);
+}
+
+/** When an action that waited on a phone was really tapped. */
+function lateTapOf({ at, details: { tappedAt } }: AuditEvent): string | null {
+  return typeof tappedAt === "string" &&
+    Date.parse(at) - Date.parse(tappedAt) > LATE_FROM_MS
+    ? tappedAt
+    : null;
+}
+
 /** Worded by `audit.<entityType>.<action>`, which can name `{{actor}}` and any of the event's details. */
 export function Timeline({ events, valuesOf }: TimelineProps) {
-  const { t } = useTranslation();
   const siteTime = useSiteTime();
   return (
     <View role="list">
       {events.map((event, index) => {
         const last = index === events.length - 1;
-        const { tappedAt } = event.details;
-        const late =
-          (typeof tappedAt === "string" || typeof tappedAt === "number") &&
-          Date.parse(event.at) - new Date(tappedAt).getTime() > LATE_FROM_MS;
-        const values = {
-          ...Object.fromEntries(
-            Object.entries(event.details).map(([name, detail]) => [
-              name,
-              textOf(detail),
-            ])
-          ),
-          actor: event.actorName ?? t("common.timeline.system"),
-          ...valuesOf?.(event),
-        };
+        const lateTap = lateTapOf(event);
+        const date = siteTime.date(event.at);
+        const newDay =
+          date !== siteTime.date(events[index - 1]?.at ?? serverNow());
         return (
           <View key={event.id} role="listitem" className="flex-row gap-3">
             <View className="items-center pt-1.5">
@@ -51,20 +69,25 @@ export function Timeline({ events, valuesOf }: TimelineProps) {
               {!last && <View className="-mb-1.5 w-0.5 flex-1 bg-line" />}
             </View>
             <View className={`flex-1 ${last ? "" : "pb-3"}`}>
-              <Text>
-                {wordingFor(`audit.${event.entityType}`, event.action, values)}
-              </Text>
-              {late && (
+              <Text>{wordEvent(event, valuesOf?.(event))}</Text>
+              {lateTap && (
                 <Text variant="caption" colour="warningText">
                   {t("common.timeline.tapped", {
-                    time: siteTime.exactTime(tappedAt),
+                    time: siteTime.exactTime(lateTap),
                   })}
                 </Text>
               )}
             </View>
-            <Text variant="caption" colour="muted" className="pt-0.5">
-              {siteTime.exactTime(event.at)}
-            </Text>
+            <View className="items-end pt-0.5">
+              {newDay && (
+                <Text variant="captionStrong" colour="muted">
+                  {date}
+                </Text>
+              )}
+              <Text variant="caption" colour="muted">
+                {siteTime.exactTime(event.at)}
+              </Text>
+            </View>
           </View>
         );
       })}

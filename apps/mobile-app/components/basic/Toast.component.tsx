@@ -12,13 +12,13 @@ const toastIcons = {
   danger: WarningCircleIcon,
 };
 
-/** Taps pass through, so a toast never stands between a nurse and a button. */
+/** Clear of a screen's main button, and taps pass through to the rest. */
 export function ToastHost() {
   const toasts = useToasts((state) => state.toasts);
   return (
     <View
       role="status"
-      className="pointer-events-none absolute inset-x-4 bottom-2 items-center gap-2"
+      className="pointer-events-none absolute inset-x-4 bottom-24 items-center gap-2"
     >
       {toasts.map(({ message, tone }) => {
         const colour = tone === "danger" ? "onEmergency" : "page";

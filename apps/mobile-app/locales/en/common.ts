@@ -43,6 +43,7 @@ export const common = {
   },
   timeline: {
     system: "The system",
+    corrected: "{{actor}} added a correction: {{correction}}",
     tapped: "Tapped at {{time}}, sent later",
     received: "{{name}}: phone got it at {{time}}",
     notReceived: "{{name}}: not received",

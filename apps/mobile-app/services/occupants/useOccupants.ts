@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
 
-const queryKey = ["ward", "occupants"];
+const queryKey = ["directory", "occupants"];
 
 export function useOccupants() {
   return useQuery({

@@ -2,6 +2,7 @@ import { groupByWard, narrowToWard } from "./board.rules";
 
 const inWard = (name) => ({ wardId: name, wardName: name });
 const calls = [
+  { ...inWard("Ward 40"), priority: "emergency" },
   inWard("Ward 10"),
   inWard("Ward 2"),
   inWard(null),
@@ -9,9 +10,10 @@ const calls = [
 ];
 const wards = groupByWard(calls, [inWard("Ward 30")]);
 
-test("a ward with a duress event comes first, then calls with no ward, then the rest by name", () => {
+test("a ward with a duress event comes first, then one with an emergency, then the rest by name", () => {
   expect(wards.map(({ name }) => name)).toEqual([
     "Ward 30",
+    "Ward 40",
     null,
     "Ward 2",
     "Ward 10",

@@ -14,7 +14,12 @@ export interface BoardWard {
 
 const NO_WARD = "none";
 
-/** Wards with a duress event come first, then what has no ward, and so nobody's own eye on it. */
+/** Wards keep their place by name, unless one has something that must not be out of sight. */
+function rankOf({ duress, calls }: BoardWard): number {
+  if (duress.length > 0) return 0;
+  return calls.some((call) => call.priority === "emergency") ? 1 : 2;
+}
+
 export function groupByWard(
   calls: readonly NurseCall[],
   duress: readonly DuressEvent[]
@@ -30,7 +35,7 @@ export function groupByWard(
   for (const call of calls) wardOf(call).calls.push(call);
   return [...wards.values()].sort(
     (left, right) =>
-      Math.sign(right.duress.length) - Math.sign(left.duress.length) ||
+      rankOf(left) - rankOf(right) ||
       compareNaturally(left.name ?? "", right.name ?? "")
   );
 }

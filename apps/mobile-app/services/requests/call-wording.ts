@@ -1,4 +1,10 @@
-import type { Alert, AuditEvent, NurseCall } from "@nurse-call/models";
+import {
+  outranks,
+  type Alert,
+  type AuditEvent,
+  type NurseCall,
+  type Priority,
+} from "@nurse-call/models";
 import { t } from "i18next";
 import { wordingFor } from "@/lib/i18n/wording";
 
@@ -93,4 +99,11 @@ export function timelineValues({
       t("requests.timeline.nobody");
   }
   return values;
+}
+
+export function describeQueuedRaise(priority: Priority): string {
+  const queued = t("requests.queued.raise");
+  return outranks(priority, "assistance")
+    ? `${queued}. ${t("requests.queued.seekHelp")}`
+    : queued;
 }

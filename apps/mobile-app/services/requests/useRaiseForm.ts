@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { outranks, raiseCallSchema, type Priority } from "@nurse-call/models";
+import { raiseCallSchema, roomCodeSchema } from "@nurse-call/models";
 import { router } from "expo-router";
 import { t } from "i18next";
 import { useForm, useWatch } from "react-hook-form";
+import { z } from "zod";
 import { showFormError } from "@/lib/errors";
 import { useOwnShifts } from "@/services/directory/useOnShift";
 import {
@@ -10,19 +11,20 @@ import {
   type WardRoom,
 } from "@/services/directory/useRoomGroups";
 import { queueRaise } from "@/services/queue/queue";
-import { showToast } from "@/services/toast/toast";
 import { roomsMatching } from "./room-code.rules";
 
-export function describeQueuedRaise(priority: Priority): string {
-  const queued = t("requests.queued.raise");
-  return outranks(priority, "assistance")
-    ? `${queued}. ${t("requests.queued.seekHelp")}`
-    : queued;
-}
+const formSchema = () =>
+  raiseCallSchema.safeExtend({
+    roomCode: z
+      .string()
+      .trim()
+      .min(1, t("requests.raise.chooseRoom"))
+      .pipe(roomCodeSchema),
+  });
 
 export function useRaiseForm() {
   const form = useForm({
-    resolver: zodResolver(raiseCallSchema),
+    resolver: zodResolver(formSchema()),
     defaultValues: { roomId: null, roomCode: "", note: "" },
   });
   const [roomId, roomCode] = useWatch({
@@ -38,7 +40,7 @@ export function useRaiseForm() {
       ({ wardId }) => wardId
     )
   );
-  const candidates = roomsMatching(roomCode ?? "", rooms, ownWardIds);
+  const candidates = roomsMatching(roomCode, rooms, ownWardIds);
   const room =
     rooms.find(({ id }) => id === roomId) ??
     (candidates.length === 1 ? candidates[0] : undefined);
@@ -70,19 +72,8 @@ export function useRaiseForm() {
       } else if (result.status === "sent") {
         router.replace(`/requests/${result.call.id}`);
       } else {
-        showToast(describeQueuedRaise(priority), "danger");
         router.dismissTo("/requests");
       }
-    },
-    // The field at fault may be scrolled out of view.
-    (errors) => {
-      const problem = (
-        errors.roomCode ??
-        errors.reasonIcon ??
-        errors.priority ??
-        errors.note
-      )?.message;
-      showToast(t("requests.raise.incomplete", { problem }));
     }
   );
 

@@ -1,4 +1,5 @@
-import { AccessibilityInfo } from "react-native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { AccessibilityInfo, Platform } from "react-native";
 import { create } from "zustand";
 
 export interface Toast {
@@ -8,6 +9,12 @@ export interface Toast {
 
 const MAX_TOASTS = 3;
 const SHOWN_FOR_MS = { info: 6_000, success: 3_000, danger: 10_000 };
+
+const FEEDBACK = {
+  info: null,
+  success: NotificationFeedbackType.Success,
+  danger: NotificationFeedbackType.Error,
+};
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
@@ -26,6 +33,9 @@ export function showToast(message: string, tone: Toast["tone"] = "info"): void {
     ].slice(-MAX_TOASTS),
   }));
   AccessibilityInfo.announceForAccessibility(message);
+  const feedback = FEEDBACK[tone];
+  // In a browser it would cut short an alarm that is vibrating.
+  if (feedback && Platform.OS !== "web") void notificationAsync(feedback);
   setTimeout(() => dismissToast(toast), SHOWN_FOR_MS[tone]);
 }
 

@@ -11,10 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
-import {
-  FormError,
-  FormTextField,
-} from "@/components/basic/FormFields.component";
+import { FormTextField } from "@/components/basic/FormFields.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
 import { RoomChips, RoomPicker } from "@/components/basic/RoomPicker.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
@@ -155,6 +152,16 @@ export function RaiseScreen() {
   const { t } = useTranslation();
   const raise = useRaiseForm();
   const { form, submit } = raise;
+  const { errors, isSubmitting } = form.formState;
+  // Repeated by the button, since the field at fault may be scrolled out of view.
+  const problem = (
+    errors.roomCode ??
+    errors.reasonIcon ??
+    errors.priority ??
+    errors.note ??
+    errors.roomId ??
+    errors.root
+  )?.message;
   const [leaving, setLeaving] = useState(false);
 
   return (
@@ -163,12 +170,14 @@ export function RaiseScreen() {
       back={() => (form.getValues("note") ? setLeaving(true) : goBack())}
       footer={
         <>
-          <FormError control={form.control} />
+          <FieldError
+            message={problem && t("requests.raise.incomplete", { problem })}
+          />
           <Button
             size="critical"
             icon={PaperPlaneRightIcon}
             label={t("requests.raise.send")}
-            busy={form.formState.isSubmitting}
+            busy={isSubmitting}
             onPress={() => void submit()}
           />
         </>

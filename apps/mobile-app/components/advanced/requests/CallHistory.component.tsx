@@ -1,6 +1,7 @@
 import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AlertRounds } from "@/components/basic/AlertRounds.component";
 import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Card, Section } from "@/components/basic/Card.component";
@@ -23,7 +24,11 @@ function PriorCall({ call }: { call: NurseCall }) {
       icon={reasonIcons[call.reasonIcon]}
       title={reasonsOf(call)}
       subtitle={`${siteTime.when(call.createdAt)} · ${result}`}
-      trailing={<PriorityBadge priority={call.priority} />}
+      trailing={
+        <View>
+          <PriorityBadge priority={call.priority} />
+        </View>
+      }
       onPress={() => router.push(`/requests/${call.id}`)}
     />
   );

@@ -59,11 +59,11 @@ export const CallRow = memo(function CallRow({
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Text
               variant={call.roomCode ? "title" : "heading"}
-              className="min-w-12 max-w-full"
+              className="min-w-14 max-w-full"
             >
               {call.roomCode ?? placeOf(call)}
             </Text>
-            <View className="min-w-28 flex-1">
+            <View className="min-w-[7rem] flex-1">
               <View className="flex-row items-center gap-1.5">
                 <Icon
                   icon={reasonIcons[call.reasonIcon]}

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { useRooms } from "@/services/directory/useDirectory";
 import { useQueuedActions } from "@/services/queue/queue.store";
-import { placeOf } from "@/services/requests/call-wording";
-import { describeQueuedRaise } from "@/services/requests/useRaiseForm";
+import { describeQueuedRaise, placeOf } from "@/services/requests/call-wording";
 
 export function QueuedRaises() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
 import type { Alert, NurseCall } from "@nurse-call/models";
 import { router, usePathname } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { PriorityBadge } from "@/components/basic/Badge.component";
@@ -27,6 +28,7 @@ import { RiskMarks } from "./CallMarks.component";
 import { PriorityBand } from "./PriorityBand.component";
 
 const ALERTS_SHOWN = 3;
+const SETTLE_MS = 350;
 
 interface AlertProps {
   alert: Alert;
@@ -117,7 +119,7 @@ function AlertCard({ alert, call }: AlertProps) {
           >
             {call.roomCode ?? placeOf(call)}
           </Text>
-          <View className="min-w-32 flex-1">
+          <View className="min-w-[8rem] flex-1">
             <View className="flex-row items-center gap-1.5">
               <Icon icon={reasonIcons[call.reasonIcon]} weight="fill" />
               <Text variant="heading" className="shrink">
@@ -156,7 +158,7 @@ function AlertLine({ alert, call }: AlertProps) {
       <Pressable
         role="button"
         onPress={open}
-        className="min-h-12 min-w-32 flex-1 justify-center gap-1 active:opacity-70"
+        className="min-h-12 min-w-[8rem] flex-1 justify-center gap-1 active:opacity-70"
       >
         <Text variant="heading" numberOfLines={1}>
           {call.roomCode ?? placeOf(call)} · {reasonsOf(call)}
@@ -172,6 +174,16 @@ function AlertLine({ alert, call }: AlertProps) {
   );
 }
 
+/** A card that has only just come under a thumb takes no tap, or a double tap would accept two calls. */
+function useSettled(callId: string | undefined): boolean {
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(callId), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [callId]);
+  return settledId === callId;
+}
+
 /** The requests that are sounding, over any screen: the most urgent in full, the next ones a line each. */
 export function RequestAlerts() {
   const { t } = useTranslation();
@@ -179,15 +191,18 @@ export function RequestAlerts() {
     alert.request ? [{ alert, call: alert.request }] : []
   );
   const [first, ...rest] = sounding;
+  const settled = useSettled(first?.call.id);
   if (!first) return null;
 
   return (
     <View
       pointerEvents="box-none"
+      collapsable={false}
       className="absolute inset-0 items-center p-2"
     >
       <View
         role="alert"
+        aria-live="assertive"
         aria-label={t("requests.alert.label")}
         className="max-h-full w-full max-w-lg rounded-sheet bg-page shadow-2xl shadow-black/60"
       >
@@ -210,6 +225,12 @@ export function RequestAlerts() {
             </Text>
           )}
         </ScrollView>
+        {!settled && (
+          <View
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+          />
+        )}
       </View>
     </View>
   );

@@ -13,6 +13,8 @@ export function Frame({ children }: { children: ReactNode }) {
       style={{ flex: 1 }}
     >
       <View
+        // Android would otherwise lift raised cards in here over what covers the frame.
+        collapsable={false}
         className="flex-1 bg-page"
         style={{
           paddingTop: top,
