@@ -17,6 +17,7 @@ import {
   useOpenCount,
   useSiteOpenCount,
 } from "@/services/requests/useOpenCount";
+import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -47,7 +48,7 @@ export const homeTiles: HomeTile[] = [
 ];
 
 /** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
-export const homeCards: ComponentType[] = [ReadinessWarnings];
+export const homeCards: ComponentType[] = [ReadinessWarnings, ShiftCard];
 
 /** Under the tiles. */
 export const homeFooterCards: ComponentType[] = [StayOpenNote];

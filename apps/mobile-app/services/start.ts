@@ -18,6 +18,7 @@ import { startReadiness } from "./readiness/readiness";
 import { startRequestCache } from "./requests/request-cache";
 import { duringSession, restoreSession } from "./session/session";
 import { startSocket, watchNetwork } from "./socket/socket";
+import { forgetSavedFiles } from "@/lib/files/files";
 
 let started = false;
 
@@ -32,6 +33,7 @@ export function startServices(): void {
   prepareNotifications();
 
   duringSession(startSavedCache);
+  duringSession(() => forgetSavedFiles);
   duringSession(startRequestCache);
   duringSession(startDuressLane);
   duringSession(startQueue);

@@ -32,7 +32,7 @@ export function createApiClient(options: ApiClientOptions) {
   /** Resolves only with a successful response. Throws ApiError or UnreachableError. */
   async function apiFetch(
     path: string,
-    init: RequestInit = {}
+    { timeoutMs, ...init }: RequestInit & { timeoutMs?: number } = {}
   ): Promise<Response> {
     const token = options.getToken();
     const headers = new Headers(init.headers);
@@ -41,7 +41,8 @@ export function createApiClient(options: ApiClientOptions) {
       headers.set("Idempotency-Key", newIdempotencyKey());
     }
     const timeout = AbortSignal.timeout(
-      init.body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS
+      timeoutMs ??
+        (init.body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS)
     );
     const signal = init.signal
       ? AbortSignal.any([init.signal, timeout])

@@ -47,6 +47,12 @@ export const NOTICE_REASONS = [
   "shift_ended",
   /** label, by */
   "shift_changed",
+  /** by. Shifts still to come were added, changed or removed. */
+  "roster_changed",
+  /** rooms, name (who had them), by */
+  "rooms_given",
+  /** rooms, name (who has them), by */
+  "rooms_taken",
   /** name, label, endsAt */
   "covering",
   /** label */

@@ -15,3 +15,7 @@ export * from "./report.schema";
 export * from "./message.schema";
 export * from "./voice-call.schema";
 export * from "./voicemail.schema";
+export * from "./coverage.schema";
+export * from "./import.schema";
+export * from "./room-range";
+export * from "./roster.schema";

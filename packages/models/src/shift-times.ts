@@ -20,6 +20,11 @@ export function siteDate(at: number, timeZone: string): string {
   return format(new TZDate(at, timeZone), "yyyy-MM-dd");
 }
 
+/** What the site's clocks read at an instant, as `07:30`. */
+export function siteClock(at: number, timeZone: string): string {
+  return format(new TZDate(at, timeZone), "HH:mm");
+}
+
 export function addSiteDays(date: string, days: number): string {
   return format(addDays(noonOn(date, "UTC"), days), "yyyy-MM-dd");
 }

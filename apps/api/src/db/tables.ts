@@ -28,6 +28,8 @@ import type {
   VoicemailRecord,
 } from "../rules/talk/talk-records";
 import type { Row } from "./row";
+import type { LapseRecord } from "../rules/coverage.rules";
+import type { RosterBatch } from "../rules/posting.rules";
 
 type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
 
@@ -46,7 +48,10 @@ export interface Tables extends DirectoryTables {
   codes: CodeRecord;
   deadlines: DeadlineRecord;
   idempotencyKeys: IdempotencyRecord;
+  coverageLapses: Row<LapseRecord>;
+  rosterBatches: Row<RosterBatch>;
   whereabouts: WhereaboutsRecord;
+  probes: { id: string; filler: string };
   voiceCalls: Row<VoiceCallRecord>;
   callLog: Row<CallLogRecord> & { id: Generated<number> };
   voicemails: Row<VoicemailRecord>;

@@ -1,6 +1,7 @@
 import type { Kysely } from "kysely";
 import type { Row } from "../db/row";
 import type { Db, Tables } from "../db/tables";
+import { chunked } from "../rules/sets";
 
 type FieldsOf<Subject, Value> = {
   [Field in keyof Subject]: NonNullable<Subject[Field]> extends Value
@@ -18,10 +19,7 @@ type AnyRow = Record<string, unknown>;
 const ROWS_A_STATEMENT = 500;
 
 export function inBatches<Item>(items: readonly Item[]): Item[][] {
-  const length = Math.ceil(items.length / ROWS_A_STATEMENT);
-  return Array.from({ length }, (_, index) =>
-    items.slice(index * ROWS_A_STATEMENT, (index + 1) * ROWS_A_STATEMENT)
-  );
+  return chunked(items, ROWS_A_STATEMENT);
 }
 
 function encode(value: unknown): unknown {

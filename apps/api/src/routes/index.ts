@@ -5,16 +5,22 @@ import { deviceRoutes } from "./device.routes";
 import { directoryRoutes } from "./directory.routes";
 import { duressRoutes } from "./duress.routes";
 import { nurseCallRoutes } from "./nurse-call.routes";
+import { reportRoutes } from "./report.routes";
 import { shiftAssignmentRoutes } from "./shift-assignment.routes";
 import { wallRoutes } from "./wall.routes";
+import { rosterRoutes } from "./roster.routes";
+import { talkRoutes } from "./talk.routes";
 
 export const apiRoutes = new Hono<AppEnv>()
   .route("/", authRoutes)
   .route("/", wallRoutes)
   .route("/", directoryRoutes)
   .route("/", shiftAssignmentRoutes)
+  .route("/", rosterRoutes)
   .route("/", nurseCallRoutes)
   .route("/", duressRoutes)
+  .route("/", talkRoutes)
+  .route("/", reportRoutes)
   .route("/", deviceRoutes);
 
 export type AppType = typeof apiRoutes;

@@ -6,6 +6,9 @@ import type { Tx } from "./engine/transaction";
 import { changeCall } from "./nurse-call.lifecycle";
 import { expireIfIdle } from "./session.service";
 import { passShiftTime } from "./shift.lifecycle";
+import { changeVoiceCall } from "./voice-call.lifecycle";
+import { reviewCoverage } from "./coverage.service";
+import { resumeRostering } from "./roster/posting.service";
 
 /** What each kind of deadline does. The kinds are stored, so renaming one needs a migration. */
 export const deadlineHandlers: Record<
@@ -21,7 +24,11 @@ export const deadlineHandlers: Record<
       type: "checkResponders",
       unreachableSince: (userId) => tx.presence.unreachableSince(userId),
     }),
+  "voice.ring": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
+  "voice.silence": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
   "shift.step": passShiftTime,
+  "coverage.review": reviewCoverage,
+  "roster.batch": resumeRostering,
   "session.expiry": expireIfIdle,
   "call_point.silence": markFaulty,
   "notice.expiry": expireNotice,

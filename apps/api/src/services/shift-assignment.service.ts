@@ -7,7 +7,9 @@ import {
 import { randomUUID } from "node:crypto";
 import { shiftsDuring } from "../repositories/shift-assignment.repository";
 import { conflict, forbidden, found } from "../rules/refusal";
+import { without } from "../rules/sets";
 import type { ShiftEvent, ShiftRecord } from "../rules/shift.rules";
+import { notify } from "./engine/alerting";
 import {
   isSupervisor,
   read,
@@ -27,31 +29,40 @@ interface Posting extends Period {
   sessionId: string | null;
 }
 
-/** Puts a person on an assignment, with a copy of its label, rooms and roles. */
-export function createShift(
+/** A person on an assignment, with a copy of its label, rooms and roles. It is not stored yet. */
+export function draftShift(
   tx: Tx,
   { assignment, ...posting }: Posting
-): Promise<ShiftRecord> {
+): ShiftRecord {
   const { id: assignmentId, label, roomIds, roleIds, wardId } = assignment;
-  return applyToShift(
-    tx,
-    {
-      ...posting,
-      assignmentId,
-      label,
-      roomIds,
-      roleIds,
-      wardId,
-      id: randomUUID(),
-      siteId: tx.siteId,
-      active: true,
-      breakEndsAt: null,
-      coverUserId: null,
-      phase: "upcoming",
-      createdAt: tx.now,
-    },
-    { type: "create" }
-  );
+  return {
+    ...posting,
+    assignmentId,
+    label,
+    roomIds,
+    roleIds,
+    wardId,
+    id: randomUUID(),
+    siteId: tx.siteId,
+    active: true,
+    breakEndsAt: null,
+    coverUserId: null,
+    phase: "upcoming",
+    createdAt: tx.now,
+  };
+}
+
+export function createShift(tx: Tx, posting: Posting): Promise<ShiftRecord> {
+  return applyToShift(tx, draftShift(tx, posting), { type: "create" });
+}
+
+/** One notice each, however many of their coming shifts changed. */
+export function tellOfRosterChange(tx: Tx, userIds: string[]): Promise<void> {
+  return notify(tx, tx.siteId, {
+    reason: "roster_changed",
+    audience: without(userIds, [tx.actorId]),
+    values: { by: tx.world.directory.nameOf(tx.actorId) ?? "" },
+  });
 }
 
 function requireOwnOrSupervisor(caller: Member, userId: string): void {
@@ -145,6 +156,8 @@ export function startShift(context: Context, input: StartShift) {
         requireOwnOrSupervisor(caller, replaced.userId);
         await applyToShift(tx, replaced, { type: "end", why: "changed_rooms" });
       }
+      if (!held && shift.startsAt > tx.now)
+        await tellOfRosterChange(tx, [userId]);
       return shift.id;
     },
     answerWithShift
@@ -174,7 +187,10 @@ export function changeShift(context: Context, id: string, event: ShiftEvent) {
         for (const other of others)
           await applyToShift(tx, other, { type: "resume" });
       }
-      return (await applyToShift(tx, shift, event)).id;
+      const changed = await applyToShift(tx, shift, event);
+      if (shift.active && changed.startsAt > tx.now)
+        await tellOfRosterChange(tx, [shift.userId]);
+      return id;
     },
     answerWithShift
   );

@@ -36,7 +36,8 @@ export async function requireShift(
 export async function applyToShift(
   tx: Tx,
   before: ShiftRecord,
-  event: ShiftEvent
+  event: ShiftEvent,
+  { tellsHolder = true } = {}
 ): Promise<ShiftRecord> {
   const { world } = tx;
   const { record: after, audit, rounds } = decideShift(before, event, world);
@@ -64,6 +65,7 @@ export async function applyToShift(
 
   const isCurrent = after.startsAt <= tx.now || before.startsAt <= tx.now;
   if (
+    tellsHolder &&
     tx.actorId !== null &&
     tx.actorId !== after.userId &&
     isCurrent &&

@@ -2,6 +2,9 @@ import type { Kysely } from "kysely";
 import type { DialectName } from "../dialect";
 import { createCore } from "./001-core.migration";
 import { createTalk } from "./002-talk.migration";
+import { createReportIndexes } from "./003-reports.migration";
+import { createOperations } from "./004-operations.migration";
+import { createRoster } from "./005-roster.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -10,4 +13,7 @@ export const migrations: Record<
 > = {
   "001-core": createCore,
   "002-talk": createTalk,
+  "003-reports": createReportIndexes,
+  "004-operations": createOperations,
+  "005-roster": createRoster,
 };

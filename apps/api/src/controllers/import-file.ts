@@ -1,0 +1,23 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from "@nurse-call/models";
+import { Refusal } from "../rules/refusal";
+import type { Http } from "./http";
+import { limitBody } from "./request-body";
+
+const FORM_OVERHEAD_BYTES = 4096;
+
+/** The `file` field of a multipart form, for `importFileSchema`. */
+export async function readImportFile(http: Http): Promise<unknown> {
+  await limitBody(http, MAX_IMPORT_BYTES + FORM_OVERHEAD_BYTES).catch(() => {
+    throw new Refusal(
+      413,
+      "too_large",
+      `That file is too large. The limit is ${MAX_IMPORT_MEGABYTES} MB.`
+    );
+  });
+  const form = await http.req.formData().catch(() => undefined);
+  const file = form?.get("file");
+  return {
+    file:
+      file instanceof Blob ? new Uint8Array(await file.arrayBuffer()) : null,
+  };
+}

@@ -1,0 +1,87 @@
+import { MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
+import type { Db } from "../db/tables";
+import type { Held, RosterBatch } from "../rules/posting.rules";
+import type { ShiftRecord } from "../rules/shift.rules";
+import { rowDecoder, toRow } from "./record-store";
+import { shiftStore } from "./shift-assignment.repository";
+
+// Bounds the search by end time, so that a year rostered ahead is not read through.
+const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 86_400_000;
+
+const batchFromRow = rowDecoder<RosterBatch>({
+  postings: "json",
+  tellIds: "json",
+});
+
+function touching(db: Db, { startsAt, endsAt }: Period) {
+  return db
+    .selectFrom("shiftAssignments")
+    .where("endsAt", ">", startsAt)
+    .where("endsAt", "<", endsAt + LONGEST_SHIFT_MS)
+    .where("startsAt", "<", endsAt);
+}
+
+export async function shiftsStartingIn(
+  db: Db,
+  siteId: string,
+  period: Period
+): Promise<ShiftRecord[]> {
+  const rows = await touching(db, period)
+    .selectAll()
+    .where("siteId", "=", siteId)
+    .where("startsAt", ">=", period.startsAt)
+    .execute();
+  return rows.map(shiftStore.fromRow);
+}
+
+/** What these people are already rostered for in a period, without the rooms. */
+export async function heldDuring(
+  db: Db,
+  userIds: string[],
+  period: Period
+): Promise<Held[]> {
+  const rows = await touching(db, period)
+    .select(["userId", "assignmentId", "startsAt", "endsAt", "active"])
+    .where("userId", "in", userIds)
+    .execute();
+  return rows.map((row) => ({ ...row, active: row.active === 1 }));
+}
+
+export async function insertBatch(db: Db, batch: RosterBatch): Promise<void> {
+  await db.insertInto("rosterBatches").values(toRow(batch)).execute();
+}
+
+/** Removes and gives a job's next batch. Call it with the site locked. */
+export async function takeBatch(
+  db: Db,
+  jobId: string
+): Promise<RosterBatch | undefined> {
+  const row = await db
+    .selectFrom("rosterBatches")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .orderBy("position")
+    .limit(1)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  await db
+    .deleteFrom("rosterBatches")
+    .where("jobId", "=", jobId)
+    .where("position", "=", row.position)
+    .execute();
+  return batchFromRow(row);
+}
+
+/** Batches whose job never began, which is one without a deadline. */
+export async function pruneBatches(db: Db, before: number): Promise<void> {
+  await db
+    .deleteFrom("rosterBatches")
+    .where("createdAt", "<", before)
+    .where("jobId", "not in", (query) =>
+      query
+        .selectFrom("deadlines")
+        .select("subjectId")
+        .where("kind", "=", "roster.batch")
+    )
+    .execute();
+}

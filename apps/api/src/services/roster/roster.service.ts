@@ -1,0 +1,170 @@
+import {
+  addSiteDays,
+  formatRoomRange,
+  isOfWard,
+  siteDate,
+  siteInstant,
+  type CopyRoster,
+  type MoveRooms,
+  type RosterQuery,
+} from "@nurse-call/models";
+import { mapInSlices } from "../../lib/pacing";
+import { shiftsStartingIn } from "../../repositories/roster.repository";
+import {
+  daysBetween,
+  daysLater,
+  isOnRoster,
+  plannedPeriod,
+} from "../../rules/posting.rules";
+import { conflict, found, invalid } from "../../rules/refusal";
+import { union, without } from "../../rules/sets";
+import type { ShiftRecord } from "../../rules/shift.rules";
+import { notify } from "../engine/alerting";
+import { read, write, type Context } from "../engine/context";
+import type { Scope, Tx } from "../engine/transaction";
+import { tellOfRosterChange } from "../shift-assignment.service";
+import { applyToShift, presentShift, requireShift } from "../shift.lifecycle";
+import { judgePostings, rosterAll } from "./posting.service";
+
+async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
+  const { directory } = scope.world;
+  const { timeZone } = directory.site;
+  if (wardId) found(directory.get("wards", wardId), "ward");
+  const wardOfRoom = (id: string) => directory.get("rooms", id)?.wardId;
+  const midnight = (day: number) =>
+    siteInstant(addSiteDays(from, day), "00:00", timeZone);
+  const until = addSiteDays(from, days);
+
+  const entries = [];
+  // A day either side, for those who joined their shift before or after midnight.
+  for (let day = -1; day <= days; day++) {
+    const shifts = await shiftsStartingIn(scope.db, scope.siteId, {
+      startsAt: midnight(day),
+      endsAt: midnight(day + 1),
+    });
+    const wanted = shifts
+      .filter(isOnRoster)
+      .filter((shift) => !wardId || isOfWard(shift, wardId, wardOfRoom));
+    entries.push(
+      await mapInSlices(wanted, (shift) => {
+        const planned = plannedPeriod(shift, directory);
+        return { shift, planned, date: siteDate(planned.startsAt, timeZone) };
+      })
+    );
+  }
+  return entries
+    .flat()
+    .filter(({ date }) => from <= date && date < until)
+    .sort((a, b) => a.shift.startsAt - b.shift.startsAt);
+}
+
+export async function listRoster(context: Context, query: RosterQuery) {
+  const scope = await read(context);
+  return (await rosterOf(scope, query)).map(({ shift, date }) => ({
+    ...presentShift(shift, scope.world),
+    date,
+  }));
+}
+
+/** The same people on the same assignments, as those stand now, at the same times by the clock. */
+export async function copyRoster(context: Context, copy: CopyRoster) {
+  const days = daysBetween(copy.from, copy.to);
+  if (days < copy.days)
+    throw invalid("to", "Choose a date after the days that you are copying.");
+  const scope = await read(context);
+  const { directory } = scope.world;
+  const { timeZone } = directory.site;
+  const entries = await rosterOf(scope, copy);
+
+  const starts = new Set(
+    entries.map(({ shift }) => `${shift.userId} ${shift.startsAt}`)
+  );
+  const changedRooms = ({ active, userId, endsAt }: ShiftRecord) =>
+    !active && starts.has(`${userId} ${endsAt}`);
+  const wanted = entries.filter(
+    ({ shift }) =>
+      !changedRooms(shift) &&
+      directory.getActive("users", shift.userId) &&
+      directory.getActive("assignments", shift.assignmentId)
+  );
+  const postings = await mapInSlices(wanted, ({ shift, planned }) => ({
+    ...shift,
+    startsAt: daysLater(planned.startsAt, days, timeZone),
+    endsAt: daysLater(planned.endsAt, days, timeZone),
+  }));
+  const judged = await judgePostings(
+    scope,
+    postings.filter(({ startsAt, endsAt }) => startsAt < endsAt)
+  );
+
+  const added = judged.filter(({ fate }) => fate === "added");
+  const unchanged = judged.filter(({ fate }) => fate === "unchanged").length;
+  await rosterAll(
+    context,
+    added.map(({ posting }) => posting),
+    { action: "copied", details: { ...copy, added: added.length } }
+  );
+  const skipped = entries.length - added.length - unchanged;
+  return { added: added.length, unchanged, skipped };
+}
+
+async function tellOfMove(
+  tx: Tx,
+  reason: "rooms_given" | "rooms_taken",
+  [own, other]: [ShiftRecord, ShiftRecord],
+  roomIds: string[]
+): Promise<void> {
+  const { directory } = tx.world;
+  if (own.userId === tx.actorId) return;
+  if (own.startsAt > tx.now) return tellOfRosterChange(tx, [own.userId]);
+  const codes = roomIds.map((id) => directory.get("rooms", id)?.code ?? "");
+  await notify(tx, own.id, {
+    reason,
+    audience: [own.userId],
+    values: {
+      rooms: formatRoomRange(codes),
+      name: directory.person(other.userId).displayName,
+      by: directory.nameOf(tx.actorId) ?? "",
+    },
+  });
+}
+
+/** One transaction, so that there is no instant at which both or neither hold the rooms. */
+export function moveRooms(
+  context: Context,
+  fromId: string,
+  { roomIds, toId }: MoveRooms
+) {
+  const move = async (tx: Tx) => {
+    const from = await requireShift(tx, fromId);
+    const to = await requireShift(tx, toId);
+    const nameOf = ({ userId }: ShiftRecord) =>
+      tx.world.directory.person(userId).displayName;
+    if (from.userId === to.userId)
+      throw invalid("toId", "Choose someone else to take the rooms.");
+    if (without(roomIds, from.roomIds).length > 0)
+      throw conflict(
+        "not_held",
+        `${nameOf(from)} no longer has all of those rooms.`
+      );
+    const movesAt = Math.max(tx.now, from.startsAt);
+    if (!to.active || to.startsAt > movesAt || to.endsAt <= movesAt)
+      throw conflict("not_on_shift", `${nameOf(to)} is not on shift then.`);
+
+    const setRooms = (shift: ShiftRecord, ids: string[]) =>
+      applyToShift(
+        tx,
+        shift,
+        { type: "adjust", changes: { roomIds: ids } },
+        { tellsHolder: false }
+      );
+    await setRooms(from, without(from.roomIds, roomIds));
+    await setRooms(to, union(to.roomIds, roomIds));
+    await tellOfMove(tx, "rooms_taken", [from, to], roomIds);
+    await tellOfMove(tx, "rooms_given", [to, from], roomIds);
+    return from.id;
+  };
+  return write(context, move, async (scope, id) =>
+    presentShift(await requireShift(scope, id), scope.world)
+  );
+}

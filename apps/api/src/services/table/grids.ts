@@ -1,0 +1,85 @@
+import { detect } from "chardet";
+import { unzipSync } from "fflate";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import readWorkbook from "read-excel-file/universal";
+import { invalid, Refusal } from "../../rules/refusal";
+
+const MAX_UNPACKED_MEGABYTES = 100;
+const FIRST_REAL_DATE = Date.UTC(1905, 0);
+const NOT_A_TABLE =
+  "That file could not be read. Save it as CSV or as an Excel workbook (.xlsx), without a password.";
+
+/** A workbook's dates and times have no zone. They become `2027-01-06`, `07:30` or both. */
+function cellText(cell: unknown): string {
+  if (typeof cell === "string") return cell.trim();
+  if (typeof cell === "number" || typeof cell === "boolean")
+    return String(cell);
+  if (!(cell instanceof Date)) return "";
+  const at = Math.round(cell.getTime() / 60_000) * 60_000;
+  const [date = "", time = ""] = new Date(at)
+    .toISOString()
+    .slice(0, 16)
+    .split("T");
+  if (at < FIRST_REAL_DATE) return time;
+  return time === "00:00" ? date : `${date} ${time}`;
+}
+
+async function readSheets(bytes: Uint8Array): Promise<unknown[][][]> {
+  let unpacked = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      unpacked += originalSize;
+      return false;
+    },
+  });
+  if (unpacked > MAX_UNPACKED_MEGABYTES * 1024 * 1024)
+    throw new Refusal(
+      413,
+      "too_large",
+      `That workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save the sheet as CSV.`
+    );
+  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
+  return sheets.map(({ data }) => data);
+}
+
+function readCsv(bytes: Uint8Array, columnCount: (row: string[]) => number) {
+  const text = iconv.decode(Buffer.from(bytes), detect(bytes) ?? "utf8");
+  if (text.includes("\0")) throw invalid("file", NOT_A_TABLE);
+  const lines = text.replace(/\r\n?/g, "\n");
+  // A title above the header misleads a guess from the first lines, so the header decides.
+  const [best] = [",", ";", "\t", "|"]
+    .map((delimiter) => {
+      const { data } = Papa.parse<string[]>(lines, { delimiter, preview: 50 });
+      return { delimiter, score: Math.max(...data.map(columnCount)) };
+    })
+    .sort((a, b) => b.score - a.score);
+  const { data, errors } = Papa.parse<string[]>(lines, {
+    delimiter: best?.delimiter,
+  });
+  const [error] = errors;
+  if (error)
+    throw invalid(
+      "file",
+      `Row ${(error.row ?? 0) + 1} has a quotation mark that is not closed.`
+    );
+  return data;
+}
+
+/** Each sheet's cells as text. `columnCount` says how many of the wanted titles a row has. */
+export async function readGrids(
+  bytes: Uint8Array,
+  columnCount: (row: string[]) => number
+): Promise<string[][][]> {
+  const isZip = Buffer.from(bytes.subarray(0, 4)).equals(
+    Buffer.from("PK\x03\x04")
+  );
+  try {
+    const sheets = isZip
+      ? await readSheets(bytes)
+      : [readCsv(bytes, columnCount)];
+    return sheets.map((sheet) => sheet.map((row) => row.map(cellText)));
+  } catch (error) {
+    throw error instanceof Refusal ? error : invalid("file", NOT_A_TABLE);
+  }
+}

@@ -1,0 +1,50 @@
+import { Mutex } from "async-mutex";
+import { once } from "node:events";
+import { mapInSlices } from "../../lib/pacing";
+import { startWorker } from "../../lib/worker";
+import { Refusal } from "../../rules/refusal";
+import type { Columns, TableRow } from "../../rules/table/table.rules";
+import type { TableAnswer, TableJob } from "./table.worker";
+
+const MAX_HEAP_MEGABYTES = 768;
+const GIVE_UP_AFTER_MS = 40_000;
+
+// One file at a time, so that uploads cannot take every core or all the memory.
+const turn = new Mutex();
+
+async function askWorker(workerData: TableJob): Promise<TableAnswer> {
+  const worker = startWorker(new URL("./table.worker.ts", import.meta.url), {
+    workerData,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+  });
+  try {
+    const signal = AbortSignal.timeout(GIVE_UP_AFTER_MS);
+    return ((await once(worker, "message", { signal })) as [TableAnswer])[0];
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== "ABORT_ERR" && code !== "ERR_WORKER_OUT_OF_MEMORY")
+      throw error;
+    throw new Refusal(
+      413,
+      "too_large",
+      "That file is too large to read. Split it in two."
+    );
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** Reads a CSV or xlsx file on another thread, so that no alert waits for it. */
+export async function readTable<Key extends string>(
+  bytes: Uint8Array,
+  columns: Columns<Key>
+): Promise<TableRow<Key>[]> {
+  const answer = await turn.runExclusive(() => askWorker({ bytes, columns }));
+  if (!("pieces" in answer))
+    throw new Refusal(answer.status, answer.code, answer.message);
+  const pieces = await mapInSlices(
+    answer.pieces,
+    (piece) => JSON.parse(piece) as TableRow<Key>[]
+  );
+  return pieces.flat();
+}

@@ -1,0 +1,1 @@
+export { ShiftStartScreen as default } from "@/components/advanced/shifts/ShiftStartScreen.component";

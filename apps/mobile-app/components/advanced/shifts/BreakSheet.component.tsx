@@ -1,0 +1,84 @@
+import type { ShiftAssignment, User } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Chip, ChipGroup } from "@/components/basic/Chip.component";
+import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { Text } from "@/components/basic/Text.component";
+import { useOnShift } from "@/services/directory/useOnShift";
+import { useHeldCalls } from "@/services/shifts/useHeldCalls";
+import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
+import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
+
+const LENGTHS = [10, 15, 30, 45, 60];
+
+interface BreakSheetProps {
+  shift: ShiftAssignment;
+  onClose: () => void;
+}
+
+export function BreakSheet({ shift, onClose }: BreakSheetProps) {
+  const { t } = useTranslation();
+  const [minutes, setMinutes] = useState(30);
+  const [cover, setCover] = useState<User>();
+  const { data: onShift = [] } = useOnShift();
+  const heldCount = useHeldCalls().calls.length;
+  const nearRoomIds = useWardRoomIds(shift.roomIds);
+  const start = useShiftChange(
+    () => shiftApi.takeBreak(shift.id, minutes, cover?.id),
+    { onDone: onClose }
+  );
+  const resting = onShift.filter((other) => other.breakEndsAt !== null);
+
+  return (
+    <Sheet
+      open
+      title={t("shifts.break.title")}
+      onClose={onClose}
+      footer={
+        <>
+          <Text variant="caption" colour="muted">
+            {cover
+              ? t("shifts.break.covered", { name: cover.displayName })
+              : t("shifts.break.uncovered")}
+          </Text>
+          <Button
+            label={t("shifts.break.submit", { minutes })}
+            busy={start.isPending}
+            onPress={() => start.mutate()}
+          />
+        </>
+      }
+    >
+      {heldCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t("shifts.break.stillHeld", { count: heldCount })}
+        />
+      )}
+      <ChipGroup role="radiogroup" aria-label={t("shifts.break.length")}>
+        {LENGTHS.map((length) => (
+          <Chip
+            key={length}
+            label={t("common.duration.minutes", { minutes: length })}
+            selected={length === minutes}
+            className="grow"
+            onPress={() => setMinutes(length)}
+          />
+        ))}
+      </ChipGroup>
+      <Text variant="label">{t("shifts.break.who")}</Text>
+      <PersonPicker
+        onShiftOnly
+        excludeIds={[shift, ...resting].map(({ userId }) => userId)}
+        nearRoomIds={nearRoomIds}
+        selectedIds={cover ? [cover.id] : []}
+        onPick={(person) =>
+          setCover(person.id === cover?.id ? undefined : person)
+        }
+      />
+    </Sheet>
+  );
+}

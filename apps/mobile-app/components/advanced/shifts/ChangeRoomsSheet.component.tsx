@@ -1,0 +1,86 @@
+import type { ShiftAssignment } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/basic/Button.component";
+import { Chip, ChipGroup } from "@/components/basic/Chip.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { useAssignments } from "@/services/directory/useDirectory";
+import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
+import { AssignmentChoice } from "./AssignmentChoice.component";
+
+interface ChangeRoomsSheetProps {
+  shifts: [ShiftAssignment, ...ShiftAssignment[]];
+  onClose: () => void;
+}
+
+export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
+  const { t } = useTranslation();
+  const assignments = useAssignments();
+  const [assignmentId, setAssignmentId] = useState<string>();
+  const [ownId, setOwnId] = useState<string>();
+  const own = shifts.find(({ id }) => id === ownId) ?? shifts[0];
+  const { endsAt, shiftId, label } = own;
+  const take = useShiftChange(shiftApi.start, { onDone: onClose });
+  const drop = useShiftChange(shiftApi.end, { onDone: onClose });
+  const takeOn = (replacesId?: string) =>
+    assignmentId && take.mutate({ assignmentId, endsAt, shiftId, replacesId });
+  const isHeld = (id: string) =>
+    shifts.some((shift) => shift.assignmentId === id);
+
+  return (
+    <Sheet
+      open
+      title={t("shifts.change.title")}
+      onClose={onClose}
+      footer={
+        assignmentId ? (
+          <>
+            <Button
+              label={t("shifts.change.instead", { label })}
+              disabled={take.isPending}
+              onPress={() => takeOn(own.id)}
+            />
+            <Button
+              variant="secondary"
+              label={t("shifts.change.asWell")}
+              disabled={take.isPending}
+              onPress={() => takeOn()}
+            />
+          </>
+        ) : (
+          shifts.length > 1 && (
+            <Button
+              variant="danger"
+              label={t("shifts.change.drop", { label })}
+              busy={drop.isPending}
+              onPress={() => drop.mutate(own.id)}
+            />
+          )
+        )
+      }
+    >
+      {shifts.length > 1 && (
+        <ChipGroup role="radiogroup" aria-label={t("shifts.start.held")}>
+          {shifts.map((shift) => (
+            <Chip
+              key={shift.id}
+              label={shift.label}
+              selected={shift === own}
+              onPress={() => setOwnId(shift.id)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <QueryState query={assignments}>
+        {(all) => (
+          <AssignmentChoice
+            assignments={all.filter(({ id, active }) => active && !isHeld(id))}
+            value={assignmentId}
+            onChoose={setAssignmentId}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

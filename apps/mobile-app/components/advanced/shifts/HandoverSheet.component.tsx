@@ -1,0 +1,134 @@
+import type { ShiftAssignment, User } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PriorityBadge } from "@/components/basic/Badge.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { ListRow } from "@/components/basic/ListRow.component";
+import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { toggled } from "@/components/basic/picking";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { Text } from "@/components/basic/Text.component";
+import { Tick } from "@/components/basic/Tick.component";
+import { useOnShift } from "@/services/directory/useOnShift";
+import { placeOf } from "@/services/requests/call-wording";
+import { useMember } from "@/services/session/session.store";
+import { useHeldCalls } from "@/services/shifts/useHeldCalls";
+import { useRoomSummary } from "@/services/shifts/useRoomSummary";
+import {
+  handOver,
+  shiftApi,
+  useShiftChange,
+} from "@/services/shifts/useShiftActions";
+import { showToast } from "@/services/toast/toast";
+
+function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const { calls } = useHeldCalls();
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const chosen = calls.filter(({ id }) => !keptIds.includes(id));
+  const forward = useShiftChange(
+    (to: User) => handOver(chosen, to.id).then(() => to.displayName),
+    {
+      onDone(name) {
+        setKeptIds([]);
+        showToast(t("shifts.handover.done", { name }), "success");
+      },
+    }
+  );
+  if (calls.length === 0)
+    return <Banner tone="success" title={t("shifts.handover.none")} />;
+
+  return (
+    <View className="gap-2">
+      <Text variant="label">
+        {t("shifts.handover.held", { count: calls.length })}
+      </Text>
+      {calls.map((call) => (
+        <ListRow
+          key={call.id}
+          role="checkbox"
+          aria-checked={chosen.includes(call)}
+          title={`${placeOf(call)} · ${t(`common.reason.${call.reasonIcon}`)}`}
+          subtitle={call.patientLabel}
+          trailing={<Tick checked={chosen.includes(call)} />}
+          onPress={() => setKeptIds(toggled(keptIds, call.id))}
+        >
+          <PriorityBadge priority={call.priority} />
+        </ListRow>
+      ))}
+      <Text variant="label" className="pt-2">
+        {t("shifts.handover.to")}
+      </Text>
+      <PersonPicker
+        onShiftOnly
+        excludeIds={[user.id]}
+        nearRoomIds={nearRoomIds}
+        disabled={chosen.length === 0 || forward.isPending}
+        onPick={forward.mutate}
+      />
+    </View>
+  );
+}
+
+interface HandoverSheetProps {
+  shifts: ShiftAssignment[];
+  onClose: () => void;
+}
+
+/** The way out of a shift: pass on what is held, see which rooms are left with nobody, and end. */
+export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const { query, calls } = useHeldCalls();
+  const { data: onShift } = useOnShift();
+  const summarise = useRoomSummary();
+  const end = useShiftChange(
+    () => Promise.all(shifts.map(({ id }) => shiftApi.end(id))),
+    { onDone: onClose }
+  );
+  const roomIds = [...new Set(shifts.flatMap((shift) => shift.roomIds))];
+  const stillHeld = new Set(
+    onShift?.flatMap((other) => (other.userId === user.id ? [] : other.roomIds))
+  );
+  const orphans = onShift ? roomIds.filter((id) => !stillHeld.has(id)) : [];
+
+  return (
+    <Sheet
+      open
+      title={t("shifts.handover.title")}
+      onClose={onClose}
+      footer={
+        <>
+          <Text variant="caption" colour="muted">
+            {t(
+              calls.length > 0
+                ? "shifts.handover.handedBack"
+                : "shifts.handover.alertsStop"
+            )}
+          </Text>
+          <Button
+            variant={calls.length > 0 ? "danger" : "primary"}
+            label={t("shifts.handover.end")}
+            busy={end.isPending}
+            onPress={() => end.mutate()}
+          />
+        </>
+      }
+    >
+      {orphans.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t("shifts.handover.orphans", { rooms: summarise(orphans) })}
+          body={t("shifts.handover.orphansBody")}
+        />
+      )}
+      <QueryState query={query}>
+        {() => <HeldCalls nearRoomIds={roomIds} />}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,204 @@
+import type { ShiftAssignment } from "@nurse-call/models";
+import { router } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ReadinessCard } from "@/components/advanced/readiness/ReadinessCard.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Card, Section } from "@/components/basic/Card.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { Text } from "@/components/basic/Text.component";
+import { every } from "@/lib/stop";
+import { useSiteTime } from "@/lib/time/useSiteTime";
+import { refetch } from "@/services/api/query-client";
+import { serverNow } from "@/services/clock/clock";
+import { useAssignments, useShifts } from "@/services/directory/useDirectory";
+import { useMember } from "@/services/session/session.store";
+import { allLoaded } from "@/services/shifts/all-loaded";
+import { shiftChoices } from "@/services/shifts/shift-choice.rules";
+import {
+  confirmShifts,
+  shiftApi,
+  useMyShifts,
+  useShiftChange,
+} from "@/services/shifts/useShiftActions";
+import { AssignmentChoice } from "./AssignmentChoice.component";
+import { ShiftPatternChoice } from "./ShiftPatternChoice.component";
+import { ShiftSummary } from "./ShiftSummary.component";
+
+// Colleagues' shifts are not pushed to everyone, and at a shift change they move quickly.
+const REFRESH_HOLDERS_MS = 10_000;
+
+function goHome(): void {
+  router.dismissTo("/");
+}
+
+interface FrameProps {
+  action?: ReactNode;
+  isOnShift: boolean;
+  children: ReactNode;
+}
+
+function Frame({ action, isOnShift, children }: FrameProps) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const { date } = useSiteTime();
+  return (
+    <Screen
+      title={t("shifts.start.title")}
+      subtitle={`${user.displayName} · ${date(serverNow())}`}
+      back={isOnShift && goHome}
+      footer={
+        <>
+          {action}
+          {!isOnShift && (
+            <Button
+              variant="quiet"
+              label={t("shifts.start.without")}
+              onPress={goHome}
+            />
+          )}
+        </>
+      }
+    >
+      <ReadinessCard />
+      {children}
+    </Screen>
+  );
+}
+
+interface ConfirmProps {
+  expected: ShiftAssignment[];
+  isOnShift: boolean;
+  onChooseOther: () => void;
+}
+
+function Confirm({ expected, isOnShift, onChooseOther }: ConfirmProps) {
+  const { t } = useTranslation();
+  const confirm = useShiftChange(confirmShifts, { onDone: goHome });
+  const isResuming = expected.every((shift) => shift.confirmed);
+  return (
+    <Frame
+      isOnShift={isOnShift}
+      action={
+        <Button
+          size="critical"
+          label={t(isResuming ? "shifts.start.resume" : "shifts.start.submit")}
+          busy={confirm.isPending}
+          onPress={() => confirm.mutate(expected)}
+        />
+      }
+    >
+      <Section
+        title={t(isResuming ? "shifts.start.held" : "shifts.start.rostered")}
+      >
+        <Card>
+          {expected.map((shift) => (
+            <ShiftSummary key={shift.id} shift={shift} />
+          ))}
+        </Card>
+        {!isOnShift && (
+          <Text variant="caption" colour="muted">
+            {t("shifts.start.early")}
+          </Text>
+        )}
+      </Section>
+      <Button
+        variant="secondary"
+        label={t("shifts.start.other")}
+        onPress={onChooseOther}
+      />
+    </Frame>
+  );
+}
+
+function Choose() {
+  const { t } = useTranslation();
+  const { site } = useMember();
+  const { query, running, expected, last } = useMyShifts();
+  const lists = allLoaded({
+    own: query,
+    assignments: useAssignments(),
+    patterns: useShifts(),
+  });
+  const start = useShiftChange(shiftApi.start, { onDone: goHome });
+  const [picked, pick] = useState<{ assignment?: string; shift?: string }>({});
+  useEffect(
+    () => every(REFRESH_HOLDERS_MS, () => refetch(["shifts", "on-shift"])),
+    []
+  );
+
+  const { patterns = [], assignments = [] } = lists.data ?? {};
+  const offered = assignments.filter(({ active }) => active);
+  const { choices, likeliestId } = shiftChoices(
+    patterns,
+    serverNow(),
+    site.timeZone
+  );
+  const [replaced] = expected;
+  const usualId = (replaced ?? last)?.assignmentId;
+  const assignment = offered.find(
+    ({ id }) => id === (picked.assignment ?? usualId) || offered.length === 1
+  );
+  const shiftId = picked.shift ?? replaced?.shiftId ?? likeliestId;
+
+  const submit = () => {
+    if (!assignment) return;
+    const replacesId = expected.length === 1 ? replaced?.id : undefined;
+    start.mutate({ assignmentId: assignment.id, shiftId, replacesId });
+  };
+
+  return (
+    <Frame
+      isOnShift={running.length > 0}
+      action={
+        lists.data && (
+          <Button
+            size="critical"
+            label={t(assignment ? "shifts.start.submit" : "shifts.start.pick")}
+            disabled={!assignment || !shiftId}
+            busy={start.isPending}
+            onPress={submit}
+          />
+        )
+      }
+    >
+      <QueryState query={lists}>
+        {() => (
+          <>
+            {choices.length === 0 && (
+              <Banner tone="warning" title={t("shifts.start.noShifts")} />
+            )}
+            <ShiftPatternChoice
+              patterns={choices.map(({ pattern }) => pattern)}
+              value={shiftId}
+              onChoose={(shift) => pick({ ...picked, shift })}
+            />
+            <Section title={t("shifts.start.assignment")}>
+              <AssignmentChoice
+                assignments={offered}
+                value={assignment?.id}
+                onChoose={(id) => pick({ ...picked, assignment: id })}
+              />
+            </Section>
+          </>
+        )}
+      </QueryState>
+    </Frame>
+  );
+}
+
+export function ShiftStartScreen() {
+  const { running, expected } = useMyShifts();
+  const [isChoosing, setChoosing] = useState(false);
+  return isChoosing || expected.length === 0 ? (
+    <Choose />
+  ) : (
+    <Confirm
+      expected={expected}
+      isOnShift={running.length > 0}
+      onChooseOther={() => setChoosing(true)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+export const MAX_IMPORT_MEGABYTES = 10;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 100_000;
+const MOST_NOTES = 50;
+
+export const importFileSchema = z.object({
+  file: z.instanceof(Uint8Array, {
+    error: "Send a CSV or xlsx file in the form field “file”.",
+  }),
+});
+
+/** Without `save=true` an import is only a preview. */
+export const importQuerySchema = z.object({
+  save: z
+    .enum(["true", "false"])
+    .optional()
+    .transform((save) => save === "true"),
+});
+
+const rowNoteSchema = z.object({
+  /** As a spreadsheet numbers it. */
+  row: z.number(),
+  message: z.string(),
+});
+export type RowNote = z.output<typeof rowNoteSchema>;
+
+const rowNotesSchema = z.object({
+  count: z.number(),
+  /** The first few. */
+  items: z.array(rowNoteSchema),
+});
+export type RowNotes = z.output<typeof rowNotesSchema>;
+
+export function firstNotes<Note>(notes: readonly Note[]) {
+  return { count: notes.length, items: notes.slice(0, MOST_NOTES) };
+}
+
+export const importResultSchema = z.object({
+  saved: z.boolean(),
+  /** Rows that were added, or in a preview would be. */
+  added: z.number(),
+  unchanged: z.number(),
+  /** While there is one, nothing is saved. */
+  problems: rowNotesSchema,
+  /** Rows that are left out, and why. They do not stop the rest. */
+  skipped: rowNotesSchema,
+  /** What the added rows were understood to say. */
+  sample: rowNotesSchema,
+});
+export type ImportResult = z.output<typeof importResultSchema>;

@@ -1,0 +1,113 @@
+import { z } from "zod";
+import {
+  compareNaturally,
+  roomCodeKey,
+  roomCodeSchema,
+} from "./directory.schema";
+
+export const MAX_RANGE_ROOMS = 500;
+const MAX_RANGE_TEXT = 10_000;
+const TOO_MANY = `Give at most ${MAX_RANGE_ROOMS} rooms at a time.`;
+
+// Phones and word processors turn a hyphen into a dash.
+const DASH = /\s*[-\u2010-\u2015\u2212]\s*/g;
+/** `1-8`, `A1-A4`, `A-1-A-4` and `1B-4B`: both ends differ only in a number. */
+const NUMBER_RUN = /^(|.*\D)(\d+)([A-Z]*)-\1(\d+)\3$/i;
+/** `12A-12D`: both ends differ only in their last letter. */
+const LETTER_RUN = /^(|.*\d)([A-Z])-\1([A-Z])$/i;
+
+interface Run {
+  from: number;
+  to: number;
+  codeAt: (position: number) => string;
+}
+
+function runOf(part: string): Run | undefined {
+  const numbers = NUMBER_RUN.exec(part);
+  if (numbers) {
+    const [, prefix = "", from = "", suffix = "", to = ""] = numbers;
+    // Floor 2, room 01: a range never gains a leading zero.
+    if (to.startsWith("0") && to.length > from.length) return undefined;
+    return {
+      from: Number(from),
+      to: Number(to),
+      codeAt: (number) =>
+        prefix + String(number).padStart(from.length, "0") + suffix,
+    };
+  }
+  const letters = LETTER_RUN.exec(part.toUpperCase());
+  if (!letters) return undefined;
+  const [, prefix = "", from = "", to = ""] = letters;
+  return {
+    from: from.charCodeAt(0),
+    to: to.charCodeAt(0),
+    codeAt: (letter) => prefix + String.fromCharCode(letter),
+  };
+}
+
+/**
+ * The room codes in text such as `1-8, 12B`, each once. A hyphenated code that is not shaped
+ * like a range, or that `isKnown`, is one room.
+ */
+export function parseRoomRange(
+  text: string,
+  isKnown: (code: string) => boolean = () => false
+): { codes: string[] } | { error: string } {
+  if (text.length > MAX_RANGE_TEXT) return { error: TOO_MANY };
+  const codes = new Map<string, string>();
+  const parts = text
+    .replace(/\s+/g, " ")
+    .replace(DASH, "-")
+    .split(/[,; ]+/);
+  for (const part of parts.filter(Boolean)) {
+    const run = part.length > 17 || isKnown(part) ? undefined : runOf(part);
+    if (run && run.to < run.from)
+      return { error: `${part} runs backwards. Put the lower room first.` };
+    if (run && run.to - run.from >= MAX_RANGE_ROOMS) return { error: TOO_MANY };
+    const listed = run
+      ? Array.from({ length: run.to - run.from + 1 }, (_, step) =>
+          run.codeAt(run.from + step)
+        )
+      : [part];
+    for (const code of listed) {
+      if (!roomCodeSchema.safeParse(code).success)
+        return {
+          error: `${part.slice(0, 20)} is not a room. A room is 1 to 8 letters, digits or hyphens, such as 12B.`,
+        };
+      if (!codes.has(roomCodeKey(code))) codes.set(roomCodeKey(code), code);
+    }
+    if (codes.size > MAX_RANGE_ROOMS) return { error: TOO_MANY };
+  }
+  return codes.size > 0
+    ? { codes: [...codes.values()] }
+    : { error: "Enter rooms, such as 1-8, 12B." };
+}
+
+export const roomRangeSchema = z
+  .string("Enter rooms, such as 1-8, 12B.")
+  .transform((text, context) => {
+    const range = parseRoomRange(text);
+    if ("codes" in range) return range.codes;
+    context.addIssue(range.error);
+    return z.NEVER;
+  });
+
+function codeAfter(code: string): string | undefined {
+  const [, prefix, digits] = /^(|.*\D)(\d+)$/.exec(code) ?? [];
+  return (
+    digits && prefix + String(Number(digits) + 1).padStart(digits.length, "0")
+  );
+}
+
+/** `1–8, 12B`. Three or more rooms in a row become a range. */
+export function formatRoomRange(codes: readonly string[]): string {
+  const runs: string[][] = [];
+  for (const code of [...codes].sort(compareNaturally)) {
+    const run = runs.at(-1);
+    if (run && codeAfter(run.at(-1) ?? "") === code) run.push(code);
+    else runs.push([code]);
+  }
+  return runs
+    .flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run))
+    .join(", ");
+}

@@ -1,0 +1,77 @@
+import { z } from "zod";
+import { idListSchema, idSchema } from "./common.schema";
+import { importQuerySchema, importResultSchema } from "./import.schema";
+import { shiftAssignmentSchema } from "./shift-assignment.schema";
+
+const rosterDateSchema = z.iso
+  .date("Give the date as YYYY-MM-DD, such as 2027-01-06.")
+  .regex(/^2\d{3}-/, "Give a date in the years 2000 to 2999.");
+
+const DAYS = "Choose 1 to 7 days.";
+
+export const rosterQuerySchema = z.object({
+  from: rosterDateSchema,
+  days: z.coerce.number(DAYS).int(DAYS).min(1, DAYS).max(7, DAYS).default(1),
+  /** Only the assignments that name this ward or have one of its rooms. */
+  wardId: idSchema.optional(),
+});
+export type RosterQuery = z.output<typeof rosterQuerySchema>;
+
+export const rosterEntrySchema = shiftAssignmentSchema.extend({
+  /** The site's date on which its shift began: a night joined at 02:00 is yesterday's. */
+  date: z.string(),
+});
+export type RosterEntry = z.output<typeof rosterEntrySchema>;
+
+export const copyRosterSchema = rosterQuerySchema.extend({
+  to: rosterDateSchema,
+});
+export type CopyRoster = z.output<typeof copyRosterSchema>;
+
+export const copiedRosterSchema = z.object({
+  added: z.number(),
+  /** Already on the roster. */
+  unchanged: z.number(),
+  /** Past, clashing, or for a person or assignment that has been deactivated. */
+  skipped: z.number(),
+});
+
+export const moveRoomsSchema = z.object({
+  roomIds: idListSchema(2000).refine(
+    (ids) => ids.length > 0,
+    "Choose the rooms to move."
+  ),
+  /** The ShiftAssignment that gets them. */
+  toId: idSchema,
+});
+export type MoveRooms = z.output<typeof moveRoomsSchema>;
+
+export const DATE_ORDERS = ["day_first", "month_first"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const rosterImportQuerySchema = importQuerySchema.extend({
+  /** How to read a date such as 01/02/2027. */
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+});
+
+export const rosterImportResultSchema = importResultSchema.extend({
+  /** The file's dates can be read either way round. */
+  needsDateOrder: z.boolean(),
+});
+
+interface WardScoped {
+  wardId: string | null;
+  roomIds: readonly string[];
+}
+
+/** Whether an assignment, or someone's copy of one, belongs on a ward's roster. */
+export function isOfWard(
+  assignment: WardScoped,
+  wardId: string,
+  wardOfRoom: (roomId: string) => string | undefined
+): boolean {
+  return (
+    assignment.wardId === wardId ||
+    assignment.roomIds.some((id) => wardOfRoom(id) === wardId)
+  );
+}
