@@ -1,12 +1,12 @@
 import type { Role, Room, Shift, Ward } from "@nurse-call/models";
 import type { Db } from "../db/tables";
-import {
-  Directory,
-  type AssignmentRecord,
-  type DirectoryKind,
-  type DirectoryRecords,
-  type SiteRecord,
-  type UserRecord,
+import type {
+  AssignmentRecord,
+  DirectoryKind,
+  DirectoryLists,
+  DirectoryRecords,
+  SiteRecord,
+  UserRecord,
 } from "../rules/directory";
 import {
   recordStore,
@@ -44,7 +44,7 @@ const siteFromRow = rowDecoder<SiteRecord>({
 export async function loadDirectory(
   db: Db,
   siteId: string
-): Promise<Directory> {
+): Promise<{ site: SiteRecord; lists: DirectoryLists }> {
   const load = async <Kind extends DirectoryKind>(kind: Kind) =>
     new Map(
       (await directoryStores[kind].all(db, siteId)).map((record) => [
@@ -57,14 +57,15 @@ export async function loadDirectory(
     .select(["id", "name", "timeZone", "settings", "active"])
     .where("id", "=", siteId)
     .executeTakeFirstOrThrow();
-  return new Directory(siteFromRow(site), {
+  const lists = {
     wards: await load("wards"),
     rooms: await load("rooms"),
     roles: await load("roles"),
     users: await load("users"),
     assignments: await load("assignments"),
     shifts: await load("shifts"),
-  });
+  };
+  return { site: siteFromRow(site), lists };
 }
 
 export async function insertSite(db: Db, site: SiteRecord): Promise<void> {

@@ -2,6 +2,7 @@ import type { Db } from "../../db/tables";
 import { loadDirectory } from "../../repositories/directory.repository";
 import { signedInUserIds } from "../../repositories/session.repository";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
+import { Directory } from "../../rules/directory";
 import { Roster } from "../../rules/roster";
 
 const HOUR_MS = 3_600_000;
@@ -51,8 +52,9 @@ export class RosterCache {
       { siteId },
       { startsAt: now, endsAt: now + LOOK_AHEAD_MS }
     );
+    const { site, lists } = await loadDirectory(db, siteId);
     const roster = new Roster({
-      directory: await loadDirectory(db, siteId),
+      directory: new Directory(site, lists),
       shifts: new Map(shifts.map((shift) => [shift.id, shift])),
       signedIn: new Set(await signedInUserIds(db, siteId)),
     });
