@@ -1,8 +1,8 @@
 import { Kysely } from "kysely";
-import { mkdirSync } from "node:fs";
-import { join } from "node:path";
+import { prepareDataFolder, sqliteFileIn } from "./data-folder";
 import type { DialectName } from "./dialect";
-import { postgresDialect } from "./postgres";
+import { isOutOfSpace } from "../lib/store-faults";
+import { connectPostgres } from "./postgres";
 import { sqliteDialect } from "./sqlite";
 import type { Db, Tables } from "./tables";
 
@@ -13,6 +13,10 @@ export interface Database {
   db: Db;
   dialect: DialectName;
   location: DatabaseLocation;
+  /** Set by any statement that fails for want of space. The health check clears it. */
+  hasRunOutOfSpace: boolean;
+  /** Fails the queries that are waiting on a server that has gone silent. */
+  sever?: () => void;
 }
 
 /** PostgreSQL when there is a URL, and otherwise SQLite in the data folder. */
@@ -21,21 +25,34 @@ export function locateDatabase(
   databaseUrl?: string
 ): DatabaseLocation {
   if (databaseUrl) return { dialect: "postgres", url: databaseUrl };
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return { dialect: "sqlite", file: join(dataDir, "nurse-call.sqlite") };
+  prepareDataFolder(dataDir);
+  return { dialect: "sqlite", file: sqliteFileIn(dataDir) };
 }
 
 export function openDatabase(
   location: DatabaseLocation,
-  onError: (error: Error) => void
+  onError: (error: Error) => void,
+  sqliteOptions?: { readonly: boolean }
 ): Database {
-  const dialect =
+  const { dialect, sever } =
     location.dialect === "sqlite"
-      ? sqliteDialect(location.file)
-      : postgresDialect(location.url, onError);
-  return {
-    db: new Kysely<Tables>({ dialect }),
+      ? {
+          dialect: sqliteDialect(location.file, sqliteOptions),
+          sever: undefined,
+        }
+      : connectPostgres(location.url, onError);
+  const database: Database = {
+    db: new Kysely<Tables>({
+      dialect,
+      log(event) {
+        if (event.level === "error" && isOutOfSpace(event.error))
+          database.hasRunOutOfSpace = true;
+      },
+    }),
     dialect: location.dialect,
     location,
+    hasRunOutOfSpace: false,
+    sever,
   };
+  return database;
 }

@@ -1,4 +1,9 @@
-import { sql, type CreateTableBuilder, type Kysely } from "kysely";
+import {
+  sql,
+  type CreateTableBuilder,
+  type Kysely,
+  type RawBuilder,
+} from "kysely";
 
 export type DialectName = "sqlite" | "postgres";
 
@@ -34,10 +39,13 @@ export async function refuse(
   );
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    "code" in error &&
-    ["23505", "SQLITE_CONSTRAINT_UNIQUE"].includes(String(error.code))
-  );
+/** Interpolates between the two nearest values, and skips nulls. */
+export function percentile(
+  dialect: DialectName,
+  value: RawBuilder<unknown>,
+  fraction: number
+): RawBuilder<number | null> {
+  return dialect === "postgres"
+    ? sql`percentile_cont(${sql.lit(fraction)}) within group (order by ${value})`
+    : sql`percentile_cont(${value}, ${sql.lit(fraction)})`;
 }

@@ -15,8 +15,11 @@ class TransactionalDialect extends SqliteDialect {
   }
 }
 
-export function sqliteDialect(file: string): SqliteDialect {
-  const connection = new BetterSqlite(file);
+export function sqliteDialect(
+  file: string,
+  options: BetterSqlite.Options = {}
+): SqliteDialect {
+  const connection = new BetterSqlite(file, options);
   connection.pragma("journal_mode = WAL");
   // A reopened file falls back to NORMAL, which can lose an acknowledged write.
   connection.pragma("synchronous = FULL");
@@ -31,6 +34,10 @@ export function sqliteDialect(file: string): SqliteDialect {
     database: {
       prepare: (text) => statements.memo(text),
       close: () => connection.close(),
+      // A full disk rolls back by itself. Kysely must know, or its own rollback hides the cause.
+      get inTransaction() {
+        return connection.inTransaction;
+      },
     },
   });
 }

@@ -1,6 +1,10 @@
 import { corePermissions } from "./core.permissions";
+import { reportPermissions } from "./report.permissions";
 import type { PermissionTable } from "./table";
+import { talkPermissions } from "./talk.permissions";
 
 export const permissions: PermissionTable = {
   ...corePermissions,
+  ...reportPermissions,
+  ...talkPermissions,
 };

@@ -1,0 +1,69 @@
+import { Mutex } from "async-mutex";
+import { once } from "node:events";
+import type { Worker } from "node:worker_threads";
+import type { DatabaseLocation } from "../db/database";
+import { startWorker } from "../lib/worker";
+import { conflict } from "../rules/refusal";
+import type {
+  JobInput,
+  JobOutput,
+  ReportJob,
+  ReportLane,
+} from "../services/report/report-jobs";
+
+export type Order = { job: ReportJob; input: unknown } | "close";
+export type Answer = { output: unknown } | { failure: Error };
+
+/** A thread with one database connection of its own, started by its first job. */
+class ReportThread implements ReportLane {
+  readonly #turn = new Mutex();
+  #worker?: Worker;
+  #closed = false;
+
+  constructor(private readonly location: DatabaseLocation) {}
+
+  run<Job extends ReportJob>(
+    job: Job,
+    input: JobInput<Job>,
+    signal: AbortSignal
+  ): Promise<JobOutput<Job>> {
+    return this.#turn.runExclusive(async () => {
+      if (signal.aborted || this.#closed)
+        throw conflict("abandoned", "The report was stopped. Try again.");
+      const worker = (this.#worker ??= this.#start());
+      worker.postMessage({ job, input } satisfies Order);
+      const [answer] = (await once(worker, "message")) as [Answer];
+      if ("failure" in answer) throw answer.failure;
+      return answer.output as JobOutput<Job>;
+    });
+  }
+
+  close(): Promise<void> {
+    this.#closed = true;
+    return this.#turn.runExclusive(async () => {
+      if (!this.#worker) return;
+      this.#worker.postMessage("close" satisfies Order);
+      await once(this.#worker, "exit");
+    });
+  }
+
+  #start(): Worker {
+    const source = new URL("./report.worker.ts", import.meta.url);
+    return startWorker(source, {
+      workerData: this.location,
+      // Left alone, a long export lets this fill with tens of megabytes of garbage.
+      resourceLimits: { maxYoungGenerationSizeMb: 6 },
+      // The job in hand gets the error, and the next one starts a new thread.
+    }).on("error", () => (this.#worker = undefined));
+  }
+}
+
+export function openReportLanes(location: DatabaseLocation) {
+  const quick = new ReportThread(location);
+  const slow = new ReportThread(location);
+  return {
+    quick,
+    slow,
+    close: () => Promise.all([quick.close(), slow.close()]),
+  };
+}
