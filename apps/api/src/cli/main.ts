@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import { version } from "../../package.json";
+import { version } from "../../../../package.json";
+import { backupCommand, restoreCommand } from "./backup.command";
 import { initCommand } from "./init.command";
+import { recoverCommand } from "./recover.command";
 import { serveCommand } from "./serve.command";
 
 // Whatever a command makes holds patient data or keys, so only its owner may read it.
@@ -20,7 +22,10 @@ const program = new Command("nurse-call")
   .description("Nurse call, duress and staff communication")
   .version(version)
   .addCommand(serveCommand)
-  .addCommand(initCommand);
+  .addCommand(initCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(recoverCommand);
 
 try {
   await program.parseAsync();

@@ -35,7 +35,7 @@ export const authController = {
       logIn(
         context.engine,
         http.env.throttle,
-        http.env.incoming.socket.remoteAddress ?? "",
+        http.env.addressOf(http.env.incoming),
         body
       )
   ),

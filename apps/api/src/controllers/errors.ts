@@ -1,7 +1,45 @@
-import type { ErrorHandler, NotFoundHandler } from "hono";
-import { isUniqueViolation } from "../db/dialect";
+import { routePath } from "hono/route";
+import {
+  isOutOfSpace,
+  isUnavailable,
+  isUniqueViolation,
+} from "../lib/store-faults";
 import { conflict, notFound, Refusal } from "../rules/refusal";
-import type { AppEnv, Http } from "./http";
+import type { Http } from "./http";
+
+/** All are 5xx, which tells a phone to keep its action and send it again. */
+export const FAULTS = {
+  full: {
+    status: 507,
+    code: "storage_full",
+    message:
+      "Not sent: the server's disk is full. Tell your lead, and seek help directly if it is urgent.",
+  },
+  unavailable: {
+    status: 503,
+    code: "database_unavailable",
+    message: "The server cannot reach its database. Try again.",
+  },
+  timers: {
+    status: 503,
+    code: "timers_failing",
+    message: "The server's timers are not running as they should.",
+  },
+  unknown: {
+    status: 500,
+    code: "server_error",
+    message: "The server could not do that. Try again.",
+  },
+} as const;
+
+export function answerWith(
+  http: Http,
+  fault: (typeof FAULTS)[keyof typeof FAULTS],
+  status = fault.status
+): Response {
+  const { code, message } = fault;
+  return http.json({ error: { code, message } }, status);
+}
 
 function refuse(
   http: Http,
@@ -10,25 +48,23 @@ function refuse(
   return http.json({ error: { code, message, ...extras } }, status);
 }
 
-export const answerError: ErrorHandler<AppEnv> = (error, http) => {
+export function answerError(error: Error, http: Http): Response {
   if (error instanceof Refusal) return refuse(http, error);
   // Two sites can race for one username, since each holds only its own lock.
   if (isUniqueViolation(error))
     return refuse(http, conflict("duplicate", "That already exists."));
+  // The route's pattern, since the path and the query are the caller's own text.
   http.env.engine.log.error(
-    { err: error, method: http.req.method, path: http.req.path },
+    { err: error, method: http.req.method, route: routePath(http) },
     "A request failed"
   );
-  return http.json(
-    {
-      error: {
-        code: "server_error",
-        message: "The server could not do that. Try again.",
-      },
-    },
-    500
+  if (isOutOfSpace(error)) return answerWith(http, FAULTS.full);
+  return answerWith(
+    http,
+    isUnavailable(error) ? FAULTS.unavailable : FAULTS.unknown
   );
-};
+}
 
-export const answerUnknownPath: NotFoundHandler<AppEnv> = (http) =>
-  refuse(http, notFound("address"));
+export function answerUnknownPath(http: Http): Response {
+  return refuse(http, notFound("address"));
+}

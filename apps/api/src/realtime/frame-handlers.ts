@@ -2,6 +2,7 @@ import type { ClientFrame } from "@nurse-call/models";
 import { releaseCallsOf } from "../services/delivery.service";
 import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
+import { keepCallAlive, relaySignal } from "../services/voice-call.service";
 import type { Connection } from "./connection";
 import type { ReceiptBatcher } from "./receipt-batcher";
 import type { Switchboard } from "./switchboard";
@@ -30,7 +31,11 @@ export async function handleMemberFrame(
       return receipts.add(caller, frame.alertId);
     case "readiness":
       connection.faults = frame.faults;
-      return switchboard.onPresenceChange?.(caller.userId);
+      return switchboard.notePresence(caller.userId, caller.siteId, "here");
+    case "call.signal":
+      return relaySignal(engine, caller, frame);
+    case "call.alive":
+      return keepCallAlive(engine, caller, frame.callId);
     case "leaving":
       switchboard.dismiss(connection, CLOSE_NORMAL, "Leaving");
       await receipts.flush();

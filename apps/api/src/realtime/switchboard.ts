@@ -24,10 +24,21 @@ function addressesOf(caller: Caller): string[] {
     : [caller.deviceId, address.bedside(caller.roomId)];
 }
 
+export function fewestFaults(
+  ofEachPhone: (readonly ReadinessFault[])[]
+): readonly ReadinessFault[] {
+  return ofEachPhone.sort((a, b) => a.length - b.length)[0] ?? [];
+}
+
+type PresenceWatcher = (
+  userId: string,
+  siteId: string,
+  where: "here" | "elsewhere"
+) => void;
+
 /** This node's sockets by address. On a single node it is also the publisher and the presence. */
 export class Switchboard implements Publisher, Presence {
-  /** Told when a user's reachability or readiness on this node may have changed. */
-  onPresenceChange?: (userId: string) => void;
+  readonly #watchers: PresenceWatcher[] = [];
   readonly #byAddress = new Map<string, Connection[]>();
   readonly #leftAt = new Map<string, number>();
   readonly #startedAt: number;
@@ -39,11 +50,21 @@ export class Switchboard implements Publisher, Presence {
     this.#startedAt = clock.now();
   }
 
+  /** Told when a user's reachability or readiness may have changed, on this node or another. */
+  watchPresence(watcher: PresenceWatcher): void {
+    this.#watchers.push(watcher);
+  }
+
+  notePresence(...change: Parameters<PresenceWatcher>): void {
+    for (const watcher of this.#watchers) watcher(...change);
+  }
+
   add(connection: Connection, caller: Caller): void {
     connection.caller = caller;
     for (const key of addressesOf(caller))
       addTo(this.#byAddress, key, connection);
-    if (caller.kind === "member") this.onPresenceChange?.(caller.userId);
+    if (caller.kind === "member")
+      this.notePresence(caller.userId, caller.siteId, "here");
   }
 
   remove(connection: Connection): void {
@@ -58,7 +79,7 @@ export class Switchboard implements Publisher, Presence {
     }
     if (caller.kind !== "member") return;
     this.#leftAt.set(caller.userId, this.clock.now());
-    this.onPresenceChange?.(caller.userId);
+    this.notePresence(caller.userId, caller.siteId, "here");
   }
 
   /** Closes a socket, and stops counting on it without waiting for the other end. */
@@ -92,9 +113,8 @@ export class Switchboard implements Publisher, Presence {
   }
 
   faultsOf(userId: string): readonly ReadinessFault[] {
-    const faults = (this.#byAddress.get(userId) ?? []).map(
-      (connection) => connection.faults
+    return fewestFaults(
+      (this.#byAddress.get(userId) ?? []).map(({ faults }) => faults)
     );
-    return faults.sort((a, b) => a.length - b.length)[0] ?? [];
   }
 }

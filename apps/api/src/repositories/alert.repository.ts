@@ -81,18 +81,22 @@ export async function setSounding(
     .execute();
 }
 
-/** A device's first acknowledgement of an alert is the one that is kept. */
+/** A device's first acknowledgement of an alert is the one that is kept. Gives the times of those. */
 export async function insertReceipts(
   db: Db,
   receipts: ReceiptRecord[]
-): Promise<void> {
+): Promise<number[]> {
+  const times: number[] = [];
   for (const batch of inBatches(receipts)) {
-    await db
+    const kept = await db
       .insertInto("receipts")
       .values(batch)
       .onConflict((clash) => clash.doNothing())
+      .returning("at")
       .execute();
+    times.push(...kept.map(({ at }) => at));
   }
+  return times;
 }
 
 export function receiptsAbout(

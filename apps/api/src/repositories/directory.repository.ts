@@ -136,3 +136,13 @@ export async function findUserByKey(
     .executeTakeFirst();
   return row && directoryStores.users.fromRow(row);
 }
+
+export async function administratorUsernames(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom("users")
+    .select("username")
+    .where("isAdmin", "=", 1)
+    .orderBy("usernameKey")
+    .execute();
+  return rows.map(({ username }) => username);
+}

@@ -56,6 +56,7 @@ export class Scheduler {
     clearInterval(this.#lookout);
     this.#lookout = undefined;
     this.#alarm?.cancel();
+    this.#alarm = undefined;
     await this.#turn.waitForUnlock();
   }
 

@@ -4,6 +4,7 @@ import { changeDuress } from "./duress.lifecycle";
 import { expireNotice } from "./engine/alerting";
 import type { Tx } from "./engine/transaction";
 import { changeCall } from "./nurse-call.lifecycle";
+import { endRecoveredSession } from "./recovery.service";
 import { expireIfIdle } from "./session.service";
 import { passShiftTime } from "./shift.lifecycle";
 import { changeVoiceCall } from "./voice-call.lifecycle";
@@ -30,6 +31,7 @@ export const deadlineHandlers: Record<
   "coverage.review": reviewCoverage,
   "roster.batch": resumeRostering,
   "session.expiry": expireIfIdle,
+  "session.recovered": endRecoveredSession,
   "call_point.silence": markFaulty,
   "notice.expiry": expireNotice,
   "notification.test": sendNotificationTest,

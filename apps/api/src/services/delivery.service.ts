@@ -73,7 +73,8 @@ export function recordReceipts(
       if (!alert) continue;
       const audience = new Set(alert.audience);
       const genuine = claimed.filter(({ userId }) => audience.has(userId));
-      await insertReceipts(tx.db, genuine);
+      for (const at of await insertReceipts(tx.db, genuine))
+        engine.onReceipt?.(alert.kind, at - alert.createdAt);
 
       const sounding = new Set(alert.sounding);
       const userIds = genuine
@@ -112,7 +113,7 @@ export async function allowTimeToReconnect(engine: Engine): Promise<void> {
   );
   await postponeDeadlines(
     engine.db,
-    ["call.delivery", "duress.delivery"],
+    ["call.delivery", "duress.delivery", "voice.ring", "voice.silence"],
     engine.clock.now() + RECONNECT_GRACE_MS
   );
 }

@@ -1,3 +1,4 @@
+import type { ServerFrame } from "@nurse-call/models";
 import { Mutex } from "async-mutex";
 import type { Logger } from "pino";
 import type { Database } from "../../db/database";
@@ -31,6 +32,8 @@ export class Engine {
   readonly log: Logger;
   /** Told of each deadline that is committed, so that a sleeping scheduler can wake sooner. */
   onDeadline?: (dueAt: number) => void;
+  /** Told how long each alert took to be acknowledged by each device. */
+  onReceipt?: (alertKind: string, afterMs: number) => void;
   readonly #parts: EngineParts;
   readonly #rosters = new RosterCache();
   // A node's writes to a site queue here, so that their frames go out in commit order.
@@ -82,6 +85,13 @@ export class Engine {
       afterCommit();
       return result;
     });
+  }
+
+  /** A frame that changes no record, so it waits for no lock. */
+  async send(to: readonly string[], frame: ServerFrame): Promise<void> {
+    const publication = { frames: [{ to, frame }], revoked: [] };
+    const publish = await this.#parts.publisher.stage(this.db, publication);
+    publish();
   }
 
   async #run<Result>(
