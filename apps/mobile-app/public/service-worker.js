@@ -1,4 +1,5 @@
 // Gives notifications their buttons, and serves the app's own files when the server cannot.
+/* global self, caches */
 const WAIT_FOR_SERVER_MS = 4_000;
 const { scope } = self.registration;
 

@@ -9,6 +9,8 @@ import {
 import { startSound } from "./alerts/sound";
 import { startSavedCache } from "./api/saved-cache";
 import { restoreClock } from "./clock/clock";
+import { startDuressCache } from "./duress/duress-cache";
+import { startOwnDuress } from "./duress/own-duress";
 import { startKeepAlive, startLeavingWatch } from "./duty/keep-alive";
 import { startLostLinkAlarm } from "./duty/lost-link";
 import { startShiftWatch } from "./duty/on-shift";
@@ -36,6 +38,8 @@ export function startServices(): void {
   duringSession(() => forgetSavedFiles);
   duringSession(startRequestCache);
   duringSession(startDuressLane);
+  duringSession(startDuressCache);
+  duringSession(startOwnDuress);
   duringSession(startQueue);
   duringSession(startSound);
   duringSession(startPushGateway);

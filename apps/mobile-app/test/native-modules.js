@@ -3,6 +3,9 @@ const { device: mockDevice } = require("./device");
 
 jest.mock("expo-file-system", () => ({
   Paths: { document: "document", cache: "cache" },
+  Directory: class {
+    exists = false;
+  },
   File: class {
     constructor(...parts) {
       this.uri = parts.join("/");

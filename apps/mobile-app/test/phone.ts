@@ -12,6 +12,9 @@ jest.mock("expo-constants", () => ({
   expoConfig: { version: "1.0.0", extra: { serverUrl: "https://ward.test" } },
 }));
 
+jest.mock("expo-document-picker", () => ({}));
+jest.mock("expo-sharing", () => ({}));
+
 // These hold no state, and loading them again for every restart would take most of the time.
 for (const name of [
   "zod",
@@ -108,7 +111,13 @@ export async function launch() {
     return { remove: () => viewListeners.delete(listener) };
   };
   require("@/lib/i18n/i18n");
-  require("@/services/start").startServices();
+  const { startServices } = require("@/services/start");
+  // After the imports, since loading Expo installs its own.
+  Object.defineProperty(globalThis, "fetch", {
+    value: scriptedFetch,
+    configurable: true,
+  });
+  startServices();
   await pass(0);
 
   const link: EmitterLink = require("@/services/socket/link").link;
@@ -185,10 +194,6 @@ beforeEach(() => {
   Object.assign(network, { reachable: true, answers: new Map(), sent: [] });
   network.answer("GET /duress", () => ({ items: [] }));
   network.answer("POST /auth/logout", () => null);
-  Object.defineProperty(globalThis, "fetch", {
-    value: scriptedFetch,
-    configurable: true,
-  });
   // Node's own runs on the real clock.
   AbortSignal.timeout = (ms) => {
     const controller = new AbortController();

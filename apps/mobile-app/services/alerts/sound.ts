@@ -7,7 +7,14 @@ import {
   useDuressLane,
 } from "@/services/queue/duress-lane.store";
 
-const BUZZ_PATTERN = [0, 400, 200, 400];
+const BUZZ_PATTERN = [0, 400, 200, 400, 3_000];
+/** The volume may be down, and the app cannot read it. */
+const KEEPS_BUZZING: readonly Loop[] = [
+  "duress",
+  "emergency",
+  "ring",
+  "urgent",
+];
 /** Some phones mute a notification in vibrate mode, and these two cannot be risked. */
 const ALWAYS_PLAYED: readonly Loop[] = ["duress", "emergency"];
 
@@ -38,7 +45,9 @@ function playMostUrgent(): void {
   if (tone === heard) return;
   heard = tone;
   loop(tone);
-  if (tone && Platform.OS !== "web") Vibration.vibrate(BUZZ_PATTERN);
+  if (Platform.OS === "web") return;
+  Vibration.cancel();
+  if (tone) Vibration.vibrate(BUZZ_PATTERN, KEEPS_BUZZING.includes(tone));
 }
 
 /** Asks for a tone to repeat until it is let go. A more urgent one is heard in its place. */

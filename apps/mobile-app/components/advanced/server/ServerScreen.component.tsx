@@ -1,94 +1,17 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { router, useLocalSearchParams } from "expo-router";
-import { t } from "i18next";
-import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { SignedOutFrame } from "@/components/advanced/shell/SignedOutFrame.component";
-import { Banner } from "@/components/basic/Banner.component";
-import { Button } from "@/components/basic/Button.component";
-import {
-  FormError,
-  FormTextField,
-} from "@/components/basic/FormFields.component";
-import { goBack, Screen } from "@/components/basic/Screen.component";
-import { Text } from "@/components/basic/Text.component";
-import { serverUrl } from "@/services/api/server-address";
-import { originOf, switchServer } from "@/services/server/server-link";
 import { useSession } from "@/services/session/session.store";
+import { ChangeServerScreen } from "./ChangeServerScreen.component";
 
-const formSchema = z.object({
-  address: z
-    .string()
-    .transform(originOf)
-    .pipe(z.string({ error: () => t("phone.server.invalid") })),
-});
-
-function ServerForm({ linked }: { linked: string }) {
-  const signedIn = useSession((session) => session.status === "signedIn");
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { address: originOf(linked) ?? "" },
-  });
-  const origin = originOf(useWatch({ control: form.control, name: "address" }));
-  const isNew = origin !== null && origin !== serverUrl();
-
-  const submit = form.handleSubmit(async ({ address }) => {
-    try {
-      await switchServer(address);
-      router.dismissTo(
-        useSession.getState().status === "signedIn" ? "/" : "/sign-in"
-      );
-    } catch {
-      form.setError("root", { message: t("phone.server.notAnswering") });
-    }
-  });
-
-  return (
-    <Screen title={t("phone.server.title")}>
-      {serverUrl() !== "" && (
-        <Text colour="muted">
-          {t("phone.server.current", { address: serverUrl() })}
-        </Text>
-      )}
-      <FormTextField
-        control={form.control}
-        name="address"
-        label={t("phone.server.address")}
-        hint={t("phone.server.addressHint")}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      {isNew && (
-        <Banner tone="warning" title={origin} body={t("phone.server.trust")} />
-      )}
-      {origin?.startsWith("http:") && (
-        <Banner
-          tone="danger"
-          title={t("phone.server.insecure")}
-          body={t("phone.server.insecureBody")}
-        />
-      )}
-      <FormError control={form.control} />
-      <Button
-        label={t(
-          signedIn && isNew ? "phone.server.useAndLogOut" : "phone.server.use"
-        )}
-        busy={form.formState.isSubmitting}
-        onPress={() => void submit()}
-      />
-      <Button variant="secondary" label={t("common.cancel")} onPress={goBack} />
-    </Screen>
-  );
-}
-
-/** A link only fills the address in. Nothing changes, and nothing is sent, until the person agrees. */
+/** Where a server link lands. Someone who is signed in keeps their alerts and the Duress button. */
 export function ServerScreen() {
-  const { url } = useLocalSearchParams();
-  const linked = typeof url === "string" ? url : "";
+  const params = useLocalSearchParams();
+  const signedIn = useSession((session) => session.status === "signedIn");
+  if (signedIn)
+    return <Redirect href={{ pathname: "/change-server", params }} />;
   return (
     <SignedOutFrame>
-      <ServerForm key={linked} linked={linked} />
+      <ChangeServerScreen />
     </SignedOutFrame>
   );
 }

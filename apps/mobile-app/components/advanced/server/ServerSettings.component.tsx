@@ -11,17 +11,19 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { serverUrl } from "@/services/api/server-address";
 import { connectPageUrl } from "@/services/server/server-link";
+import { useSession } from "@/services/session/session.store";
 
 /** For Sign-in and Settings, on phones. */
 export function ChangeServerButton() {
   const { t } = useTranslation();
+  const signedIn = useSession((session) => session.status === "signedIn");
   if (Platform.OS === "web") return null;
   const chosen = serverUrl() !== "";
   return (
     <Button
       variant={chosen ? "quiet" : "primary"}
       label={t(chosen ? "phone.server.change" : "phone.server.none")}
-      onPress={() => router.push("/server")}
+      onPress={() => router.push(signedIn ? "/change-server" : "/server")}
     />
   );
 }

@@ -1,0 +1,1 @@
+export { ChangeServerScreen as default } from "@/components/advanced/server/ChangeServerScreen.component";

@@ -1,0 +1,55 @@
+import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Text } from "react-native";
+import { switchServer } from "@/services/server/server-link";
+import { useSession } from "@/services/session/session.store";
+import { ChangeServerScreen } from "./ChangeServerScreen.component";
+import { ServerScreen } from "./ServerScreen.component";
+
+jest.mock("@/services/server/server-link", () => ({
+  ...jest.requireActual("@/services/server/server-link"),
+  switchServer: jest.fn(),
+}));
+
+function openLink(address: string, status: "signedIn" | "signedOut") {
+  useSession.setState({ status });
+  renderRouter(
+    {
+      index: () => <Text>Start</Text>,
+      server: ServerScreen,
+      "change-server": ChangeServerScreen,
+    },
+    { initialUrl: `/server?url=${encodeURIComponent(address)}` }
+  );
+}
+
+beforeEach(() => jest.mocked(switchServer).mockReset());
+
+test("a server link shows its address and does nothing until the person agrees", async () => {
+  openLink("https://other.test/app/", "signedOut");
+  expect(screen.getByText("https://other.test")).toBeOnTheScreen();
+  expect(switchServer).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByRole("button", { name: "Use this server" }));
+  expect(await screen.findByText("Start")).toBeOnTheScreen();
+  expect(switchServer).toHaveBeenCalledWith("https://other.test");
+});
+
+test("someone signed in is warned of the log out and of plain HTTP, and told when nothing answers", async () => {
+  jest.mocked(switchServer).mockRejectedValue(new Error("Unreachable"));
+  openLink("http://10.0.0.5:8080", "signedIn");
+  expect(screen.getByText("This address is not encrypted")).toBeOnTheScreen();
+
+  fireEvent.press(
+    screen.getByRole("button", { name: "Log out and use this server" })
+  );
+  expect(
+    await screen.findByText(/No Nurse Call server answered there/)
+  ).toBeOnTheScreen();
+});
+
+test("a link that hides its real host fills nothing in", async () => {
+  openLink("https://ward.test@elsewhere.test", "signedOut");
+  fireEvent.press(screen.getByRole("button", { name: "Use this server" }));
+  expect(await screen.findByText(/Enter an address such as/)).toBeOnTheScreen();
+  expect(switchServer).not.toHaveBeenCalled();
+});
