@@ -1,10 +1,12 @@
 // Installs the package outside the checkout, as an operator would, and checks that it serves.
-// npm run check:package           from the tarball of `npm pack`
-// npm run check:package -- git    from this repository's last commit, by its git URL
+// npm run check:package                   from the tarball of `npm pack`
+// npm run check:package -- git            from this repository's last commit, by its git URL
+// npm run check:package -- reuse-sqlite   the tarball, with the checkout's build of SQLite's addon
+//                                         in place of the minutes that compiling it again takes
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { cp, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
@@ -13,6 +15,8 @@ import { freePort } from "../apps/api/test/support/postgres-cluster";
 import { announce, ROOT, tryNpm } from "./run.js";
 
 const START_WITHIN_MS = 60_000;
+const SQLITE_ADDON =
+  "node_modules/better-sqlite3/build/Release/better_sqlite3.node";
 const ADMIN = { username: "admin", password: "a password for one check" };
 
 async function pack(folder: string): Promise<string> {
@@ -22,6 +26,23 @@ async function pack(folder: string): Promise<string> {
   );
   const [tarball] = await readdir(folder);
   return join(folder, tarball);
+}
+
+async function install(folder: string, mode: string | undefined) {
+  const source =
+    mode === "git" ? `git+${pathToFileURL(ROOT).href}` : await pack(folder);
+  const reusesSqlite = mode === "reuse-sqlite";
+  announce(`Installing ${source}`);
+  await writeFile(join(folder, "package.json"), "{}");
+  const args = [
+    "install",
+    `--prefix=${folder}`,
+    `--ignore-scripts=${reusesSqlite}`,
+    source,
+  ];
+  assert(tryNpm(args, { cwd: folder }), "npm install failed");
+  if (reusesSqlite)
+    await cp(join(ROOT, SQLITE_ADDON), join(folder, SQLITE_ADDON));
 }
 
 async function untilHealthy(origin: string) {
@@ -98,16 +119,7 @@ async function expectToServe(folder: string) {
 
 const folder = await mkdtemp(join(tmpdir(), "nurse-call-package-"));
 try {
-  const source =
-    process.argv[2] === "git"
-      ? `git+${pathToFileURL(ROOT).href}`
-      : await pack(folder);
-  announce(`Installing ${source}`);
-  await writeFile(join(folder, "package.json"), "{}");
-  assert(
-    tryNpm(["install", `--prefix=${folder}`, source], { cwd: folder }),
-    "npm install failed"
-  );
+  await install(folder, process.argv[2]);
   await expectToServe(folder);
   console.log("The installed package serves the API and both web apps.");
 } finally {

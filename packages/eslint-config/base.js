@@ -5,10 +5,7 @@ import { defineConfig } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
-export const TESTS = [
-  "**/*.{test,spec}.{ts,tsx}",
-  "**/{test,__tests__,__mocks__}/**",
-];
+export const TESTS = ["**/*.{test,spec}.*", "**/{test,__tests__,__mocks__}/**"];
 
 const SOURCE = [
   "{apps,packages}/*/src/**/*.{ts,tsx}",
