@@ -1,6 +1,10 @@
 export default {
   testMatch: ["<rootDir>/test/**/*.test.ts"],
-  transform: { "\\.ts$": "@swc/jest" },
+  transform: { "\\.ts$|/node_modules/": "@swc/jest" },
+  // file-type and what it imports are published only as ES modules.
+  transformIgnorePatterns: [
+    "/node_modules/(?!file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit)",
+  ],
   setupFilesAfterEnv: ["<rootDir>/test/support/jest-setup.ts"],
   testTimeout: 60_000,
 };

@@ -14,6 +14,7 @@ import { Refusal } from "../rules/refusal";
 import { alertsSoundingFor } from "../services/delivery.service";
 import type { Engine } from "../services/engine/engine";
 import { identify } from "../services/session.service";
+import { callsRingingFor } from "../services/voice-call.service";
 import { Connection, encodeFrame } from "./connection";
 import { handleMemberFrame } from "./frame-handlers";
 import { ReceiptBatcher } from "./receipt-batcher";
@@ -145,7 +146,12 @@ export class SocketServer {
     // Listening starts before reading, so that nothing falls between the two.
     switchboard.add(connection, caller);
     const alerts =
-      caller.kind === "member" ? await alertsSoundingFor(engine, caller) : [];
+      caller.kind === "member"
+        ? [
+            ...(await alertsSoundingFor(engine, caller)),
+            ...(await callsRingingFor(engine, caller)),
+          ]
+        : [];
     // A revocation just before listening started would have been missed.
     if (!(await identify(engine, frame.token))) return refuse();
     connection.greet(

@@ -10,9 +10,9 @@ import {
   auditPage,
   type StoredAuditRecord,
 } from "../repositories/audit.repository";
-import { invalid } from "../rules/refusal";
 import { groupBy } from "../rules/sets";
 import { read, type Context } from "./engine/context";
+import { pageDown } from "./engine/paging";
 import type { Scope } from "./engine/transaction";
 
 type AuditView = z.input<typeof auditEventSchema>;
@@ -58,22 +58,28 @@ export async function alertRoundsOf(
   );
 }
 
+/** What a message said is for its participants alone. */
+function shownTo(userId: string, event: AuditView): AuditView {
+  const { participantIds } = event.details;
+  return Array.isArray(participantIds) && !participantIds.includes(userId)
+    ? { ...event, details: {} }
+    : event;
+}
+
 /** One record's whole history oldest first, or the site's a page at a time, newest first. */
 export async function listAudit(
   context: Context,
-  { entityId, cursor, limit }: z.output<typeof auditQuerySchema>
+  { entityId, ...page }: z.output<typeof auditQuerySchema>
 ) {
   const scope = await read(context);
-  if (entityId !== undefined)
-    return { items: await timelineOf(scope, entityId), nextCursor: null };
-
-  const beforeId = Number(cursor ?? Number.MAX_SAFE_INTEGER);
-  if (!Number.isSafeInteger(beforeId))
-    throw invalid("cursor", "Use the nextCursor of the last page.");
-  const records = await auditPage(scope.db, scope.siteId, beforeId, limit + 1);
-  const items = records.slice(0, limit).map((record) => present(record, scope));
-  return {
-    items,
-    nextCursor: records.length > limit ? (items.at(-1)?.id ?? null) : null,
-  };
+  const shown = (event: AuditView) => shownTo(context.caller.userId, event);
+  if (entityId !== undefined) {
+    const timeline = await timelineOf(scope, entityId);
+    return { items: timeline.map(shown), nextCursor: null };
+  }
+  return pageDown(page, {
+    load: (before, limit) => auditPage(scope.db, scope.siteId, before, limit),
+    numberOf: ({ id }) => id,
+    present: (record) => shown(present(record, scope)),
+  });
 }

@@ -49,10 +49,11 @@ async function createVoicemail(
     callRecordId: ">voiceCalls",
     fromUserId: ">users",
     toUserId: ">users",
-    position: "integer",
+    position: "bigint",
     format: "text",
     durationSec: "integer",
     played: "integer",
+    playedAt: "bigint?",
     createdAt: "bigint",
   }).execute();
   await defineIndex(db, "voicemails", ["siteId", "createdAt"]).execute();
@@ -88,7 +89,7 @@ async function createMessages(db: Kysely<unknown>): Promise<void> {
   await defineTable(db, "messages", {
     ...reported,
     threadId: ">threads",
-    position: "integer",
+    position: "bigint",
     fromUserId: ">users",
     text: "text",
     roomId: ">rooms?",

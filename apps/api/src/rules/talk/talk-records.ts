@@ -55,6 +55,7 @@ export interface VoicemailRecord {
   format: "m4a" | "webm";
   durationSec: number;
   played: boolean;
+  playedAt: number | null;
   createdAt: number;
 }
 

@@ -1,0 +1,59 @@
+import type { Db } from "../db/tables";
+import type { VoicemailRecord } from "../rules/talk/talk-records";
+import { recordStore } from "./record-store";
+
+export const voicemailStore = recordStore<VoicemailRecord>("voicemails", {
+  played: "boolean",
+});
+
+export async function insertAudio(
+  db: Db,
+  id: string,
+  bytes: Uint8Array
+): Promise<void> {
+  await db
+    .insertInto("voicemailAudio")
+    .values({ id, bytes: Buffer.from(bytes) })
+    .execute();
+}
+
+export async function readAudio(db: Db, id: string): Promise<Buffer> {
+  const { bytes } = await db
+    .selectFrom("voicemailAudio")
+    .select("bytes")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+  return bytes;
+}
+
+/** Newest first. */
+export async function inboxPage(
+  db: Db,
+  userId: string,
+  before: number,
+  limit: number
+): Promise<VoicemailRecord[]> {
+  const rows = await db
+    .selectFrom("voicemails")
+    .selectAll()
+    .where("toUserId", "=", userId)
+    .where("position", "<", before)
+    .orderBy("position", "desc")
+    .limit(limit)
+    .execute();
+  return rows.map(voicemailStore.fromRow);
+}
+
+export function inboxCounts(
+  db: Db,
+  userId: string
+): Promise<{ total: number; unplayed: number }> {
+  return db
+    .selectFrom("voicemails")
+    .select(({ fn }) => [
+      fn.countAll<number>().as("total"),
+      fn.countAll<number>().filterWhere("played", "=", 0).as("unplayed"),
+    ])
+    .where("toUserId", "=", userId)
+    .executeTakeFirstOrThrow();
+}

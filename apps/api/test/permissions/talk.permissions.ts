@@ -1,0 +1,57 @@
+import { dial, leaveVoicemail } from "../support/talk";
+import type { PermissionTable } from "./table";
+
+const placeCall = ({ people }) => dial(people.ana, "person", people.lee);
+const sendMessage = ({ people }) =>
+  people.ana.post("/messages", { toUserIds: [people.lee.id], text: "Hello" });
+const call = async (ward) => (await placeCall(ward)).id;
+const voicemail = async (ward) =>
+  (await leaveVoicemail(ward.people.ana, await placeCall(ward))).id;
+const thread = async (ward) => (await sendMessage(ward)).threadId;
+
+export const talkPermissions: PermissionTable = {
+  "GET /contacts": { who: "members" },
+  "GET /unread": { who: "members" },
+  "GET /ice-servers": { who: "members" },
+  "GET /calls": { who: "members" },
+  "POST /calls": { who: "members" },
+  "POST /calls/seen": { who: "members" },
+  "GET /calls/:id": { who: "members", id: call },
+  "POST /calls/:id/answer": { who: "members", id: call },
+  "POST /calls/:id/decline": { who: "members", id: call },
+  "POST /calls/:id/try-next": { who: "members", id: call },
+  "POST /calls/:id/hang-up": { who: "members", id: call },
+
+  "GET /voicemail": { who: "members" },
+  "POST /voicemail": { who: "members" },
+  "POST /voicemail/:id/played": { who: "members", id: voicemail },
+  "GET /voicemail/:id/audio.m4a": { who: "members", id: voicemail },
+  "GET /voicemail/:id/audio.webm": { who: "members", id: voicemail },
+
+  "GET /messages": { who: "members" },
+  "POST /messages": { who: "members" },
+  "PATCH /messages/:id": {
+    who: "members",
+    id: async (ward) => (await sendMessage(ward)).id,
+    body: () => ({ text: "Changed" }),
+  },
+  "GET /threads": { who: "members" },
+  "GET /threads/:id": { who: "members", id: thread },
+  "POST /threads/:id/read": {
+    who: "members",
+    id: thread,
+    body: () => ({ position: 1 }),
+  },
+
+  "FRAME call.signal": {
+    who: "members",
+    body: async (ward) => ({
+      callId: await call(ward),
+      signal: { type: "offer", sdp: "v=0" },
+    }),
+  },
+  "FRAME call.alive": {
+    who: "members",
+    body: async (ward) => ({ callId: await call(ward) }),
+  },
+};
