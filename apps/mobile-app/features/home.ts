@@ -1,5 +1,10 @@
+import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
+import { ChatCircleTextIcon } from "phosphor-react-native/src/icons/ChatCircleText";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VoicemailIcon } from "phosphor-react-native/src/icons/Voicemail";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
+import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
@@ -8,6 +13,7 @@ import type { Href } from "expo-router";
 import type { ParseKeys } from "i18next";
 import type { Icon } from "phosphor-react-native";
 import type { ComponentType } from "react";
+import { Whereabouts } from "@/components/advanced/duress/Whereabouts.component";
 import {
   ReadinessWarnings,
   StayOpenNote,
@@ -18,6 +24,14 @@ import {
   useSiteOpenCount,
 } from "@/services/requests/useOpenCount";
 import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
+import {
+  useMissedCallCount,
+  useUnplayedCount,
+  useUnreadMessageCount,
+} from "@/services/talk/useTalk";
+import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
+import { UncoveredRooms } from "@/components/advanced/coverage/UncoveredRooms.component";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -36,6 +50,25 @@ export const homeTiles: HomeTile[] = [
     useBadge: useOpenCount,
   },
   { label: "requests.raise.title", icon: PlusCircleIcon, href: "/raise" },
+  {
+    label: "talk.calls.title",
+    icon: PhoneIcon,
+    href: "/calls",
+    useBadge: useMissedCallCount,
+  },
+  {
+    label: "talk.messages.title",
+    icon: ChatCircleTextIcon,
+    href: "/messages",
+    useBadge: useUnreadMessageCount,
+  },
+  {
+    label: "talk.voicemail.title",
+    icon: VoicemailIcon,
+    href: "/voicemail",
+    useBadge: useUnplayedCount,
+  },
+  { label: "talk.contacts.title", icon: AddressBookIcon, href: "/contacts" },
   { label: "requests.rooms.title", icon: BedIcon, href: "/rooms" },
   {
     label: "requests.board.title",
@@ -44,11 +77,33 @@ export const homeTiles: HomeTile[] = [
     useBadge: useSiteOpenCount,
     visibleTo: isLeadOrAdmin,
   },
+  {
+    label: "roster.coverage.title",
+    icon: ShieldCheckIcon,
+    href: "/coverage",
+    visibleTo: isLeadOrAdmin,
+  },
+  {
+    label: "roster.title",
+    icon: CalendarBlankIcon,
+    href: "/roster",
+    visibleTo: isLeadOrAdmin,
+  },
+  {
+    label: "reports.title",
+    icon: ChartBarIcon,
+    href: "/reports",
+    visibleTo: isLeadOrAdmin,
+  },
   { label: "shell.settings.title", icon: GearSixIcon, href: "/settings" },
 ];
 
 /** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
-export const homeCards: ComponentType[] = [ReadinessWarnings, ShiftCard];
+export const homeCards: ComponentType[] = [
+  ReadinessWarnings,
+  ShiftCard,
+  UncoveredRooms,
+];
 
 /** Under the tiles. */
-export const homeFooterCards: ComponentType[] = [StayOpenNote];
+export const homeFooterCards: ComponentType[] = [Whereabouts, StayOpenNote];

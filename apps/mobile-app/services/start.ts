@@ -21,6 +21,8 @@ import { startRequestCache } from "./requests/request-cache";
 import { duringSession, restoreSession } from "./session/session";
 import { startSocket, watchNetwork } from "./socket/socket";
 import { forgetSavedFiles } from "@/lib/files/files";
+import { startCalls } from "./talk/calls";
+import { startInbox } from "./talk/inbox";
 
 let started = false;
 
@@ -50,6 +52,8 @@ export function startServices(): void {
   duringSession(startLostLinkAlarm);
   duringSession(startKeepAlive);
   duringSession(startLeavingWatch);
+  duringSession(startCalls);
+  duringSession(startInbox);
   duringSession(startSocket);
 
   restoreSession();

@@ -8,6 +8,7 @@ function freshDevice() {
     looping: new Set(),
     chimes: [],
     permission: { granted: true, canAskAgain: true },
+    microphone: { granted: true, canAskAgain: true },
     channels: new Map(),
     notifications: new Map(),
     triggers: new Map(),

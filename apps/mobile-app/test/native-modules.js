@@ -48,7 +48,11 @@ jest.mock("@/lib/tones/tones", () => ({
   toneFiles: new Proxy({}, { get: (_files, tone) => tone }),
 }));
 
+jest.mock("@/lib/talk/call-transport", () => require("./loopback-transport"));
+
 jest.mock("expo-audio", () => ({
+  getRecordingPermissionsAsync: async () => mockDevice.microphone,
+  requestRecordingPermissionsAsync: async () => mockDevice.microphone,
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: (tone) => ({
     addListener: () => ({ remove: () => undefined }),

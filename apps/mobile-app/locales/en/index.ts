@@ -1,23 +1,34 @@
 import { common } from "./common";
+import { duress } from "./duress";
 import { phone } from "./phone";
+import { reports } from "./reports";
 import { requests } from "./requests";
+import { talk } from "./talk";
 import { shell } from "./shell";
 import { importing } from "./importing";
 import { shifts } from "./shifts";
+import { roster } from "./roster";
 
 export const en = {
   common,
   phone,
+  duress,
   shell,
+  talk,
   shifts,
+  roster,
   importing,
   requests,
+  reports,
   /** A timeline's wording, by entity type and then action. */
   audit: {
     nurse_call: requests.audit,
+    duress: duress.audit,
+    ...reports.audit,
   },
   /** Why a round of alerts went out, by entity type and then reason. */
   alertRound: {
     nurse_call: requests.round,
+    duress: duress.round,
   },
 };

@@ -1,0 +1,1 @@
+export { VoicemailScreen as default } from "@/components/advanced/voicemail/VoicemailScreen.component";

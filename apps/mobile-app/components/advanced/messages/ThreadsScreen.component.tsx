@@ -1,0 +1,96 @@
+import { ChatCircleTextIcon } from "phosphor-react-native/src/icons/ChatCircleText";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
+import type { Thread } from "@nurse-call/models";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PagedList } from "@/components/advanced/calls/PagedList.component";
+import { Avatar } from "@/components/basic/Avatar.component";
+import { Badge } from "@/components/basic/Badge.component";
+import { Button } from "@/components/basic/Button.component";
+import { ListRow } from "@/components/basic/ListRow.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { Text } from "@/components/basic/Text.component";
+import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useMember } from "@/services/session/session.store";
+import { useThreads } from "@/services/talk/useTalk";
+import { titleOf } from "./thread-title";
+
+function ThreadRow({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const { when } = useSiteTime();
+  const { lastMessage, unreadCount: count } = thread;
+  const { fromUserId, fromName, roomCode } = lastMessage;
+  const title = titleOf(thread, user.id);
+  const isGroup = thread.participants.length > 2;
+  const name = fromUserId === user.id ? t("common.you") : isGroup && fromName;
+  const text = [
+    roomCode && t("common.room", { code: roomCode }),
+    lastMessage.text,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <ListRow
+      title={title}
+      icon={isGroup ? UsersThreeIcon : undefined}
+      leading={<Avatar name={title} />}
+      onPress={() => router.push(`/messages/${thread.id}`)}
+      trailing={
+        <View className="items-end gap-1">
+          <Text variant="caption" colour="muted">
+            {when(lastMessage.createdAt)}
+          </Text>
+          {count > 0 && (
+            <View>
+              <Badge
+                tone="success"
+                label={t("talk.messages.unread", { count })}
+              />
+            </View>
+          )}
+        </View>
+      }
+    >
+      <Text
+        variant={count > 0 ? "captionStrong" : "caption"}
+        colour={count > 0 ? "ink" : "muted"}
+        numberOfLines={2}
+      >
+        {name ? `${name}: ${text}` : text}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function ThreadsScreen() {
+  const { t } = useTranslation();
+  const threads = useThreads();
+  return (
+    <Screen
+      title={t("talk.messages.title")}
+      scroll={false}
+      actions={
+        <Button
+          icon={PlusIcon}
+          label={t("talk.messages.newShort")}
+          aria-label={t("talk.messages.new")}
+          onPress={() => router.push("/messages/new")}
+        />
+      }
+    >
+      <PagedList
+        pages={threads}
+        empty={{
+          icon: ChatCircleTextIcon,
+          title: t("talk.messages.empty"),
+          body: t("talk.messages.emptyBody"),
+        }}
+      >
+        {(thread) => <ThreadRow thread={thread} />}
+      </PagedList>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { CallSignal } from "@nurse-call/models";
+import { callAudio } from "./call-audio";
+import type {
+  AudioState,
+  CallTransport,
+  Line,
+  LineOptions,
+} from "./call-transport.types";
+
+const AUDIO_STATES: Partial<Record<RTCPeerConnectionState, AudioState>> = {
+  connected: "flowing",
+  disconnected: "interrupted",
+  failed: "failed",
+};
+
+async function openLine(options: LineOptions): Promise<Line> {
+  const { iceServers, isCaller, onSignal, onAudio } = options;
+  const microphone = await navigator.mediaDevices.getUserMedia({ audio: true });
+  const peer = new RTCPeerConnection({ iceServers });
+  const tracks = microphone.getAudioTracks();
+  for (const track of tracks) peer.addTrack(track, microphone);
+  callAudio.start({ ringback: isCaller });
+
+  peer.ontrack = ({ track }) => callAudio.play(track);
+  peer.onicecandidate = ({ candidate: found }) => {
+    if (found?.candidate) {
+      const { candidate, sdpMid } = found;
+      onSignal({ type: "candidate", candidate, sdpMid });
+    }
+  };
+  peer.onconnectionstatechange = () => {
+    const state = AUDIO_STATES[peer.connectionState];
+    if (state) onAudio(state);
+  };
+
+  const describe = async (type: "offer" | "answer") => {
+    const description = await (type === "offer"
+      ? peer.createOffer()
+      : peer.createAnswer());
+    await peer.setLocalDescription(description);
+    onSignal({ type, sdp: description.sdp ?? "" });
+  };
+
+  const waiting: RTCIceCandidateInit[] = [];
+  const receive = async (signal: CallSignal) => {
+    if (signal.type === "candidate") {
+      waiting.push(signal);
+    } else {
+      await peer.setRemoteDescription(signal);
+      if (signal.type === "offer") await describe("answer");
+    }
+    if (!peer.remoteDescription) return;
+    // One route that cannot be used does not spoil the others.
+    await Promise.allSettled(
+      waiting.splice(0).map((candidate) => peer.addIceCandidate(candidate))
+    );
+  };
+
+  const fail = () => onAudio("failed");
+  return {
+    connect: () => void describe("offer").catch(fail),
+    receive: (signal) => void receive(signal).catch(fail),
+    setMuted(muted) {
+      for (const track of tracks) track.enabled = !muted;
+    },
+    setSpeaker: (on) => callAudio.setSpeaker(on),
+    close() {
+      peer.close();
+      for (const track of tracks) track.stop();
+      callAudio.stop(microphone);
+    },
+  };
+}
+
+/** WebRTC, straight between the two devices or through the site's own TURN server. */
+export const callTransport: CallTransport = {
+  startsOnSpeaker: callAudio.startsOnSpeaker,
+  open: openLine,
+};
