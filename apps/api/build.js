@@ -14,7 +14,8 @@ const workers = readdirSync(source, { recursive: true })
 
 await build({
   entryPoints: [{ in: join(source, "cli/main.ts"), out: "cli" }, ...workers],
-  outdir: join(root, "dist"),
+  // The tests of real processes build a copy of their own.
+  outdir: process.argv[2] ?? join(root, "dist"),
   bundle: true,
   platform: "node",
   format: "esm",

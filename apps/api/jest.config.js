@@ -1,5 +1,9 @@
 export default {
   testMatch: ["<rootDir>/test/**/*.test.ts"],
+  // Each of these folders is about one kind of database, and runs with it.
+  testPathIgnorePatterns: [
+    process.env.TEST_DATABASE_URL ? "/test/embedded/" : "/test/two-nodes/",
+  ],
   transform: { "\\.ts$|/node_modules/": "@swc/jest" },
   // file-type and what it imports are published only as ES modules.
   transformIgnorePatterns: [

@@ -55,6 +55,8 @@ export class Listener {
       fetch(request, bindings as HttpBindings)
     );
     this.#server.on("upgrade", upgrade).on("request", (incoming, outgoing) => {
+      // A caller who keeps a connection busy must not keep a closing server alive.
+      if (!this.#server.listening) outgoing.setHeader("Connection", "close");
       const sent = new Promise((resolve) => outgoing.once("close", resolve));
       const work: Promise<unknown> = Promise.allSettled([
         answer(incoming, outgoing),
@@ -84,9 +86,13 @@ export class Listener {
   async close(): Promise<void> {
     this.#server.close();
     await Promise.race([
-      Promise.all(this.#inFlight),
+      this.#drain(),
       wait(FINISH_WITHIN_MS, null, { ref: false }),
     ]);
     this.#server.closeAllConnections();
+  }
+
+  async #drain(): Promise<void> {
+    while (this.#inFlight.size > 0) await Promise.all(this.#inFlight);
   }
 }

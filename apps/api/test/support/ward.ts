@@ -30,6 +30,8 @@ export interface WardOptions {
   strict?: boolean;
   /** Puts the sockets' heartbeats on the movable clock too. */
   movesHeartbeats?: boolean;
+  /** A PostgreSQL cluster of the test's own. */
+  clusterUrl?: string;
   server?: Partial<ServerOptions>;
 }
 
@@ -76,7 +78,7 @@ export class Ward {
 
   async start(port = 0) {
     const { clock, options } = this;
-    this.database ??= await createTestDatabase();
+    this.database ??= await createTestDatabase(options.clusterUrl);
     const log = pino(
       { level: "error" },
       { write: (line) => this.errors.push(line) }
