@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import { version } from "../../../../package.json";
+import { version } from "../lib/version";
 import { backupCommand, restoreCommand } from "./backup.command";
+import { demoCommand } from "./demo.command";
 import { initCommand } from "./init.command";
 import { recoverCommand } from "./recover.command";
 import { serveCommand } from "./serve.command";
@@ -22,6 +23,7 @@ const program = new Command("nurse-call")
   .description("Nurse call, duress and staff communication")
   .version(version)
   .addCommand(serveCommand)
+  .addCommand(demoCommand)
   .addCommand(initCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)

@@ -1,7 +1,7 @@
 import { errorSchema } from "@nurse-call/models";
 import type { RouterRoute } from "hono/types";
 import { z } from "zod";
-import { version } from "../../../../package.json";
+import { version } from "../lib/version";
 import { guardAudiences } from "../controllers/access";
 import { endpointSpecs, type EndpointSpec } from "../controllers/endpoint";
 import { groupBy } from "../rules/sets";
