@@ -1,12 +1,7 @@
-import type { DuressEvent } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
-import { api, unwrap } from "@/services/api/api";
+import { duressListQuery } from "./duress-cache";
 
-/** The site's unfinished events. */
+/** The site's unfinished events, oldest first. */
 export function useDuressEvents() {
-  return useQuery({
-    queryKey: ["duress", "list"],
-    queryFn: async (): Promise<DuressEvent[]> =>
-      (await unwrap(api.duress.$get())).items,
-  });
+  return useQuery(duressListQuery);
 }

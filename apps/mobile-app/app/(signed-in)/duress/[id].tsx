@@ -1,0 +1,1 @@
+export { DuressDetailScreen as default } from "@/components/advanced/duress/DuressDetailScreen.component";

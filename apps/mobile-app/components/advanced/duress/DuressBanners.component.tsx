@@ -1,0 +1,79 @@
+import { router, usePathname } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { whoIsComing } from "@/services/duress/duress-wording";
+import { showOwnDuress, useOwnDuressView } from "@/services/duress/own-duress";
+import { useDuressEvents } from "@/services/duress/useDuressEvents";
+import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { useMember } from "@/services/session/session.store";
+
+interface Reminder {
+  id: string;
+  title: string;
+  body?: string;
+  open?: () => void;
+}
+
+function useOwnReminder(): Reminder[] {
+  const { t } = useTranslation();
+  const view = useOwnDuressView();
+  const { pending, event, failing } = useDuressLane();
+  if (pending?.withdrawn && failing)
+    return [
+      {
+        id: "own",
+        title: t("duress.own.cancelUnsent"),
+        body: t("duress.own.cancelUnsentBody"),
+      },
+    ];
+  if (view !== "hidden") return [];
+  return [
+    {
+      id: "own",
+      title: t(failing ? "duress.own.notSent" : "duress.own.banner"),
+      body: event ? whoIsComing(event, event.raisedBy) : undefined,
+      open: showOwnDuress,
+    },
+  ];
+}
+
+/** Keeps a raiser's or responder's event in sight on every screen, until it ends. */
+export function DuressBanners() {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const pathname = usePathname();
+  const { data: events = [] } = useDuressEvents();
+  const reminders: Reminder[] = [
+    ...useOwnReminder(),
+    ...events
+      .filter(
+        ({ id, responderIds }) =>
+          responderIds.includes(user.id) && pathname !== `/duress/${id}`
+      )
+      .map(({ id, raisedByName: name, locationText }) => ({
+        id,
+        title: t("duress.respondingTo", { name }),
+        body: locationText,
+        open: () => router.push(`/duress/${id}`),
+      })),
+  ];
+  return reminders.map(({ id, open, ...text }) => (
+    <View key={id} className="w-full max-w-screen-sm self-center px-2 pt-2">
+      <Banner
+        tone="danger"
+        {...text}
+        trailing={
+          open && (
+            <Button
+              variant="secondary"
+              label={t("duress.open")}
+              onPress={open}
+            />
+          )
+        }
+      />
+    </View>
+  ));
+}

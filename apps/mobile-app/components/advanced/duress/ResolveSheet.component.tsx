@@ -1,0 +1,62 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { resolveDuressSchema } from "@nurse-call/models";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/basic/Button.component";
+import {
+  FormError,
+  FormTextField,
+} from "@/components/basic/FormFields.component";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { Text } from "@/components/basic/Text.component";
+import type { PortalLayer } from "@/components/ui/Portal.component";
+import { showFormError } from "@/lib/errors";
+import { useResolve } from "@/services/duress/useDuressActions";
+
+interface ResolveSheetProps {
+  eventId: string;
+  /** It stays mounted while closed, and so keeps a half-typed note. */
+  open: boolean;
+  layer?: PortalLayer;
+  onClose: () => void;
+}
+
+export function ResolveSheet({ eventId, ...sheet }: ResolveSheetProps) {
+  const { t } = useTranslation();
+  const resolve = useResolve(eventId);
+  const form = useForm({
+    resolver: zodResolver(resolveDuressSchema),
+    defaultValues: { note: "" },
+  });
+  const submit = form.handleSubmit((values) =>
+    resolve.mutate(values, {
+      onSuccess: sheet.onClose,
+      onError: (error) => showFormError(form, error),
+    })
+  );
+  return (
+    <Sheet
+      {...sheet}
+      title={t("duress.resolve.title")}
+      footer={
+        <Button
+          size="critical"
+          icon={CheckCircleIcon}
+          label={t("duress.resolve.confirm")}
+          busy={resolve.isPending}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <Text colour="muted">{t("duress.resolve.body")}</Text>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t("duress.resolve.note")}
+        multiline
+      />
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}
