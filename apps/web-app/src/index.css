@@ -4,6 +4,10 @@
 @import "@fontsource/lato/900.css";
 @config "../tailwind.config.ts";
 
+/* A tablet, and a phone on its side. */
+@custom-variant roomy (@media (width >= 48rem) and (height >= 36rem));
+@custom-variant low (@media (orientation: landscape) and (height < 36rem));
+
 @layer base {
   body {
     @apply bg-page font-sans font-medium text-ink antialiased;

@@ -41,10 +41,10 @@ export function FullPageNotice({ notice, children }: Props) {
         />
       </span>
       <div role={calm ? "status" : "alert"} className="max-w-4xl space-y-4">
-        <h1 className="font-title text-4xl font-black md:text-6xl">
+        <h1 className="font-title text-4xl font-black roomy:text-6xl">
           {t(`page.${notice}.title`)}
         </h1>
-        <p className="text-2xl text-muted md:text-3xl">
+        <p className="text-2xl text-muted roomy:text-3xl">
           {t(`page.${notice}.body`)}
         </p>
       </div>

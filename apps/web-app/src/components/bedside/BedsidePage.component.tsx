@@ -25,14 +25,14 @@ export function BedsidePage({ deviceKey }: { deviceKey: string }) {
   if (roomCode === null) return <FullPageNotice notice="noRoom" />;
 
   return (
-    <main className="flex min-h-dvh flex-col gap-2.5 p-3 md:gap-4 md:p-6">
+    <main className="flex min-h-dvh flex-col gap-2.5 p-3 roomy:gap-4 roomy:p-6 low:grid low:grid-cols-[2fr_3fr] low:grid-rows-[auto_1fr]">
       <title>{t("bedside.title")}</title>
       <header className="flex items-center justify-between gap-3 px-1">
-        <h1 className="font-title text-2xl font-black md:text-3xl">
+        <h1 className="font-title text-2xl font-black roomy:text-3xl">
           {roomCode ? t("room", { code: roomCode }) : t("bedside.title")}
         </h1>
         {connection === "live" && (
-          <p className="flex items-center gap-2 text-lg text-accent-text md:text-xl">
+          <p className="flex items-center gap-2 text-lg text-accent-text roomy:text-xl">
             <WifiHighIcon aria-hidden weight="bold" className="size-6" />
             {t("bedside.connected")}
           </p>

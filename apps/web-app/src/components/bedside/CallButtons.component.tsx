@@ -26,7 +26,7 @@ function AskedMark() {
       role="img"
       aria-label={t("bedside.asked")}
       weight="fill"
-      className="absolute top-1.5 right-1.5 size-7 md:top-3 md:right-3 md:size-10"
+      className="absolute top-1.5 right-1.5 size-7 roomy:top-3 roomy:right-3 roomy:size-10"
     />
   );
 }
@@ -34,16 +34,16 @@ function AskedMark() {
 export function CallButtons({ asked, onPress }: Props) {
   const { t } = useTranslation();
   return (
-    <div className="grid flex-1 auto-rows-fr grid-cols-2 gap-2.5 md:gap-4 landscape:grid-cols-4">
+    <div className="grid flex-1 auto-rows-fr grid-cols-2 gap-2.5 roomy:gap-4 landscape:grid-cols-4 low:col-start-2 low:row-span-2 low:row-start-1">
       <button
         type="button"
         onClick={() => onPress("other")}
-        className="relative col-span-full flex items-center justify-center gap-4 rounded-sheet bg-accent p-3 font-title text-3xl font-black text-on-accent md:text-6xl"
+        className="relative col-span-full flex items-center justify-center gap-4 rounded-sheet bg-accent p-3 font-title text-3xl font-black text-on-accent roomy:text-6xl"
       >
         <BellRingingIcon
           aria-hidden
           weight="fill"
-          className="size-12 shrink-0 md:size-24"
+          className="size-12 shrink-0 roomy:size-24"
         />
         {t("bedside.callNurse")}
         {asked.includes("other") && <AskedMark />}
@@ -57,10 +57,14 @@ export function CallButtons({ asked, onPress }: Props) {
             type="button"
             data-alarm={PRIORITY_OF_REASON[reason]}
             onClick={() => onPress(reason)}
-            className={`relative flex flex-col items-center justify-center gap-0.5 rounded-sheet border-2 p-1 text-xl font-bold md:gap-1 md:text-3xl ${isAsked ? "border-ink bg-tint" : "border-line bg-card"}`}
+            className={`relative flex flex-col items-center justify-center gap-0.5 rounded-sheet border-2 p-1 text-xl font-bold roomy:gap-1 roomy:text-3xl low:text-lg ${isAsked ? "border-ink bg-tint" : "border-line bg-card"}`}
           >
-            <span className="rounded-full bg-alarm p-2 text-on-alarm md:p-3.5">
-              <Glyph aria-hidden weight="bold" className="size-9 md:size-16" />
+            <span className="rounded-full bg-alarm p-2 text-on-alarm roomy:p-3.5">
+              <Glyph
+                aria-hidden
+                weight="bold"
+                className="size-9 roomy:size-16"
+              />
             </span>
             {t(`reason.${reason}`)}
             {isAsked && <AskedMark />}

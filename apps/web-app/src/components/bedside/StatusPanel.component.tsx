@@ -47,22 +47,22 @@ export function StatusPanel({ status, attendingName, children }: Props) {
   return (
     <section
       data-alarm="emergency"
-      className={`sticky top-0 z-10 flex min-h-56 shrink-0 flex-col justify-center gap-3 rounded-sheet p-4 md:min-h-64 md:px-8 md:landscape:min-h-44 md:landscape:flex-row md:landscape:items-center md:landscape:gap-6 ${colours}`}
+      className={`sticky top-0 z-10 flex min-h-56 shrink-0 flex-col justify-center gap-3 rounded-sheet p-4 roomy:min-h-64 roomy:px-8 roomy:landscape:min-h-44 roomy:landscape:flex-row roomy:landscape:items-center roomy:landscape:gap-6 ${colours}`}
     >
       <div
         role="status"
-        className="flex items-center gap-3 md:gap-6 md:landscape:flex-1"
+        className="flex items-center gap-3 roomy:gap-6 roomy:landscape:flex-1"
       >
         <Glyph
           aria-hidden
           weight="fill"
-          className="size-12 shrink-0 md:size-24"
+          className="size-12 shrink-0 roomy:size-24"
         />
         <div className="min-w-0 space-y-1">
-          <h2 className="font-title text-[1.75rem]/tight font-black wrap-anywhere md:text-5xl/tight">
+          <h2 className="font-title text-[1.75rem]/tight font-black wrap-anywhere roomy:text-5xl/tight">
             {t(`bedside.status.${status}.title`, { name: attendingName })}
           </h2>
-          <p className="text-lg/snug md:text-2xl/snug">
+          <p className="text-lg/snug roomy:text-2xl/snug">
             {t(`bedside.status.${status}.body`)}
           </p>
         </div>

@@ -11,6 +11,7 @@ const DENSEST = {
 };
 const LAYOUTS = [
   { tiles: 4, grid: "grid-rows-4 landscape:grid-cols-2 landscape:grid-rows-2" },
+  { tiles: 6, grid: "grid-rows-6 landscape:grid-cols-3 landscape:grid-rows-2" },
   {
     tiles: 9,
     grid: "grid-cols-2 grid-rows-5 landscape:grid-cols-3 landscape:grid-rows-3",
