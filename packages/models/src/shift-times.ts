@@ -1,5 +1,5 @@
-import { TZDate } from "@date-fns/tz";
-import { addDays, format, set } from "date-fns";
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { addDays, format } from "date-fns";
 import type { Shift } from "./directory.schema";
 
 type Pattern = Pick<Shift, "startTime" | "endTime">;
@@ -8,6 +8,9 @@ export interface Period {
   startsAt: number;
   endsAt: number;
 }
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 
 // Noon is safe from daylight-saving jumps in every zone.
 function noonOn(date: string, timeZone: string): TZDate {
@@ -29,14 +32,21 @@ export function addSiteDays(date: string, days: number): string {
   return format(addDays(noonOn(date, "UTC"), days), "yyyy-MM-dd");
 }
 
-/** The instant at which the site's clocks read `time` on `date`. */
+/**
+ * The instant at which the site's clocks read `time` on `date`: the first, if they read it twice,
+ * and as they would have, if they skip it. A TZDate's answer then depends on the machine's own zone.
+ */
 export function siteInstant(
   date: string,
   time: string,
   timeZone: string
 ): number {
-  const [hours, minutes] = time.split(":").map(Number);
-  return set(noonOn(date, timeZone), { hours, minutes }).getTime();
+  const reading = Date.parse(`${date}T${time}Z`);
+  const byOffsetAt = (at: number) =>
+    reading - tzOffset(timeZone, new Date(at)) * MINUTE_MS;
+  const byOld = byOffsetAt(reading - DAY_MS);
+  const byNew = byOffsetAt(reading + DAY_MS);
+  return [byOld, byNew].find((at) => byOffsetAt(at) === at) ?? byOld;
 }
 
 /** The run of a pattern that begins on `date`. */
