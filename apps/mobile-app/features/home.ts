@@ -7,6 +7,7 @@ import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
+import { SlidersIcon } from "phosphor-react-native/src/icons/Sliders";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import type { User } from "@nurse-call/models";
 import type { Href } from "expo-router";
@@ -18,6 +19,7 @@ import {
   ReadinessWarnings,
   StayOpenNote,
 } from "@/components/advanced/readiness/ReadinessCard.component";
+import { SetupChecklist } from "@/components/advanced/setup/SetupChecklist.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import {
   useOpenCount,
@@ -31,7 +33,7 @@ import {
 } from "@/services/talk/useTalk";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
-import { UncoveredRooms } from "@/components/advanced/coverage/UncoveredRooms.component";
+import { UncoveredRooms } from "@/components/advanced/room-coverage/UncoveredRooms.component";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -95,12 +97,19 @@ export const homeTiles: HomeTile[] = [
     href: "/reports",
     visibleTo: isLeadOrAdmin,
   },
+  {
+    label: "setup.title",
+    icon: SlidersIcon,
+    href: "/setup",
+    visibleTo: (user) => user.isAdmin,
+  },
   { label: "shell.settings.title", icon: GearSixIcon, href: "/settings" },
 ];
 
 /** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
 export const homeCards: ComponentType[] = [
   ReadinessWarnings,
+  SetupChecklist,
   ShiftCard,
   UncoveredRooms,
 ];

@@ -8,7 +8,7 @@ import {
   reportRecordsQuerySchema,
   reportSchema,
 } from "@nurse-call/models";
-import { Readable } from "node:stream";
+import { Refusal } from "../rules/refusal";
 import type { Context } from "../services/engine/context";
 import {
   addCorrection,
@@ -26,6 +26,17 @@ function withLanes(context: Context, http: Http): ReportContext {
     lanes: http.env.reportLanes,
     signal: http.req.raw.signal,
   };
+}
+
+/** The status has already gone, so only a broken connection can say that the file is not whole. */
+async function* cutOffOnFailure(pages: AsyncIterable<Uint8Array>, http: Http) {
+  try {
+    yield* pages;
+  } catch (error) {
+    if (!(error instanceof Refusal))
+      http.env.engine.log.error({ err: error }, "An export failed");
+    http.env.outgoing.destroy();
+  }
 }
 
 export const reportController = {
@@ -52,8 +63,7 @@ export const reportController = {
     { summary: "Export a report's records as CSV", query: reportQuerySchema },
     async ({ context, query, http }) => {
       const pages = await exportReport(withLanes(context, http), query);
-      const bytes = Readable.from(pages, { objectMode: false });
-      return new Response(Readable.toWeb(bytes) as ReadableStream, {
+      return new Response(ReadableStream.from(cutOffOnFailure(pages, http)), {
         headers: {
           "Content-Type": "text/csv; charset=utf-8",
           "Content-Disposition": `attachment; filename="${reportFileName(query)}"`,

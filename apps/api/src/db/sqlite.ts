@@ -25,6 +25,8 @@ export function sqliteDialect(
   connection.pragma("synchronous = FULL");
   // Without this, INSERT OR REPLACE gets past the triggers that refuse deletes.
   connection.pragma("recursive_triggers = ON");
+  // A report passes each page once, so the usual 16 MB of cache would only be memory.
+  if (options.readonly) connection.pragma("cache_size = -1000");
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,

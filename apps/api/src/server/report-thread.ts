@@ -51,8 +51,11 @@ class ReportThread implements ReportLane {
     const source = new URL("./report.worker.ts", import.meta.url);
     return startWorker(source, {
       workerData: this.location,
-      // Left alone, a long export lets this fill with tens of megabytes of garbage.
-      resourceLimits: { maxYoungGenerationSizeMb: 6 },
+      // Left alone, a long export fills the heap with tens of megabytes of garbage.
+      resourceLimits: {
+        maxYoungGenerationSizeMb: 3,
+        maxOldGenerationSizeMb: 128,
+      },
       // The job in hand gets the error, and the next one starts a new thread.
     }).on("error", () => (this.#worker = undefined));
   }

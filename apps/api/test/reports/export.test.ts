@@ -148,3 +148,36 @@ test("a long export has every record once, in order, with each time's own offset
     "\uFEFFid,createdAt,ward,room,from,to,state,corrections\r\n"
   );
 });
+
+test("an export that fails part way is cut off and logged, and the next one works", async () => {
+  const ward = await openWard();
+  const history = randomHistory({
+    seed: 1,
+    size: 900,
+    from: "2027-07-06T01:00Z",
+    to: "2027-07-06T02:00Z",
+  });
+  const common = { siteId: ward.site.id, wardId: null };
+  const calls = history.map((item) => storedCall(item, common));
+  // No calendar reaches this time, so the last page cannot be written.
+  const damaged = {
+    ...calls[0],
+    createdAt: Date.parse("2027-07-06T03:00Z"),
+    acceptedAt: 9e15,
+  };
+  await insertRecords(ward, "nurseCalls", [damaged, ...calls.slice(1)]);
+
+  await expect(ward.admin.send("GET", `/reports.csv${DAY}`)).rejects.toThrow();
+  expect(ward.errors.splice(0)).toEqual([
+    expect.stringContaining("An export failed"),
+  ]);
+
+  await ward.server.engine.db
+    .updateTable("nurseCalls")
+    .set({ acceptedAt: null })
+    .where("id", "=", damaged.id)
+    .execute();
+  expect(
+    parse(await ward.admin.send("GET", `/reports.csv${DAY}`))
+  ).toHaveLength(900);
+});

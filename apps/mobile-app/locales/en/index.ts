@@ -4,6 +4,7 @@ import { phone } from "./phone";
 import { reports } from "./reports";
 import { requests } from "./requests";
 import { talk } from "./talk";
+import { setup } from "./setup";
 import { shell } from "./shell";
 import { importing } from "./importing";
 import { shifts } from "./shifts";
@@ -13,6 +14,7 @@ export const en = {
   common,
   phone,
   duress,
+  setup,
   shell,
   talk,
   shifts,

@@ -1,4 +1,4 @@
-import { PRIORITIES, type Report } from "@nurse-call/models";
+import type { Priority, ReportFigures } from "@nurse-call/models";
 import type { Database } from "../../db/database";
 import {
   countsIn,
@@ -19,24 +19,32 @@ import {
 } from "../../rules/report.rules";
 import { csvHeading, csvLines } from "./report-csv";
 
-const CSV_PAGE_ROWS = 250;
+const CSV_PAGE_ROWS = 200;
 
-function figures(database: Database, selection: Selection) {
+function figures(
+  database: Database,
+  {
+    selection,
+    priorities,
+  }: { selection: Selection; priorities: readonly Priority[] }
+) {
   const span = spanOf(selection);
   const { unit, periods } = chartPeriods(selection);
   return inSnapshot(database, async (snapshot) => {
-    const priorities = selection.type === "nurse_call" ? PRIORITIES : [];
-    const parts = [];
+    const byPriority: Partial<Record<Priority, ReportFigures>> = {};
     for (const priority of priorities)
-      parts.push([
-        priority,
-        await figuresOf(snapshot, selection, span, priority),
-      ]);
+      byPriority[priority] = await figuresOf(
+        snapshot,
+        selection,
+        span,
+        priority
+      );
     return {
       ...(await figuresOf(snapshot, selection, span)),
-      byPriority: (parts.length > 0
-        ? Object.fromEntries(parts)
-        : null) as Report["byPriority"],
+      byPriority:
+        priorities.length > 0
+          ? (byPriority as Required<typeof byPriority>)
+          : null,
       series: { unit, points: await countsIn(snapshot, selection, periods) },
     };
   });
@@ -71,7 +79,10 @@ async function csvPage(
   return { text: heading + csvLines(type, rows, timeZone), next };
 }
 
-/** All of a report's reading and formatting. It runs off the thread that sends alerts. */
+/**
+ * All of a report's reading and formatting. It runs off the thread that sends alerts, and
+ * loads no schema, which keeps its own thread small.
+ */
 export const reportJobs = { figures, records, csvPage };
 
 export type ReportJob = keyof typeof reportJobs;

@@ -1,5 +1,6 @@
 import {
   idSchema,
+  PRIORITIES,
   type Correction,
   type ReportQuery,
   type ReportRecordsQuery,
@@ -40,7 +41,8 @@ export async function readReport(context: ReportContext, query: ReportQuery) {
   const { lanes, signal } = context;
   const selection = await select(context, query);
   const lane = query.from === query.to ? lanes.quick : lanes.slow;
-  const figures = await lane.run("figures", selection, signal);
+  const priorities = query.type === "nurse_call" ? PRIORITIES : [];
+  const figures = await lane.run("figures", { selection, priorities }, signal);
   return { ...query, ward: query.ward ?? null, ...figures };
 }
 
@@ -73,7 +75,7 @@ export async function listReportRecords(
 export async function exportReport(
   context: ReportContext,
   query: ReportQuery
-): Promise<AsyncIterable<string>> {
+): Promise<AsyncIterable<Uint8Array>> {
   const { lanes, signal } = context;
   const selection = await select(context, query);
   const { siteId, from, to, type, ward = null } = selection;
@@ -91,10 +93,10 @@ export async function exportReport(
     () => undefined
   );
   return (async function* () {
-    yield page.text;
+    yield Buffer.from(page.text);
     while (page.next) {
       page = await pageAfter(page.next);
-      yield page.text;
+      yield Buffer.from(page.text);
     }
   })();
 }

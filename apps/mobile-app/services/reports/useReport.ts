@@ -1,0 +1,83 @@
+import {
+  reportFileName,
+  type Correction,
+  type RecordFilter,
+  type ReportQuery,
+} from "@nurse-call/models";
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { newIdempotencyKey } from "@nurse-call/api-client";
+import { toastError } from "@/lib/errors";
+import { saveDownload } from "@/lib/files/files";
+import { api, unwrap } from "@/services/api/api";
+import { refetch } from "@/services/api/query-client";
+
+// A year of a large hospital takes the server several seconds.
+const FIGURES_TIMEOUT_MS = 120_000;
+// There is a report for every choice of filters, so none is kept for long, or on disk.
+const passing = { meta: { persist: false }, gcTime: 5 * 60_000 };
+
+export function refreshReports(): void {
+  refetch(["reports"]);
+}
+
+export function useReport(query: ReportQuery) {
+  return useQuery({
+    ...passing,
+    queryKey: ["reports", "figures", query],
+    queryFn: ({ signal }) => {
+      const init = { signal, timeoutMs: FIGURES_TIMEOUT_MS };
+      return unwrap(api.reports.$get({ query }, { init }));
+    },
+  });
+}
+
+export function useReportRecords(query: ReportQuery, only?: RecordFilter) {
+  return useInfiniteQuery({
+    ...passing,
+    queryKey: ["reports", "records", query, only],
+    queryFn: ({ pageParam: cursor }) =>
+      unwrap(api.reports.records.$get({ query: { ...query, only, cursor } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useRecordTimeline(entityId: string) {
+  return useQuery({
+    ...passing,
+    queryKey: ["reports", "records", "timeline", entityId],
+    queryFn: async () =>
+      (await unwrap(api.audit.$get({ query: { entityId } }))).items,
+  });
+}
+
+export function useAddCorrection() {
+  // Saving again after a lost answer must not write the same correction twice.
+  const [keys] = useState(() => new Map<string, string>());
+  return useMutation({
+    mutationFn: (json: Correction) => {
+      const key = keys.get(json.text) ?? newIdempotencyKey();
+      keys.set(json.text, key);
+      const headers = { "Idempotency-Key": key };
+      return unwrap(api.corrections.$post({ json }, { headers }));
+    },
+    onSuccess: () => refetch(["reports", "records"]),
+  });
+}
+
+export function useExportReport() {
+  return useMutation({
+    mutationFn: (query: ReportQuery) => {
+      const { ward, ...rest } = query;
+      const search = new URLSearchParams({ ...rest, ...(ward && { ward }) });
+      return saveDownload({
+        path: `/reports.csv?${search.toString()}`,
+        name: reportFileName(query),
+        mimeType: "text/csv",
+      });
+    },
+    onError: toastError,
+  });
+}
