@@ -19,3 +19,5 @@ export * from "./coverage.schema";
 export * from "./import.schema";
 export * from "./room-range";
 export * from "./roster.schema";
+export * from "./typed-time";
+export * from "./setup.schema";

@@ -6,6 +6,7 @@ import { directoryRoutes } from "./directory.routes";
 import { duressRoutes } from "./duress.routes";
 import { nurseCallRoutes } from "./nurse-call.routes";
 import { reportRoutes } from "./report.routes";
+import { setupRoutes } from "./setup.routes";
 import { shiftAssignmentRoutes } from "./shift-assignment.routes";
 import { wallRoutes } from "./wall.routes";
 import { rosterRoutes } from "./roster.routes";
@@ -15,6 +16,7 @@ export const apiRoutes = new Hono<AppEnv>()
   .route("/", authRoutes)
   .route("/", wallRoutes)
   .route("/", directoryRoutes)
+  .route("/", setupRoutes)
   .route("/", shiftAssignmentRoutes)
   .route("/", rosterRoutes)
   .route("/", nurseCallRoutes)

@@ -58,6 +58,10 @@ export const corePermissions: PermissionTable = {
     id: async (ward) => (await ward.admin.list("/shifts"))[0].id,
   },
   "GET /audit": { who: "leads" },
+  "GET /setup": { who: "admins" },
+  "POST /rooms/range": { who: "admins" },
+  "POST /users/import": { who: "admins" },
+  "POST /users/invitations": { who: "admins" },
 
   "GET /shift-assignments": { who: "members" },
   "POST /shift-assignments": { who: "members" },

@@ -60,3 +60,23 @@ export function FormError<Values extends FieldValues, Output>({
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Banner tone="danger" title={message} /> : null;
 }
+
+/** Holds a number, or whatever was typed until it is one, so that the schema can say so. */
+export function FormNumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...textField
+}: Bound<Values, Output> & Omit<TextFieldProps, "value" | "error">) {
+  const { field } = useController({ control, name });
+  return (
+    <FormTextField
+      {...textField}
+      control={control}
+      name={name}
+      inputMode="numeric"
+      onChangeText={(text) =>
+        /^\d+$/.test(text.trim()) && field.onChange(Number(text))
+      }
+    />
+  );
+}

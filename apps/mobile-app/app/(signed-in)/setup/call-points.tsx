@@ -1,0 +1,1 @@
+export { CallPointsScreen as default } from "@/components/advanced/setup/DevicesScreen.component";

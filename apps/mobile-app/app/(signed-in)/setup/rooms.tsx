@@ -1,0 +1,1 @@
+export { RoomSetupScreen as default } from "@/components/advanced/setup/RoomSetupScreen.component";

@@ -1,0 +1,1 @@
+export { ShiftPatternsScreen as default } from "@/components/advanced/setup/ShiftPatternsScreen.component";

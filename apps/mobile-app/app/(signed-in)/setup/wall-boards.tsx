@@ -1,0 +1,1 @@
+export { WallBoardsScreen as default } from "@/components/advanced/setup/DevicesScreen.component";

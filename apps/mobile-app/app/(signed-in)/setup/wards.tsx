@@ -1,0 +1,1 @@
+export { WardsScreen as default } from "@/components/advanced/setup/WardsScreen.component";
