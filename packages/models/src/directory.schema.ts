@@ -74,7 +74,10 @@ export const passwordSchema = z
   .min(8, "Use at least 8 characters.")
   .max(256, "Use at most 256 characters.");
 
-export const displayNameSchema = requiredTextSchema("The name", 80);
+export const displayNameSchema = requiredTextSchema("The name", 80).regex(
+  /^\P{Cc}*$/u,
+  "The name has a hidden character. Type it again."
+);
 
 export const newUserSchema = z.object({
   username: usernameSchema,
