@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantSchema, personSchema } from "./common.schema";
+import { idSchema, instantSchema, personSchema } from "./common.schema";
 import { READINESS_FAULTS } from "./socket.schema";
 
 export const UNCOVERED_NOTICE_MINUTES = 2;
@@ -40,6 +40,15 @@ const wardCoverageSchema = z.object({
   ),
 });
 export type WardCoverage = z.output<typeof wardCoverageSchema>;
+
+/** A ward's rooms with no reachable holder. */
+export const uncoveredWardSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  roomCodes: z.array(z.string()),
+});
+
+export const coverageQuerySchema = z.object({ wardId: idSchema.optional() });
 
 export const coverageSchema = z.object({
   wards: z.array(wardCoverageSchema),

@@ -7,6 +7,9 @@ const rosterDateSchema = z.iso
   .date("Give the date as YYYY-MM-DD, such as 2027-01-06.")
   .regex(/^2\d{3}-/, "Give a date in the years 2000 to 2999.");
 
+/** How far ahead a person sees their own roster. */
+export const OWN_ROSTER_DAYS = 28;
+
 const DAYS = "Choose 1 to 7 days.";
 
 export const rosterQuerySchema = z.object({

@@ -1,6 +1,7 @@
 import {
   copiedRosterSchema,
   copyRosterSchema,
+  coverageQuerySchema,
   coverageSchema,
   importFileSchema,
   listOf,
@@ -10,11 +11,16 @@ import {
   rosterImportResultSchema,
   rosterQuerySchema,
   shiftAssignmentSchema,
+  uncoveredWardSchema,
 } from "@nurse-call/models";
-import { describeCoverage } from "../services/coverage.service";
+import {
+  describeCoverage,
+  listUncovered,
+} from "../services/coverage-view.service";
 import { importRoster } from "../services/roster/roster-import.service";
 import {
   copyRoster,
+  listOwnRoster,
   listRoster,
   moveRooms,
 } from "../services/roster/roster.service";
@@ -29,6 +35,13 @@ export const rosterController = {
       answer: listOf(rosterEntrySchema),
     },
     async ({ context, query }) => whole(await listRoster(context, query))
+  ),
+  mine: endpoint(
+    {
+      summary: "List the caller's own shifts for the next four weeks",
+      answer: listOf(shiftAssignmentSchema),
+    },
+    async ({ context }) => whole(await listOwnRoster(context))
   ),
   copy: endpoint(
     {
@@ -59,8 +72,16 @@ export const rosterController = {
   coverage: endpoint(
     {
       summary: "Show who covers each room, and the gaps to come",
+      query: coverageQuerySchema,
       answer: coverageSchema,
     },
-    ({ context }) => describeCoverage(context)
+    ({ context, query }) => describeCoverage(context, query.wardId)
+  ),
+  uncovered: endpoint(
+    {
+      summary: "List the rooms with no reachable holder, by ward",
+      answer: listOf(uncoveredWardSchema),
+    },
+    async ({ context }) => whole(await listUncovered(context))
   ),
 };

@@ -24,14 +24,32 @@ function touching(db: Db, { startsAt, endsAt }: Period) {
 export async function shiftsStartingIn(
   db: Db,
   siteId: string,
-  period: Period
+  period: Period,
+  assignmentIds?: string[]
 ): Promise<ShiftRecord[]> {
+  if (assignmentIds?.length === 0) return [];
   const rows = await touching(db, period)
     .selectAll()
     .where("siteId", "=", siteId)
     .where("startsAt", ">=", period.startsAt)
+    .$if(assignmentIds !== undefined, (query) =>
+      query.where("assignmentId", "in", assignmentIds ?? [])
+    )
     .execute();
   return rows.map(shiftStore.fromRow);
+}
+
+/** Each different set of rooms that is held in a period. There are far fewer of these than shifts. */
+export async function placesDuring(db: Db, siteId: string, period: Period) {
+  const rows = await touching(db, period)
+    .select(["assignmentId", "wardId", "roomIds"])
+    .distinct()
+    .where("siteId", "=", siteId)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    roomIds: JSON.parse(row.roomIds) as string[],
+  }));
 }
 
 /** What these people are already rostered for in a period, without the rooms. */

@@ -9,20 +9,18 @@ export const shiftStore = recordStore<ShiftRecord>("shiftAssignments", {
   roleIds: "json",
 });
 
+type Owner = { siteId: string; assignmentId?: string } | { userId: string };
+
 /** Those of a site, or of one person, that touch a period, by start. Ended ones are included. */
 export async function shiftsDuring(
   db: Db,
-  owner: { siteId: string } | { userId: string },
+  owner: Owner,
   period: Period
 ): Promise<ShiftRecord[]> {
   const rows = await db
     .selectFrom("shiftAssignments")
     .selectAll()
-    .where((row) =>
-      "siteId" in owner
-        ? row("siteId", "=", owner.siteId)
-        : row("userId", "=", owner.userId)
-    )
+    .where((row) => row.and(owner))
     .where("endsAt", ">", period.startsAt)
     .where("startsAt", "<", period.endsAt)
     .execute();
@@ -34,7 +32,7 @@ export async function shiftsDuring(
 /** Those running or still to come. */
 export async function shiftsAhead(
   db: Db,
-  owner: { siteId: string } | { userId: string },
+  owner: Owner,
   now: number
 ): Promise<ShiftRecord[]> {
   const shifts = await shiftsDuring(db, owner, {

@@ -126,12 +126,8 @@ async function followRooms(tx: Tx, wardId: string): Promise<void> {
     const removed = without(assignment.roomIds, roomIds);
     if (added.length + removed.length === 0) continue;
     await changeRecord(tx, "assignments", assignment.id, { roomIds });
-    for (const shift of await shiftsAhead(
-      tx.db,
-      { siteId: tx.siteId },
-      tx.now
-    )) {
-      if (shift.assignmentId !== assignment.id) continue;
+    const owner = { siteId: tx.siteId, assignmentId: assignment.id };
+    for (const shift of await shiftsAhead(tx.db, owner, tx.now)) {
       await applyToShift(tx, shift, {
         type: "adjust",
         changes: { roomIds: without(union(shift.roomIds, added), removed) },

@@ -1,5 +1,3 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import type { ShiftAssignment, User } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,12 +5,12 @@ import { View } from "react-native";
 import { useUsers } from "@/services/directory/useDirectory";
 import { useOnShift } from "@/services/directory/useOnShift";
 import { Avatar } from "./Avatar.component";
-import { Icon } from "./Icon.component";
 import { ListRow } from "./ListRow.component";
 import { matchesSearch } from "./picking";
 import { QueryState } from "./QueryState.component";
 import { Text } from "./Text.component";
 import { SearchField } from "./TextField.component";
+import { Tick } from "./Tick.component";
 
 const SEARCH_FROM_PEOPLE = 8;
 const MAX_ROWS = 30;
@@ -101,16 +99,7 @@ export function PersonPicker({
               leading={<Avatar name={user.displayName} />}
               role={selectedIds ? "checkbox" : "button"}
               aria-checked={selected}
-              trailing={
-                selectedIds && (
-                  <Icon
-                    icon={selected ? CheckCircleIcon : CircleIcon}
-                    size={28}
-                    colour="accentText"
-                    weight={selected ? "fill" : "regular"}
-                  />
-                )
-              }
+              trailing={selectedIds && <Tick checked={selected === true} />}
               disabled={disabled}
               onPress={() => onPick(user)}
             />

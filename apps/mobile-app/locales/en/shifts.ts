@@ -24,6 +24,13 @@ export const shifts = {
     resume: "Continue my shift",
     without: "Continue without a shift",
   },
+  mine: {
+    title: "My shifts",
+    open: "See my shifts",
+    span: "The next {{days}} days",
+    none: "You are not on the roster",
+    noneBody: "You can still start a shift from Home.",
+  },
   off: {
     title: "You are not on shift, so no calls will arrive",
     unknown: "Your shift could not be checked",
@@ -36,6 +43,8 @@ export const shifts = {
     extend: "+30 min",
     extendInFull: "+30 min: extend your shift",
     handover: "Hand over",
+    end: "End shift",
+    confirm: "Confirm that I am here",
   },
   change: {
     title: "Change rooms",

@@ -1,5 +1,6 @@
 import {
   shiftAround,
+  type Assignment,
   type Shift,
   type ShiftAssignment,
 } from "@nurse-call/models";
@@ -61,6 +62,11 @@ export function shiftChoices(
     choices.filter(({ startsAt }) => startsAt <= now + ARRIVING_MS).at(-1) ??
     choices[0];
   return { choices, likeliestId: likeliest?.pattern.id };
+}
+
+/** For sorting: an assignment such as Float comes after those that have rooms. */
+export function roomsFirst(a: Assignment, b: Assignment): number {
+  return Math.sign(b.roomIds.length) - Math.sign(a.roomIds.length);
 }
 
 export function extendedEnd(shift: ShiftAssignment, now: number): number {

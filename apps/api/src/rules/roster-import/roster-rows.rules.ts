@@ -1,4 +1,5 @@
 import {
+  readTime,
   shiftOn,
   type DateOrder,
   type Period,
@@ -9,7 +10,7 @@ import { foldText } from "../fold-text";
 import type { Posting } from "../posting.rules";
 import { addTo } from "../sets";
 import type { TableRow } from "../table/table.rules";
-import { readDate, readTime } from "./typed-dates";
+import { readDate } from "./typed-dates";
 
 export const ROSTER_COLUMNS = {
   date: { titles: ["Date", "Shift date", "Start date", "Day"], required: true },
@@ -45,8 +46,11 @@ function quoted(text: string): string {
 // A roster says the same few things thousands of times.
 function remembered<Value>(work: (text: string) => Value) {
   const known = new Map<string, Value>();
-  return (text: string) =>
-    known.get(text) ?? (known.set(text, work(text)).get(text) as Value);
+  return (text: string) => {
+    const value = known.get(text) ?? work(text);
+    known.set(text, value);
+    return value;
+  };
 }
 
 function finder<Item extends { active: boolean }>(

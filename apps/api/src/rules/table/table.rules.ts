@@ -15,8 +15,9 @@ export interface TableRow<Key extends string = string> {
   cells: Record<Key, string>;
 }
 
+// A hint in brackets, as in "Start (24 h)", is no part of a title.
 const titleKey = (title: string) =>
-  foldText(title).replace(/[^\p{Letter}\p{Number}]/gu, "");
+  foldText(title.slice(0, 200)).replace(/\(.*\)|[^\p{Letter}\p{Number}]/gu, "");
 
 /** Where a row has each column. Of two titles for one column, the one listed first wins. */
 function positionsIn(cells: readonly string[], columns: Columns) {

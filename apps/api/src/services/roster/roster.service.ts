@@ -2,6 +2,7 @@ import {
   addSiteDays,
   formatRoomRange,
   isOfWard,
+  OWN_ROSTER_DAYS,
   siteDate,
   siteInstant,
   type CopyRoster,
@@ -9,7 +10,11 @@ import {
   type RosterQuery,
 } from "@nurse-call/models";
 import { mapInSlices } from "../../lib/pacing";
-import { shiftsStartingIn } from "../../repositories/roster.repository";
+import {
+  placesDuring,
+  shiftsStartingIn,
+} from "../../repositories/roster.repository";
+import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import {
   daysBetween,
   daysLater,
@@ -27,6 +32,7 @@ import { applyToShift, presentShift, requireShift } from "../shift.lifecycle";
 import { judgePostings, rosterAll } from "./posting.service";
 
 async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
+  const { db, siteId } = scope;
   const { directory } = scope.world;
   const { timeZone } = directory.site;
   if (wardId) found(directory.get("wards", wardId), "ward");
@@ -35,16 +41,19 @@ async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
     siteInstant(addSiteDays(from, day), "00:00", timeZone);
   const until = addSiteDays(from, days);
 
-  const entries = [];
+  const isWanted = (place: Pick<ShiftRecord, "wardId" | "roomIds">) =>
+    !wardId || isOfWard(place, wardId, wardOfRoom);
   // A day either side, for those who joined their shift before or after midnight.
+  const around = { startsAt: midnight(-1), endsAt: midnight(days + 1) };
+  const places = wardId ? await placesDuring(db, siteId, around) : undefined;
+  const assignmentIds =
+    places && union(places.filter(isWanted).map((place) => place.assignmentId));
+
+  const entries = [];
   for (let day = -1; day <= days; day++) {
-    const shifts = await shiftsStartingIn(scope.db, scope.siteId, {
-      startsAt: midnight(day),
-      endsAt: midnight(day + 1),
-    });
-    const wanted = shifts
-      .filter(isOnRoster)
-      .filter((shift) => !wardId || isOfWard(shift, wardId, wardOfRoom));
+    const period = { startsAt: midnight(day), endsAt: midnight(day + 1) };
+    const shifts = await shiftsStartingIn(db, siteId, period, assignmentIds);
+    const wanted = shifts.filter(isOnRoster).filter(isWanted);
     entries.push(
       await mapInSlices(wanted, (shift) => {
         const planned = plannedPeriod(shift, directory);
@@ -64,6 +73,18 @@ export async function listRoster(context: Context, query: RosterQuery) {
     ...presentShift(shift, scope.world),
     date,
   }));
+}
+
+export async function listOwnRoster(context: Context) {
+  const { db, now, world } = await read(context);
+  const shifts = await shiftsDuring(
+    db,
+    { userId: context.caller.userId },
+    { startsAt: now, endsAt: now + OWN_ROSTER_DAYS * 86_400_000 }
+  );
+  return shifts
+    .filter((shift) => shift.active)
+    .map((shift) => presentShift(shift, world));
 }
 
 /** The same people on the same assignments, as those stand now, at the same times by the clock. */

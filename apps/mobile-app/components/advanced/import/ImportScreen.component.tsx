@@ -78,6 +78,7 @@ interface ImportScreenProps<Result> {
   help: string;
   /** Takes the file as a multipart `file`, and saves it with `?save=true`. */
   path: string;
+  mostRows?: number;
   template: Template;
   schema: z.ZodType<Result>;
   addLabel: (count: number) => string;
@@ -94,6 +95,7 @@ export function ImportScreen<Result extends ImportResult>({
   title,
   help,
   path,
+  mostRows = MAX_IMPORT_ROWS,
   template,
   schema,
   addLabel,
@@ -123,7 +125,7 @@ export function ImportScreen<Result extends ImportResult>({
           <Text variant="caption" colour="muted">
             {t("importing.limits", {
               megabytes: MAX_IMPORT_MEGABYTES,
-              rows: MAX_IMPORT_ROWS.toLocaleString("en"),
+              rows: mostRows.toLocaleString("en"),
             })}
           </Text>
         </Card>

@@ -11,6 +11,7 @@ import { Tick } from "@/components/basic/Tick.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useOnShift } from "@/services/directory/useOnShift";
 import { useMember } from "@/services/session/session.store";
+import { roomsFirst } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 
 const SEARCH_FROM = 8;
@@ -75,7 +76,10 @@ export function AssignmentChoice({
   const [firstId] = useState(value);
   const matching = assignments
     .filter(({ label }) => matchesSearch(search, label))
-    .sort((a, b) => Number(b.id === firstId) - Number(a.id === firstId));
+    .sort(
+      (a, b) =>
+        Number(b.id === firstId) - Number(a.id === firstId) || roomsFirst(a, b)
+    );
 
   return (
     <View className="gap-2">

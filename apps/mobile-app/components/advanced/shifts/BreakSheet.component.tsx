@@ -12,7 +12,7 @@ import { useHeldCalls } from "@/services/shifts/useHeldCalls";
 import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 
-const LENGTHS = [10, 15, 30, 45, 60];
+const LENGTHS = [15, 30, 45, 60];
 
 interface BreakSheetProps {
   shift: ShiftAssignment;

@@ -20,7 +20,9 @@ import {
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useOnShift } from "@/services/directory/useOnShift";
 import { useMember } from "@/services/session/session.store";
+import { useHeldCalls } from "@/services/shifts/useHeldCalls";
 import {
+  confirmShifts,
   shiftApi,
   useMyShifts,
   useShiftChange,
@@ -117,6 +119,8 @@ function OnShift({
 }) {
   const { t } = useTranslation();
   const extend = useExtendShift();
+  const confirm = useShiftChange(confirmShifts);
+  const holdsCalls = useHeldCalls().calls.length > 0;
   const [sheet, setSheet] = useState<"rooms" | "break" | "handover">();
   const close = () => setSheet(undefined);
   const resting = shifts.find((shift) => shift.breakEndsAt !== null);
@@ -132,6 +136,13 @@ function OnShift({
         <OnBreak shift={resting} endsAt={resting.breakEndsAt} />
       ) : (
         <Covering />
+      )}
+      {shifts.some((shift) => !shift.confirmed) && (
+        <Button
+          label={t("shifts.actions.confirm")}
+          busy={confirm.isPending}
+          onPress={() => confirm.mutate(shifts)}
+        />
       )}
       <Grid minCellWidth={80} maxColumns={4}>
         <Action
@@ -154,7 +165,7 @@ function OnShift({
         />
         <Action
           icon={SignOutIcon}
-          label={t("shifts.actions.handover")}
+          label={t(`shifts.actions.${holdsCalls ? "handover" : "end"}`)}
           aria-label={t("shifts.handover.title")}
           onPress={() => setSheet("handover")}
         />

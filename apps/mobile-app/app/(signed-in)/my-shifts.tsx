@@ -1,0 +1,1 @@
+export { MyShiftsScreen as default } from "@/components/advanced/shifts/MyShiftsScreen.component";

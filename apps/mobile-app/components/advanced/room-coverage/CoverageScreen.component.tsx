@@ -1,0 +1,112 @@
+import type { Coverage } from "@nurse-call/models";
+import { router } from "expo-router";
+import { BedIcon } from "phosphor-react-native/src/icons/Bed";
+import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
+import { useTranslation } from "react-i18next";
+import {
+  useWardFilter,
+  WardFilter,
+} from "@/components/advanced/roster/WardFilter.component";
+import { Avatar } from "@/components/basic/Avatar.component";
+import { Badge } from "@/components/basic/Badge.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Section } from "@/components/basic/Card.component";
+import { EmptyState } from "@/components/basic/EmptyState.component";
+import { Grid } from "@/components/basic/Grid.component";
+import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { ListRow } from "@/components/basic/ListRow.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { useCoverage, useUncovered } from "@/services/roster/useRoster";
+import { useOnline } from "@/services/socket/useOnline";
+import { CoverageBanner } from "./UncoveredRooms.component";
+import { WardCoverageCard } from "./WardCoverageCard.component";
+
+const COLUMN_WIDTH = 340;
+
+function NotReady({ people }: { people: Coverage["notReady"] }) {
+  const { t } = useTranslation();
+  if (people.length === 0) return null;
+  return (
+    <Section title={t("roster.coverage.notReady")}>
+      <Grid minCellWidth={COLUMN_WIDTH} maxColumns={3}>
+        {people.map(({ id, displayName, labels, reachable, faults }) => (
+          <ListRow
+            key={id}
+            title={displayName}
+            subtitle={labels.join(" · ")}
+            leading={<Avatar name={displayName} />}
+            className="grow"
+          >
+            {!reachable && (
+              <Badge tone="danger" label={t("roster.coverage.notConnected")} />
+            )}
+            {faults.map((fault) => (
+              <Badge
+                key={fault}
+                tone="warning"
+                label={t(`roster.coverage.fault.${fault}`)}
+              />
+            ))}
+          </ListRow>
+        ))}
+      </Grid>
+    </Section>
+  );
+}
+
+function LiveCoverage() {
+  const { t } = useTranslation();
+  const filter = useWardFilter();
+  const query = useCoverage(filter.ward?.id);
+  const isOnline = useOnline();
+  const isWhole = useUncovered().data?.length === 0;
+  return (
+    <>
+      <CoverageBanner />
+      {isWhole && isOnline && Boolean(query.data?.wards.length) && (
+        <Banner tone="success" title={t("roster.coverage.whole")} />
+      )}
+      <WardFilter {...filter} />
+      <QueryState query={query}>
+        {({ wards, notReady }) => (
+          <>
+            {wards.length === 0 && (
+              <EmptyState icon={BedIcon} title={t("common.rooms.none")} />
+            )}
+            <Grid minCellWidth={COLUMN_WIDTH} maxColumns={3}>
+              {wards.map((ward) => (
+                <WardCoverageCard key={ward.id} {...ward} />
+              ))}
+            </Grid>
+            <NotReady people={notReady} />
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+export function CoverageScreen() {
+  const { t } = useTranslation();
+  const title = t("roster.coverage.title");
+  return (
+    <LeadsOnly title={title}>
+      <Screen
+        wide
+        title={title}
+        actions={
+          <Button
+            variant="secondary"
+            icon={CalendarBlankIcon}
+            label={t("roster.title")}
+            onPress={() => router.push("/roster")}
+          />
+        }
+      >
+        <LiveCoverage />
+      </Screen>
+    </LeadsOnly>
+  );
+}

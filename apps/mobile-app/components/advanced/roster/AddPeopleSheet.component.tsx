@@ -1,0 +1,64 @@
+import { toIso } from "@nurse-call/models";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/basic/Button.component";
+import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { toggled } from "@/components/basic/picking";
+import { Sheet } from "@/components/basic/Sheet.component";
+import { Text } from "@/components/basic/Text.component";
+import { serverNow } from "@/services/clock/clock";
+import { dayLabel } from "@/services/roster/roster-layout.rules";
+import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
+import type { Cell } from "./RosterCell.component";
+
+export function AddPeopleSheet({
+  slot,
+  assignment,
+  onClose,
+}: Cell & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const { pattern, date, startsAt, endsAt, entries } = slot;
+  const add = useShiftChange(
+    async () => {
+      for (const userId of userIds)
+        await shiftApi.start({
+          userId,
+          assignmentId: assignment.id,
+          shiftId: pattern.id,
+          startsAt: startsAt > serverNow() ? toIso(startsAt) : null,
+          endsAt: toIso(endsAt),
+        });
+    },
+    { onDone: onClose }
+  );
+
+  return (
+    <Sheet
+      open
+      title={assignment.label}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t("roster.add.submit", { count: userIds.length })}
+          disabled={userIds.length === 0}
+          busy={add.isPending}
+          onPress={() => add.mutate()}
+        />
+      }
+    >
+      <Text colour="muted">
+        {`${pattern.name}, ${dayLabel(date)}, ${pattern.startTime}–${pattern.endTime}`}
+      </Text>
+      <PersonPicker
+        excludeIds={entries
+          .filter(
+            (entry) => entry.active && entry.assignmentId === assignment.id
+          )
+          .map((entry) => entry.userId)}
+        selectedIds={userIds}
+        onPick={({ id }) => setUserIds(toggled(userIds, id))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,141 @@
+import type { Assignment, RosterEntry } from "@nurse-call/models";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { IconButton } from "@/components/basic/Button.component";
+import { Text } from "@/components/basic/Text.component";
+import { useSiteTime } from "@/lib/time/useSiteTime";
+import { serverNow } from "@/services/clock/clock";
+import {
+  countUnheld,
+  dayLabel,
+  type Slot,
+} from "@/services/roster/roster-layout.rules";
+import { isRunning } from "@/services/shifts/shift-choice.rules";
+import { useRoomSummary } from "@/services/shifts/useRoomSummary";
+
+export interface Cell {
+  slot: Slot;
+  assignment: Assignment;
+}
+
+export interface CellActions {
+  onAdd: (cell: Cell) => void;
+  onOpen: (entry: RosterEntry) => void;
+}
+
+function OwnRooms({ roomIds }: { roomIds: string[] }) {
+  return <Text variant="caption">{useRoomSummary()(roomIds)}</Text>;
+}
+
+function Entry({
+  entry,
+  slot,
+  assignment,
+  onPress,
+}: Cell & { entry: RosterEntry; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { time } = useSiteTime();
+  const now = serverNow();
+  const running = isRunning(entry, now);
+  const isOver = !entry.active || Date.parse(entry.endsAt) <= now;
+  const hasOwnTimes =
+    Date.parse(entry.startsAt) !== slot.startsAt ||
+    Date.parse(entry.endsAt) !== slot.endsAt;
+  const hasOwnRooms =
+    entry.roomIds.length !== assignment.roomIds.length ||
+    entry.roomIds.some((id) => !assignment.roomIds.includes(id));
+  const state = entry.breakEndsAt
+    ? "onBreak"
+    : entry.confirmed
+      ? "onShift"
+      : "unconfirmed";
+  const fill = !running
+    ? "border-line bg-page"
+    : `border-transparent ${state === "onShift" ? "bg-tint" : "bg-warningTint"}`;
+
+  return (
+    <Pressable
+      role="button"
+      disabled={isOver}
+      onPress={onPress}
+      className={`min-h-12 max-w-full justify-center rounded-control border px-2.5 py-1 active:opacity-70 ${fill}`}
+    >
+      <Text variant="captionStrong" colour={isOver ? "muted" : "ink"}>
+        {entry.userName}
+      </Text>
+      {hasOwnTimes && (
+        <Text variant="caption" colour={running ? "ink" : "muted"}>
+          {`${time(entry.startsAt)}–${time(entry.endsAt)}`}
+        </Text>
+      )}
+      {hasOwnRooms && !isOver && <OwnRooms roomIds={entry.roomIds} />}
+      {running && (
+        <Text
+          variant="caption"
+          colour={state === "onShift" ? "accentText" : "warningText"}
+        >
+          {t(`roster.entry.${state}`)}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+/** Who is on one assignment for one shift. */
+export function RosterCell({ onAdd, onOpen, ...cell }: Cell & CellActions) {
+  const { t } = useTranslation();
+  const { slot, assignment } = cell;
+  return (
+    <View className="min-h-12 flex-row flex-wrap items-center gap-1.5">
+      {slot.entries
+        .filter(({ assignmentId }) => assignmentId === assignment.id)
+        .map((entry) => (
+          <Entry
+            key={entry.id}
+            {...cell}
+            entry={entry}
+            onPress={() => onOpen(entry)}
+          />
+        ))}
+      {assignment.active && slot.endsAt > serverNow() && (
+        <IconButton
+          icon={PlusIcon}
+          colour="accentText"
+          label={t("roster.add.to", {
+            label: assignment.label,
+            shift: slot.pattern.name,
+            day: dayLabel(slot.date),
+          })}
+          onPress={() => onAdd(cell)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Whether a shift that is not over yet has someone for every room. */
+export function SlotStanding({
+  slot,
+  roomIds,
+}: {
+  slot: Slot;
+  roomIds: readonly string[];
+}) {
+  const { t } = useTranslation();
+  const count = countUnheld(slot, roomIds);
+  if (slot.endsAt <= serverNow())
+    return (
+      <Text variant="caption" colour="muted">
+        {t("roster.over")}
+      </Text>
+    );
+  return (
+    <Text
+      variant="captionStrong"
+      colour={count > 0 ? "warningText" : "accentText"}
+    >
+      {count > 0 ? t("roster.unheld", { count }) : t("roster.allHeld")}
+    </Text>
+  );
+}

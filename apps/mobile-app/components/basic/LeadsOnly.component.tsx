@@ -1,0 +1,24 @@
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { isLeadOrAdmin } from "@/lib/access";
+import { useMember } from "@/services/session/session.store";
+import { EmptyState } from "./EmptyState.component";
+import { Screen } from "./Screen.component";
+
+/** Stands in for a whole screen that was reached by its link. */
+export function LeadsOnly({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
+  const { t } = useTranslation();
+  if (isLeadOrAdmin(useMember().user)) return children;
+  return (
+    <Screen title={title}>
+      <EmptyState icon={UsersIcon} title={t("roster.leadsOnly")} />
+    </Screen>
+  );
+}

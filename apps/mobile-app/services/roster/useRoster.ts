@@ -1,0 +1,40 @@
+import type { CopyRoster, RosterQuery } from "@nurse-call/models";
+import { useQuery } from "@tanstack/react-query";
+import { api, unwrap } from "@/services/api/api";
+
+export function useRoster({ from, days, wardId }: RosterQuery) {
+  const query = { from, days: String(days), ...(wardId && { wardId }) };
+  return useQuery({
+    queryKey: ["shifts", "roster", query],
+    queryFn: async () => (await unwrap(api.roster.$get({ query }))).items,
+    // Weeks of a large site would crowd out what a nurse needs in a dead spot.
+    meta: { persist: false },
+    gcTime: 10 * 60_000,
+  });
+}
+
+export function useOwnRoster() {
+  return useQuery({
+    queryKey: ["shifts", "own-roster"],
+    queryFn: async () => (await unwrap(api.roster.mine.$get())).items,
+  });
+}
+
+export function useCoverage(wardId: string | undefined) {
+  const query = wardId ? { wardId } : {};
+  return useQuery({
+    queryKey: ["ward", "coverage", query],
+    queryFn: () => unwrap(api.coverage.$get({ query })),
+  });
+}
+
+export function useUncovered() {
+  return useQuery({
+    queryKey: ["ward", "uncovered"],
+    queryFn: async () => (await unwrap(api.coverage.uncovered.$get())).items,
+  });
+}
+
+export function copyRoster(json: CopyRoster) {
+  return unwrap(api.roster.copy.$post({ json }));
+}
