@@ -114,6 +114,8 @@ test("check 10, offline logout: Sign-in at once, nothing readable left, and the 
   const otherTab = await ana.context().newPage();
   await otherTab.goto("/app/requests");
   await expect(otherTab.getByTestId("request-row")).toContainText("Mrs Okafor");
+  // A tab that is behind draws once a second, which slows every click.
+  await ana.bringToFront();
   await button(ana, "Silence this alert").click();
   await expect
     .poll(async () => JSON.stringify(await browserStores(ana)))
@@ -279,5 +281,28 @@ test("on a LAN with no internet it is online and asks nobody else, and alerts re
     .toBe(1);
   await expect(ana.getByText(OFFLINE)).toHaveCount(0);
   expect(outside).toEqual([]);
+  proxy.close();
+});
+
+test("a duress countdown whose replies are lost takes its corrected room, and stays one event", async ({
+  openWard,
+  phoneOf,
+}) => {
+  // Both clocks stand still, so that the countdown cannot run out on a slow machine.
+  const ward = await openWard({ ana: "1-4", ben: "5-8" }, { flowing: false });
+  const proxy = await startFaultProxy(ward);
+  const ana = await phoneOf(proxy.ward, "ana", {
+    prepare: (page) => page.clock.setFixedTime(Date.now()),
+  });
+  const ownEvents = () => ward.people.ana.list("/duress");
+
+  proxy.loseRepliesTo(/^POST \/duress /);
+  await button(ana.getByRole("navigation"), "Duress").click();
+  await expect.poll(ownEvents).toHaveLength(1);
+  await ana.getByRole("radio", { name: "Room 4, Ward A" }).click();
+  proxy.mend();
+  await expect
+    .poll(ownEvents)
+    .toMatchObject([{ roomCode: "4", alertedAt: null }]);
   proxy.close();
 });

@@ -29,7 +29,7 @@ for (const name of [
   jest.doMock(name, () => loaded);
 }
 
-export interface Sent {
+interface Sent {
   origin: string;
   /** "POST /requests" */
   route: string;

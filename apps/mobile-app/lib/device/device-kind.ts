@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-export function isPhoneBrowser(): boolean {
+function isPhoneBrowser(): boolean {
   return Platform.OS === "web" && matchMedia("(pointer: coarse)").matches;
 }
 

@@ -7,14 +7,14 @@ import {
 } from "@nurse-call/models";
 
 export const ALERT_TONES = ["duress", ...PRIORITIES] as const;
-export type AlertTone = (typeof ALERT_TONES)[number];
+type AlertTone = (typeof ALERT_TONES)[number];
 
 export function toneOf(alert: Alert): AlertTone {
   return alert.request?.priority ?? "duress";
 }
 
 /** A newer alert about the same thing takes the place of an older one. */
-export function subjectOf({ request, duress, notice, reason }: Alert): string {
+function subjectOf({ request, duress, notice, reason }: Alert): string {
   return request?.id ?? duress?.id ?? `${reason}:${notice?.subjectId ?? ""}`;
 }
 

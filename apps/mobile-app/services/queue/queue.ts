@@ -24,7 +24,7 @@ import {
   type RaiseBody,
 } from "./queue.store";
 
-export type QueueResult =
+type QueueResult =
   | { status: "sent"; call: NurseCall }
   | { status: "queued" }
   | { status: "refused"; error: Error };
