@@ -86,6 +86,7 @@ ${code}
    ${new X509Certificate(authority).fingerprint256}
    If it is not, remove it.
 
+On Android that covers the browser. The installed app needs the file built in, as NURSE_CALL_CA_FILE.
 The certificate is good for this server alone. Have the router keep this machine's address fixed.
 `;
 }
