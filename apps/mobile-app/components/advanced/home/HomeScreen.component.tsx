@@ -31,10 +31,10 @@ function Tile({
       aria-label={count > 0 ? t("shell.withBadge", { label, count }) : label}
       onPress={() => router.push(href)}
       className="grow"
-      surfaceClassName="items-center gap-2 rounded-sheet bg-card px-1 py-4"
+      surfaceClassName="items-center gap-2 rounded-sheet bg-card px-0.5 py-3.5"
     >
       <IconBadge icon={icon} size={60} />
-      <Text variant="label" className="max-w-full text-center">
+      <Text variant="label" className="max-w-full text-center text-[0.9375rem]">
         {label}
       </Text>
       <CountBadge count={count} className="absolute right-3 top-3" />

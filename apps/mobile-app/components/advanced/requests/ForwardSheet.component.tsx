@@ -10,6 +10,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Tabs } from "@/components/basic/Tabs.component";
 import { Text } from "@/components/basic/Text.component";
+import { roleIcon } from "@/lib/theme/role-icons";
 import { useRoles, useUsers } from "@/services/directory/useDirectory";
 import { useOnShift } from "@/services/directory/useOnShift";
 import { placeOf } from "@/services/requests/call-wording";
@@ -54,10 +55,10 @@ function RolePicker({
           );
         return (
           <View className="gap-2">
-            {offered.map(({ id, name, count }) => (
+            {offered.map(({ id, name, iconKey, count }) => (
               <ListRow
                 key={id}
-                icon={IdentificationBadgeIcon}
+                icon={roleIcon(iconKey)}
                 title={name}
                 subtitle={
                   count > 0

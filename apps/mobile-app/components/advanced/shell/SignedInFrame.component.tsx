@@ -7,33 +7,49 @@ import {
   fullScreenOverlays,
   topBanners,
 } from "@/features/overlays";
+import { useDuressAlerts } from "@/services/duress/useDuressAlerts";
 import { BottomBar } from "./BottomBar.component";
 import { Frame } from "./Frame.component";
 import { OfflineBanner } from "./OfflineBanner.component";
 import { Slots } from "./Slots.component";
 
-export function SignedInFrame({ children }: { children: ReactNode }) {
-  const covered = useHasPortal();
-  // `inert` is the browser's: it keeps the Tab key out of the screen behind a sheet.
+/** While `covered`, neither a screen reader nor, through the browser's `inert`, the Tab key gets in. */
+function Coverable({
+  covered,
+  children,
+}: {
+  covered: boolean;
+  children: ReactNode;
+}) {
   const outOfReach = { "aria-hidden": covered, inert: covered };
   return (
+    <View className="flex-1" collapsable={false} {...outOfReach}>
+      {children}
+    </View>
+  );
+}
+
+export function SignedInFrame({ children }: { children: ReactNode }) {
+  const covered = useHasPortal();
+  const alarmed = useDuressAlerts().length > 0;
+  return (
     <View className="flex-1">
-      <Frame>
-        <OfflineBanner />
-        <Slots components={topBanners} />
-        <View role="main" className="flex-1 overflow-hidden">
-          <View className="flex-1" collapsable={false} {...outOfReach}>
-            {children}
+      <Coverable covered={alarmed}>
+        <Frame>
+          <OfflineBanner />
+          <Slots components={topBanners} />
+          <View role="main" className="flex-1 overflow-hidden">
+            <Coverable covered={covered}>{children}</Coverable>
+            <PortalHost layer="screen" />
+            <Slots components={contentOverlays} />
+            <PortalHost layer="top" />
+            <ToastHost />
           </View>
-          <PortalHost layer="screen" />
-          <Slots components={contentOverlays} />
-          <PortalHost layer="top" />
-          <ToastHost />
-        </View>
-        <View className={covered ? "bg-black/60" : "bg-transparent"}>
-          <BottomBar />
-        </View>
-      </Frame>
+          <View className={covered ? "bg-black/60" : "bg-transparent"}>
+            <BottomBar />
+          </View>
+        </Frame>
+      </Coverable>
       <Slots components={fullScreenOverlays} />
     </View>
   );
