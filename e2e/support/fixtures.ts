@@ -52,7 +52,7 @@ interface Fixtures {
 }
 
 /** What the staff app keeps after signing in. It is the sign-in that started the person's shift. */
-async function storedSignIn(ward: Ward, person: Ward["admin"]) {
+export async function storedSignIn(ward: Ward, person: Ward["admin"]) {
   const { token, signOutTicket } = person;
   const stored = {
     "nurse-call.secret.session": { token, signOutTicket },
@@ -120,6 +120,10 @@ export const test = base.extend<Fixtures, { webRoot: string }>({
         context.on("weberror", (failure) =>
           pageErrors.push(failure.error().stack ?? failure.error().message)
         );
+        context.on("console", (message) => {
+          if (message.text().includes("Content Security Policy"))
+            pageErrors.push(message.text());
+        });
         const page = await context.newPage();
         await prepare?.(page);
         await page.goto(path);

@@ -49,7 +49,7 @@ export async function leaveVoicemail(caller, call, more = {}) {
 
 /** Makes a role and gives it to these people. */
 export async function addRole(ward, name: string, holders: string[]) {
-  const role = await ward.admin.post("/roles", { name, iconKey: "pill" });
+  const role = await ward.admin.post("/roles", { name, iconKey: "pharmacist" });
   for (const holder of holders)
     await ward.admin.patch(`/users/${ward.people[holder].id}`, {
       roleIds: [role.id],

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-export interface Draft {
+interface Draft {
   text: string;
   roomCode: string;
 }

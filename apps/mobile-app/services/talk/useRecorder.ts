@@ -3,6 +3,7 @@ import {
   RecordingPresets,
   setAudioModeAsync,
   useAudioRecorder,
+  useAudioRecorderState,
 } from "expo-audio";
 import { t } from "i18next";
 import {
@@ -14,7 +15,6 @@ import {
 } from "react";
 import { clipFiles } from "@/lib/talk/clip-files";
 import { ALARM_AUDIO_MODE } from "@/lib/tones/audio-mode";
-import { serverNow } from "@/services/clock/clock";
 import { askForMicrophone } from "./microphone.store";
 import { useIsShown } from "./useIsShown";
 
@@ -28,7 +28,8 @@ export function useRecorder(
 ) {
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
   const isShown = useIsShown();
-  const [startedAt, setStartedAt] = useState<number | null>(null);
+  const { durationMillis } = useAudioRecorderState(recorder);
+  const [isRecording, setIsRecording] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
   const step = useRef<"idle" | "busy" | "recording" | "left">("idle");
 
@@ -58,7 +59,7 @@ export function useRecorder(
     });
     if (step.current !== "busy") return release().catch(() => undefined);
     step.current = began ? "recording" : "idle";
-    if (began) setStartedAt(serverNow());
+    if (began) setIsRecording(true);
   };
 
   const stop = async () => {
@@ -70,7 +71,7 @@ export function useRecorder(
       () => null
     );
     step.current = "idle";
-    setStartedAt(null);
+    setIsRecording(false);
     if (!uri) return setProblem(t("talk.voicemail.cannotRecord"));
     if (seconds < VOICEMAIL_MIN_SEC) {
       clipFiles.discard(uri);
@@ -82,10 +83,10 @@ export function useRecorder(
 
   const stopLater = useEffectEvent(() => void stop().catch(() => undefined));
   useEffect(() => {
-    if (startedAt === null) return;
+    if (!isRecording) return;
     const timer = setTimeout(stopLater, isShown ? VOICEMAIL_MAX_SEC * 1000 : 0);
     return () => clearTimeout(timer);
-  }, [startedAt, isShown]);
+  }, [isRecording, isShown]);
 
   const leave = useEffectEvent(() => {
     if (step.current === "recording") stopLater();
@@ -97,5 +98,6 @@ export function useRecorder(
     return () => leave();
   }, []);
 
-  return { startedAt, problem, start, stop };
+  const elapsedMs = isRecording ? durationMillis : 0;
+  return { isRecording, elapsedMs, problem, start, stop };
 }

@@ -15,7 +15,7 @@ const CALLER_GONE_MS = 10_000;
 /** A device in a call says so at every ping. One that misses four has dropped. */
 const END_SILENT_MS = 45_000;
 
-export interface CallWorld extends World {
+interface CallWorld extends World {
   /** In another call, or being rung by one. */
   isBusy(userId: string): boolean;
   unreachableSince(userId: string): number | null;

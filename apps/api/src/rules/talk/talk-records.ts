@@ -1,13 +1,13 @@
 import type { CallTarget, VoiceCall } from "@nurse-call/models";
 
 /** One end of a call: the sign-in that holds it, and when that device last said so. */
-export interface CallEnd {
+interface CallEnd {
   userId: string;
   sessionId: string;
   heardAt: number;
 }
 
-export interface CallRouting {
+interface CallRouting {
   /** In ringing order, fixed when the call is placed. */
   holderIds: string[];
   /** Those whose turn has come, busy or not. The call is in their recent calls. */

@@ -40,11 +40,11 @@ function CallPanel({ view }: { view: CallView }) {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View className="absolute inset-0 items-center bg-page p-2">
+    <View className="absolute inset-0 items-center bg-black/60 p-2">
       <View
         role="dialog"
         aria-label={t("talk.call.label")}
-        className="w-full max-w-lg flex-1 rounded-sheet bg-card"
+        className="w-full max-w-lg flex-1 rounded-sheet border border-line bg-card"
       >
         <Button
           variant="quiet"

@@ -1,6 +1,5 @@
 import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
-import { IdentificationBadgeIcon } from "phosphor-react-native/src/icons/IdentificationBadge";
 import type { CallTarget } from "@nurse-call/models";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
@@ -14,6 +13,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Tabs } from "@/components/basic/Tabs.component";
 import { SearchField } from "@/components/basic/TextField.component";
+import { roleIcon } from "@/lib/theme/role-icons";
 import { contactRows, type ContactRow } from "@/services/talk/contact-rows";
 import { useIsShown } from "@/services/talk/useIsShown";
 import { useContacts } from "@/services/talk/useTalk";
@@ -35,7 +35,7 @@ function Contact({ row }: { row: ContactRow }) {
         isPerson ? (
           <Avatar name={row.name} />
         ) : (
-          <IconBadge icon={row.iconKey ? IdentificationBadgeIcon : BedIcon} />
+          <IconBadge icon={row.iconKey ? roleIcon(row.iconKey) : BedIcon} />
         )
       }
     >

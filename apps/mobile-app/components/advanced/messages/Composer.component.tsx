@@ -4,7 +4,7 @@ import {
   MESSAGE_MAX_LENGTH,
   type Message,
 } from "@nurse-call/models";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
@@ -15,6 +15,7 @@ import {
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
+import { FieldError, TextField } from "@/components/basic/TextField.component";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
 import { useComposer, type Recipients } from "@/services/talk/useComposer";
 
@@ -54,6 +55,7 @@ export function Composer({ to, onSent }: ComposerProps) {
   const { form, submit, roomChoices, dropChoices } = useComposer(to, onSent);
   const { control, formState } = form;
   const text = useWatch({ control, name: "text" }).trim();
+  const room = useController({ control, name: "roomCode" });
   const length = countCodePoints(text);
   return (
     <View className="gap-2 border-t border-line pt-2">
@@ -75,15 +77,16 @@ export function Composer({ to, onSent }: ComposerProps) {
           className="mt-[26px]"
         />
       </View>
-      <View className="flex-row items-center gap-2">
-        <FormTextField
-          control={control}
-          name="roomCode"
+      <View className="flex-row-reverse items-center gap-2">
+        <TextField
+          value={room.field.value ?? ""}
+          onChangeText={room.field.onChange}
+          aria-invalid={room.fieldState.invalid}
           label={t("talk.messages.room")}
           autoCapitalize="characters"
           autoCorrect={false}
           style={{ width: 104 }}
-          className="flex-1 flex-row flex-wrap items-center"
+          className="flex-1 flex-row flex-wrap items-center justify-end"
         />
         {length >= COUNT_FROM && (
           <Text
@@ -94,6 +97,7 @@ export function Composer({ to, onSent }: ComposerProps) {
           </Text>
         )}
       </View>
+      <FieldError message={room.fieldState.error?.message} />
       <Sheet
         open={roomChoices.length > 0}
         title={t("talk.messages.whichRoom")}

@@ -8,7 +8,6 @@ import { View } from "react-native";
 import { MicrophoneWarning } from "@/components/advanced/calls/MicrophoneWarning.component";
 import { Button } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
-import { Elapsed } from "@/components/basic/Elapsed.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
@@ -28,10 +27,11 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
   const { t } = useTranslation();
   const canTalk = useCanTalk();
   const inCall = useCall(({ view }) => isLive(view));
-  const { startedAt, problem, start, stop } = useRecorder((recorded) =>
-    keepClip({ ...call, ...recorded, idempotencyKey: newIdempotencyKey() })
+  const { isRecording, elapsedMs, problem, start, stop } = useRecorder(
+    (recorded) =>
+      keepClip({ ...call, ...recorded, idempotencyKey: newIdempotencyKey() })
   );
-  const isIdle = startedAt === null;
+  const isIdle = !isRecording;
   return (
     <Card>
       <View className="items-center gap-1 py-4">
@@ -42,11 +42,9 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
           fill={isIdle ? "tint" : "dangerTint"}
           colour={isIdle ? "ink" : "dangerText"}
         />
-        {isIdle ? (
-          <Text variant="display">{formatStopwatch(0)}</Text>
-        ) : (
-          <Elapsed stopwatch role="timer" variant="display" since={startedAt} />
-        )}
+        <Text variant="display" role="timer">
+          {formatStopwatch(elapsedMs)}
+        </Text>
         <Text colour="muted" role="status">
           {t(isIdle ? "talk.voicemail.ready" : "talk.voicemail.recording", {
             seconds: VOICEMAIL_MAX_SEC,
