@@ -40,7 +40,7 @@ export const duress = {
   },
   cancel: {
     title: "Why are you cancelling?",
-    wentOut: "The alert has gone out. Tap a reason to cancel it.",
+    wentOut: "The alert has gone out. Tap a reason.",
     unsentTitle: "Stop calling for help?",
     stopTrying: "Yes, stop",
     keep: "Keep the alert on",
@@ -58,6 +58,7 @@ export const duress = {
     body: "Resolving ends the alert on every phone.",
     note: "Note (optional)",
     confirm: "Yes, resolve",
+    notYet: "Not yet",
     done: "Duress alert resolved",
   },
   alert: {
@@ -103,7 +104,7 @@ export const duress = {
   whereabouts: {
     title: "I'm in",
     titleWith: "I'm in room {{code}}",
-    hint: "Optional. Tells responders where to find you.",
+    hint: "Optional. Helps responders find you.",
     until: "{{ward}} · until {{time}}",
     body: "If you press Duress in the next {{minutes}} minutes, responders are sent to this room. It is not logged.",
     clear: "I have left the room",

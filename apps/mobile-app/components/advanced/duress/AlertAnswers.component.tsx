@@ -63,12 +63,13 @@ export function AlertAnswers({
           className={compact ? "grow-[3]" : ""}
           surfaceClassName={`flex-row items-center justify-center gap-2 rounded-card bg-onDuress px-3 ${compact ? "min-h-16" : "min-h-20"}`}
         >
-          {respond.isPending ? (
+          {respond.isPending && (
             <ActivityIndicator aria-hidden color={palette.duress} />
-          ) : (
+          )}
+          {!respond.isPending && !compact && (
             <Icon
               icon={event.isTest ? CheckIcon : PersonSimpleRunIcon}
-              size={compact ? 24 : 32}
+              size={32}
               colour="duress"
               weight="bold"
             />
@@ -87,7 +88,7 @@ export function AlertAnswers({
             aria-label={spoken(t("duress.alert.decline"))}
             onPress={() => decline.mutate()}
             className={compact ? "grow" : ""}
-            surfaceClassName="min-h-14 items-center justify-center rounded-card border-2 border-onDuress px-3"
+            surfaceClassName="min-h-14 items-center justify-center rounded-card border-2 border-onDuress px-2"
           >
             <Text variant="label" colour="onDuress" maxFontSizeMultiplier={1.3}>
               {t("duress.alert.decline")}

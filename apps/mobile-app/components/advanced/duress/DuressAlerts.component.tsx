@@ -3,7 +3,13 @@ import { router, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -14,6 +20,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
 import { useHasPortal } from "@/components/ui/Portal.component";
+import { TapGuard } from "@/components/ui/TapGuard.component";
 import { catchBack } from "@/lib/back/catch-back";
 import { wordingFor } from "@/lib/i18n/wording";
 import {
@@ -21,6 +28,7 @@ import {
   useDuressAlerts,
   type DuressAlert,
 } from "@/services/duress/useDuressAlerts";
+import { isRaisingDuress } from "@/services/queue/duress-lane.store";
 import { AlertAnswers } from "./AlertAnswers.component";
 import { Caller } from "./Caller.component";
 import { DuressButton } from "./DuressButton.component";
@@ -28,6 +36,8 @@ import { DuressButton } from "./DuressButton.component";
 /** Under one pulse a second, far below what could set off a seizure. */
 const HALF_PULSE_MS = 650;
 const DARKEST = 0.3;
+/** On a shorter screen the large layout would hide who is coming. */
+const TALL_FROM = 740;
 
 /** It only ever darkens the red, so the text keeps its contrast. */
 function Pulse() {
@@ -63,7 +73,8 @@ function useLeaving() {
   const destination = useEffectEvent(() => {
     const path = `/duress/${respondingTo.current}` as const;
     // Leaving the screen would close a sheet that may hold typed text.
-    return respondingTo.current && !inSheet && path !== pathname ? path : null;
+    const mustStay = inSheet || isRaisingDuress() || path === pathname;
+    return respondingTo.current && !mustStay ? path : null;
   });
   useEffect(() => {
     Keyboard.dismiss();
@@ -82,6 +93,7 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const onResponding = useLeaving();
+  const isTall = useWindowDimensions().height >= TALL_FROM;
   const only = alerts.length === 1 ? alerts[0] : undefined;
   const titleKey = only?.duress.isTest ? "duress.test.title" : "duress.title";
 
@@ -132,7 +144,7 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
               className={`gap-3 ${only ? "" : "rounded-sheet bg-black/30 p-3"}`}
             >
               <Why alert={alert} />
-              <Caller event={alert.duress} large={Boolean(only)} />
+              <Caller event={alert.duress} large={Boolean(only) && isTall} />
               {!only && (
                 <AlertAnswers
                   compact
@@ -152,6 +164,7 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
             />
           </View>
         )}
+        <TapGuard subject={alerts.map(({ duress }) => duress.id).join()} />
         <View className="min-w-[212px] self-center pb-[15px] pt-2">
           <DuressButton overAlert />
         </View>

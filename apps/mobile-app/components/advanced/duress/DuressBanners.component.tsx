@@ -60,7 +60,7 @@ export function DuressBanners() {
       })),
   ];
   return reminders.map(({ id, open, ...text }) => (
-    <View key={id} className="w-full max-w-screen-sm self-center px-2 pt-2">
+    <View key={id} className="w-full max-w-screen-sm self-center px-2 py-1">
       <Banner
         tone="danger"
         {...text}

@@ -35,7 +35,8 @@ export function DuressRow({ event }: { event: DuressEvent }) {
         {event.locationText}
       </Text>
       <Text variant="captionStrong" colour="onDuress">
-        {t(`duress.state.${event.state}`)} · {whoIsComing(event, user.id)}
+        {event.state === "active" && `${t("duress.state.active")} · `}
+        {whoIsComing(event, user.id)}
       </Text>
       {unreceived && knowsCount && (
         <Badge tone="danger" label={t("common.nobodyReceived")} />

@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { usePathname } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { Portal } from "@/components/ui/Portal.component";
@@ -18,6 +19,12 @@ function OwnScreen() {
   const seconds = useSecondsLeft(endsAt);
   const counting = seconds > 0;
   useEffect(() => Keyboard.dismiss(), []);
+  // The bar's links stay in reach, and must not move the app unseen.
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== openedOn) hideOwnDuress();
+  }, [pathname, openedOn]);
   // Back puts the screen away. It never cancels.
   useEffect(() => {
     const release = catchBack(hideOwnDuress);
@@ -28,9 +35,9 @@ function OwnScreen() {
     <View
       role="dialog"
       aria-label={t(counting ? "duress.countdown.label" : "duress.own.label")}
-      className="absolute inset-0 items-center bg-page"
+      className="absolute inset-0 items-center bg-black/60 p-2"
     >
-      <View className="w-full max-w-screen-sm flex-1">
+      <View className="w-full max-w-xl flex-1 overflow-hidden rounded-sheet border border-line bg-page">
         {counting ? (
           <Countdown endsAt={endsAt} seconds={seconds} />
         ) : (

@@ -40,13 +40,22 @@ export function ResolveSheet({ eventId, ...sheet }: ResolveSheetProps) {
       {...sheet}
       title={t("duress.resolve.title")}
       footer={
-        <Button
-          size="critical"
-          icon={CheckCircleIcon}
-          label={t("duress.resolve.confirm")}
-          busy={resolve.isPending}
-          onPress={() => void submit()}
-        />
+        <>
+          <Button
+            size="critical"
+            icon={CheckCircleIcon}
+            label={t("duress.resolve.confirm")}
+            busy={resolve.isPending}
+            onPress={() => void submit()}
+          />
+          {/* Lowest, so that a thumb that misses the Duress button twice resolves nothing. */}
+          <Button
+            variant="secondary"
+            size="critical"
+            label={t("duress.resolve.notYet")}
+            onPress={sheet.onClose}
+          />
+        </>
       }
     >
       <Text colour="muted">{t("duress.resolve.body")}</Text>

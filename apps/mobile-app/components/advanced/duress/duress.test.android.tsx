@@ -16,7 +16,7 @@ let phone;
 let ui;
 
 const event = aDuress("ben");
-const wait = (ms = 10) => ui.act(() => pass(ms));
+const wait = (ms = 10) => ui.act(async () => void (await pass(ms)));
 const happens = async (action) => {
   await ui.act(async () => action());
   await wait();
@@ -168,6 +168,6 @@ test("a cancel that comes too late asks for a reason", async () => {
   );
   await happens(() => ui.fireEvent.press(button("Cancel")));
   expect(
-    ui.screen.getByText("The alert has gone out. Tap a reason to cancel it.")
+    ui.screen.getByText("The alert has gone out. Tap a reason.")
   ).toBeTruthy();
 });

@@ -2,7 +2,6 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
 import type { Alert, NurseCall } from "@nurse-call/models";
 import { router, usePathname } from "expo-router";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { PriorityBadge } from "@/components/basic/Badge.component";
@@ -11,6 +10,7 @@ import { ChipGroup } from "@/components/basic/Chip.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { useHasPortal } from "@/components/ui/Portal.component";
+import { TapGuard } from "@/components/ui/TapGuard.component";
 import { priorityLooks, reasonIcons } from "@/lib/theme/call-looks";
 import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
 import { queueAccept } from "@/services/queue/queue";
@@ -28,7 +28,6 @@ import { RiskMarks } from "./CallMarks.component";
 import { PriorityBand } from "./PriorityBand.component";
 
 const ALERTS_SHOWN = 3;
-const SETTLE_MS = 350;
 
 interface AlertProps {
   alert: Alert;
@@ -174,16 +173,6 @@ function AlertLine({ alert, call }: AlertProps) {
   );
 }
 
-/** A card that has only just come under a thumb takes no tap, or a double tap would accept two calls. */
-function useSettled(callId: string | undefined): boolean {
-  const [settledId, setSettledId] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledId(callId), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [callId]);
-  return settledId === callId;
-}
-
 /** The requests that are sounding, over any screen: the most urgent in full, the next ones a line each. */
 export function RequestAlerts() {
   const { t } = useTranslation();
@@ -191,7 +180,6 @@ export function RequestAlerts() {
     alert.request ? [{ alert, call: alert.request }] : []
   );
   const [first, ...rest] = sounding;
-  const settled = useSettled(first?.call.id);
   if (!first) return null;
 
   return (
@@ -225,12 +213,7 @@ export function RequestAlerts() {
             </Text>
           )}
         </ScrollView>
-        {!settled && (
-          <View
-            className="absolute inset-0"
-            onStartShouldSetResponder={() => true}
-          />
-        )}
+        <TapGuard subject={first.call.id} />
       </View>
     </View>
   );
