@@ -63,7 +63,7 @@ test("check 11, Reports: with 5 completed calls, today's counts and median times
     "Urgent21 escalated"
   );
   await expect(
-    lee.getByRole("img", { name: "By hour. Busiest: 10:00, 5" })
+    lee.getByRole("img", { name: "By hour. Busiest: 10:00, with 5" })
   ).toBeVisible();
   await expectAccessible(lee);
   await capture(lee, "reports-desk");

@@ -8,6 +8,7 @@ import {
   reportRecordsQuerySchema,
   reportSchema,
 } from "@nurse-call/models";
+import { ReadableStream as NodeStream } from "node:stream/web";
 import { Refusal } from "../rules/refusal";
 import type { Context } from "../services/engine/context";
 import {
@@ -63,7 +64,9 @@ export const reportController = {
     { summary: "Export a report's records as CSV", query: reportQuerySchema },
     async ({ context, query, http }) => {
       const pages = await exportReport(withLanes(context, http), query);
-      return new Response(ReadableStream.from(cutOffOnFailure(pages, http)), {
+      // One class at run time, which the apps' browser types describe differently.
+      const body: unknown = NodeStream.from(cutOffOnFailure(pages, http));
+      return new Response(body as ReadableStream, {
         headers: {
           "Content-Type": "text/csv; charset=utf-8",
           "Content-Disposition": `attachment; filename="${reportFileName(query)}"`,

@@ -1,6 +1,5 @@
 export const reports = {
   title: "Reports",
-  leadsOnly: "Reports are for shift leads and administrators",
   refresh: "Refresh",
   export: "Export CSV",
   exporting: "Exporting",
@@ -75,8 +74,8 @@ export const reports = {
     hour: "By hour",
     day: "By day",
     month: "By month",
-    busiest: "Busiest: {{when}}, {{total}}",
-    chosen: "{{when}}: {{total}}",
+    busiest: "Busiest: {{when}}, with {{total}}",
+    chosen: "{{when}} had {{total}}",
   },
   records: {
     title: "Records",
@@ -137,7 +136,6 @@ export const reports = {
     label: "Correction",
     hint: "It joins the timeline under your name and cannot be removed. The record and the figures stay as they are.",
     save: "Save correction",
-    saved: "Correction added",
     discardTitle: "Leave without saving?",
     discardBody: "Your correction has not been saved.",
     discard: "Leave",

@@ -28,9 +28,7 @@ export function figureLabel(type: ReportType, figure: FigureName): string {
   return t(`reports.type.${type}.${figure}`, { defaultValue: "" });
 }
 
-/** "4.2 s", "45 s", "1 min 5 s", "1 h 5 min". */
-export function formatSeconds(exact: number | null): string {
-  if (exact === null) return "–";
+function inUnits(exact: number): string {
   const whole = Math.round(exact);
   if (exact < 10)
     return t("common.duration.seconds", { seconds: Number(exact.toFixed(1)) });
@@ -41,6 +39,11 @@ export function formatSeconds(exact: number | null): string {
     minutes: (whole - seconds) / 60,
     seconds,
   });
+}
+
+/** "4.2 s", "45 s", "1 min 5 s", "1 h 5 min". A line never breaks before a unit. */
+export function formatSeconds(exact: number | null): string {
+  return exact === null ? "–" : inUnits(exact).replace(/(\d) /g, "$1\u00a0");
 }
 
 export function describeRange({ from, to }: ReportRange): string {

@@ -27,7 +27,6 @@ import {
   useRecordTimeline,
 } from "@/services/reports/useReport";
 import { useMember } from "@/services/session/session.store";
-import { showToast } from "@/services/toast/toast";
 import {
   RecordBadges,
   recordTimes,
@@ -47,10 +46,7 @@ function CorrectionSheet({ type, record, onClose }: RecordSheetProps) {
   const { isDirty } = form.formState;
   const submit = form.handleSubmit((correction) =>
     save.mutate(correction, {
-      onSuccess: () => {
-        showToast(t("reports.correction.saved"), "success");
-        onClose();
-      },
+      onSuccess: onClose,
       onError: (error) => showFormError(form, error),
     })
   );

@@ -37,7 +37,10 @@ export function ReportChart({ unit, points }: Report["series"]) {
   const ceiling = ceilingFor(most);
   const named = touched ?? counts.indexOf(most);
   const slot = width / points.length;
-  const barWidth = Math.min(WIDEST_BAR, slot < 4 ? slot : slot * 0.76);
+  const barWidth = Math.min(
+    WIDEST_BAR,
+    slot < 4 ? Math.max(slot, 2) : slot * 0.76
+  );
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
   const when = (index: number, pattern: string) =>
     formatInZone(points[index]?.startsAt ?? 0, timeZone, pattern);
@@ -57,7 +60,7 @@ export function ReportChart({ unit, points }: Report["series"]) {
     <Section
       title={t(`reports.chart.${unit}`)}
       action={
-        <Text variant="captionStrong" colour="accentText">
+        <Text variant="captionStrong" colour="muted">
           {caption}
         </Text>
       }
@@ -107,7 +110,7 @@ export function ReportChart({ unit, points }: Report["series"]) {
                     width={barWidth}
                     height={height}
                     rx={Math.min(3, barWidth / 4)}
-                    fill={index === named ? palette.ink : palette.accentText}
+                    fill={index === touched ? palette.ink : palette.accentText}
                   />
                 );
               })}

@@ -40,7 +40,7 @@ function Tile({ name, label, value, detail, warns = false }: TileProps) {
       <Text
         variant="title"
         colour={warns ? "warningText" : "ink"}
-        className="text-2xl xl:text-3xl"
+        className="text-xl min-[360px]:text-2xl xl:text-3xl"
       >
         {value}
       </Text>

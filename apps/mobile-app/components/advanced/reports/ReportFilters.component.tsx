@@ -12,7 +12,7 @@ import {
   type ReportRange,
   type ReportType,
 } from "@nurse-call/models";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
@@ -89,12 +89,15 @@ interface ReportFiltersProps {
   filters: Filters;
   range: ReportRange;
   onChange: (filters: Filters) => void;
+  /** Ends the filters' line. */
+  children: ReactNode;
 }
 
 export function ReportFilters({
   filters,
   range,
   onChange,
+  children,
 }: ReportFiltersProps) {
   const { t } = useTranslation();
   const { data: wards = [] } = useWards();
@@ -144,6 +147,7 @@ export function ReportFilters({
           />
         );
       })}
+      {children}
       {open && (
         <Sheet
           open

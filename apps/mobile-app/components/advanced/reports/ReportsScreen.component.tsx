@@ -1,5 +1,4 @@
 import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
-import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import {
   siteDate,
@@ -17,10 +16,10 @@ import { Button, IconButton } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
+import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { isLeadOrAdmin } from "@/lib/access";
 import { describeError } from "@/lib/errors";
 import { serverNow } from "@/services/clock/clock";
 import { rangeOf } from "@/services/reports/report-ranges";
@@ -159,9 +158,9 @@ function Report({ query, top }: { query: ReportQuery; top: ReactNode }) {
   );
 }
 
-export function ReportsScreen() {
+function Reports() {
   const { t } = useTranslation();
-  const { user, site } = useMember();
+  const { site } = useMember();
   const readToday = () => siteDate(serverNow(), site.timeZone);
   const [today, rereadToday] = useReducer(readToday, undefined, readToday);
   const [filters, setFilters] = useState<Filters>({
@@ -169,14 +168,6 @@ export function ReportsScreen() {
     type: "nurse_call",
   });
   const exporting = useExportReport();
-
-  if (!isLeadOrAdmin(user)) {
-    return (
-      <Screen title={t("reports.title")}>
-        <EmptyState icon={ChartBarIcon} title={t("reports.leadsOnly")} />
-      </Screen>
-    );
-  }
 
   const range = rangeOf(filters.dates, today);
   const query = { ...range, type: filters.type, ward: filters.ward };
@@ -201,28 +192,35 @@ export function ReportsScreen() {
         key={JSON.stringify(query)}
         query={query}
         top={
-          <View className="gap-2 sm:flex-row sm:items-start sm:justify-between">
-            <View className="sm:flex-1">
-              <ReportFilters
-                filters={filters}
-                range={range}
-                onChange={(chosen) => {
-                  rereadToday();
-                  setFilters(chosen);
-                }}
-              />
-            </View>
+          <ReportFilters
+            filters={filters}
+            range={range}
+            onChange={(chosen) => {
+              rereadToday();
+              setFilters(chosen);
+            }}
+          >
             <Button
               icon={DownloadSimpleIcon}
               label={t(
-                `reports.${exporting.isPending ? "exporting" : "export"}`
+                exporting.isPending ? "reports.exporting" : "reports.export"
               )}
               busy={exporting.isPending}
+              className="grow sm:ml-auto sm:grow-0"
               onPress={() => exporting.mutate(query)}
             />
-          </View>
+          </ReportFilters>
         }
       />
     </Screen>
+  );
+}
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  return (
+    <LeadsOnly title={t("reports.title")}>
+      <Reports />
+    </LeadsOnly>
   );
 }
