@@ -1,8 +1,8 @@
-import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { chmodSync, readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { runCli, serve } from "../support/cli-process";
+import { fillDisk } from "../support/full-disk";
 import { openWard } from "../support/ward";
 import { withProcesses } from "../support/with-processes";
 
@@ -35,49 +35,26 @@ test("the data folder is its owner's alone, and a second server on it is refused
 });
 
 test("a full disk refuses a write as not sent and fails /health, until there is room again", async () => {
-  const ward = await openWard({ ana: "1-4" }, { strict: false });
+  const ward = await openWard({ ana: "1-4" });
   const { ana } = ward.people;
-  const { db } = ward.server.engine;
   const health = () => ward.client().send("GET", "/health");
-  const body = {
-    roomCode: "3",
-    priority: "urgent",
-    reasonIcon: "pain",
-    note: "n".repeat(200),
-  };
-  const raise = (key) =>
-    ana.send("POST", "/requests", body, { "Idempotency-Key": key });
+  const body = { roomCode: "3", priority: "urgent", reasonIcon: "pain" };
+  const key = { "Idempotency-Key": randomUUID() };
   expect((await health()).status).toBe(200);
 
-  // SQLite then fails exactly as it does on a full disk.
-  await sql`pragma max_page_count = 1`.execute(db);
-  let key;
-  let saved = -1;
-  let answer;
-  do {
-    saved += 1;
-    answer = await raise((key = randomUUID()));
-  } while (answer.status === 201 && saved < 200);
-
-  expect(answer).toMatchObject({
+  const makeRoom = await fillDisk(ward);
+  expect(await ana.refused("POST", "/requests", body, key)).toEqual({
     status: 507,
-    body: {
-      error: {
-        code: "storage_full",
-        message: expect.stringMatching(/^Not sent/),
-      },
-    },
+    code: "storage_full",
+    message: expect.stringMatching(/^Not sent/),
   });
   expect(await health()).toMatchObject({
     status: 503,
     body: { error: { code: "storage_full" } },
   });
-  expect(await ana.list("/requests")).toHaveLength(saved);
+  expect(await ana.list("/requests")).toEqual([]);
 
-  await sql`pragma max_page_count = 1000000`.execute(db);
-  expect((await raise(key)).status).toBe(201);
-  await ward.clock.advance({ seconds: 1 });
+  expect(await makeRoom()).toContain("SQLITE_FULL");
+  await ward.expectAlerted(await ana.post("/requests", body, key), ["ana"]);
   expect((await health()).status).toBe(200);
-  expect(await ana.list("/requests")).toHaveLength(saved + 1);
-  expect(ward.errors.splice(0).join()).toContain("SQLITE_FULL");
 });

@@ -1,3 +1,5 @@
+import { startFaultProxy } from "../../../../e2e/support/fault-proxy";
+import { moveToProcess } from "../support/cli-process";
 import { Client } from "../support/client";
 import { Ledger } from "../support/ledger";
 import {
@@ -127,4 +129,29 @@ test("when PostgreSQL crashes under both nodes, they say so, lose nothing and re
   } finally {
     await postgres.remove();
   }
+});
+
+test("when the database goes silent, a node drops its sockets and fails the write that was waiting, then resumes", async () => {
+  const ward = await openWard(
+    { ana: "1-4" },
+    { flowing: true, strict: false, unconnected: true }
+  );
+  const { ana } = ward.people;
+  const database = new URL(ward.database.databaseUrl);
+  const proxy = await startFaultProxy({
+    server: { port: Number(database.port || 5432) },
+  });
+  database.host = new URL(proxy.ward.url).host;
+  const node = await moveToProcess(ward, { DATABASE_URL: database.href });
+  await keepConnected(ana, [node], phones.signal);
+
+  proxy.goSilent();
+  const refusal = ana.refused("POST", "/duress");
+  await ana.phone.closed();
+  expect(await refusal).toMatchObject({ code: "database_unavailable" });
+
+  proxy.mend();
+  await until("the node is healthy", () => isHealthy(node));
+  await untilSounding(ana, await ward.bedside("3").press());
+  proxy.close();
 });
