@@ -55,7 +55,7 @@ describe("moving a room", () => {
     await ward.expectNotice("rooms_taken", ["ana"]);
     await ward.expectNotice("shift_changed", []);
     for (const { shift } of [ana, ben]) {
-      const [latest] = await lee.list(`/audit?entityId=${shift.id}`);
+      const latest = (await lee.list(`/audit?entityId=${shift.id}`)).at(-1);
       expect(latest).toMatchObject({ action: "adjusted", actorName: "Lee" });
     }
   });

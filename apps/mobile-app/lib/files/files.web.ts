@@ -1,3 +1,4 @@
+import { MAX_IMPORT_BYTES } from "@nurse-call/models";
 import { getDocumentAsync } from "expo-document-picker";
 import { apiFetch } from "@/services/api/api";
 import { DOWNLOAD_WITHIN_MS, type Files } from "./files.types";
@@ -18,7 +19,8 @@ export const pickFile: Files["pickFile"] = async (type) => {
   const file = picked.assets?.[0]?.file;
   if (!file) return null;
   // A copy, so that what is saved is what was previewed, even if the file is edited meanwhile.
-  const content = new Blob([await file.arrayBuffer()]);
+  const content =
+    file.size > MAX_IMPORT_BYTES ? file : new Blob([await file.arrayBuffer()]);
   return { name: file.name, size: file.size, content };
 };
 

@@ -1,5 +1,10 @@
 import { currentRosterDate } from "@/services/roster/roster-layout.rules";
-import { extendedEnd, shiftChoices, sortOwnShifts } from "./shift-choice.rules";
+import {
+  extendedEnd,
+  isEndNoticeStale,
+  shiftChoices,
+  sortOwnShifts,
+} from "./shift-choice.rules";
 
 const PATTERNS = [
   { id: "day", startTime: "07:00", endTime: "15:30", active: true },
@@ -56,4 +61,24 @@ test("only a shift that has just run out can be extended, and it gets 30 minutes
     last: ended,
     ranOut: undefined,
   });
+});
+
+test("a notice of a shift's end stays only while it is true", () => {
+  const day = shift("07:00", "15:30");
+  const notice = { subjectId: day.id, values: { endsAt: day.endsAt } };
+  const isStale = (reason, own, time) =>
+    isEndNoticeStale({ reason, notice }, own, at(time));
+  expect(isStale("shift_ending", [day], "15:25")).toBe(false);
+  expect(isStale("shift_ending", [shift("07:00", "16:00")], "15:25")).toBe(
+    true
+  );
+  expect(isStale("shift_ending", [day], "15:31")).toBe(true);
+  // A phone whose clock is a little behind must not lose it.
+  expect(isStale("shift_ended", [day], "15:29")).toBe(false);
+  expect(isStale("shift_ended", [day, shift("21:00", "23:00")], "15:40")).toBe(
+    false
+  );
+  expect(isStale("shift_ended", [day, shift("15:35", "21:30")], "15:40")).toBe(
+    true
+  );
 });

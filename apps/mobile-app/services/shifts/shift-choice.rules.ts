@@ -1,5 +1,6 @@
 import {
   shiftAround,
+  type Alert,
   type Assignment,
   type Shift,
   type ShiftAssignment,
@@ -71,4 +72,17 @@ export function roomsFirst(a: Assignment, b: Assignment): number {
 
 export function extendedEnd(shift: ShiftAssignment, now: number): number {
   return Math.max(Date.parse(shift.endsAt), now) + EXTEND_BY_MS;
+}
+
+/** Whether a notice that a shift is ending, or has ended, has been overtaken by events. */
+export function isEndNoticeStale(
+  { reason, notice }: Pick<Alert, "reason" | "notice">,
+  own: readonly ShiftAssignment[],
+  now: number
+): boolean {
+  const endsAt = notice?.values.endsAt ?? "";
+  if (reason === "shift_ended")
+    return own.some((shift) => isRunning(shift, now) && shift.endsAt > endsAt);
+  const shift = own.find(({ id }) => id === notice?.subjectId);
+  return shift?.endsAt !== endsAt || !isRunning(shift, now);
 }

@@ -1,25 +1,24 @@
 import type { Alert } from "@nurse-call/models";
 import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwise";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
-import { extendShift, useShiftChange } from "@/services/shifts/useShiftActions";
+import { closeAlert } from "@/services/alerts/alerts.store";
+import { serverNow } from "@/services/clock/clock";
+import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
+import {
+  extendShift,
+  useMyShifts,
+  useShiftChange,
+} from "@/services/shifts/useShiftActions";
 import { showToast } from "@/services/toast/toast";
-
-/** The server ends only the notices that no phone has acknowledged. */
-function closeEndNotices(): void {
-  for (const { alertId, reason } of useAlerts.getState().notices)
-    if (reason === "shift_ending" || reason === "shift_ended")
-      closeAlert(alertId);
-}
 
 export function useExtendShift() {
   const { t } = useTranslation();
   const { time } = useSiteTime();
   return useShiftChange(extendShift, {
     onDone(endsAt) {
-      closeEndNotices();
       if (endsAt)
         showToast(t("shifts.extended", { time: time(endsAt) }), "success");
       else showToast(t("shifts.tooLateToExtend"), "danger");
@@ -41,6 +40,15 @@ export function ExtendButton({ shiftId }: { shiftId: string }) {
   );
 }
 
+/** It also closes a notice that is no longer true, which the server does only until one is acknowledged. */
 export function ExtendNoticeAction({ alert }: { alert: Alert }) {
+  const { data, isFetchedAfterMount, isSuccess } = useMyShifts().query;
+  const isStale =
+    isFetchedAfterMount &&
+    isSuccess &&
+    isEndNoticeStale(alert, data, serverNow());
+  useEffect(() => {
+    if (isStale) closeAlert(alert.alertId);
+  }, [isStale, alert.alertId]);
   return alert.notice && <ExtendButton shiftId={alert.notice.subjectId} />;
 }
