@@ -69,7 +69,7 @@ async function openDemo(start: string) {
   };
 }
 
-test("started in a handover, the demo has a past and a roster, and a call that its visitor ignores escalates to a simulated lead", async () => {
+test("started in a handover, the demo has a past and a roster, a call that its visitor ignores escalates, and a colleague raises duress", async () => {
   const { clock, visit, until } = await openDemo("2027-01-06T15:10:00+11:00");
   const amara = await visit("Amara");
   const admin = await visit("Helen");
@@ -93,6 +93,12 @@ test("started in a handover, the demo has a past and a roster, and a call that i
   });
   expect(call.escalationLevel).toBeGreaterThanOrEqual(2);
   expect(call.assigneeId).not.toBe(amara.id);
+
+  await clock.advance({ seconds: 60 });
+  const { duress } = await until(() =>
+    amara.phone.framesOf("alert").find((alert) => alert.duress)
+  );
+  expect(duress.raisedBy).not.toBe(amara.id);
 });
 
 test("at night, simulated colleagues answer a visitor's duress, and her phone takes over again when she logs out", async () => {

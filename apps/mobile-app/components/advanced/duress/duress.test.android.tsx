@@ -16,7 +16,7 @@ let phone;
 let ui;
 
 const event = aDuress("ben");
-const wait = (ms = 10) => ui.act(async () => void (await pass(ms)));
+const wait = (ms = 10) => ui.act(() => pass(ms));
 const happens = async (action) => {
   await ui.act(async () => action());
   await wait();
@@ -58,8 +58,8 @@ beforeEach(async () => {
   await happens(phone.connect);
 });
 
-afterEach(() => {
-  ui.cleanup();
+afterEach(async () => {
+  await ui.cleanupAsync();
   phone.logOut();
 });
 

@@ -58,7 +58,7 @@ export function useDuressHold() {
       gesture,
       interrupt: () => decide("afterCountdown"),
       /** For a screen reader or a switch, which press without touching. */
-      press() {
+      press: () => {
         if (performance.now() > touchEndedAt + ECHO_MS)
           callForHelp("afterCountdown");
       },
