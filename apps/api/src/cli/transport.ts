@@ -15,7 +15,7 @@ export interface TransportOptions {
   publicUrl?: URL;
 }
 
-export interface Transport extends Pick<ServerOptions, "host" | "tls"> {
+interface Transport extends Pick<ServerOptions, "host" | "tls"> {
   /** Where people reach it, as far as the server can tell. */
   publicHost: string;
   hasNewCertificate?: boolean;

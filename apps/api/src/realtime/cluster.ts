@@ -16,7 +16,7 @@ const BEAT_EVERY_MS = 1000;
 const GATHER_MS = 10;
 const REJOIN_AFTER_MS = 250;
 
-export interface ClusterHooks {
+interface ClusterHooks {
   /** This node hears every commit from now on. If it is alone, no phone is connected yet. */
   onJoined: (isAlone: boolean) => Promise<void>;
   /** It may miss commits until it has joined again. */

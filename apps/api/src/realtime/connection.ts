@@ -5,23 +5,28 @@ import {
   type ReadinessFault,
   type ServerFrame,
 } from "@nurse-call/models";
-import type { WebSocket } from "ws";
+import type { Duplex } from "node:stream";
+import { Sender, WebSocket } from "ws";
 import type { Caller } from "../services/engine/context";
 
 const FIRST_RESEND_MS = 2000;
 const LONGEST_RESEND_MS = 15_000;
 // A phone this far behind has stopped reading. It gets what it needs when it reconnects.
 const MOST_BYTES_WAITING = 8 * 1024 * 1024;
-const AS_TEXT = { binary: false };
+const WHOLE_TEXT_FRAME = { fin: true, opcode: 1 };
 
-/** A frame, encoded once however many sockets it goes to. */
+/** A frame, encoded and given its WebSocket header once, however many sockets it goes to. */
 export interface Outgoing {
   frame: ServerFrame;
   bytes: Buffer;
 }
 
 export function encodeFrame(frame: ServerFrame): Outgoing {
-  return { frame, bytes: Buffer.from(JSON.stringify(frame)) };
+  const payload = Buffer.from(JSON.stringify(frame));
+  return {
+    frame,
+    bytes: Buffer.concat(Sender.frame(payload, WHOLE_TEXT_FRAME)),
+  };
 }
 
 /** One socket, from its opening to its close. */
@@ -41,6 +46,8 @@ export class Connection {
 
   constructor(
     readonly socket: WebSocket,
+    /** The connection under it. Nothing is compressed or sent in parts, so whole frames can go straight there. */
+    private readonly stream: Duplex,
     readonly openedAt: number
   ) {
     this.heardAt = openedAt;
@@ -98,7 +105,8 @@ export class Connection {
     try {
       if (this.socket.bufferedAmount > MOST_BYTES_WAITING)
         this.socket.terminate();
-      else this.socket.send(bytes, AS_TEXT);
+      else if (this.socket.readyState === WebSocket.OPEN)
+        this.stream.write(bytes);
     } catch {
       this.socket.terminate();
     }

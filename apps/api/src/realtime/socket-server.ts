@@ -62,7 +62,7 @@ export class SocketServer {
 
   upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
     this.#server.handleUpgrade(request, socket, head, (opened) =>
-      this.#open(opened)
+      this.#open(opened, socket)
     );
   }
 
@@ -88,8 +88,8 @@ export class SocketServer {
     await this.receipts.close();
   }
 
-  #open(socket: WebSocket): void {
-    const connection = new Connection(socket, this.linkClock.now());
+  #open(socket: WebSocket, stream: Duplex): void {
+    const connection = new Connection(socket, stream, this.linkClock.now());
     this.#connections.add(connection);
     // The library closes the socket after any error.
     socket.on("error", ignore);

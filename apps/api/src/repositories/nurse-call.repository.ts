@@ -4,6 +4,7 @@ import { recordStore } from "./record-store";
 
 export const callStore = recordStore<CallRecord>("nurseCalls", {
   overdue: "boolean",
+  reachesBeyondRoom: "boolean",
   riskFlags: "json",
   reasonIcons: "json",
   routing: "json",
@@ -23,6 +24,25 @@ export async function unfinishedCalls(
   siteId: string
 ): Promise<CallRecord[]> {
   return (await unfinished(db, siteId).execute()).map(callStore.fromRow);
+}
+
+/** Those that a change to these rooms' holders, or to these people, could route differently. */
+export async function unfinishedCallsTouching(
+  db: Db,
+  siteId: string,
+  roomIds: string[],
+  userIds: string[]
+): Promise<CallRecord[]> {
+  const rows = await unfinished(db, siteId)
+    .where((row) =>
+      row.or([
+        row("reachesBeyondRoom", "=", 1),
+        row("assigneeId", "in", userIds),
+        ...(roomIds.length > 0 ? [row("roomId", "in", roomIds)] : []),
+      ])
+    )
+    .execute();
+  return rows.map(callStore.fromRow);
 }
 
 /** With a null room, the calls from places that matched no room. */

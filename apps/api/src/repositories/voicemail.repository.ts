@@ -44,16 +44,24 @@ export async function inboxPage(
   return rows.map(voicemailStore.fromRow);
 }
 
-export function inboxCounts(
+export async function lastInboxPosition(
   db: Db,
   userId: string
-): Promise<{ total: number; unplayed: number }> {
-  return db
+): Promise<number> {
+  const { last } = await db
     .selectFrom("voicemails")
-    .select(({ fn }) => [
-      fn.countAll<number>().as("total"),
-      fn.countAll<number>().filterWhere("played", "=", 0).as("unplayed"),
-    ])
+    .select(({ fn }) => fn.max<number | null>("position").as("last"))
     .where("toUserId", "=", userId)
     .executeTakeFirstOrThrow();
+  return last ?? 0;
+}
+
+export async function countUnplayed(db: Db, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom("voicemails")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("toUserId", "=", userId)
+    .where("played", "=", 0)
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -6,7 +6,7 @@ import { guardAudiences } from "../controllers/access";
 import { endpointSpecs, type EndpointSpec } from "../controllers/endpoint";
 import { groupBy } from "../rules/sets";
 
-export interface DescribedRoute {
+interface DescribedRoute {
   method: string;
   path: string;
   spec: EndpointSpec;

@@ -57,7 +57,7 @@ export async function logIn(
     isRightPassword(password, hash)
   );
   if (!user || !isRight) throw wrongCredential();
-  return engine.transact(user.siteId, async (tx) => {
+  return engine.transactRoutine(user.siteId, async (tx) => {
     // It may have been reset while it was being checked.
     if ((await findPasswordHash(tx.db, user.id)) !== hash)
       throw wrongCredential();

@@ -10,7 +10,13 @@ import { unfinishedCallsIn } from "../repositories/nurse-call.repository";
 import type { Directory } from "../rules/directory";
 import type { CallRecord } from "../rules/nurse-call/call-record";
 import { Refusal } from "../rules/refusal";
-import { read, write, type Context, type KeyHolder } from "./engine/context";
+import {
+  read,
+  urgently,
+  write,
+  type Context,
+  type KeyHolder,
+} from "./engine/context";
 import type { Scope } from "./engine/transaction";
 import { applyToCall, requireCall } from "./nurse-call.lifecycle";
 import { openCall } from "./nurse-call.service";
@@ -86,7 +92,7 @@ export function pressCallPoint(
   const { caller: point } = context;
   const { priority, reasonIcon } = press;
   return write(
-    context,
+    urgently(context),
     async (tx) => {
       const place = locate(point, press, tx.world.directory);
       const [call] = await callsFrom(tx, point, place);
@@ -113,7 +119,7 @@ export function clearCallPoint(
 ) {
   const { caller: point } = context;
   return write(
-    context,
+    urgently(context),
     async (tx) => {
       const [call] = await callsFrom(
         tx,

@@ -4,7 +4,7 @@ import {
   countUnseenMisses,
   markMissesSeen,
 } from "../repositories/voice-call.repository";
-import { inboxCounts } from "../repositories/voicemail.repository";
+import { countUnplayed } from "../repositories/voicemail.repository";
 import { union } from "../rules/sets";
 import { ringingOrder } from "../rules/talk/holders.rules";
 import { read, write, type Context } from "./engine/context";
@@ -60,7 +60,7 @@ export async function countUnread({
 }: Context): Promise<Unread> {
   return {
     missedCalls: await countUnseenMisses(db, userId),
-    voicemail: (await inboxCounts(db, userId)).unplayed,
+    voicemail: await countUnplayed(db, userId),
     messages: await countUnreadMessages(db, userId),
   };
 }

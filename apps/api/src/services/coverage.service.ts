@@ -47,7 +47,7 @@ export async function reviewCoverageFor(
 ): Promise<void> {
   const { staffing } = (await engine.read(siteId)).world;
   if (userIds.some((id) => staffing.isOnShift(id)))
-    await engine.transact(siteId, reviewCoverage);
+    await engine.transactRoutine(siteId, reviewCoverage);
 }
 
 /** After a start, once the phones have had time to reconnect. Those that never do are news too. */

@@ -28,7 +28,13 @@ import {
   presentDuress,
   requireDuress,
 } from "./duress.lifecycle";
-import { isSupervisor, read, write, type Context } from "./engine/context";
+import {
+  isSupervisor,
+  read,
+  urgently,
+  write,
+  type Context,
+} from "./engine/context";
 import type { Scope, Tx } from "./engine/transaction";
 
 const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * 60_000;
@@ -76,7 +82,7 @@ export function raiseDuress(
   const { userId } = context.caller;
   const holdSec = input.holdSec ?? 0;
   return write(
-    { ...context, tappedAt: input.tappedAt },
+    urgently(context, input.tappedAt),
     async (tx) => {
       const location = await locate(tx, userId, input);
       const own = await unfinishedDuress(tx.db, tx.siteId, userId);
@@ -107,7 +113,7 @@ export function raiseDuress(
 function act(context: Context, id: string, actionIn: (tx: Tx) => DuressAction) {
   const { caller } = context;
   return write(
-    context,
+    urgently(context),
     async (tx) => {
       const event = await requireDuress(tx, id);
       if (isPrivate(event) && event.raisedBy !== caller.userId)

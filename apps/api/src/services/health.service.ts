@@ -8,7 +8,7 @@ const ANSWER_WITHIN_MS = 3000;
 // A disk that has been full must have room for real work, not only for one page.
 const ROOMY_PROBE_BYTES = 256 * 1024;
 
-export type StoreState = "ok" | "full" | "unavailable";
+type StoreState = "ok" | "full" | "unavailable";
 
 /** Finds out by a real write. Callers share one, since every reconnecting phone asks. */
 export class StoreHealth {

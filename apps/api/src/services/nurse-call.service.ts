@@ -16,7 +16,13 @@ import { mayBeSamePatient } from "../rules/occupant.rules";
 import { conflict, forbidden, found, invalid } from "../rules/refusal";
 import type { World } from "../rules/roster";
 import { alertRoundsOf, timelineOf } from "./audit.service";
-import { isSupervisor, read, write, type Context } from "./engine/context";
+import {
+  isSupervisor,
+  read,
+  urgently,
+  write,
+  type Context,
+} from "./engine/context";
 import type { Scope, Tx } from "./engine/transaction";
 import {
   applyToCall,
@@ -96,7 +102,7 @@ async function answerWithCall(scope: Scope, id: string) {
 export function raiseCall(context: Context, input: RaiseCall) {
   const { userId } = context.caller;
   return write(
-    { ...context, tappedAt: input.tappedAt },
+    urgently(context, input.tappedAt),
     (tx) => {
       const room = roomToRaiseIn(userId, input, tx.world);
       const { priority, reasonIcon, patientLabel, note = null } = input;
@@ -123,7 +129,7 @@ export function actOnCall(
   tappedAt?: number
 ) {
   return write(
-    { ...context, tappedAt },
+    urgently(context, tappedAt),
     async (tx) => {
       if (action.type === "forward") {
         const { toUserId, toRoleId } = action.target;

@@ -1,5 +1,4 @@
 import { roomCodeKey, type Invitation, type Room } from "@nurse-call/models";
-import { setImmediate as yieldToAlerts } from "node:timers/promises";
 import {
   hasAcceptedCall,
   userIdsWithNoPassword,
@@ -75,7 +74,7 @@ export async function inviteMany<Item>(
     () => null
   );
   for (const batch of batches) {
-    await engine.transact(caller.siteId, async (tx) => {
+    await engine.transactRoutine(caller.siteId, async (tx) => {
       tx.actorId = caller.userId;
       for (const item of batch) {
         const { id, displayName, username } = await userOf(tx, item);
@@ -86,7 +85,6 @@ export async function inviteMany<Item>(
         });
       }
     });
-    await yieldToAlerts();
   }
   return invitations;
 }

@@ -103,7 +103,7 @@ export async function logOut(
   if (!session) return;
   if (byTicket) await deliverActions(engine, session, proof.actions);
 
-  await engine.transact(session.siteId, async (tx) => {
+  await engine.transactRoutine(session.siteId, async (tx) => {
     const current = await sessionStore.find(tx.db, tx.siteId, session.id);
     if (!current) return;
     tx.actorId = current.userId;
@@ -111,6 +111,6 @@ export async function logOut(
     await sessionStore.update(tx.db, current, spent);
     if (current.endedBy === null) await closeSession(tx, spent, "logged_out");
     // A late Accept from an expired sign-in leaves a call with someone who has gone.
-    tx.needsRetargeting = true;
+    tx.noteRosterChange(current.userId);
   });
 }

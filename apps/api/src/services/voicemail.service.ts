@@ -7,7 +7,7 @@ import { fileTypeFromBuffer } from "file-type/core";
 import { randomUUID } from "node:crypto";
 import type { z } from "zod";
 import {
-  inboxCounts,
+  lastInboxPosition,
   inboxPage,
   insertAudio,
   readAudio,
@@ -80,7 +80,7 @@ export async function leaveVoicemail(
         callRecordId,
         fromUserId: call.callerId,
         toUserId,
-        position: (await inboxCounts(tx.db, toUserId)).total + 1,
+        position: (await lastInboxPosition(tx.db, toUserId)) + 1,
         format,
         durationSec,
         played: false,

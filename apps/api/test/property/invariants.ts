@@ -251,6 +251,27 @@ export class Invariants {
         "Its holder has gone"
       );
     } else {
+      const shifts = await ward.admin.list("/shift-assignments");
+      const circles = circlesAt(ward, shifts, call, ward.clock.now());
+      const decliners = call.timeline
+        .filter(({ action }) => action === "declined")
+        .map(({ actorId }) => actorId);
+      const untold = circles.holders.filter(
+        (id) =>
+          circles.isFree(id) &&
+          !audience.includes(id) &&
+          !decliners.includes(id)
+      );
+      assert.ok(
+        call.state !== "open" || untold.length === 0,
+        "A holder is not being told"
+      );
+      assert.ok(
+        this.#calls.get(call.id).reach > 0 ||
+          call.state !== "open" ||
+          audience.every((id) => circles.holders.includes(id)),
+        "It still sounds for someone who no longer holds the room"
+      );
       assert.ok(
         audience.length > 0 || call.deliveredCount === 0,
         "Nobody is told, and the screens do not say so"

@@ -1,4 +1,5 @@
 import { CLOSE_UNAUTHORISED, MAX_FRAME_BYTES } from "@nurse-call/models";
+import { Socket } from "node:net";
 import { Phone } from "../support/phone";
 import { openWard } from "../support/ward";
 
@@ -171,15 +172,14 @@ test("a socket that stops reading, and one that throws, delay nobody else", asyn
   const ward = await openWard({ stuck: "1-4", broken: "1-4", ana: "1-4" });
   const { stuck, broken } = ward.people;
   stuck.phone.socket.pause();
-  const { WebSocket } = await import("ws");
-  const send = WebSocket.prototype.send;
+  const { write } = Socket.prototype;
   const brokenPort = broken.phone.socket._socket.localPort;
   const spy = jest
-    .spyOn(WebSocket.prototype, "send")
+    .spyOn(Socket.prototype, "write")
     .mockImplementation(function (...args) {
-      if (this._socket?.remotePort === brokenPort)
+      if (this.remotePort === brokenPort && args[0].includes('"alert"'))
         throw new Error("Broken pipe");
-      send.apply(this, args);
+      return write.apply(this, args);
     });
   const call = await ward.bedside("3").press();
   await ward.expectAlerted(call, ["ana"]).finally(() => spy.mockRestore());

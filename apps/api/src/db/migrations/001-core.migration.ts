@@ -131,6 +131,7 @@ async function createWork(db: Kysely<unknown>): Promise<void> {
     toRoleId: ">roles?",
     escalationLevel: "integer",
     overdue: "integer",
+    reachesBeyondRoom: "integer",
     nextDueAt: "bigint?",
     createdAt: "bigint",
     acceptedAt: "bigint?",

@@ -61,6 +61,7 @@ async function createVoicemail(
   await defineIndex(db, "voicemails", ["toUserId", "position"])
     .unique()
     .execute();
+  await defineIndex(db, "voicemails", ["toUserId", "played"]).execute();
   await defineTable(db, "voicemailAudio", { id: ">voicemails" })
     .addColumn("bytes", dialect === "postgres" ? "bytea" : "blob", (column) =>
       column.notNull()

@@ -65,6 +65,8 @@ export interface CallRecord {
   toRoleId: string | null;
   escalationLevel: number;
   overdue: boolean;
+  /** Who is told depends on more than its room's holders and its own holder. Stored to be searched by. */
+  reachesBeyondRoom: boolean;
   nextDueAt: number | null;
   createdAt: number;
   acceptedAt: number | null;
@@ -107,6 +109,7 @@ export function unroutedCall(origin: CallOrigin, now: number): CallRecord {
     toRoleId: null,
     escalationLevel: 0,
     overdue: false,
+    reachesBeyondRoom: false,
     nextDueAt: null,
     createdAt: now,
     acceptedAt: null,

@@ -202,6 +202,10 @@ export function decideCall(
   apply(draft, event);
   tell(draft, "waiting");
   watchUnreceived(draft);
+  const { state, routing } = draft.record;
+  draft.record.reachesBeyondRoom =
+    state === "forwarded" ||
+    routing.circles.some((circle) => circle !== "holders");
   return draft;
 }
 

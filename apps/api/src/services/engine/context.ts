@@ -37,6 +37,8 @@ export interface Context<Who = Member> {
   idempotency?: Idempotency;
   /** When the action was tapped, if it may have waited on a phone. */
   tappedAt?: number;
+  /** Somebody is waiting for help, so this write goes ahead of routine ones. */
+  isUrgent?: boolean;
 }
 
 export function isSupervisor(member: Member): boolean {
@@ -45,6 +47,13 @@ export function isSupervisor(member: Member): boolean {
 
 export function callerId(caller: Caller): string {
   return caller.kind === "member" ? caller.userId : caller.deviceId;
+}
+
+export function urgently<Who>(
+  context: Context<Who>,
+  tappedAt?: number
+): Context<Who> {
+  return { ...context, tappedAt, isUrgent: true };
 }
 
 export function read({ engine, caller }: Context<Caller>): Promise<Scope> {
@@ -63,7 +72,8 @@ export async function write<Answer>(
   answer: (scope: Scope, recordId: string) => Answer | Promise<Answer>
 ): Promise<Answer> {
   const { engine, caller, idempotency, tappedAt } = context;
-  const recordId = await engine.transact(caller.siteId, async (tx) => {
+  const lane = context.isUrgent ? "transact" : "transactRoutine";
+  const recordId = await engine[lane](caller.siteId, async (tx) => {
     if (caller.kind === "member") tx.actorId = caller.userId;
     if (tappedAt !== undefined && tx.now - tappedAt > LATE_AFTER_MS)
       tx.actorDetails = { tappedAt: toIso(tappedAt) };

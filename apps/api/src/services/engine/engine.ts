@@ -1,5 +1,6 @@
 import type { ServerFrame } from "@nurse-call/models";
 import { Mutex } from "async-mutex";
+import { setImmediate as yieldToSockets } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Database } from "../../db/database";
 import type { Db } from "../../db/tables";
@@ -38,6 +39,7 @@ export class Engine {
   readonly #rosters = new RosterCache();
   // A node's writes to a site queue here, so that their frames go out in commit order.
   readonly #turns = new Map<string, Mutex>();
+  readonly #routineTurn = new Mutex();
 
   constructor(parts: EngineParts) {
     this.#parts = parts;
@@ -87,6 +89,20 @@ export class Engine {
     });
   }
 
+  /**
+   * `transact` for work that can wait, such as a sign-in. These go one at a time with a look at the
+   * sockets between them, so that a call for help is never behind more than one.
+   */
+  transactRoutine<Result>(
+    siteId: string,
+    work: (tx: Tx) => Promise<Result>
+  ): Promise<Result> {
+    return this.#routineTurn.runExclusive(async () => {
+      await yieldToSockets();
+      return this.transact(siteId, work);
+    });
+  }
+
   /** A frame that changes no record, so it waits for no lock. */
   async send(to: readonly string[], frame: ServerFrame): Promise<void> {
     const publication = { frames: [{ to, frame }], revoked: [] };
@@ -108,7 +124,7 @@ export class Engine {
     const tx = new Tx(db, now, presence, loaded);
 
     const result = await work(tx);
-    if (tx.needsRetargeting) await retarget(tx);
+    if (tx.rosterChanges) await retarget(tx);
 
     if (tx.roster !== loaded.roster)
       await writeRosterVersion(db, siteId, ++version);

@@ -27,6 +27,13 @@ export interface Scope {
   presence: Presence;
 }
 
+export interface RosterChanges {
+  isSiteWide: boolean;
+  userIds: Set<string>;
+  /** Rooms that those people held before the change. */
+  formerRoomIds: Set<string>;
+}
+
 type StaleTopic = Extract<ServerFrame, { type: "stale" }>["topic"];
 
 /** One write to a site. It gathers the audit entries, deadlines and frames that commit with it. */
@@ -38,7 +45,7 @@ export class Tx implements Scope {
   /** Added to each audit entry that names the actor. */
   actorDetails: AuditDetails = {};
   /** Set when who is working may have changed, so that open work is routed again before commit. */
-  needsRetargeting = false;
+  rosterChanges?: RosterChanges;
   readonly auditRecords: AuditRecord[] = [];
   readonly deadlines = new Map<string, DeadlineChange>();
   readonly #frames: Publication["frames"] = [];
@@ -121,13 +128,17 @@ export class Tx implements Scope {
   }
 
   noteDirectory(directory: Directory): void {
-    this.#changeRoster({ directory });
+    this.roster = this.roster.with({ directory });
+    this.#changes().isSiteWide = true;
   }
 
   noteShift(shift: ShiftRecord): void {
     const { shifts } = this.roster.parts;
     if (shifts.has(shift.id) || isWithinReach(this.#loaded, shift.startsAt)) {
-      this.#changeRoster({ shifts: new Map(shifts).set(shift.id, shift) });
+      this.roster = this.roster.with({
+        shifts: new Map(shifts).set(shift.id, shift),
+      });
+      this.noteRosterChange(shift.userId, shifts.get(shift.id)?.roomIds);
     } else {
       // Another node may have loaded its roster later, and so look further ahead.
       this.roster = this.roster.with({});
@@ -135,15 +146,28 @@ export class Tx implements Scope {
   }
 
   noteSignedIn(userId: string, isSignedIn: boolean): void {
+    if (this.roster.parts.signedIn.has(userId) === isSignedIn) return;
     const signedIn = new Set(this.roster.parts.signedIn);
-    if (signedIn.has(userId) === isSignedIn) return;
     if (isSignedIn) signedIn.add(userId);
     else signedIn.delete(userId);
-    this.#changeRoster({ signedIn });
+    this.roster = this.roster.with({ signedIn });
+    this.noteRosterChange(userId);
   }
 
-  #changeRoster(changes: Parameters<Roster["with"]>[0]): void {
-    this.roster = this.roster.with(changes);
-    this.needsRetargeting = true;
+  noteRosterChange(
+    userId: string,
+    formerRoomIds: readonly string[] = []
+  ): void {
+    const changes = this.#changes();
+    changes.userIds.add(userId);
+    for (const roomId of formerRoomIds) changes.formerRoomIds.add(roomId);
+  }
+
+  #changes(): RosterChanges {
+    return (this.rosterChanges ??= {
+      isSiteWide: false,
+      userIds: new Set(),
+      formerRoomIds: new Set(),
+    });
   }
 }
