@@ -24,7 +24,7 @@ export function bundle() {
 }
 
 /** `nurse-call` as a real process, with only the environment that it is given. */
-export class CliProcess {
+class CliProcess {
   stdout = "";
   stderr = "";
   url: string;
