@@ -1,11 +1,13 @@
 import type { Kysely } from "kysely";
-import { defineTable } from "../schema-builder";
+import { defineIndex, defineTable } from "../schema-builder";
 
 /** Both tables are working state, not records. */
 export async function createRoster(db: Kysely<unknown>): Promise<void> {
-  await defineTable(db, "coverageLapses", { siteId: ">sites", lapses: "text" })
-    .addPrimaryKeyConstraint("coverage_lapses_key", ["siteId"])
-    .execute();
+  await defineTable(db, "coverageLapses", {
+    siteId: ">sites",
+    lapses: "text",
+  }).execute();
+  await defineIndex(db, "coverageLapses", ["siteId"]).unique().execute();
   await defineTable(db, "rosterBatches", {
     jobId: "text",
     position: "integer",
@@ -13,7 +15,8 @@ export async function createRoster(db: Kysely<unknown>): Promise<void> {
     postings: "text",
     tellIds: "text",
     createdAt: "bigint",
-  })
-    .addPrimaryKeyConstraint("roster_batches_key", ["jobId", "position"])
+  }).execute();
+  await defineIndex(db, "rosterBatches", ["jobId", "position"])
+    .unique()
     .execute();
 }
