@@ -67,3 +67,24 @@ export const palettes = {
 };
 
 export type Colour = keyof typeof palettes.light;
+
+/** A patient and their nurse see the same word for the same call. */
+export const callWords = {
+  priority: {
+    emergency: "Emergency",
+    urgent: "Urgent",
+    assistance: "Assistance",
+    routine: "Routine",
+  },
+  reason: {
+    toilet: "Toilet",
+    pain: "Pain",
+    medication: "Medication",
+    drink: "Drink",
+    fall: "Fall",
+    iv: "IV drip",
+    breathing: "Breathing",
+    comfort: "Comfort",
+    other: "Other",
+  },
+};

@@ -30,7 +30,12 @@ export async function serveUntilStopped(
     process.exit(1);
   });
 
-  const server = await startServer({ ...options, log, webRoot: WEB_ROOT });
+  const server = await startServer({
+    ...options,
+    log,
+    webRoot: WEB_ROOT,
+    warmsReports: true,
+  });
   try {
     log.info({ url: server.url, store: options.location.dialect }, "Serving");
     const stop = await onReady(server);

@@ -16,7 +16,7 @@ const MOST_BYTES_WAITING = 8 * 1024 * 1024;
 const WHOLE_TEXT_FRAME = { fin: true, opcode: 1 };
 
 /** A frame, encoded and given its WebSocket header once, however many sockets it goes to. */
-export interface Outgoing {
+interface Outgoing {
   frame: ServerFrame;
   bytes: Buffer;
 }

@@ -9,7 +9,7 @@ import type { Switchboard } from "./switchboard";
 
 const CLOSE_NORMAL = 1000;
 
-export interface FrameContext {
+interface FrameContext {
   engine: Engine;
   caller: Member;
   connection: Connection;
@@ -17,7 +17,7 @@ export interface FrameContext {
   receipts: ReceiptBatcher;
 }
 
-export type MemberFrame = Exclude<ClientFrame, { type: "hello" | "pong" }>;
+type MemberFrame = Exclude<ClientFrame, { type: "hello" | "pong" }>;
 
 /** Every frame beyond hello and pong. Only a signed-in member may send these. */
 export async function handleMemberFrame(

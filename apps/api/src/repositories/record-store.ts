@@ -10,7 +10,7 @@ type FieldsOf<Subject, Value> = {
 }[keyof Subject];
 
 /** Every field that is not stored as it is. */
-export type Encodings<Subject> = Record<FieldsOf<Subject, boolean>, "boolean"> &
+type Encodings<Subject> = Record<FieldsOf<Subject, boolean>, "boolean"> &
   Record<FieldsOf<Subject, object>, "json">;
 
 type AnyRow = Record<string, unknown>;

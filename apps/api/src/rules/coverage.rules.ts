@@ -14,7 +14,7 @@ interface Situation {
   presence: { unreachableSince(userId: string): number | null };
 }
 
-export interface RoomCoverage {
+interface RoomCoverage {
   room: Room;
   state: CoverageState;
   /** Those on a break and their covers included. */

@@ -2,8 +2,7 @@ import type { Directory } from "./directory";
 import { addTo, union } from "./sets";
 import type { ShiftRecord } from "./shift.rules";
 
-export type Post =
-  { roomId: string } | { roleId: string } | { assignmentId: string };
+type Post = { roomId: string } | { roleId: string } | { assignmentId: string };
 
 /** Whether people on a break count. Emergencies, level 3 and duress reach them. */
 export type Breaks = "skipBreaks" | "throughBreaks";

@@ -14,7 +14,7 @@ import type {
 export type Order = { job: ReportJob; input: unknown } | "close";
 export type Answer = { output: unknown } | { failure: Error };
 
-/** A thread with one database connection of its own, started by its first job. */
+/** A thread with one database connection of its own, started by its first job at the latest. */
 class ReportThread implements ReportLane {
   readonly #turn = new Mutex();
   #worker?: Worker;
@@ -30,12 +30,16 @@ class ReportThread implements ReportLane {
     return this.#turn.runExclusive(async () => {
       if (signal.aborted || this.#closed)
         throw conflict("abandoned", "The report was stopped. Try again.");
-      const worker = (this.#worker ??= this.#start());
+      const worker = this.warmUp();
       worker.postMessage({ job, input } satisfies Order);
       const [answer] = (await once(worker, "message")) as [Answer];
       if ("failure" in answer) throw answer.failure;
       return answer.output as JobOutput<Job>;
     });
+  }
+
+  warmUp(): Worker {
+    return (this.#worker ??= this.#start());
   }
 
   close(): Promise<void> {

@@ -23,6 +23,8 @@ export interface ServerOptions {
   log: Logger;
   /** The folder that holds `app` and `ward`. Without it only the API is served. */
   webRoot?: string;
+  /** Starts a report thread at once, so that the first report of the day does not wait for it. */
+  warmsReports?: boolean;
   /** `read` is asked again each hour, so a renewed certificate needs no restart. */
   tls?: { read: () => Credentials; authority?: string };
   /** The addresses or ranges of the TLS proxies in front, whose X-Forwarded-For is believed. */
@@ -82,6 +84,7 @@ async function assemble(options: ServerOptions, onClose: OnClose) {
   const core = await startCore(options, onClose);
   const { engine } = core;
   const reportLanes = openReportLanes(options.location);
+  if (options.warmsReports) reportLanes.quick.warmUp();
   onClose(() => reportLanes.close());
 
   const app = createApp({

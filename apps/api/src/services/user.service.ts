@@ -81,7 +81,7 @@ export function issueJoinCode(tx: Tx, userId: string): Promise<string> {
 }
 
 /** Replaces a password, or with null removes it, and ends the sign-ins that rested on the old one. */
-export async function resetPassword(
+async function resetPassword(
   tx: Tx,
   userId: string,
   hash: string | null

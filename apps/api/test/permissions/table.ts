@@ -1,5 +1,5 @@
 /** Who a route or frame is for. Each includes the ranks above it. */
-export type Audience =
+type Audience =
   "anyone" | "members" | "leads" | "admins" | "callPoints" | "displays";
 
 /**

@@ -18,7 +18,7 @@ const ROOMS = {
   "Ward B": ["21", "22", "23", "24"],
 };
 
-export interface WardOptions {
+interface WardOptions {
   /** An ISO time. By default 09:00 on a winter Wednesday, or the real time when flowing. */
   start?: string;
   timeZone?: string;

@@ -8,7 +8,7 @@ import {
 } from "@/services/directory/useRoomGroups";
 import { Button } from "./Button.component";
 import { Chip, ChipGroup } from "./Chip.component";
-import { matchesSearch, toggled } from "./picking";
+import { matchesSearch } from "./picking";
 import { QueryState } from "./QueryState.component";
 import { Text } from "./Text.component";
 import { SearchField } from "./TextField.component";
@@ -146,23 +146,6 @@ export function RoomPicker({
       ownFirst={ownFirst}
       selectedIds={value ? [value] : []}
       onPress={onChange}
-    />
-  );
-}
-
-export function RoomMultiPicker({
-  value,
-  onChange,
-}: {
-  value: readonly string[];
-  onChange: (roomIds: string[]) => void;
-}) {
-  return (
-    <SearchableRooms
-      ownFirst={false}
-      selectedIds={value}
-      onChange={onChange}
-      onPress={(room) => onChange(toggled(value, room.id))}
     />
   );
 }

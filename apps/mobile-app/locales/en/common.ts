@@ -1,3 +1,5 @@
+import { callWords } from "@nurse-call/config";
+
 export const common = {
   back: "Back",
   cancel: "Cancel",
@@ -50,23 +52,7 @@ export const common = {
     nobody: "There was nobody to alert",
     noRounds: "Nobody has been alerted.",
   },
-  priority: {
-    emergency: "Emergency",
-    urgent: "Urgent",
-    assistance: "Assistance",
-    routine: "Routine",
-  },
-  reason: {
-    toilet: "Toilet",
-    pain: "Pain",
-    medication: "Medication",
-    drink: "Drink",
-    fall: "Fall",
-    iv: "IV drip",
-    breathing: "Breathing",
-    comfort: "Comfort",
-    other: "Other",
-  },
+  ...callWords,
   state: {
     open: "Open",
     accepted: "Accepted",

@@ -15,7 +15,7 @@ import {
   timelineValues as callValues,
 } from "@/services/requests/call-wording";
 
-export type FigureName =
+type FigureName =
   | "completed"
   | "abandoned"
   | "unfinished"

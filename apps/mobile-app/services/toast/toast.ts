@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { AccessibilityInfo, Platform } from "react-native";
 import { create } from "zustand";
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: "info" | "success" | "danger";
 }
@@ -18,7 +18,7 @@ const FEEDBACK = {
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-export function dismissToast(toast: Toast): void {
+function dismissToast(toast: Toast): void {
   useToasts.setState(({ toasts }) => ({
     toasts: toasts.filter((shown) => shown !== toast),
   }));

@@ -1,23 +1,9 @@
+import { callWords } from "@nurse-call/config";
+
 export const en = {
   retry: "Try again",
   room: "Room {{code}}",
-  priority: {
-    emergency: "Emergency",
-    urgent: "Urgent",
-    assistance: "Assistance",
-    routine: "Routine",
-  },
-  reason: {
-    toilet: "Toilet",
-    pain: "Pain",
-    medication: "Medication",
-    drink: "Drink",
-    fall: "Fall",
-    iv: "IV drip",
-    breathing: "Breathing",
-    comfort: "Comfort",
-    other: "Other",
-  },
+  ...callWords,
   page: {
     connecting: { title: "Connecting", body: "This takes a moment." },
     unpaired: {

@@ -30,7 +30,7 @@ export interface RosterLine extends Posting {
   row: number;
 }
 
-export interface RowProblem extends RowNote {
+interface RowProblem extends RowNote {
   needsDateOrder?: boolean;
 }
 

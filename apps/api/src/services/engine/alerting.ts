@@ -63,7 +63,7 @@ export async function startRound(
   return alert.id;
 }
 
-export async function endRound(
+async function endRound(
   tx: Tx,
   alert: { id: string; sounding: string[] },
   forUserIds: readonly string[]

@@ -45,7 +45,7 @@ export function isSupervisor(member: Member): boolean {
   return member.isLead || member.isAdmin;
 }
 
-export function callerId(caller: Caller): string {
+function callerId(caller: Caller): string {
   return caller.kind === "member" ? caller.userId : caller.deviceId;
 }
 

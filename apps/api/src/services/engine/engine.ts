@@ -16,7 +16,7 @@ import type { Presence, Publisher } from "./ports";
 import { RosterCache } from "./roster-cache";
 import { Tx, type Scope } from "./transaction";
 
-export interface EngineParts {
+interface EngineParts {
   database: Database;
   clock: Clock;
   log: Logger;

@@ -27,7 +27,7 @@ export interface Scope {
   presence: Presence;
 }
 
-export interface RosterChanges {
+interface RosterChanges {
   isSiteWide: boolean;
   userIds: Set<string>;
   /** Rooms that those people held before the change. */
