@@ -29,10 +29,12 @@ export function connectPostgres(
     min: 2,
   });
   const clients = new Set<pg.PoolClient>();
+  // The pool ends without waiting for its connections to close, and how they do is no news.
+  const report = (error: Error) => pool.ending || onError(error);
   // An error event with no listener would end the process.
   pool
     .on("error", () => undefined)
-    .on("connect", (client) => clients.add(client.on("error", onError)))
+    .on("connect", (client) => clients.add(client.on("error", report)))
     .on("remove", (client) => clients.delete(client));
   return {
     dialect: new PostgresDialect({ pool }),
