@@ -64,12 +64,10 @@ test("a staff import previews without saving, gives each new person a link, and 
 
   const key = { "Idempotency-Key": randomUUID() };
   const { invitations } = await importStaff(SAMPLE, "?save=true", key);
-  const { user } = await ward
-    .client()
-    .post("/auth/join", {
-      code: invitations[0].joinCode,
-      password: "her own password",
-    });
+  const { user } = await ward.client().post("/auth/join", {
+    code: invitations[0].joinCode,
+    password: "her own password",
+  });
   expect(user).toMatchObject({
     username: "siobhan.obrien",
     isLead: true,
@@ -89,12 +87,10 @@ test("a staff import previews without saving, gives each new person a link, and 
   ]);
   expect(
     (
-      await ward
-        .client()
-        .refused("POST", "/auth/join", {
-          code: invitations[1].joinCode,
-          password: "his own password",
-        })
+      await ward.client().refused("POST", "/auth/join", {
+        code: invitations[1].joinCode,
+        password: "his own password",
+      })
     ).code
   ).toBe("link_spent");
 });

@@ -110,12 +110,10 @@ test("the sign-out ticket carries unsent actions in order, once, and a refusal s
     action(`/requests/${mine.id}/complete`, { outcomeCode: "care_given" }),
   ];
   const logOut = (carried) =>
-    ward
-      .client()
-      .send("POST", "/auth/logout", {
-        signOutTicket: ana.signOutTicket,
-        actions: carried,
-      });
+    ward.client().send("POST", "/auth/logout", {
+      signOutTicket: ana.signOutTicket,
+      actions: carried,
+    });
   expect(await logOut(actions)).toMatchObject({ status: 204, body: "" });
   expect((await logOut([action("/requests", RAISE)])).status).toBe(204);
 
@@ -142,12 +140,10 @@ test.each([
   const ward = await openWard({ ana: "1-4", ben: "5-8" });
   const { ana, ben } = ward.people;
   await ward.admin.patch(`/users/${ana.id}`, change);
-  await ward
-    .client()
-    .post("/auth/logout", {
-      signOutTicket: ana.signOutTicket,
-      actions: [action("/requests", RAISE), action("/duress")],
-    });
+  await ward.client().post("/auth/logout", {
+    signOutTicket: ana.signOutTicket,
+    actions: [action("/requests", RAISE), action("/duress")],
+  });
   await ward.expectAlerted((await ben.list("/duress"))[0], ["ben"]);
   expect(await ben.list("/requests")).toEqual([]);
 });
@@ -157,12 +153,10 @@ test("a ticket carries at most 100 actions", async () => {
   const actions = Array.from({ length: 101 }, () => action("/requests", RAISE));
   expect(
     (
-      await ward
-        .client()
-        .refused("POST", "/auth/logout", {
-          signOutTicket: ward.people.ana.signOutTicket,
-          actions,
-        })
+      await ward.client().refused("POST", "/auth/logout", {
+        signOutTicket: ward.people.ana.signOutTicket,
+        actions,
+      })
     ).status
   ).toBe(400);
 });
@@ -178,12 +172,10 @@ test("a join code works once, and a new one resets the password and ends the old
     .post("/auth/join", { code: joinCode, password: "first password" });
   expect(
     (
-      await ward
-        .client()
-        .refused("POST", "/auth/join", {
-          code: joinCode,
-          password: "other password",
-        })
+      await ward.client().refused("POST", "/auth/join", {
+        code: joinCode,
+        password: "other password",
+      })
     ).code
   ).toBe("link_spent");
 
@@ -193,12 +185,10 @@ test("a join code works once, and a new one resets the password and ends the old
   );
   expect(
     (
-      await ward
-        .client()
-        .refused("POST", "/auth/login", {
-          username: "ana",
-          password: "first password",
-        })
+      await ward.client().refused("POST", "/auth/login", {
+        username: "ana",
+        password: "first password",
+      })
     ).status
   ).toBe(401);
 });
