@@ -29,6 +29,7 @@ import {
 import {
   findSomebody,
   hasHelpers,
+  hasReachedHelper,
   stopAwaiting,
   tell,
   watchUnreceived,
@@ -98,7 +99,7 @@ function losePhone(draft: CallDraft, userId: string): void {
   const { routing } = draft.record;
   if (!isWaiting(draft.record) || !routing.receivedBy.includes(userId)) return;
   routing.receivedBy = without(routing.receivedBy, [userId]);
-  if (routing.receivedBy.length === 0)
+  if (userId !== routing.helpSeekerId && !hasReachedHelper(draft))
     widen(draft, "undelivered", { aboutIds: [userId] });
 }
 

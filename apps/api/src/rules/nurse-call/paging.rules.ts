@@ -20,6 +20,8 @@ export function addCircles(
   circles: Circle[]
 ): void {
   routing.circles = union(routing.circles, circles);
+  // At the last resort, whoever forwarded it may be the only one in the building.
+  if (circles.includes("signedIn")) routing.passedOn = [];
 }
 
 function awaitDelivery(
@@ -64,7 +66,9 @@ export function tell(
   routing.awaiting = within(routing.awaiting, audience);
   if (routing.awaiting.length === 0) stopAwaiting(draft);
   if (isWaiting(call))
-    routing.receivedBy = within(routing.receivedBy, audience);
+    routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
+      world.signedIn.has(id)
+    );
   if (told.length === 0) return;
 
   routing.everAlerted = union(routing.everAlerted, told);
@@ -72,16 +76,16 @@ export function tell(
   if (confirm || routing.deliveryDueAt !== null) awaitDelivery(draft, told);
 }
 
-/** A waiting call that no phone has is always on its way to the next circle. */
+export function hasReachedHelper({ record: call }: CallDraft): boolean {
+  const { receivedBy, sounding } = call.routing;
+  return helpersAmong(within(receivedBy, sounding), call).length > 0;
+}
+
+/** A call for help that no helper's phone has is always on its way to the next circle. */
 export function watchUnreceived(draft: CallDraft): void {
   const { routing } = draft.record;
-  if (
-    isWaiting(draft.record) &&
-    routing.receivedBy.length === 0 &&
-    routing.deliveryDueAt === null
-  ) {
+  if (routing.deliveryDueAt === null && !hasReachedHelper(draft))
     awaitDelivery(draft, routing.sounding);
-  }
 }
 
 /** Falls back from the holders to the leads and beyond, until somebody not on a break would hear. */
