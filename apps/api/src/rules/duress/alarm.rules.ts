@@ -43,6 +43,11 @@ export function sound(
   const audience = audienceOf(draft.record, draft.world);
   const told = without(audience, without(routing.sounding, again));
   routing.sounding = audience;
+  // Until somebody responds, the raiser must not count on a phone that has gone quiet.
+  if (draft.record.state === "active")
+    routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
+      draft.world.signedIn.has(id)
+    );
   if (told.length > 0) draft.rounds.push({ reason, audience: told });
 }
 
@@ -56,6 +61,23 @@ export function callBeyondShift(
   routing.beyondShift = true;
   draft.audit.push({ action: "widened", details: { why } });
   sound(draft, why);
+}
+
+function awaitDelivery({ record: event, world }: DuressDraft): void {
+  if (!event.routing.beyondShift && !event.isTest)
+    event.routing.deliveryDueAt ??= secondsFrom(world.now, DELIVER_WITHIN_SEC);
+}
+
+/** An event with no responder goes further once no phone that has it is still sounding. */
+export function widenIfSilent(
+  draft: DuressDraft,
+  why: "declined" | "waiting"
+): void {
+  const { state, alertedAt, routing } = draft.record;
+  sound(draft, "waiting");
+  if (state !== "active" || alertedAt === null) return;
+  if (routing.sounding.length === 0) callBeyondShift(draft, why);
+  else if (routing.receivedBy.length === 0) awaitDelivery(draft);
 }
 
 /** A fresh round to everyone, those who closed it or could not respond too. */
@@ -74,14 +96,14 @@ export function callForHelp(
     reminded: event.responderIds,
     lastAlertedAt: world.now,
   });
-  if (event.state === "active")
+  // Someone who keeps pressing must not put off the re-alert, which reaches further.
+  if (event.state === "active" && reason !== "pressed_again")
     routing.stepDueAt = secondsFrom(world.now, world.settings.duressRealertSec);
 
   routing.beyondShift ||=
     without(world.staffing.everyone("throughBreaks"), exceptIds, [
       event.raisedBy,
     ]).length === 0;
-  if (!routing.beyondShift && !event.isTest)
-    routing.deliveryDueAt ??= secondsFrom(world.now, DELIVER_WITHIN_SEC);
+  awaitDelivery(draft);
   sound(draft, reason, routing.sounding);
 }

@@ -10,9 +10,11 @@ import {
   callBeyondShift,
   callForHelp,
   sound,
+  widenIfSilent,
   type DuressDraft,
 } from "./alarm.rules";
 import type { DuressLocation, DuressRecord } from "./duress-record";
+import { isAsSure } from "./location.rules";
 
 const PRESS_AGAIN_AFTER_SEC = 5;
 const UNREACHABLE_LIMIT_SEC = 60;
@@ -72,9 +74,7 @@ function pressAgain(
   const { record: event, world } = draft;
   const { lastAlertedAt } = event.routing;
   draft.audit.push({ action: "pressed_again" });
-  // A guess never replaces the place that the raiser gave.
-  if (location.locationKind === "chosen" || event.locationKind !== "chosen")
-    relocate(draft, location);
+  if (isAsSure(location, event)) relocate(draft, location);
   if (lastAlertedAt === null) {
     if (holdSec === 0) callForHelp(draft, "raised");
   } else if (secondsFrom(lastAlertedAt, PRESS_AGAIN_AFTER_SEC) <= world.now) {
@@ -197,18 +197,6 @@ function decline(draft: DuressDraft, userId: string): void {
   routing.declined = [...routing.declined, userId];
   draft.audit.push({ action: "declined" });
   widenIfSilent(draft, "declined");
-}
-
-function widenIfSilent(draft: DuressDraft, why: "declined" | "waiting"): void {
-  const { record: event } = draft;
-  sound(draft, "waiting");
-  if (
-    event.state === "active" &&
-    event.alertedAt !== null &&
-    event.routing.sounding.length === 0
-  ) {
-    callBeyondShift(draft, why);
-  }
 }
 
 function checkResponders(

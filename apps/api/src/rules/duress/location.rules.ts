@@ -18,6 +18,20 @@ export interface Sighting {
   at: number;
 }
 
+const SURENESS: Record<LocationKind, number> = {
+  chosen: 4,
+  checked_in: 3,
+  attending_call: 3,
+  assigned_room: 2,
+  assigned_area: 1,
+  unknown: 0,
+};
+
+/** A vaguer guess must never replace the place that responders are running to. */
+export function isAsSure(place: DuressLocation, as: DuressLocation): boolean {
+  return SURENESS[place.locationKind] >= SURENESS[as.locationKind];
+}
+
 export function describeRooms(rooms: Room[], directory: Directory): string {
   const wards = [...groupBy(rooms, (room) => room.wardId)].map(
     ([wardId, wardRooms]) => {
