@@ -43,7 +43,7 @@ export type DuressAlertReason = (typeof DURESS_ALERT_REASONS)[number];
 export const NOTICE_REASONS = [
   /** label, endsAt */
   "shift_ending",
-  /** label, endsAt */
+  /** label, endsAt; and by, if a lead ended it, when it cannot be extended */
   "shift_ended",
   /** label, by */
   "shift_changed",

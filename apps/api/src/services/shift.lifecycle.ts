@@ -1,4 +1,4 @@
-import type { shiftAssignmentSchema } from "@nurse-call/models";
+import { toIso, type shiftAssignmentSchema } from "@nurse-call/models";
 import type { z } from "zod";
 import { shiftStore } from "../repositories/shift-assignment.repository";
 import { found } from "../rules/refusal";
@@ -74,10 +74,12 @@ export async function applyToShift(
   ) {
     const values = {
       label: after.label,
+      endsAt: toIso(after.endsAt),
       by: world.directory.person(tx.actorId).displayName,
     };
+    const isStillOn = tx.world.staffing.isOnShift(after.userId);
     await notify(tx, after.id, {
-      reason: "shift_changed",
+      reason: isStillOn ? "shift_changed" : "shift_ended",
       audience: [after.userId],
       values,
     });

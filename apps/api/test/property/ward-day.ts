@@ -57,7 +57,8 @@ export const wardDay = fc.array(
       minutes: fc.constantFrom(2, 30),
     }),
     step(1, "resume", { person }),
-    step(2, "moveRooms", {
+    step(2, "giveRoom", { person, to: person, pick }),
+    step(2, "setRooms", {
       person,
       rooms: fc.uniqueArray(room, { maxLength: 3 }),
     }),
@@ -76,9 +77,10 @@ export async function play(ward, move) {
   const call = calls.toSorted((a, b) => a.roomCode.localeCompare(b.roomCode))[
     move.pick % calls.length
   ];
-  const shift = (await admin.list("/shift-assignments")).find(
-    ({ userId }) => userId === who?.id
-  );
+  const shifts = await admin.list("/shift-assignments");
+  const shiftOf = (name) =>
+    shifts.find(({ userId }) => userId === ward.people[name]?.id);
+  const shift = shiftOf(move.person);
   const attempt = async (client, method, path, body?) => {
     const { status } = await client.send(method, path, body);
     if (status >= 500) throw new Error(`${method} ${path} gave ${status}`);
@@ -136,7 +138,16 @@ export async function play(ward, move) {
       });
     case "resume":
       return onShift("resume");
-    case "moveRooms":
+    case "giveRoom": {
+      // A room with a call in it, where the person has one.
+      const held = shift?.roomIds ?? [];
+      const calling = calls.find(({ roomId }) => held.includes(roomId));
+      return onShift("move-rooms", {
+        roomIds: [calling?.roomId ?? held[move.pick % held.length]],
+        toId: shiftOf(move.to)?.id,
+      });
+    }
+    case "setRooms":
       return (
         shift &&
         admin.patch(`/shift-assignments/${shift.id}`, {

@@ -281,3 +281,17 @@ test.each([
     })
   ).toMatchObject({ status: 400, message });
 });
+
+test("when a lead ends someone's last shift, they are told that alerts have stopped", async () => {
+  const ward = await openWard(STAFF);
+  const { ana, lee } = ward.people;
+  const first = ana.shift;
+  await ana.startShift({ assignmentId: (await ward.assignment("21-24")).id });
+  await lee.post(`/shift-assignments/${first.id}/end`);
+  await ward.expectNotice("shift_changed", ["ana"]);
+  await lee.post(`/shift-assignments/${ana.shift.id}/end`);
+  expect(
+    (await ward.expectNotice("shift_ended", ["ana"])).ana.notice.values
+  ).toEqual({ label: "Rooms 21-24", by: "Lee", endsAt: ward.timeIn({}) });
+  await ward.expectNotice("shift_changed", []);
+});
