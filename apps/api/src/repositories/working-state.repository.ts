@@ -16,11 +16,12 @@ export async function removeIdempotencyKeys(
 ): Promise<number> {
   const { numDeletedRows } = await db
     .deleteFrom("idempotencyKeys")
-    .where(({ eb, refTuple, selectFrom }) =>
+    .where((eb) =>
       eb(
-        refTuple("callerId", "key"),
+        eb.refTuple("callerId", "key"),
         "in",
-        selectFrom("idempotencyKeys")
+        eb
+          .selectFrom("idempotencyKeys")
           .select(["callerId", "key"])
           .where("createdAt", "<", before)
           .limit(limit)
