@@ -1,3 +1,4 @@
+export { coalesced } from "./coalesced";
 export { createEmitterLink, type EmitterLink } from "./emitter-link";
 export { ApiError, isTransient, UnreachableError } from "./errors";
 export { createApiClient, newIdempotencyKey, unwrap } from "./http-client";

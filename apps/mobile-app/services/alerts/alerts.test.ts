@@ -109,3 +109,16 @@ test("times follow the server's clock, also after a cold start offline", async (
     Date.now() + 600_000
   );
 });
+
+test("a reminder sounds although the reply to Accept has not arrived", async () => {
+  const phone = await signedInPhone();
+  void phone.queueAccept("a");
+  await phone.receive(urgent);
+  expect(heard()).toEqual([]);
+
+  const assigneeId = phone.useSession.getState().user?.id;
+  const request = aCall("a", { version: 2, state: "accepted", assigneeId });
+  await phone.receive(anAlert("reminder", { request }));
+  expect(phone.queued()).toEqual(["accept"]);
+  expect(heard()).toEqual(["urgent"]);
+});

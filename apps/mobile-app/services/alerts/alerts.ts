@@ -2,6 +2,7 @@ import type { Alert } from "@nurse-call/models";
 import { pushGateway } from "@/lib/push/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
+import { useSession } from "@/services/session/session.store";
 import { onFrame, sendFrame } from "@/services/socket/socket";
 import {
   ALERT_TONES,
@@ -39,9 +40,17 @@ function acknowledge(): void {
 
 /** The person has answered it, though the server may not know yet. */
 function isAnswered({ request }: Alert): boolean {
+  // An Accept whose reply is still awaited does not answer what came after it, such as a reminder.
+  const isHeld =
+    request?.state === "accepted" &&
+    request.assigneeId === useSession.getState().user?.id;
   return useQueue
     .getState()
-    .actions.some((action) => callIdOf(action) === request?.id);
+    .actions.some(
+      (action) =>
+        callIdOf(action) === request?.id &&
+        !(isHeld && action.kind === "accept")
+    );
 }
 
 function receive(alert: Alert): void {

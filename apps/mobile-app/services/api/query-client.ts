@@ -25,8 +25,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches what starts with `queryKey`, or everything, because the server has changed. */
-export function refetch(queryKey: QueryKey = []): void {
+/** Resolves once whatever is on screen under `queryKey` has been fetched again. */
+export function refetched(queryKey: QueryKey): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     // Invalidating does not restart a first fetch, whose answer may predate the change.
     if (
@@ -43,5 +43,10 @@ export function refetch(queryKey: QueryKey = []): void {
         .catch(() => undefined);
     }
   }
-  void queryClient.invalidateQueries({ queryKey });
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+/** Refetches what starts with `queryKey`, or everything, because the server has changed. */
+export function refetch(queryKey: QueryKey = []): void {
+  void refetched(queryKey);
 }

@@ -2,8 +2,8 @@ import { compareCalls, type NurseCall } from "@nurse-call/models";
 import { queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
-import { queryClient, refetch } from "@/services/api/query-client";
-import { onFrame } from "@/services/socket/socket";
+import { queryClient, refetch, refetched } from "@/services/api/query-client";
+import { onFrame, onStale } from "@/services/socket/socket";
 
 const SCOPES = ["mine", "site"] as const;
 type Scope = (typeof SCOPES)[number];
@@ -132,10 +132,8 @@ export function startRequestCache(): Stop {
       applyCall(request, listed)
     ),
     onFrame("alert", ({ request }) => request && applyCall(request, true)),
-    onFrame("stale", ({ topic }) => {
-      // Whose rooms they are decides whose list they are in.
-      if (topic === "shifts") refetch(["requests"]);
-    }),
+    // Whose rooms they are decides whose list they are in.
+    onStale(() => refetched(["requests"]), "shifts"),
     () => changes.clear()
   );
 }

@@ -12,7 +12,7 @@ import { api, onTokenRefused, unwrap } from "@/services/api/api";
 import { wipeSavedCache } from "@/services/api/saved-cache";
 import { savedLaneOf, unsentDuress } from "@/services/queue/duress-lane.store";
 import { savedQueueOf, toPost, useQueue } from "@/services/queue/queue.store";
-import { onFrame } from "@/services/socket/socket";
+import { onFrame, onStale } from "@/services/socket/socket";
 import { clearToasts } from "@/services/toast/toast";
 import { sealSignOut, sendSealedSignOuts } from "./sealed-sign-out";
 import { useSession } from "./session.store";
@@ -142,9 +142,10 @@ function restore(): void {
 
 async function refreshMember(): Promise<void> {
   const asking = running;
+  if (!asking) return;
   // The next `ready` asks again.
   const member = await unwrap(api.auth.me.$get()).catch(() => null);
-  if (!member || !asking || asking !== running) return;
+  if (!member || asking !== running) return;
   const { user, site } = useSession.getState();
   if (JSON.stringify({ user, site }) === JSON.stringify(member)) return;
   savedMember.write(member);
@@ -154,9 +155,7 @@ async function refreshMember(): Promise<void> {
 export function restoreSession(): void {
   onTokenRefused(expire);
   onFrame("ready", () => void refreshMember());
-  onFrame("stale", ({ topic }) => {
-    if (topic === "directory") void refreshMember();
-  });
+  onStale(refreshMember, "directory");
   savedMember.watch(restore);
   restore();
   sendSealedSignOuts();

@@ -1,20 +1,38 @@
-import type { LiveLink } from "@nurse-call/api-client";
+import { coalesced, type FrameOf, type LiveLink } from "@nurse-call/api-client";
 import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api } from "@/services/api/api";
-import { queryClient, refetch } from "@/services/api/query-client";
+import { queryClient, refetch, refetched } from "@/services/api/query-client";
 import { setClockOffset } from "@/services/clock/clock";
 import { useSession } from "@/services/session/session.store";
 import { link } from "./link";
 import { onOnlineChange, useConnection } from "./useOnline";
 
 const REOPEN_AFTER_MS = 1_000;
+const REST_BETWEEN_REFETCHES_MS = 1_000;
+
+type Topic = FrameOf<"stale">["topic"];
 
 export const onFrame: LiveLink["onFrame"] = (type, handler) =>
   link.onFrame(type, handler);
 
 export const sendFrame: LiveLink["send"] = (frame) => link.send(frame);
+
+/** A shift change sends hundreds of `stale` frames, so each topic refreshes at most once a second. */
+export function onStale(
+  refresh: (topic: Topic) => Promise<unknown>,
+  only?: Topic
+): Stop {
+  const refreshers: Partial<Record<Topic, () => void>> = {};
+  return onFrame("stale", ({ topic }) => {
+    if (only && topic !== only) return;
+    (refreshers[topic] ??= coalesced(
+      () => refresh(topic),
+      REST_BETWEEN_REFETCHES_MS
+    ))();
+  });
+}
 
 export function openLink(): void {
   const { token } = useSession.getState();
@@ -61,7 +79,7 @@ export function startSocket(): Stop {
     }),
     onFrame("ping", syncClock),
     onFrame("ready", () => refetch()),
-    onFrame("stale", ({ topic }) => refetch([topic])),
+    onStale((topic) => refetched([topic])),
     () => {
       clearTimeout(reopening);
       link.close();

@@ -1,4 +1,4 @@
-import { ApiError, createLiveLink } from "@nurse-call/api-client";
+import { ApiError, coalesced, createLiveLink } from "@nurse-call/api-client";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useNow } from "../../lib/useNow";
@@ -7,26 +7,8 @@ import { serverOrigin } from "./pairing";
 const POLL_MS = 10_000;
 const RETRY_MS = 2_000;
 const OUT_OF_DATE_MS = 15_000;
-const REST_BETWEEN_FETCHES_MS = 250;
 
 export type Connection = "connecting" | "live" | "lost" | "revoked";
-
-/** However many are asked for meanwhile, one more run follows the present one. */
-function coalesced(work: () => Promise<unknown>): () => void {
-  let queue = Promise.resolve();
-  let waiting = false;
-  return () => {
-    if (waiting) return;
-    waiting = true;
-    queue = queue.then(async () => {
-      waiting = false;
-      await work();
-      await new Promise((resolve) =>
-        setTimeout(resolve, REST_BETWEEN_FETCHES_MS)
-      );
-    });
-  };
-}
 
 function nullIfRevoked(error: unknown): null {
   if (error instanceof ApiError && error.status === 401) return null;
