@@ -113,7 +113,7 @@ test("the bedside page says when nobody has its call, and cancels only a minor o
   await capture(bedside, "bedside-narrow");
 });
 
-test("a bedside page that is cut off says so, and a press whose answer is lost counts once", async ({
+test("a bedside page that is cut off says so, and a press whose answer is lost counts once, also across a reload", async ({
   openWard,
   openPage,
 }) => {
@@ -137,6 +137,8 @@ test("a bedside page that is cut off says so, and a press whose answer is lost c
   );
   await button(bedside, "Call a nurse").click();
   await firstLoss;
+  await expect(status).toContainText("Your call has not been sent");
+  await bedside.reload();
   await expect(status).toContainText("Your call has not been sent");
 
   losingAnswers = false;

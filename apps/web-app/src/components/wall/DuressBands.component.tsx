@@ -34,7 +34,7 @@ export function DuressBands({
           <span className="font-title text-[1.6em] font-black uppercase">
             {t("wall.duress")}
           </span>
-          <span className="grow truncate font-title text-[1.6em] font-black">
+          <span className="line-clamp-2 grow font-title text-[1.6em]/tight font-black wrap-anywhere">
             {event.place ?? t("wall.placeOnPhone")}
           </span>
           <span className="shrink-0">

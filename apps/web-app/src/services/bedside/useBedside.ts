@@ -10,16 +10,16 @@ import { useEffect, useMemo } from "react";
 import { apiWith } from "../device/pairing";
 import { liveViewKey, useLiveView } from "../device/useLiveView";
 import { bedsideStatus, type PressProgress } from "./bedside-status";
+import {
+  forgetPress,
+  keepPress,
+  unsentPresses,
+  type Press,
+} from "./unsent-presses";
 
 const HEARTBEAT_MS = 30_000;
 const RESEND_MS = 2_000;
 const SHOW_CLEARED_MS = 15_000;
-
-interface Press {
-  reasonIcon: ReasonIcon;
-  /** The same on every retry, so that a lost answer does not count as another press. */
-  idempotencyKey: string;
-}
 
 export function useBedside(deviceKey: string) {
   const queryClient = useQueryClient();
@@ -49,8 +49,16 @@ export function useBedside(deviceKey: string) {
       ),
     retry: (_attempts, error) => isTransient(error),
     retryDelay: RESEND_MS,
-    onSettled: refresh,
+    onSettled(_call, _error, press) {
+      forgetPress(press);
+      return refresh();
+    },
   });
+
+  const { mutate: send } = pressing;
+  useEffect(() => {
+    for (const press of unsentPresses(deviceKey)) send(press);
+  }, [deviceKey, send]);
 
   const inFlight = useMutationState({
     filters: { mutationKey: pressKey, status: "pending" },
@@ -83,7 +91,14 @@ export function useBedside(deviceKey: string) {
     forgetClear();
     if (inFlight.some((unanswered) => unanswered.reasonIcon === reasonIcon))
       return;
-    pressing.mutate({ reasonIcon, idempotencyKey: newIdempotencyKey() });
+    const pressed = {
+      deviceKey,
+      reasonIcon,
+      idempotencyKey: newIdempotencyKey(),
+      pressedAt: Date.now(),
+    };
+    send(pressed);
+    keepPress(pressed);
   }
 
   const call = view?.call ?? null;
