@@ -16,6 +16,7 @@ test("on a full disk the phone says that a request was not sent, and sends it on
   const queued = ben.getByText("Queued. Nobody has been told yet");
   await expect(queued.first()).toBeVisible();
   await expect(ben.getByText("Seek help directly").first()).toBeVisible();
+  await expect(ben.getByText("No open requests")).toHaveCount(0);
   await capture(ben, "full-disk");
 
   expect(await makeRoom()).toContain("SQLITE_FULL");

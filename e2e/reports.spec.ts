@@ -115,7 +115,7 @@ test("on a phone, a lead narrows a report, opens a record's timeline and correct
   await expect(sheet).toContainText("The correction cannot be empty.");
   await sheet.getByLabel("Correction", { exact: true }).fill("It was room 4.");
   await sheet.getByRole("button", { name: "Close" }).click();
-  await sheet.getByRole("button", { name: "Cancel" }).click();
+  await sheet.getByRole("button", { name: "Keep editing" }).click();
   await capture(lee, "reports-correction");
   await sheet.getByRole("button", { name: "Save correction" }).click();
   await expect(sheet).toContainText("Lee added a correction: It was room 4.");

@@ -47,7 +47,10 @@ test("from an empty data folder to a new nurse accepting a call, through the scr
 }, testInfo) => {
   const server = await serveEmptyFolder(webRoot, testInfo.outputPath("data"));
   try {
-    const admin = await openPage(server, server.link, { size: "desk" });
+    const admin = await openPage(server, "/", { size: "desk" });
+    await expect(admin.getByText("This server has no site yet")).toBeVisible();
+    await capture(admin, "needs-setup");
+    await admin.goto(server.link);
     await field(admin, "Site name").fill("Rowan House");
     await field(admin, "Your name").fill("Priya Nair");
     await field(admin, "Username").fill("priya");

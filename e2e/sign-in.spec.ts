@@ -1,3 +1,4 @@
+import { PASSWORD } from "../apps/api/test/support/person";
 import { expect, test } from "./support/fixtures";
 import { capture, expectAccessible } from "./support/inspect";
 
@@ -29,5 +30,21 @@ test("sign-in explains each refusal, retries an unreachable server and leads to 
   await page.route("**/auth/login", (route) => route.abort(), { times: 1 });
   await signIn("ana", ana.password);
   await page.getByRole("button", { name: "Try again" }).click();
+  await expect(page).toHaveURL(/\/app\/shift-start$/);
+});
+
+test("a demo account signs in with one tap", async ({ openWard, openPage }) => {
+  const account = {
+    username: "ana",
+    password: PASSWORD,
+    displayName: "Ana",
+    description: "Nurse",
+  };
+  const ward = await openWard(
+    { ana: "away" },
+    { server: { demoAccounts: [account] } }
+  );
+  const page = await openPage(ward, "/app/");
+  await page.getByRole("button", { name: /Ana/ }).click();
   await expect(page).toHaveURL(/\/app\/shift-start$/);
 });

@@ -36,10 +36,11 @@ export default {
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, size]) => [name, `${size}px`])
       ),
+      // A browser falls back to the second if its link drops before the fonts load.
       fontFamily: {
-        title: ["Lato_900Black"],
-        body: ["DMSans_400Regular"],
-        strong: ["DMSans_700Bold"],
+        title: ["Lato_900Black", "sans-serif"],
+        body: ["DMSans_400Regular", "sans-serif"],
+        strong: ["DMSans_700Bold", "sans-serif"],
       },
     },
   },

@@ -74,6 +74,8 @@ export function Button({
       <Text
         variant={critical ? "heading" : "label"}
         colour={colour}
+        // Already large, and fixed on screen: any larger leaves no room for the content.
+        maxFontSizeMultiplier={critical ? 1.5 : undefined}
         className="shrink text-center"
       >
         {label}

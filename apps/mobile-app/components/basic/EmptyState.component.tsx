@@ -15,7 +15,12 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-3 px-4 py-8">
       <IconBadge icon={icon} size={72} />
-      <Text variant="heading" className="text-center">
+      <Text
+        variant="heading"
+        role="heading"
+        aria-level={2}
+        className="text-center"
+      >
         {title}
       </Text>
       {body ? (

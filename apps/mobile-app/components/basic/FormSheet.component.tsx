@@ -45,7 +45,7 @@ export function FormSheet<Values extends FieldValues, Output, Saved>({
       open
       title={title}
       onClose={onClose}
-      keepOnOutsideTap={isDirty}
+      unsaved={isDirty}
       footer={
         <>
           <FormError control={form.control} />

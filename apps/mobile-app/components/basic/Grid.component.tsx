@@ -1,5 +1,6 @@
 import { Children, isValidElement, useState, type ReactNode } from "react";
 import { useWindowDimensions, View, type ViewProps } from "react-native";
+import { useTextScale } from "@/lib/theme/display";
 
 interface GridProps extends ViewProps {
   /** At normal text size. Larger text gives fewer columns. */
@@ -21,9 +22,7 @@ export function Grid({
   const [width, setWidth] = useState(
     Math.min(window.width, 640) - PAGE_MARGINS
   );
-  const fitting = Math.floor(
-    width / (minCellWidth * Math.max(1, window.fontScale))
-  );
+  const fitting = Math.floor(width / (minCellWidth * useTextScale()));
   const cells = Children.toArray(children).filter(isValidElement);
   const widest = Math.max(1, Math.min(maxColumns, fitting));
   // Four cells that miss one row look better as two and two.

@@ -3,6 +3,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { useTextScale } from "@/lib/theme/display";
 import { Badge } from "./Badge.component";
 import { Button } from "./Button.component";
 import type { EmptyStateProps } from "./EmptyState.component";
@@ -50,10 +51,11 @@ export function RecordList<Item extends { id: string; active: boolean }>({
   actions,
 }: RecordListProps<Item>) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const columns = Math.max(
     1,
-    Math.min(MOST_COLUMNS, Math.floor(width / (COLUMN_WIDTH * fontScale)))
+    Math.min(MOST_COLUMNS, Math.floor(width / (COLUMN_WIDTH * textScale)))
   );
   const [search, setSearch] = useState("");
   const [editing, setEditing] = useState<{ record?: Item }>();

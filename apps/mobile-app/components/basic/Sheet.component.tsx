@@ -1,8 +1,9 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useIsFocused } from "expo-router";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
+import { HoldScreen } from "@/components/ui/HoldScreen.component";
 import { Portal, type PortalLayer } from "@/components/ui/Portal.component";
 import { useDismiss } from "@/components/ui/useDismiss";
 import { Button, IconButton } from "./Button.component";
@@ -14,7 +15,9 @@ interface SheetProps {
   onClose: () => void;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
-  /** Set while it holds typed text, so that a stray tap outside loses nothing. */
+  /** Set while it holds typed text: closing it, or leaving its screen, then asks first. */
+  unsaved?: boolean;
+  /** For what is shown only once, so that a stray tap outside loses nothing. */
   keepOnOutsideTap?: boolean;
   layer?: PortalLayer;
   children?: ReactNode;
@@ -25,21 +28,77 @@ export function Sheet({ open, ...sheet }: SheetProps) {
   return open ? <OpenSheet {...sheet} /> : null;
 }
 
+function DiscardQuestion({
+  onDiscard,
+  onKeep,
+}: Record<"onDiscard" | "onKeep", () => void>) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="label" role="alert">
+        {t("common.unsaved.question")}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="danger"
+          label={t("common.unsaved.discard")}
+          className="grow"
+          onPress={onDiscard}
+        />
+        <Button
+          label={t("common.unsaved.keep")}
+          className="grow"
+          onPress={onKeep}
+        />
+      </View>
+    </>
+  );
+}
+
 function OpenSheet({
+  onClose,
+  footer,
+  unsaved = false,
+  keepOnOutsideTap = false,
+  ...panel
+}: Omit<SheetProps, "open">) {
+  const focused = useIsFocused();
+  const [held, setHeld] = useState<{ leave: () => void }>();
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    // Typed text waits, out of sight, for its screen to come back.
+    if (!focused && !unsaved) close();
+  }, [focused, unsaved]);
+
+  const ask = (leave: () => void) => setHeld({ leave });
+  const question = unsaved && held && (
+    <DiscardQuestion onDiscard={held.leave} onKeep={() => setHeld(undefined)} />
+  );
+  return (
+    <>
+      {unsaved && <HoldScreen onHeld={ask} />}
+      {focused && (
+        <Panel
+          {...panel}
+          keepOnOutsideTap={keepOnOutsideTap || unsaved}
+          footer={question || footer}
+          onClose={unsaved ? () => ask(onClose) : onClose}
+        />
+      )}
+    </>
+  );
+}
+
+function Panel({
   title,
   onClose,
   footer,
-  keepOnOutsideTap = false,
+  keepOnOutsideTap,
   layer = "screen",
   children,
-}: Omit<SheetProps, "open">) {
+}: Omit<SheetProps, "open" | "unsaved">) {
   const { t } = useTranslation();
-  const focused = useIsFocused();
-  const close = useEffectEvent(onClose);
   useDismiss(onClose);
-  useEffect(() => {
-    if (!focused) close();
-  }, [focused]);
 
   return (
     <Portal layer={layer}>

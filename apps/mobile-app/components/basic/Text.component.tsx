@@ -4,6 +4,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
+import { textLimit } from "@/lib/theme/display";
 
 const variants = {
   display: "font-title text-5xl leading-tight",
@@ -26,11 +27,15 @@ export function Text({
   variant = "body",
   colour = "ink",
   className = "",
+  maxFontSizeMultiplier,
+  style,
   ...text
 }: TextProps) {
+  const limit = maxFontSizeMultiplier && textLimit(maxFontSizeMultiplier);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? 2}
+      style={limit ? [limit, style] : style}
       className={textStyle({ variant, class: `text-${colour} ${className}` })}
       {...text}
     />

@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent } from "react";
+import { onBrowserBack } from "@/lib/back/browser-back";
 
-/** While mounted, Escape dismisses. Afterwards the focus returns to where it was. */
+/** While mounted, Escape and the browser's back button dismiss. Afterwards the focus returns to where it was. */
 export function useDismiss(onDismiss: () => void): void {
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (event.key === "Escape") onDismiss();
-  });
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => onBrowserBack(() => dismiss()), []);
   useEffect(() => {
     const opener = document.activeElement;
-    const listener = (event: KeyboardEvent) => onKeyDown(event);
+    const listener = (event: KeyboardEvent) => {
+      if (event.key === "Escape") dismiss();
+    };
     // Text fields stop key events from bubbling.
     document.addEventListener("keydown", listener, true);
     return () => {

@@ -3,7 +3,7 @@ const GO_BACK_WITHIN_MS = 1_000;
 /** Going back takes a moment, and an entry pushed meanwhile would be the one left. */
 let settled = Promise.resolve();
 
-function isOnSpareEntry(): boolean {
+export function isOnSpareEntry(): boolean {
   return history.state instanceof Object && "spare" in history.state;
 }
 

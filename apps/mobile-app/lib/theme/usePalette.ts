@@ -1,7 +1,7 @@
 import { palettes } from "@nurse-call/config";
-import { useColorScheme } from "react-native";
+import { useIsDark } from "./display";
 
 /** The theme's values, for props that take no class name. */
 export function usePalette() {
-  return palettes[useColorScheme() === "dark" ? "dark" : "light"];
+  return palettes[useIsDark() ? "dark" : "light"];
 }

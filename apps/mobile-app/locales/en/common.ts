@@ -23,6 +23,12 @@ export const common = {
   nobodyReceived: "Nobody has received this",
   room: "Room {{code}}",
   roomInWard: "Room {{code}}, {{ward}}",
+  unsaved: {
+    question: "This is not saved yet. Discard it?",
+    discard: "Discard",
+    keep: "Keep editing",
+    leave: "Leave",
+  },
   rooms: {
     mine: "Your rooms",
     search: "Find a room",

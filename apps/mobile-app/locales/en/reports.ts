@@ -136,8 +136,5 @@ export const reports = {
     label: "Correction",
     hint: "It joins the timeline under your name and cannot be removed. The record and the figures stay as they are.",
     save: "Save correction",
-    discardTitle: "Leave without saving?",
-    discardBody: "Your correction has not been saved.",
-    discard: "Leave",
   },
 };

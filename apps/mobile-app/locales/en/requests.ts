@@ -181,7 +181,6 @@ export const requests = {
     incomplete: "Not sent. {{problem}}",
     discardTitle: "Leave without sending?",
     discardBody: "Nobody has been told about this request.",
-    discard: "Leave",
   },
   board: {
     title: "Board",

@@ -33,7 +33,6 @@ export const setup = {
     ringSec: "Seconds that each holder's phone rings",
     unsaved: "Leave without saving?",
     unsavedBody: "Your changes to the site are not saved yet.",
-    discard: "Leave",
     outcomes: "Outcomes",
     outcomesHint: "Staff choose one to complete a call.",
     newOutcome: "New outcome",

@@ -17,6 +17,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { boardCards } from "@/features/board";
 import { isLeadOrAdmin } from "@/lib/access";
+import { useTextScale } from "@/lib/theme/display";
 import { useWards } from "@/services/directory/useDirectory";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import {
@@ -79,7 +80,8 @@ function WardFilter({
 function Board() {
   const { t } = useTranslation();
   const { user } = useMember();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const calls = useQuery(requestListQuery("site"));
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
@@ -88,7 +90,7 @@ function Board() {
 
   const columns = Math.max(
     1,
-    Math.min(MAX_COLUMNS, Math.floor(width / (COLUMN_WIDTH * fontScale)))
+    Math.min(MAX_COLUMNS, Math.floor(width / (COLUMN_WIDTH * textScale)))
   );
   const wards = narrowToWard(
     groupByWard(calls.data ?? [], duressEvents),

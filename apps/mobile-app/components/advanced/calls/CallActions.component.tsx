@@ -51,7 +51,11 @@ function CallKey({ label, icon, look = "plain", on, ...press }: CallKeyProps) {
         weight="fill"
         {...LOOKS[on ? "on" : look]}
       />
-      <Text variant="captionStrong" className="text-center">
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
         {label}
       </Text>
     </SpringPressable>

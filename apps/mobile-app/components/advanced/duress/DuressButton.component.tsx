@@ -28,7 +28,7 @@ export function DuressButton({ overAlert = false }: { overAlert?: boolean }) {
           ]}
           onAccessibilityAction={() => callForHelp("now")}
           onPress={press}
-          className={`min-h-[64px] flex-row items-center justify-center gap-2 rounded-card px-1.5 ${overAlert ? "bg-black/30" : "bg-duress"}`}
+          className={`min-h-[64px] flex-row items-center justify-center gap-1 rounded-card px-1 min-[360px]:gap-2 ${overAlert ? "bg-black/30" : "bg-duress"}`}
         >
           <Ring filled={filled} size={44} colour="onDuress">
             <Icon icon={ShieldWarningIcon} colour="onDuress" weight="fill" />
@@ -47,7 +47,7 @@ export function DuressButton({ overAlert = false }: { overAlert?: boolean }) {
               colour="onDuress"
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
-              className="hidden text-[13px] leading-[16px] min-[360px]:flex"
+              className="hidden text-[0.8125rem] leading-[1rem] min-[360px]:flex"
             >
               {t(holding ? "duress.button.holding" : "duress.button.hint")}
             </Text>

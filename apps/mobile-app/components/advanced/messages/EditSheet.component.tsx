@@ -35,7 +35,7 @@ export function EditSheet({ message: { id, text }, onClose }: EditSheetProps) {
   return (
     <Sheet
       open
-      keepOnOutsideTap
+      unsaved={form.formState.isDirty}
       title={t("talk.messages.editTitle")}
       onClose={onClose}
       footer={

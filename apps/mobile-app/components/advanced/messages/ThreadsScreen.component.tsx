@@ -38,21 +38,6 @@ function ThreadRow({ thread }: { thread: Thread }) {
       icon={isGroup ? UsersThreeIcon : undefined}
       leading={<Avatar name={title} />}
       onPress={() => router.push(`/messages/${thread.id}`)}
-      trailing={
-        <View className="items-end gap-1">
-          <Text variant="caption" colour="muted">
-            {when(lastMessage.createdAt)}
-          </Text>
-          {count > 0 && (
-            <View>
-              <Badge
-                tone="success"
-                label={t("talk.messages.unread", { count })}
-              />
-            </View>
-          )}
-        </View>
-      }
     >
       <Text
         variant={count > 0 ? "captionStrong" : "caption"}
@@ -61,6 +46,14 @@ function ThreadRow({ thread }: { thread: Thread }) {
       >
         {name ? `${name}: ${text}` : text}
       </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption" colour="muted">
+          {when(lastMessage.createdAt)}
+        </Text>
+        {count > 0 && (
+          <Badge tone="success" label={t("talk.messages.unread", { count })} />
+        )}
+      </View>
     </ListRow>
   );
 }

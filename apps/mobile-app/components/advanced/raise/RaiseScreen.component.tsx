@@ -6,16 +6,17 @@ import {
   type ReasonIcon,
 } from "@nurse-call/models";
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { AskBeforeLeaving } from "@/components/basic/AskBeforeLeaving.component";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
 import { RoomChips, RoomPicker } from "@/components/basic/RoomPicker.component";
-import { goBack, Screen } from "@/components/basic/Screen.component";
-import { ConfirmSheet, Sheet } from "@/components/basic/Sheet.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { priorityLooks, reasonIcons } from "@/lib/theme/call-looks";
@@ -46,7 +47,7 @@ function RoomFields({
           onPress={chooseRoom}
         />
       )}
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row flex-wrap items-start gap-x-2">
         <FormTextField
           control={form.control}
           name="roomCode"
@@ -58,7 +59,7 @@ function RoomFields({
           autoCapitalize="characters"
           autoCorrect={false}
           onChangeText={() => form.setValue("roomId", null)}
-          className="flex-1"
+          className="grow basis-[9rem]"
         />
         <Button
           variant="secondary"
@@ -152,7 +153,7 @@ export function RaiseScreen() {
   const { t } = useTranslation();
   const raise = useRaiseForm();
   const { form, submit } = raise;
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
   // Repeated by the button, since the field at fault may be scrolled out of view.
   const problem = (
     errors.roomCode ??
@@ -162,12 +163,12 @@ export function RaiseScreen() {
     errors.roomId ??
     errors.root
   )?.message;
-  const [leaving, setLeaving] = useState(false);
+  const note = useWatch({ control: form.control, name: "note" });
+  const unsent = Boolean(note) && !isSubmitting && !isSubmitSuccessful;
 
   return (
     <Screen
       title={t("requests.raise.title")}
-      back={() => (form.getValues("note") ? setLeaving(true) : goBack())}
       footer={
         <>
           <FieldError
@@ -191,15 +192,12 @@ export function RaiseScreen() {
         label={t("requests.raise.note")}
         multiline
       />
-      <ConfirmSheet
-        open={leaving}
-        danger
-        title={t("requests.raise.discardTitle")}
-        body={t("requests.raise.discardBody")}
-        confirmLabel={t("requests.raise.discard")}
-        onConfirm={goBack}
-        onClose={() => setLeaving(false)}
-      />
+      {unsent && (
+        <AskBeforeLeaving
+          title={t("requests.raise.discardTitle")}
+          body={t("requests.raise.discardBody")}
+        />
+      )}
     </Screen>
   );
 }

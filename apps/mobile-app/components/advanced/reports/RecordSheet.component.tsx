@@ -12,7 +12,7 @@ import {
   FormTextField,
 } from "@/components/basic/FormFields.component";
 import { QueryState } from "@/components/basic/QueryState.component";
-import { ConfirmSheet, Sheet } from "@/components/basic/Sheet.component";
+import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { Timeline } from "@/components/basic/Timeline.component";
 import { showFormError } from "@/lib/errors";
@@ -38,7 +38,6 @@ type RecordSheetProps = RecordProps & { onClose: () => void };
 function CorrectionSheet({ type, record, onClose }: RecordSheetProps) {
   const { t } = useTranslation();
   const save = useAddCorrection();
-  const [leaving, setLeaving] = useState(false);
   const form = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: { type, recordId: record.id, text: "" },
@@ -51,25 +50,12 @@ function CorrectionSheet({ type, record, onClose }: RecordSheetProps) {
     })
   );
 
-  if (leaving) {
-    return (
-      <ConfirmSheet
-        open
-        danger
-        title={t("reports.correction.discardTitle")}
-        body={t("reports.correction.discardBody")}
-        confirmLabel={t("reports.correction.discard")}
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
-    );
-  }
   return (
     <Sheet
       open
       title={recordTitle(type, record)}
-      onClose={isDirty ? () => setLeaving(true) : onClose}
-      keepOnOutsideTap={isDirty}
+      onClose={onClose}
+      unsaved={isDirty}
       footer={
         <>
           <FormError control={form.control} />

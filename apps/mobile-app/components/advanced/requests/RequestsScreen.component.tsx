@@ -13,6 +13,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { useOwnShifts } from "@/services/directory/useOnShift";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
+import { useQueuedActions } from "@/services/queue/queue.store";
 import { requestListQuery } from "@/services/requests/request-cache";
 import { useQueuedSteps } from "@/services/requests/useCallActions";
 import { useMember } from "@/services/session/session.store";
@@ -47,6 +48,10 @@ export function RequestsScreen() {
   const calls = useQuery(requestListQuery("mine"));
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
+  const hasUnsentRaise = useQueuedActions().some(
+    ({ kind }) => kind === "raise"
+  );
+  const isCalm = duressEvents.length === 0 && !hasUnsentRaise;
 
   return (
     <Screen
@@ -86,7 +91,7 @@ export function RequestsScreen() {
         }
         ListEmptyComponent={
           <QueryState query={calls}>
-            {() => duressEvents.length === 0 && <NoRequests />}
+            {() => isCalm && <NoRequests />}
           </QueryState>
         }
       />

@@ -75,12 +75,12 @@ function LiveCoverage() {
             {wards.length === 0 && (
               <EmptyState icon={BedIcon} title={t("common.rooms.none")} />
             )}
+            <NotReady people={notReady} />
             <Grid minCellWidth={COLUMN_WIDTH} maxColumns={3}>
               {wards.map((ward) => (
                 <WardCoverageCard key={ward.id} {...ward} />
               ))}
             </Grid>
-            <NotReady people={notReady} />
           </>
         )}
       </QueryState>

@@ -94,7 +94,7 @@ function OccupantForm({
       open
       title={t("common.room", { code: room.code })}
       onClose={onClose}
-      keepOnOutsideTap={isDirty}
+      unsaved={isDirty}
       footer={
         <>
           <FormError control={form.control} />

@@ -13,6 +13,7 @@ import { useWindowDimensions } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { Text } from "@/components/basic/Text.component";
+import { useTextScale } from "@/lib/theme/display";
 import { dayLabel, slotsOn } from "@/services/roster/roster-layout.rules";
 import { useMember } from "@/services/session/session.store";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";
@@ -47,7 +48,8 @@ export function RosterBody({
 }: RosterBodyProps) {
   const { t } = useTranslation();
   const { timeZone } = useMember().site;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const roomsById = useRoomsById();
   const [adding, setAdding] = useState<Cell>();
   const [openId, setOpenId] = useState<string>();
@@ -86,7 +88,7 @@ export function RosterBody({
     onAdd: setAdding,
     onOpen: ({ id }: RosterEntry) => setOpenId(id),
   };
-  const space = width / Math.max(1, fontScale);
+  const space = width / textScale;
   const open = entries.find(({ id, active }) => id === openId && active);
 
   const drawDay = () =>

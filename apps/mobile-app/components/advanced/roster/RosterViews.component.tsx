@@ -5,6 +5,7 @@ import { shiftIcon } from "@/components/advanced/shifts/ShiftPatternChoice.compo
 import { Icon } from "@/components/basic/Icon.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
+import { useTextScale } from "@/lib/theme/display";
 import { dayLabel, type Slot } from "@/services/roster/roster-layout.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 import {
@@ -47,6 +48,7 @@ function AssignmentName({ label, roomIds }: Assignment) {
 }
 
 const keyOf = ({ date, pattern }: Slot) => date + pattern.id;
+const HALF_ROW_WIDTH = 128;
 const NAME_COLUMN = "w-[190px] justify-center px-3 py-2";
 const SLOT_COLUMN = "flex-1 justify-center border-l border-line p-2";
 
@@ -93,6 +95,8 @@ export function DayList({
   roomIds,
   ...actions
 }: ViewProps) {
+  // Large text puts the people under their assignment.
+  const half = { flexBasis: HALF_ROW_WIDTH * useTextScale() };
   return slots.map((slot) => (
     <View key={keyOf(slot)} className="rounded-card bg-card">
       <View className="p-3">
@@ -102,12 +106,12 @@ export function DayList({
       {assignments.map((assignment) => (
         <View
           key={assignment.id}
-          className="flex-row items-center gap-2 border-t border-line py-2 pl-3 pr-1"
+          className="flex-row flex-wrap items-center gap-x-2 border-t border-line py-2 pl-3 pr-1"
         >
-          <View className="flex-[2]">
+          <View className="shrink grow" style={half}>
             <AssignmentName {...assignment} />
           </View>
-          <View className="flex-[3]">
+          <View className="shrink grow" style={half}>
             <RosterCell slot={slot} assignment={assignment} {...actions} />
           </View>
         </View>

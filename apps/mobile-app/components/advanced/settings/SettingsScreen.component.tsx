@@ -48,7 +48,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t("shell.settings.title")}>
       <Profile />
-      <Slots components={settingsSections} />
+      {/* First, since a shared phone changes hands at every shift. */}
       <View className="gap-2">
         <Button
           variant="danger"
@@ -60,6 +60,7 @@ export function SettingsScreen() {
           {t("shell.settings.logOutHint")}
         </Text>
       </View>
+      <Slots components={settingsSections} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
 import { t } from "i18next";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import { AskBeforeLeaving } from "@/components/basic/AskBeforeLeaving.component";
 import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import {
@@ -16,8 +17,7 @@ import {
   FormTextField,
 } from "@/components/basic/FormFields.component";
 import { Grid } from "@/components/basic/Grid.component";
-import { goBack, Screen } from "@/components/basic/Screen.component";
-import { ConfirmSheet } from "@/components/basic/Sheet.component";
+import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { outcomeLabel } from "@/lib/i18n/wording";
 import { api, unwrap } from "@/services/api/api";
@@ -48,7 +48,6 @@ export function SiteScreen() {
     name: "outcomeCodes",
   });
   const [draft, setDraft] = useState("");
-  const [isLeaving, setLeaving] = useState(false);
   const { submit, busy, isDirty } = useSubmit({
     form,
     save: (json) =>
@@ -73,7 +72,6 @@ export function SiteScreen() {
     <Screen
       wide
       title={t("setup.site.title")}
-      back={isDirty ? () => setLeaving(true) : true}
       footer={
         <>
           <FormError control={control} />
@@ -152,15 +150,12 @@ export function SiteScreen() {
         onDraft={setDraft}
         onAdd={addDraft}
       />
-      <ConfirmSheet
-        danger
-        open={isLeaving}
-        title={t("setup.site.unsaved")}
-        body={t("setup.site.unsavedBody")}
-        confirmLabel={t("setup.site.discard")}
-        onConfirm={goBack}
-        onClose={() => setLeaving(false)}
-      />
+      {(isDirty || draft !== "") && (
+        <AskBeforeLeaving
+          title={t("setup.site.unsaved")}
+          body={t("setup.site.unsavedBody")}
+        />
+      )}
     </Screen>
   );
 }

@@ -37,8 +37,8 @@ function BarLink({ href, label, icon, count = 0 }: BarLinkProps) {
       <Icon icon={icon} size={26} weight={current ? "fill" : "regular"} />
       <Text
         variant="captionStrong"
-        maxFontSizeMultiplier={1.2}
-        className="text-[13px] leading-[18px]"
+        maxFontSizeMultiplier={1.1}
+        className="text-[0.8125rem] leading-[1.125rem]"
       >
         {label}
       </Text>

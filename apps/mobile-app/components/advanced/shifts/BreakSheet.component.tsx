@@ -1,6 +1,7 @@
 import type { ShiftAssignment, User } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
@@ -38,18 +39,11 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
       title={t("shifts.break.title")}
       onClose={onClose}
       footer={
-        <>
-          <Text variant="caption" colour="muted">
-            {cover
-              ? t("shifts.break.covered", { name: cover.displayName })
-              : t("shifts.break.uncovered")}
-          </Text>
-          <Button
-            label={t("shifts.break.submit", { minutes })}
-            busy={start.isPending}
-            onPress={() => start.mutate()}
-          />
-        </>
+        <Button
+          label={t("shifts.break.submit", { minutes })}
+          busy={start.isPending}
+          onPress={() => start.mutate()}
+        />
       }
     >
       {heldCount > 0 && (
@@ -69,7 +63,14 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
           />
         ))}
       </ChipGroup>
-      <Text variant="label">{t("shifts.break.who")}</Text>
+      <View className="gap-1">
+        <Text variant="label">{t("shifts.break.who")}</Text>
+        <Text variant="caption" colour="muted">
+          {cover
+            ? t("shifts.break.covered", { name: cover.displayName })
+            : t("shifts.break.uncovered")}
+        </Text>
+      </View>
       <PersonPicker
         onShiftOnly
         excludeIds={[shift, ...resting].map(({ userId }) => userId)}

@@ -50,5 +50,7 @@ export function ExtendNoticeAction({ alert }: { alert: Alert }) {
   useEffect(() => {
     if (isStale) closeAlert(alert.alertId);
   }, [isStale, alert.alertId]);
-  return alert.notice && <ExtendButton shiftId={alert.notice.subjectId} />;
+  // A shift that a lead ended cannot be extended.
+  if (!alert.notice || alert.notice.values.by) return null;
+  return <ExtendButton shiftId={alert.notice.subjectId} />;
 }

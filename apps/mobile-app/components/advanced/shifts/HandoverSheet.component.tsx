@@ -103,7 +103,7 @@ export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Text variant="caption" colour="muted">
+          <Text variant="caption" colour="muted" maxFontSizeMultiplier={1.3}>
             {t(
               calls.length > 0
                 ? "shifts.handover.handedBack"
