@@ -1,10 +1,10 @@
 import type { ServerFrame } from "@nurse-call/models";
 import { Mutex } from "async-mutex";
-import { setImmediate as yieldToSockets } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Database } from "../../db/database";
 import type { Db } from "../../db/tables";
 import type { Clock } from "../../lib/clock";
+import { PoliteQueue } from "../../lib/pacing";
 import { insertAudit } from "../../repositories/audit.repository";
 import { saveDeadlines } from "../../repositories/deadline.repository";
 import {
@@ -39,7 +39,7 @@ export class Engine {
   readonly #rosters = new RosterCache();
   // A node's writes to a site queue here, so that their frames go out in commit order.
   readonly #turns = new Map<string, Mutex>();
-  readonly #routineTurn = new Mutex();
+  readonly #routine = new PoliteQueue();
 
   constructor(parts: EngineParts) {
     this.#parts = parts;
@@ -89,18 +89,12 @@ export class Engine {
     });
   }
 
-  /**
-   * `transact` for work that can wait, such as a sign-in. These go one at a time with a look at the
-   * sockets between them, so that a call for help is never behind more than one.
-   */
+  /** `transact` for work that can wait, such as a sign-in. A call for help is never behind more than one. */
   transactRoutine<Result>(
     siteId: string,
     work: (tx: Tx) => Promise<Result>
   ): Promise<Result> {
-    return this.#routineTurn.runExclusive(async () => {
-      await yieldToSockets();
-      return this.transact(siteId, work);
-    });
+    return this.#routine.run(() => this.transact(siteId, work));
   }
 
   /** A frame that changes no record, so it waits for no lock. */
