@@ -94,7 +94,7 @@ test("a shift that the lead ends says that alerts have stopped, and offers no ex
   await expect(ana.getByText("Extend by 30 min")).toHaveCount(0);
 });
 
-test("at 200% text on a narrow phone, Duress and the title stay whole and grids lose columns", async ({
+test("at 200% text on a narrow phone, labels stay whole and Accept stays in view", async ({
   openWard,
   phoneOf,
 }) => {
@@ -122,4 +122,15 @@ test("at 200% text on a narrow phone, Duress and the title stay whole and grids 
     }));
     expect(fit).toEqual({ cut: false, lines: 1 });
   }
+
+  await ward.people.ana.patch(`/rooms/${ward.rooms["3"].id}/occupant`, {
+    patientLabel: "Mrs Grace Adeyemi",
+    riskFlags: ["falls", "confusion"],
+  });
+  await ward.bedside("3").press("emergency", "fall");
+  await ward.bedside("4").press();
+  await expect(
+    ana.getByTestId("request-alert").getByRole("button", { name: "Accept" })
+  ).toBeInViewport({ ratio: 1 });
+  await capture(ana, "alert-large-text");
 });

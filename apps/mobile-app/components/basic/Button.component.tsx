@@ -49,6 +49,7 @@ export function Button({
   size = "standard",
   busy = false,
   disabled,
+  className = "",
   ...press
 }: ButtonProps) {
   const palette = usePalette();
@@ -59,6 +60,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={busy || disabled}
+      className={`max-w-full ${className}`}
       surfaceClassName={surface({ variant, size, disabled: disabled === true })}
       {...press}
     >

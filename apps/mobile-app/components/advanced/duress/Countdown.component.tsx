@@ -73,7 +73,7 @@ export function Countdown({
             <Text
               variant="display"
               colour="dangerText"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
             >
               {seconds}
             </Text>

@@ -55,7 +55,12 @@ function Sent({ event }: { event: DuressEvent }) {
         >
           {t("duress.own.sent")}
         </Text>
-        <Elapsed since={event.createdAt} stopwatch variant="heading" />
+        <Elapsed
+          since={event.createdAt}
+          stopwatch
+          variant="heading"
+          maxFontSizeMultiplier={1.2}
+        />
       </View>
       {coming && (
         <Card className="flex-row items-center bg-accent py-6">

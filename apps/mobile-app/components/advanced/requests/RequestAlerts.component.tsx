@@ -93,7 +93,7 @@ function AlertCard({ alert, call }: AlertProps) {
     call,
   });
   return (
-    <View testID="request-alert">
+    <View testID="request-alert" className="shrink">
       <PriorityBand call={call}>
         <IconButton
           icon={SpeakerSlashIcon}
@@ -103,40 +103,43 @@ function AlertCard({ alert, call }: AlertProps) {
           onPress={silence}
         />
       </PriorityBand>
-      <Pressable
-        role="button"
-        onPress={open}
-        className="gap-2 px-4 py-3 active:opacity-70"
-      >
-        <Text variant="captionStrong" colour="muted">
-          {[whyAlerted(alert, call), standing].filter(Boolean).join(" · ")}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-4">
-          <Text
-            variant={call.roomCode ? "display" : "heading"}
-            className="max-w-full"
-          >
-            {call.roomCode ?? placeOf(call)}
+      {/* With large text only this scrolls, so that Accept stays in view. */}
+      <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
+        <Pressable
+          role="button"
+          onPress={open}
+          className="gap-2 px-4 py-3 active:opacity-70"
+        >
+          <Text variant="captionStrong" colour="muted">
+            {[whyAlerted(alert, call), standing].filter(Boolean).join(" · ")}
           </Text>
-          <View className="min-w-[8rem] flex-1">
-            <View className="flex-row items-center gap-1.5">
-              <Icon icon={reasonIcons[call.reasonIcon]} weight="fill" />
-              <Text variant="heading" className="shrink">
-                {reasonsOf(call)}
+          <View className="flex-row flex-wrap items-center gap-x-4">
+            <Text
+              variant={call.roomCode ? "display" : "heading"}
+              className="max-w-full"
+            >
+              {call.roomCode ?? placeOf(call)}
+            </Text>
+            <View className="min-w-[8rem] flex-1">
+              <View className="flex-row items-center gap-1.5">
+                <Icon icon={reasonIcons[call.reasonIcon]} weight="fill" />
+                <Text variant="heading" className="shrink">
+                  {reasonsOf(call)}
+                </Text>
+              </View>
+              <Text colour="muted">
+                {[call.patientLabel, call.wardName].filter(Boolean).join(" · ")}
               </Text>
             </View>
-            <Text colour="muted">
-              {[call.patientLabel, call.wardName].filter(Boolean).join(" · ")}
-            </Text>
           </View>
-        </View>
-        {call.riskFlags.length > 0 && (
-          <ChipGroup>
-            <RiskMarks flags={call.riskFlags} />
-          </ChipGroup>
-        )}
-        {call.note ? <Text numberOfLines={2}>{call.note}</Text> : null}
-      </Pressable>
+          {call.riskFlags.length > 0 && (
+            <ChipGroup>
+              <RiskMarks flags={call.riskFlags} />
+            </ChipGroup>
+          )}
+          {call.note ? <Text numberOfLines={2}>{call.note}</Text> : null}
+        </Pressable>
+      </ScrollView>
       <View className="flex-row flex-wrap gap-2 px-3 pb-3">
         {secondary && (
           <Button variant="secondary" className="grow" {...secondary} />
@@ -194,25 +197,27 @@ export function RequestAlerts() {
         aria-label={t("requests.alert.label")}
         className="max-h-full w-full max-w-lg rounded-sheet bg-page shadow-2xl shadow-black/60"
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="grow-0 rounded-sheet border border-muted"
-        >
+        <View className="shrink overflow-hidden rounded-sheet border border-muted">
           <AlertCard key={first.alert.alertId} {...first} />
-          {rest.slice(0, ALERTS_SHOWN - 1).map((other) => (
-            <AlertLine key={other.alert.alertId} {...other} />
-          ))}
-          {sounding.length > ALERTS_SHOWN && (
-            <Text
-              variant="label"
-              className="border-t border-line p-3 text-center"
-            >
-              {t("requests.alert.more", {
-                count: sounding.length - ALERTS_SHOWN,
-              })}
-            </Text>
-          )}
-        </ScrollView>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="shrink-[1000] grow-0"
+          >
+            {rest.slice(0, ALERTS_SHOWN - 1).map((other) => (
+              <AlertLine key={other.alert.alertId} {...other} />
+            ))}
+            {sounding.length > ALERTS_SHOWN && (
+              <Text
+                variant="label"
+                className="border-t border-line p-3 text-center"
+              >
+                {t("requests.alert.more", {
+                  count: sounding.length - ALERTS_SHOWN,
+                })}
+              </Text>
+            )}
+          </ScrollView>
+        </View>
         <TapGuard subject={first.call.id} />
       </View>
     </View>
