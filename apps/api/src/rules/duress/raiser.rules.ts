@@ -1,0 +1,106 @@
+import { DURESS_CANCEL_WINDOW_SEC } from "@nurse-call/models";
+import { secondsFrom } from "../decision";
+import { conflict, invalid } from "../refusal";
+import { callForHelp, type DuressDraft } from "./alarm.rules";
+import type { DuressLocation } from "./duress-record";
+import { isAsSure } from "./location.rules";
+
+const PRESS_AGAIN_AFTER_SEC = 5;
+
+export function raise(draft: DuressDraft, holdSec: number): void {
+  const { record: event, world } = draft;
+  draft.audit.push({
+    action: "raised",
+    details: {
+      holdSec,
+      locationText: event.locationText,
+      isTest: event.isTest,
+    },
+  });
+  if (holdSec === 0)
+    return callForHelp(draft, event.isTest ? "test" : "raised");
+  event.holdUntil = event.routing.stepDueAt = secondsFrom(world.now, holdSec);
+}
+
+export function relocate(draft: DuressDraft, location: DuressLocation): void {
+  if (
+    location.locationText === draft.record.locationText &&
+    location.locationKind === draft.record.locationKind
+  )
+    return;
+  Object.assign(draft.record, location);
+  draft.audit.push({
+    action: "relocated",
+    details: { locationText: location.locationText },
+  });
+}
+
+export function pressAgain(
+  draft: DuressDraft,
+  holdSec: number,
+  location: DuressLocation
+): void {
+  const { record: event, world } = draft;
+  const { lastAlertedAt } = event.routing;
+  draft.audit.push({ action: "pressed_again" });
+  if (isAsSure(location, event)) relocate(draft, location);
+  if (lastAlertedAt === null) {
+    if (holdSec === 0) callForHelp(draft, "raised");
+  } else if (secondsFrom(lastAlertedAt, PRESS_AGAIN_AFTER_SEC) <= world.now) {
+    callForHelp(draft, "pressed_again");
+  }
+}
+
+export function close(
+  draft: DuressDraft,
+  state: "resolved" | "cancelled",
+  byUserId: string | null,
+  note: string | null
+): void {
+  const { record: event, world } = draft;
+  const details =
+    state === "resolved"
+      ? { note, reason: null }
+      : { note: null, reason: note };
+  draft.audit.push({
+    action: state,
+    details: { ...details, inHold: event.alertedAt === null },
+  });
+  Object.assign(event, {
+    state,
+    holdUntil: null,
+    resolvedAt: world.now,
+    resolvedBy: byUserId,
+    closingNote: note,
+  });
+  Object.assign(event.routing, {
+    stepDueAt: null,
+    deliveryDueAt: null,
+    responderCheckDueAt: null,
+  });
+}
+
+export function cancel(draft: DuressDraft, reason: string | null): void {
+  const { record: event, world } = draft;
+  if (event.state === "responding") {
+    throw conflict(
+      "already_responding",
+      "Someone is already on the way. Resolve it when you are safe."
+    );
+  }
+  if (event.alertedAt !== null) {
+    if (world.now > secondsFrom(event.alertedAt, DURESS_CANCEL_WINDOW_SEC)) {
+      throw conflict(
+        "too_late",
+        "It is too late to cancel. Resolve it when you are safe."
+      );
+    }
+    if (reason === null)
+      throw invalid(
+        "reason",
+        "The alert went out. Say why you are cancelling it.",
+        "reason_required"
+      );
+  }
+  close(draft, "cancelled", event.raisedBy, reason);
+}
