@@ -246,3 +246,18 @@ test("the wall board shows duress silently, fits a busy site, and goes stale wit
   await wall.unroute("**/wall");
   await expect(tiles(wall)).toHaveCount(12);
 });
+
+test("a small wall board shows a long duress location whole", async ({
+  openWard,
+  openPage,
+}) => {
+  const ward = await openWard({ ana: "1, 3, 5, 7, 12B, 21, 23" });
+  const wall = await openWall(ward, openPage);
+  await wall.setViewportSize({ width: 1366, height: 768 });
+  await ward.people.ana.post("/duress", {});
+  const hiddenShare = await wall
+    .getByRole("alert")
+    .getByText(/Ward B, rooms 21, 23/)
+    .evaluate((place) => 1 - place.clientHeight / place.scrollHeight);
+  expect(hiddenShare).toBeLessThan(0.1);
+});

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatAge } from "./wall-times";
 
 const MOST_BANDS = 3;
+const SHORT_PLACE_LENGTH = 24;
 
 export function DuressBands({
   events,
@@ -34,7 +35,9 @@ export function DuressBands({
           <span className="font-title text-[1.6em] font-black uppercase">
             {t("wall.duress")}
           </span>
-          <span className="line-clamp-2 grow font-title text-[1.6em]/tight font-black wrap-anywhere">
+          <span
+            className={`line-clamp-3 grow font-title leading-tight font-black wrap-anywhere ${(event.place ?? "").length > SHORT_PLACE_LENGTH ? "text-[1.1em]" : "text-[1.6em]"}`}
+          >
             {event.place ?? t("wall.placeOnPhone")}
           </span>
           <span className="shrink-0">
