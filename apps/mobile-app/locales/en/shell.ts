@@ -4,7 +4,6 @@ export const shell = {
   navigation: "Main",
   offline: "Offline – showing last known data",
   withBadge: "{{label}}, {{count}} waiting",
-  notFound: { title: "There is no such page", action: "Go to Home" },
   crashed: {
     title: "This screen could not be shown",
     body: "Try again. If it keeps happening, tell your administrator.",
