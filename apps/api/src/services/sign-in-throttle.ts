@@ -28,32 +28,31 @@ export class SignInThrottle {
   });
   readonly #queues = new Map<string, { turn: Mutex; length: number }>();
 
-  async check(
+  check(
     username: string,
     address: string,
     isRight: () => Promise<boolean>
   ): Promise<boolean> {
     const key = `${address} ${username}`;
     const queue = this.#queues.get(key) ?? { turn: new Mutex(), length: 0 };
-    if (queue.length >= LONGEST_QUEUE) throw tooOften();
     this.#queues.set(key, queue);
     queue.length += 1;
-    try {
-      return await queue.turn.runExclusive(() =>
-        this.#attempt(username, isRight)
-      );
-    } finally {
-      if (--queue.length === 0) this.#queues.delete(key);
-    }
+    return queue.turn.runExclusive(() =>
+      this.#attempt(username, queue.length, isRight).finally(() => {
+        if (--queue.length === 0) this.#queues.delete(key);
+      })
+    );
   }
 
   async #attempt(
     username: string,
+    queueLength: number,
     isRight: () => Promise<boolean>
   ): Promise<boolean> {
     const isSlowed =
       ((await this.#failures.get(username))?.consumedPoints ?? 0) >=
       FREE_FAILURES;
+    if (isSlowed && queueLength > LONGEST_QUEUE) throw tooOften();
     if (isSlowed) await wait(PAUSE_MS);
     if (await isRight()) {
       await this.#failures.delete(username);

@@ -1,5 +1,6 @@
 import { CLOSE_UNAUTHORISED } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
+import { SignInThrottle } from "../../src/services/sign-in-throttle";
 import { openWard } from "../support/ward";
 
 const action = (path, body?) => ({ idempotencyKey: randomUUID(), path, body });
@@ -44,6 +45,31 @@ test("guessing is slowed, yet locks out neither its victim nor the ward behind t
   ]);
   expect((await ward.people.ben.signIn()).user.displayName).toBe("Ben");
   expect((await ward.people.ana.signIn()).user.displayName).toBe("Ana");
+});
+
+test("the right password never gets 429, however many arrive at once", async () => {
+  const ward = await openWard({ ana: "away" });
+  const { username, password } = ward.people.ana;
+  const answers = await Promise.all(
+    Array.from({ length: 45 }, () =>
+      ward.client().send("POST", "/auth/login", { username, password })
+    )
+  );
+  expect(answers.filter(({ status }) => status !== 200)).toEqual([]);
+});
+
+test("a flood of guesses is refused untried, and the right password behind it works", async () => {
+  const throttle = new SignInThrottle();
+  const guess = jest.fn(async () => false);
+  const flood = Promise.allSettled(
+    Array.from({ length: 70 }, () => throttle.check("ana", "ward", guess))
+  );
+  const owner = Array.from({ length: 30 }, () =>
+    throttle.check("ana", "ward", async () => true)
+  );
+  expect(await Promise.all(owner)).not.toContain(false);
+  await flood;
+  expect(guess).toHaveBeenCalledTimes(5);
 });
 
 test("tokens, tickets, codes, keys and passwords are stored only as hashes", async () => {
