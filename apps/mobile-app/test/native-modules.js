@@ -4,7 +4,15 @@ const { device: mockDevice } = require("./device");
 jest.mock("expo-file-system", () => ({
   Paths: { document: "document", cache: "cache" },
   Directory: class {
-    exists = false;
+    constructor(...parts) {
+      this.files = [...mockDevice.files.keys()].filter((uri) =>
+        uri.startsWith(`${parts.join("/")}/`)
+      );
+      this.exists = this.files.length > 0;
+    }
+    delete() {
+      for (const uri of this.files) mockDevice.files.delete(uri);
+    }
   },
   File: class {
     constructor(...parts) {

@@ -58,7 +58,11 @@ export function createApiClient(options: ApiClientOptions) {
     if (response.ok) return response;
 
     const failure = await failureOf(response);
-    const tokenRefused = failure instanceof ApiError && failure.status === 401;
+    // A used link's 401 is about its code, and says nothing of the token.
+    const tokenRefused =
+      failure instanceof ApiError &&
+      failure.status === 401 &&
+      failure.code !== "link_spent";
     if (tokenRefused && token && token === options.getToken()) {
       options.onUnauthorised?.();
     }

@@ -4,15 +4,23 @@ import { shareAsync } from "expo-sharing";
 import { apiFetch } from "@/services/api/api";
 import { DOWNLOAD_WITHIN_MS, type Files } from "./files.types";
 
+/** Where the picker copies a chosen file, and where the recorder writes on Android and on iOS. */
+const LIBRARY_FOLDERS = ["DocumentPicker", "Audio", "ExpoAudio"];
+
 const outbox = () => new Directory(Paths.cache, "outbox");
 
-/** The app that is handed a file may read it late, so it stays until the next one or log out. */
-export function forgetSavedFiles(): void {
-  if (outbox().exists) outbox().delete();
+function remove(folder: Directory): void {
+  if (folder.exists) folder.delete();
 }
 
+export function forgetSavedFiles(): void {
+  remove(outbox());
+  for (const name of LIBRARY_FOLDERS) remove(new Directory(Paths.cache, name));
+}
+
+/** The app that is handed a file may read it late, so it stays until the next one or log out. */
 function newFile(name: string): File {
-  forgetSavedFiles();
+  remove(outbox());
   const file = new File(outbox(), name);
   file.create({ intermediates: true });
   return file;

@@ -77,6 +77,25 @@ test("Log out offline is instant, leaves nothing readable, and gets through afte
   expect(everythingStored()).toBe("[]");
 });
 
+test("Log out removes exports, picked files, and a recording that an earlier process left", async () => {
+  const phone = await signedInPhone();
+  device.files.set("cache/outbox/report.csv", "Mr Adeyemi");
+  device.files.set("cache/DocumentPicker/staff.csv", "Brigid");
+  device.files.set("cache/Audio/recording.m4a", "a voicemail");
+  phone.logOut();
+  await pass(0);
+  expect(everythingStored()).toBe("[]");
+});
+
+test("a used join link does not sign out whoever is signed in", async () => {
+  const phone = await signedInPhone();
+  network.answer("POST /auth/join", () => refusal(401, "link_spent"));
+  await expect(
+    require("@/services/api/api").api.auth.join.$post({ json: {} })
+  ).rejects.toMatchObject({ code: "link_spent" });
+  expect(phone.useSession.getState().status).toBe("signedIn");
+});
+
 test("a sign-out that is still owed never goes under the next user's token", async () => {
   const phone = await signedInPhone();
   network.answer(LOG_OUT, () => refusal(503, "unavailable"));
