@@ -1,5 +1,5 @@
 import { device } from "@/test/device";
-import { launch, network, pass, signedInPhone } from "@/test/phone";
+import { launch, network, pass, refusal, signedInPhone } from "@/test/phone";
 import { aCall, aDuress, anAlert } from "@/test/records";
 
 const SPECIAL_USE = 1 << 30;
@@ -170,5 +170,22 @@ test("a muted channel and battery optimisation are faults, each one tap from its
   expect(device.opened).toEqual([
     "settings of emergency",
     "battery exemption prompt",
+  ]);
+});
+
+test("a queued Raise that is refused while the phone is in a pocket leaves a notification", async () => {
+  const phone = await signedInPhone();
+  await phone.disconnect();
+  await phone.queueRaise({
+    roomCode: "4",
+    priority: "urgent",
+    reasonIcon: "fall",
+  });
+  await phone.goTo("background");
+  network.answer("POST /requests", () => refusal(404, "no_such_room"));
+  await phone.connect();
+  await pass(20_000);
+  expect([...device.notifications.values()].map(({ body }) => body)).toEqual([
+    expect.stringContaining("nobody has been told"),
   ]);
 });

@@ -8,6 +8,7 @@ import {
 } from "@nurse-call/models";
 import { t } from "i18next";
 import uuid from "react-native-uuid";
+import { pushGateway } from "@/lib/push/push-gateway";
 import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
@@ -64,8 +65,16 @@ function refusalText(action: Action, error: Error): string {
 
 function refuse(action: Action, error: Error): void {
   const callerKnows = tellCaller(action, { status: "refused", error });
-  if (action.kind !== "raise" || !callerKnows)
-    showToast(refusalText(action, error), "danger");
+  const text = refusalText(action, error);
+  if (action.kind !== "raise" || !callerKnows) showToast(text, "danger");
+  // A toast comes and goes unseen in a pocket.
+  if (!callerKnows)
+    pushGateway.show({
+      id: action.idempotencyKey,
+      channel: "notice",
+      title: t("shell.appName"),
+      body: text,
+    });
 }
 
 function drop(action: Action, error: Error): void {
