@@ -255,3 +255,26 @@ test("on a full disk an action is still sent online, and is never called queued 
     status: "refused",
   });
 });
+
+test("on a full disk an action whose one try fails is refused, and is not shown as queued", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => undefined);
+  const phone = await signedInPhone();
+  device.diskFull = true;
+  network.answer(ACCEPT, () => refusal(503, "database_unavailable"));
+  expect(await phone.queueAccept("a")).toMatchObject({ status: "refused" });
+  expect(phone.queued()).toEqual([]);
+});
+
+test("what a closed tab left on the disk is sent when the link returns", async () => {
+  const phone = await signedInPhone();
+  await phone.disconnect();
+  const { savedQueueOf } = require("./queue.store");
+  const body = { tappedAt: new Date().toISOString() };
+  savedQueueOf(signedInAs("ana").user.id).write([
+    { kind: "accept", idempotencyKey: "left", callId: "a", body },
+  ]);
+  serverAgrees();
+  await phone.connect();
+  expect(network.to(ACCEPT).map(({ key }) => key)).toEqual(["left"]);
+  expect(phone.queued()).toEqual([]);
+});

@@ -13,6 +13,7 @@ import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { applyCall } from "@/services/requests/request-cache";
+import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
 import { showToast } from "@/services/toast/toast";
 import { post } from "./post";
@@ -96,14 +97,14 @@ function drop(action: Action, error: Error): void {
  * React Query orders the sends and retries them. It never saves or restores them: its
  * own snapshot is late, leaves out what is in flight and is thrown away with the cache.
  */
-function send(action: Action): void {
+function send(action: Action, isOnDisk = true): void {
   const mutation = queryClient.getMutationCache().build(queryClient, {
     scope: { id: "action-queue" },
     networkMode: "always",
     mutationFn: async () =>
       isQueued(action) ? post(toPost(action), nurseCallSchema) : null,
     retry(_failures, error) {
-      if (!isTransient(error)) return false;
+      if (!isTransient(error) || !isOnDisk) return false;
       tellCaller(action, { status: "queued" });
       return true;
     },
@@ -143,11 +144,13 @@ function enqueue(action: Action): Promise<QueueResult> {
     if (actions.length >= MAX_QUEUED)
       return refuse(action, new Error(t("phone.queue.full")));
     const onDisk = saved?.write([...(saved.read() ?? []), action]);
-    if (!onDisk && !isOnline())
+    // With a full disk it gets one try at once, and never passes for queued.
+    if (!onDisk && (!isOnline() || actions.length > 0))
       return refuse(action, new Error(t("phone.queue.notSaved")));
 
     useQueue.setState({ actions: [...actions, action] });
-    send(action);
+    send(action, onDisk === true);
+    if (!onDisk) return;
     const stopWaiting = () => tellCaller(action, { status: "queued" });
     if (isOnline()) setTimeout(stopWaiting, CALLER_WAITS_MS);
     else stopWaiting();
@@ -187,13 +190,25 @@ export function queueRaise(body: RaiseBody): Promise<QueueResult> {
   });
 }
 
+/** At start-up, and on reconnecting: a browser tab that has closed may have left some. */
+function sendWhatIsOnDisk(): void {
+  const { actions } = useQueue.getState();
+  const known = new Set(actions.map((action) => action.idempotencyKey));
+  const others = (saved?.read() ?? []).filter(
+    (action) => !known.has(action.idempotencyKey)
+  );
+  if (others.length === 0) return;
+  useQueue.setState({ actions: [...actions, ...others] });
+  for (const action of others) send(action);
+}
+
 export function startQueue({ user }: Membership): Stop {
   saved = savedQueueOf(user.id);
-  const actions = saved.read() ?? [];
-  useQueue.setState({ actions });
-  for (const action of actions) send(action);
+  sendWhatIsOnDisk();
+  const stopListening = onFrame("ready", sendWhatIsOnDisk);
 
   return () => {
+    stopListening();
     saved = null;
     useQueue.setState({ actions: [] });
   };
