@@ -6,6 +6,9 @@ import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
 
 const GATHER_MS = 40;
+// However large the alert, storing its receipts takes at most about a tenth of the time.
+const GATHER_PER_MS_SPENT = 10;
+const LONGEST_GATHER_MS = 250;
 const RETRY_MS = 1000;
 
 /** Gathers acknowledgements, since a commit for each of a thousand phones would block the next alert. */
@@ -13,6 +16,7 @@ export class ReceiptBatcher {
   readonly #turn = new Mutex();
   #pending = new Map<string, { siteId: string; receipt: ReceiptRecord }>();
   #timer?: NodeJS.Timeout;
+  #restUntil = 0;
 
   constructor(private readonly engine: Engine) {}
 
@@ -20,7 +24,7 @@ export class ReceiptBatcher {
     this.#hold(
       siteId,
       { alertId, sessionId, userId, at: this.engine.clock.now() },
-      GATHER_MS
+      Math.max(GATHER_MS, this.#restUntil - performance.now())
     );
   }
 
@@ -34,7 +38,12 @@ export class ReceiptBatcher {
       for (const [siteId, entries] of bySite) {
         const receipts = entries.map(({ receipt }) => receipt);
         try {
+          const beganAt = performance.now();
           await recordReceipts(this.engine, siteId, receipts);
+          const spentMs = performance.now() - beganAt;
+          this.#restUntil =
+            beganAt +
+            Math.min(spentMs * GATHER_PER_MS_SPENT, LONGEST_GATHER_MS);
         } catch (error) {
           this.engine.log.error(
             { err: error },

@@ -28,6 +28,15 @@ export async function unfinishedDuress(
     .sort((a, b) => a.createdAt - b.createdAt);
 }
 
+export async function duressVersion(db: Db, id: string): Promise<number> {
+  const { version } = await db
+    .selectFrom("duressEvents")
+    .select("version")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
 export function findWhereabouts(
   db: Db,
   userId: string

@@ -1,4 +1,5 @@
 import { alertSchema, type Alert } from "@nurse-call/models";
+import { LRUCache } from "lru-cache";
 import {
   alertStore,
   insertReceipts,
@@ -7,6 +8,7 @@ import {
   type AlertHead,
 } from "../repositories/alert.repository";
 import { postponeDeadlines } from "../repositories/deadline.repository";
+import { duressVersion } from "../repositories/duress.repository";
 import { unfinishedCalls } from "../repositories/nurse-call.repository";
 import type { ReceiptRecord } from "../rules/records";
 import { groupBy, without } from "../rules/sets";
@@ -27,6 +29,12 @@ const RECONNECT_GRACE_MS = 15_000;
 // Time enough to lock the phone first.
 const NOTIFICATION_TEST_DELAY_MS = 5000;
 
+// A thousand phones that reconnect at once all ask for the same event, whose row names each of them.
+const duressPayloads = new LRUCache<string, AlertPayload>({
+  max: 16,
+  ttl: 1000,
+});
+
 async function payloadOf(
   scope: Scope,
   { kind, subjectId }: AlertHead
@@ -35,11 +43,13 @@ async function payloadOf(
     return {
       request: presentCall(await requireCall(scope, subjectId), scope.world),
     };
-  if (kind === "duress")
-    return {
-      duress: presentDuress(await requireDuress(scope, subjectId), scope.world),
-    };
-  return {};
+  if (kind !== "duress") return {};
+  const key = `${subjectId} ${await duressVersion(scope.db, subjectId)}`;
+  const payload = duressPayloads.get(key) ?? {
+    duress: presentDuress(await requireDuress(scope, subjectId), scope.world),
+  };
+  duressPayloads.set(key, payload, { noUpdateTTL: true });
+  return payload;
 }
 
 /** What should be sounding for a person now, each with its record as it stands. */
