@@ -16,7 +16,8 @@ const HEADINGS = {
   "setup/staff-import": "Import staff",
   "setup/call-points": "Call points",
   "setup/wall-boards": "Wall boards",
-  nowhere: "There is no such page",
+  // An unknown address leads Home, where alerts show and Duress is in reach.
+  nowhere: "Admin",
 };
 
 test("the screens that no other story stops on are accessible, and fit a narrow phone", async ({
