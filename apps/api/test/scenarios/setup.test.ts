@@ -147,3 +147,13 @@ test("each bad row is named with its cause, and nothing is half-imported", async
   ]);
   expect(await ward.admin.list("/users")).toHaveLength(2);
 });
+
+test("a name with control characters in it is refused with its row", async () => {
+  const { importStaff } = await openWardWithRoles();
+  const { problems } = await importStaff(
+    "Name,Username\n\u001b[32mBo Chen,bo\n"
+  );
+  expect(problems.items).toEqual([
+    { row: 2, message: "The name has a hidden character. Type it again." },
+  ]);
+});
