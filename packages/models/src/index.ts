@@ -17,6 +17,7 @@ export * from "./voice-call.schema";
 export * from "./voicemail.schema";
 export * from "./coverage.schema";
 export * from "./import.schema";
+export * from "./room-calls";
 export * from "./room-range";
 export * from "./roster.schema";
 export * from "./typed-time";
