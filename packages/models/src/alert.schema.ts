@@ -18,11 +18,12 @@ export const CALL_ALERT_REASONS = [
   "handed_back",
   /** It was already waiting when this person became responsible for it. */
   "waiting",
-  "new_reason",
-  "upgraded",
   "pressed_again",
   "reminder",
   "overdue",
+  // Only in alerts stored by 0.1.0.
+  "new_reason",
+  "upgraded",
 ] as const;
 export type CallAlertReason = (typeof CALL_ALERT_REASONS)[number];
 
@@ -61,13 +62,19 @@ export const NOTICE_REASONS = [
   "call_point_faulty",
   /** ward, rooms */
   "rooms_uncovered",
+  /** room, by, name (who has it now) */
+  "call_reassigned",
+  /** room, by */
+  "call_taken_over",
+  /** room, by */
+  "call_closed",
   /** No values. */
   "notification_test",
 ] as const;
 export type NoticeReason = (typeof NOTICE_REASONS)[number];
 
 export const noticeSchema = z.object({
-  /** The shift assignment, call point, ward or user that it is about. */
+  /** What it is about. A later notice about the same subject replaces it. */
   subjectId: z.string(),
   values: z.record(z.string(), z.string()),
 });

@@ -66,22 +66,28 @@ const receivedTextSchema = z.coerce
 const loosely = (value: unknown) =>
   typeof value === "string" ? value.trim().toLowerCase() : value;
 
+const receivedReasonSchema = z
+  .preprocess(loosely, reasonIconSchema)
+  .catch("other");
+
 /** Never fails: a patient's call is not refused for what a wired system put in it. */
 export const bedsideCallSchema = z
   .object({
     priority: z.preprocess(loosely, prioritySchema).catch("urgent"),
-    reasonIcon: z.preprocess(loosely, reasonIconSchema).catch("other"),
+    reasonIcon: receivedReasonSchema,
     roomCode: receivedTextSchema,
     wardId: receivedTextSchema,
   })
   .catch({ priority: "urgent", reasonIcon: "other" });
 export type BedsideCall = z.output<typeof bedsideCallSchema>;
 
-export const bedsidePlaceSchema = z.object({
+export const bedsideClearSchema = z.object({
   roomCode: receivedTextSchema,
   wardId: receivedTextSchema,
+  /** Leaves the room's other calls. */
+  reasonIcon: receivedReasonSchema.nullish(),
 });
-export type BedsidePlace = z.output<typeof bedsidePlaceSchema>;
+export type BedsideClear = z.output<typeof bedsideClearSchema>;
 
 /** All that a call point may know of a call. */
 export const bedsideCallViewSchema = z.object({
@@ -99,6 +105,9 @@ export type BedsideCallView = z.output<typeof bedsideCallViewSchema>;
 
 export const bedsideStatusSchema = z.object({
   roomCode: z.string().nullable(),
+  /** The first of `calls`. */
   call: bedsideCallViewSchema.nullable(),
+  /** The present occupant's unfinished calls, most pressing first. */
+  calls: z.array(bedsideCallViewSchema),
 });
 export type BedsideStatus = z.output<typeof bedsideStatusSchema>;

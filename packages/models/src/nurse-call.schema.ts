@@ -34,7 +34,8 @@ export const PRIORITY_OF_REASON: Record<ReasonIcon, Priority> = {
   medication: "assistance",
   drink: "routine",
   comfort: "routine",
-  other: "routine",
+  // An unknown need should not wait as long as a drink.
+  other: "assistance",
 };
 
 export const RISK_FLAGS = [
@@ -47,7 +48,7 @@ export const RISK_FLAGS = [
   "hearing",
   "sight",
 ] as const;
-const riskFlagSchema = z.enum(RISK_FLAGS);
+export const riskFlagSchema = z.enum(RISK_FLAGS);
 export type RiskFlag = z.output<typeof riskFlagSchema>;
 
 export const callStateSchema = z.enum([
@@ -88,9 +89,11 @@ export const nurseCallSchema = z.object({
   locationText: z.string().nullable(),
   patientLabel: z.string(),
   riskFlags: z.array(riskFlagSchema),
+  /** The name, flags and note are blank because this reader may not see them. */
+  patientHidden: z.boolean().optional(),
   priority: prioritySchema,
   reasonIcon: reasonIconSchema,
-  /** Every reason pressed, in order. */
+  /** Its one reason. Only a call stored by 0.1.0 can have several. */
   reasonIcons: z.array(reasonIconSchema),
   note: z.string().nullable(),
   source: z.enum(["manual", "bedside"]),
@@ -145,7 +148,7 @@ export const callListQuerySchema = z.object({
   scope: z.enum(["mine", "site"]).default("mine"),
 });
 
-const patientLabelSchema = optionalTextSchema("The patient's name", 80);
+export const patientLabelSchema = optionalTextSchema("The patient's name", 80);
 
 export const raiseCallSchema = tappedSchema
   .extend({
@@ -175,18 +178,7 @@ export const completeCallSchema = tappedSchema.extend({
     .string("Choose an outcome.")
     .trim()
     .min(1, "Choose an outcome."),
+  /** As the screen showed it. A press beyond these becomes a new call. */
+  pressCount: z.int().min(1).optional(),
 });
-
-export const occupantSchema = z.object({
-  roomId: z.string(),
-  patientLabel: z.string(),
-  riskFlags: z.array(riskFlagSchema),
-});
-export type Occupant = z.output<typeof occupantSchema>;
-
-/** Edits the current occupant. A new person is a discharge, then this. */
-export const occupantChangeSchema = z.object({
-  patientLabel: patientLabelSchema,
-  riskFlags: z.array(riskFlagSchema).max(RISK_FLAGS.length).optional(),
-});
-export type OccupantChange = z.output<typeof occupantChangeSchema>;
+export type CompleteCall = z.output<typeof completeCallSchema>;

@@ -1,7 +1,7 @@
 import {
   bedsideCallSchema,
   bedsideCallViewSchema,
-  bedsidePlaceSchema,
+  bedsideClearSchema,
   bedsideStatusSchema,
   deviceChangeSchema,
   deviceSchema,
@@ -102,7 +102,7 @@ export const bedsideController = {
   clear: deviceEndpoint(
     {
       summary: "Clear a call in the room",
-      body: bedsidePlaceSchema,
+      body: bedsideClearSchema,
       answer: bedsideCallViewSchema,
     },
     ({ context, body }) => clearCallPoint(context, body)

@@ -5,22 +5,16 @@ import {
   listOf,
   nurseCallDetailSchema,
   nurseCallSchema,
-  occupantChangeSchema,
-  occupantSchema,
   raiseCallSchema,
   tappedSchema,
 } from "@nurse-call/models";
 import {
   actOnCall,
+  completeCall,
   describeCall,
   listCalls,
   raiseCall,
 } from "../services/nurse-call.service";
-import {
-  changeOccupant,
-  discharge,
-  listOccupants,
-} from "../services/occupant.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = nurseCallSchema;
@@ -79,29 +73,9 @@ export const nurseCallController = {
       body: completeCallSchema,
       answer,
     },
-    ({ context, id, body: { outcomeCode, tappedAt } }) =>
-      actOnCall(context, id, { type: "complete", outcomeCode }, tappedAt)
+    ({ context, id, body }) => completeCall(context, id, body)
   ),
   escalate: plainAction("escalate", "Escalate a call now"),
   decline: plainAction("decline", "Can't attend"),
   keep: plainAction("keep", "Still with it"),
-};
-
-export const occupantController = {
-  list: endpoint(
-    { summary: "List the rooms' occupants", answer: listOf(occupantSchema) },
-    async ({ context }) => whole(await listOccupants(context))
-  ),
-  change: endpoint(
-    {
-      summary: "Set a room's occupant and risk flags",
-      body: occupantChangeSchema,
-      answer: occupantSchema,
-    },
-    ({ context, id, body }) => changeOccupant(context, id, body)
-  ),
-  discharge: endpoint(
-    { summary: "Clear a room's occupant", answer: occupantSchema },
-    ({ context, id }) => discharge(context, id)
-  ),
 };

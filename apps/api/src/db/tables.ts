@@ -6,6 +6,7 @@ import type {
 } from "../rules/directory";
 import type { DuressRecord } from "../rules/duress/duress-record";
 import type { CallRecord } from "../rules/nurse-call/call-record";
+import type { OccupantRecord } from "../rules/occupant.rules";
 import type {
   AlertRecord,
   AuditRecord,
@@ -13,7 +14,6 @@ import type {
   DeadlineRecord,
   DeviceRecord,
   IdempotencyRecord,
-  OccupantRecord,
   ReceiptRecord,
   SessionRecord,
   WhereaboutsRecord,

@@ -57,6 +57,35 @@ export async function unfinishedCallsIn(
   return rows.map(callStore.fromRow);
 }
 
+/** Only a clear in the room completes a call that nobody accepted. */
+export async function callsClearedUnanswered(
+  db: Db,
+  callPointId: string,
+  since: number
+): Promise<CallRecord[]> {
+  const rows = await db
+    .selectFrom("nurseCalls as cleared")
+    .selectAll()
+    .where("callPointId", "=", callPointId)
+    .where("acceptedAt", "is", null)
+    .where("completedAt", ">=", since)
+    // Once somebody has answered a later call from that bell, the patient has been heard.
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("nurseCalls as later")
+            .select("later.id")
+            .whereRef("later.roomId", "=", "cleared.roomId")
+            .whereRef("later.createdAt", ">=", "cleared.completedAt")
+            .whereRef("later.callPointId", "=", "cleared.callPointId")
+            .where("later.acceptedAt", "is not", null)
+        )
+      )
+    )
+    .execute();
+  return rows.map(callStore.fromRow);
+}
+
 export function roomsAttendedBy(db: Db, userId: string) {
   return db
     .selectFrom("nurseCalls")

@@ -1,19 +1,23 @@
 import type { Db } from "../db/tables";
-import type { OccupantRecord } from "../rules/records";
+import { firstOccupant, type OccupantRecord } from "../rules/occupant.rules";
 import { rowDecoder, toRow } from "./record-store";
 
-const fromRow = rowDecoder<OccupantRecord>({ riskFlags: "json" });
+const fromRow = rowDecoder<OccupantRecord>({
+  riskFlags: "json",
+  former: "json",
+});
 
-export async function findOccupant(
+export async function occupantOf(
   db: Db,
+  siteId: string,
   roomId: string
-): Promise<OccupantRecord | undefined> {
+): Promise<OccupantRecord> {
   const row = await db
     .selectFrom("occupants")
     .selectAll()
     .where("roomId", "=", roomId)
     .executeTakeFirst();
-  return row && fromRow(row);
+  return row ? fromRow(row) : firstOccupant(siteId, roomId);
 }
 
 export async function allOccupants(

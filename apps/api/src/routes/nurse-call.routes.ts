@@ -1,10 +1,8 @@
 import { Hono } from "hono";
 import { members } from "../controllers/access";
 import type { AppEnv } from "../controllers/http";
-import {
-  nurseCallController as call,
-  occupantController as occupant,
-} from "../controllers/nurse-call.controller";
+import { nurseCallController as call } from "../controllers/nurse-call.controller";
+import { occupantController as occupant } from "../controllers/occupant.controller";
 
 export const nurseCallRoutes = new Hono<AppEnv>()
   .get("/requests", members, call.list)
@@ -17,5 +15,7 @@ export const nurseCallRoutes = new Hono<AppEnv>()
   .post("/requests/:id/decline", members, call.decline)
   .post("/requests/:id/keep", members, call.keep)
   .get("/occupants", members, occupant.list)
+  .get("/rooms/:id/occupant", members, occupant.get)
   .patch("/rooms/:id/occupant", members, occupant.change)
-  .post("/rooms/:id/discharge", members, occupant.discharge);
+  .post("/rooms/:id/discharge", members, occupant.discharge)
+  .post("/rooms/:id/undo-discharge", members, occupant.undoDischarge);

@@ -1,4 +1,4 @@
-import type { Alert, Device, Occupant } from "@nurse-call/models";
+import type { Alert, Device } from "@nurse-call/models";
 import type { AuditDetails } from "./decision";
 
 /** One round of sounding, with its whole audience in one row. */
@@ -59,12 +59,6 @@ export interface DeviceRecord extends Omit<Device, "lastHeardAt"> {
   siteId: string;
   keyHash: string;
   lastHeardAt: number | null;
-}
-
-export interface OccupantRecord extends Occupant {
-  siteId: string;
-  /** New for each person in the room, so that nobody sees an earlier one's calls. */
-  stayId: string;
 }
 
 /** A one-time secret that travels in a link. */

@@ -3,12 +3,21 @@ import {
   roomCodeKey,
   type BedsideCall,
   type bedsideCallViewSchema,
-  type BedsidePlace,
+  type BedsideClear,
 } from "@nurse-call/models";
 import type { z } from "zod";
-import { unfinishedCallsIn } from "../repositories/nurse-call.repository";
+import {
+  callsClearedUnanswered,
+  unfinishedCallsIn,
+} from "../repositories/nurse-call.repository";
 import type { Directory } from "../rules/directory";
+import {
+  callToCarryOn,
+  callToJoin,
+  CARRY_ON_WITHIN_MS,
+} from "../rules/nurse-call/bedside.rules";
 import type { CallRecord } from "../rules/nurse-call/call-record";
+import { stayIdOf } from "../rules/occupant.rules";
 import { Refusal } from "../rules/refusal";
 import {
   read,
@@ -19,14 +28,12 @@ import {
 } from "./engine/context";
 import type { Scope } from "./engine/transaction";
 import { applyToCall, requireCall } from "./nurse-call.lifecycle";
-import { openCall } from "./nurse-call.service";
-
-type Place = Pick<CallRecord, "roomId" | "wardId" | "locationText">;
+import { openCall, patientIn, type Place } from "./nurse-call.service";
 
 /** Anything that is not exactly one room in use is passed on as the text that came. */
 function locate(
   point: KeyHolder,
-  sent: BedsidePlace,
+  sent: Pick<BedsideCall, "roomCode" | "wardId">,
   directory: Directory
 ): Place {
   const own = directory.get("rooms", point.roomId);
@@ -48,22 +55,28 @@ function locate(
   };
 }
 
-/** The unfinished bedside calls from a place, this call point's own first. */
+/** An unmatched place is known only by its call point and the text that came. */
+function isFrom(call: CallRecord, point: KeyHolder, place: Place): boolean {
+  return (
+    call.source === "bedside" &&
+    call.roomId === place.roomId &&
+    (place.roomId !== null ||
+      (call.callPointId === point.deviceId &&
+        call.wardId === place.wardId &&
+        roomCodeKey(call.locationText ?? "") ===
+          roomCodeKey(place.locationText ?? "")))
+  );
+}
+
+/** The unfinished bedside calls from a place, most pressing first. */
 async function callsFrom(
   { db, siteId }: Scope,
   point: KeyHolder,
   place: Place
 ): Promise<CallRecord[]> {
-  const isOwn = (call: CallRecord) => call.callPointId === point.deviceId;
-  const isHere = (call: CallRecord) =>
-    place.roomId !== null ||
-    (isOwn(call) &&
-      call.wardId === place.wardId &&
-      roomCodeKey(call.locationText ?? "") ===
-        roomCodeKey(place.locationText ?? ""));
   return (await unfinishedCallsIn(db, siteId, place.roomId))
-    .filter((call) => call.source === "bedside" && isHere(call))
-    .sort((a, b) => Number(isOwn(b)) - Number(isOwn(a)) || compareCalls(a, b));
+    .filter((call) => isFrom(call, point, place))
+    .sort(compareCalls);
 }
 
 function present(
@@ -85,29 +98,29 @@ async function answerWithCall(scope: Scope, id: string) {
 }
 
 /** A press from any kind of call point. It knows nothing of HTTP, so other adapters can call it. */
-export function pressCallPoint(
-  context: Context<KeyHolder>,
-  press: BedsideCall
-) {
+export function pressCallPoint(context: Context<KeyHolder>, sent: BedsideCall) {
   const { caller: point } = context;
-  const { priority, reasonIcon } = press;
   return write(
     urgently(context),
     async (tx) => {
-      const place = locate(point, press, tx.world.directory);
-      const [call] = await callsFrom(tx, point, place);
-      if (call?.callPointId === point.deviceId)
-        return (
-          await applyToCall(tx, call, { type: "press", priority, reasonIcon })
-        ).id;
-      return openCall(tx, {
+      const place = locate(point, sent, tx.world.directory);
+      const press = {
         ...place,
-        priority,
-        reasonIcon,
+        ...(await patientIn(tx, place)),
+        priority: sent.priority,
+        reasonIcon: sent.reasonIcon,
         note: null,
         raisedBy: null,
         callPointId: point.deviceId,
-      });
+      };
+      const joined = callToJoin(press, await callsFrom(tx, point, place));
+      if (joined) return (await applyToCall(tx, joined, { type: "press" })).id;
+
+      const since = tx.now - CARRY_ON_WITHIN_MS;
+      const cleared = (
+        await callsClearedUnanswered(tx.db, point.deviceId, since)
+      ).filter((call) => isFrom(call, point, place));
+      return openCall(tx, press, { carriesOn: callToCarryOn(press, cleared) });
     },
     answerWithCall
   );
@@ -115,20 +128,23 @@ export function pressCallPoint(
 
 export function clearCallPoint(
   context: Context<KeyHolder>,
-  sent: BedsidePlace
+  sent: BedsideClear
 ) {
   const { caller: point } = context;
   return write(
     urgently(context),
     async (tx) => {
-      const [call] = await callsFrom(
-        tx,
-        point,
-        locate(point, sent, tx.world.directory)
+      const place = locate(point, sent, tx.world.directory);
+      const named = (await callsFrom(tx, point, place)).filter(
+        ({ reasonIcon }) => reasonIcon === (sent.reasonIcon ?? reasonIcon)
       );
-      if (!call)
+      // One with no call of its own is the room's reset button.
+      const own = named.filter((call) => call.callPointId === point.deviceId);
+      const calls = own.length > 0 ? own : named;
+      if (!calls[0])
         throw new Refusal(404, "no_call", "There is no call to clear.");
-      return (await applyToCall(tx, call, { type: "clear" })).id;
+      for (const call of calls) await applyToCall(tx, call, { type: "clear" });
+      return calls[0].id;
     },
     answerWithCall
   );
@@ -138,9 +154,14 @@ export async function bedsideStatus(context: Context<KeyHolder>) {
   const { caller: point } = context;
   const scope = await read(context);
   const { directory } = scope.world;
-  const [call] = await callsFrom(scope, point, locate(point, {}, directory));
+  const place = locate(point, {}, directory);
+  const { stayId } = await patientIn(scope, place);
+  const calls = (await callsFrom(scope, point, place))
+    .filter((call) => stayIdOf(call) === stayId)
+    .map((call) => present(call, scope));
   return {
     roomCode: directory.get("rooms", point.roomId)?.code ?? null,
-    call: call ? present(call, scope) : null,
+    call: calls[0] ?? null,
+    calls,
   };
 }

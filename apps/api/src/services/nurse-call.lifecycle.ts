@@ -10,9 +10,10 @@ import {
   decideCall,
   type CallEvent,
 } from "../rules/nurse-call/nurse-call.rules";
+import { maySeePatientOf } from "../rules/nurse-call/patient.rules";
 import { found } from "../rules/refusal";
 import type { World } from "../rules/roster";
-import { union, without } from "../rules/sets";
+import { union, within, without } from "../rules/sets";
 import { applier } from "./engine/lifecycle";
 import { address } from "./engine/ports";
 import type { Scope, Tx } from "./engine/transaction";
@@ -31,21 +32,41 @@ export function presentCall(
   };
 }
 
+/** A call as one member may see it. */
+export function presentCallTo(
+  userId: string,
+  call: CallRecord,
+  world: World
+): z.input<typeof nurseCallSchema> {
+  const whole = presentCall(call, world);
+  if (maySeePatientOf(call, userId, world)) return whole;
+  const note = call.raisedBy === userId ? call.note : null;
+  return {
+    ...whole,
+    note,
+    patientLabel: "",
+    riskFlags: [],
+    patientHidden: true,
+  };
+}
+
 function announce(tx: Tx, before: CallRecord, after: CallRecord): void {
   const { world } = tx;
-  const request = presentCall(after, world);
-  const listed = after.state === "completed" ? [] : listedFor(after, world);
+  const { raisedBy } = after;
+  const listedIds = after.state === "completed" ? [] : listedFor(after, world);
+  const send = (to: string[], request: z.input<typeof nurseCallSchema>) => {
+    const type = "request.changed";
+    tx.publish(within(to, listedIds), { type, request, listed: true });
+    tx.publish(without(to, listedIds), { type, request, listed: false });
+  };
   const watchers = union(
+    listedIds,
     listedFor(before, world),
-    world.directory.supervisorIds,
-    after.raisedBy ? [after.raisedBy] : []
+    world.directory.supervisorIds
   );
-  tx.publish(listed, { type: "request.changed", request, listed: true });
-  tx.publish(without(watchers, listed), {
-    type: "request.changed",
-    request,
-    listed: false,
-  });
+  // Of these, only its raiser can be off shift without having been told of it.
+  send(without(watchers, [raisedBy]), presentCall(after, world));
+  if (raisedBy) send([raisedBy], presentCallTo(raisedBy, after, world));
   tx.markStale("ward", [
     address.walls(tx.siteId),
     ...(after.roomId ? [address.bedside(after.roomId)] : []),

@@ -1,61 +1,80 @@
-import { compareCalls, type RaiseCall, type Room } from "@nurse-call/models";
+import {
+  compareCalls,
+  type CompleteCall,
+  type RaiseCall,
+  type Room,
+} from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import {
   callsInRoomBetween,
   unfinishedCalls,
 } from "../repositories/nurse-call.repository";
-import { findOccupant } from "../repositories/occupant.repository";
+import { occupantOf } from "../repositories/occupant.repository";
 import { listedFor } from "../rules/nurse-call/audience.rules";
+import { hasUnseenPress } from "../rules/nurse-call/bedside.rules";
 import {
   unroutedCall,
   type CallOrigin,
   type CallRecord,
 } from "../rules/nurse-call/call-record";
-import { foresee, type CallAction } from "../rules/nurse-call/nurse-call.rules";
-import { mayBeSamePatient } from "../rules/occupant.rules";
+import { formerHolderNotice } from "../rules/nurse-call/holder-notice.rules";
+import {
+  foresee,
+  type CallAction,
+  type Forerunner,
+} from "../rules/nurse-call/nurse-call.rules";
+import {
+  isSamePatient,
+  maySeePatientOf,
+} from "../rules/nurse-call/patient.rules";
+import { stayAt } from "../rules/occupant.rules";
 import { conflict, forbidden, found, invalid } from "../rules/refusal";
 import type { World } from "../rules/roster";
 import { alertRoundsOf, timelineOf } from "./audit.service";
+import { notify } from "./engine/alerting";
 import {
   isSupervisor,
   read,
   urgently,
   write,
   type Context,
+  type Member,
 } from "./engine/context";
 import type { Scope, Tx } from "./engine/transaction";
 import {
   applyToCall,
-  changeCall,
   presentCall,
+  presentCallTo,
   requireCall,
 } from "./nurse-call.lifecycle";
 
 const PRIOR_CALLS_MS = 24 * 3_600_000;
 
-type Intake = Omit<
-  CallOrigin,
-  "id" | "siteId" | "stayId" | "riskFlags" | "patientLabel"
-> & { patientLabel?: string | null };
+export type Place = Pick<CallOrigin, "roomId" | "wardId" | "locationText">;
+type Patient = Pick<CallOrigin, "stayId" | "patientLabel" | "riskFlags">;
+
+/** Whose call one from this place would have been, at that time. */
+export async function patientIn(
+  { db, siteId, now }: Scope,
+  { roomId }: Pick<Place, "roomId">,
+  at = now
+): Promise<Patient> {
+  return roomId === null
+    ? { stayId: null, patientLabel: "", riskFlags: [] }
+    : stayAt(await occupantOf(db, siteId, roomId), at);
+}
 
 /** The one way in for a call, whoever or whatever raised it. */
-export async function openCall(tx: Tx, intake: Intake): Promise<string> {
-  const occupant =
-    intake.roomId === null
-      ? undefined
-      : await findOccupant(tx.db, intake.roomId);
+export async function openCall(
+  tx: Tx,
+  intake: Omit<CallOrigin, "id" | "siteId">,
+  forerunner: Forerunner = {}
+): Promise<string> {
   const call = unroutedCall(
-    {
-      ...intake,
-      id: randomUUID(),
-      siteId: tx.siteId,
-      stayId: occupant?.stayId ?? null,
-      patientLabel: intake.patientLabel ?? occupant?.patientLabel ?? "",
-      riskFlags: occupant?.riskFlags ?? [],
-    },
-    tx.now
+    { ...intake, id: randomUUID(), siteId: tx.siteId },
+    forerunner.pressMissedOn?.pressedAgainAt ?? tx.now
   );
-  return (await applyToCall(tx, call, { type: "raise" })).id;
+  return (await applyToCall(tx, call, { type: "raise", ...forerunner })).id;
 }
 
 /** The room that a member means by a typed code, if there is one. It asks when there are several. */
@@ -95,37 +114,52 @@ function roomToRaiseIn(
   return room;
 }
 
-async function answerWithCall(scope: Scope, id: string) {
-  return presentCall(await requireCall(scope, id), scope.world);
+function answerWithCall({ caller }: Context) {
+  return async (scope: Scope, id: string) =>
+    presentCallTo(caller.userId, await requireCall(scope, id), scope.world);
 }
 
 export function raiseCall(context: Context, input: RaiseCall) {
   const { userId } = context.caller;
   return write(
     urgently(context, input.tappedAt),
-    (tx) => {
+    async (tx) => {
       const room = roomToRaiseIn(userId, input, tx.world);
-      const { priority, reasonIcon, patientLabel, note = null } = input;
-      return openCall(tx, {
-        priority,
-        reasonIcon,
-        patientLabel,
-        note,
+      const { priority, reasonIcon, note = null } = input;
+      const place = {
         roomId: room.id,
         wardId: room.wardId,
         locationText: null,
+      };
+      const patient = await patientIn(tx, place, input.tappedAt);
+      return openCall(tx, {
+        ...place,
+        ...patient,
+        patientLabel: input.patientLabel ?? patient.patientLabel,
+        priority,
+        reasonIcon,
+        note,
         raisedBy: userId,
         callPointId: null,
       });
     },
-    answerWithCall
+    answerWithCall(context)
   );
+}
+
+async function act(tx: Tx, actor: Member, id: string, action: CallAction) {
+  const before = await requireCall(tx, id);
+  const after = await applyToCall(tx, before, { ...action, actor });
+  const notice = formerHolderNotice(before, after, actor.userId, tx.world);
+  // Its own subject, since the call's would end it with the call's alerts.
+  if (notice) await notify(tx, `holder:${id}`, notice);
+  return after;
 }
 
 export function actOnCall(
   context: Context,
   id: string,
-  action: CallAction,
+  action: Exclude<CallAction, { type: "complete" }>,
   tappedAt?: number
 ) {
   return write(
@@ -139,10 +173,31 @@ export function actOnCall(
           "person or role"
         );
       }
-      await changeCall(tx, id, { ...action, actor: context.caller });
+      await act(tx, context.caller, id, action);
       return id;
     },
-    answerWithCall
+    answerWithCall(context)
+  );
+}
+
+export function completeCall(
+  context: Context,
+  id: string,
+  { outcomeCode, ...seen }: CompleteCall
+) {
+  return write(
+    urgently(context, seen.tappedAt),
+    async (tx) => {
+      const action = { type: "complete", outcomeCode } as const;
+      const call = await act(tx, context.caller, id, action);
+      if (hasUnseenPress(call, seen)) {
+        // The patient raised it, not whoever completed the last.
+        tx.actorId = null;
+        await openCall(tx, call, { pressMissedOn: call });
+      }
+      return id;
+    },
+    answerWithCall(context)
   );
 }
 
@@ -158,38 +213,40 @@ export async function listCalls(context: Context, which: "mine" | "site") {
     which === "site"
       ? calls
       : calls.filter((call) => listedFor(call, world).includes(caller.userId));
-  return shown.sort(compareCalls).map((call) => presentCall(call, world));
+  return shown
+    .sort(compareCalls)
+    .map((call) => presentCallTo(caller.userId, call, world));
 }
 
 async function priorCallsOf(
-  { db }: Scope,
+  scope: Scope,
   call: CallRecord
 ): Promise<CallRecord[]> {
   if (call.roomId === null) return [];
   const calls = await callsInRoomBetween(
-    db,
+    scope.db,
     call.roomId,
     call.createdAt - PRIOR_CALLS_MS,
     call.createdAt
   );
+  const { patientLabel } = await patientIn(scope, call, call.createdAt);
   return calls.filter(
-    (other) =>
-      other.id !== call.id &&
-      other.stayId === call.stayId &&
-      mayBeSamePatient(other.patientLabel, call.patientLabel)
+    (other) => other.id !== call.id && isSamePatient(call, other, patientLabel)
   );
 }
 
 export async function describeCall(context: Context, id: string) {
   const scope = await read(context);
   const call = await requireCall(scope, id);
+  const { userId } = context.caller;
+  const priorCalls = maySeePatientOf(call, userId, scope.world)
+    ? await priorCallsOf(scope, call)
+    : [];
   return {
-    ...presentCall(call, scope.world),
+    ...presentCallTo(userId, call, scope.world),
     timeline: await timelineOf(scope, id),
     alerts: await alertRoundsOf(scope, id),
-    priorCalls: (await priorCallsOf(scope, call)).map((prior) =>
-      presentCall(prior, scope.world)
-    ),
+    priorCalls: priorCalls.map((prior) => presentCall(prior, scope.world)),
     next: foresee(call, scope.world),
   };
 }

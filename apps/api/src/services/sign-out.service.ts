@@ -17,7 +17,7 @@ import { raiseDuress } from "./duress.service";
 import type { Context } from "./engine/context";
 import type { Engine } from "./engine/engine";
 import { idempotencyOf } from "./engine/fingerprint";
-import { actOnCall, raiseCall } from "./nurse-call.service";
+import { actOnCall, completeCall, raiseCall } from "./nurse-call.service";
 import { closeSession } from "./session.service";
 
 const CALL_ACTION = /^\/requests\/([0-9a-f-]{36})\/(accept|complete)$/;
@@ -52,8 +52,8 @@ function replay(
       actOnCall(keyed, id, { type: "accept" }, tappedAt)
     );
   if (action === "complete") {
-    return run(completeCallSchema, (keyed, { outcomeCode, tappedAt }) =>
-      actOnCall(keyed, id, { type: "complete", outcomeCode }, tappedAt)
+    return run(completeCallSchema, (keyed, seen) =>
+      completeCall(keyed, id, seen)
     );
   }
   throw forbidden("A sign-out cannot carry this action.");

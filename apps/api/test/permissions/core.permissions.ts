@@ -97,6 +97,8 @@ export const corePermissions: PermissionTable = {
   "POST /requests/:id/decline": { who: "members", id: call },
   "POST /requests/:id/keep": { who: "members", id: call },
   "GET /occupants": { who: "members" },
+  "GET /rooms/:id/occupant": { who: "members", id: room },
+  "POST /rooms/:id/undo-discharge": { who: "members", id: room },
   "PATCH /rooms/:id/occupant": { who: "members", id: room },
   "POST /rooms/:id/discharge": { who: "members", id: room },
 

@@ -140,6 +140,9 @@ export const requests = {
     reminded: "Its holder was reminded",
     overdue: "Overdue",
     pressed_again: "Pressed again ({{pressCount}} presses)",
+    carried_on: "Carries on from a call that was cleared but not answered",
+    press_unseen: "Pressed again while the last call was being completed",
+    patient_changed: "{{actor}} changed the patient's details",
     reason_added: "Another reason: {{reasonIcon}}",
     upgraded: "Priority raised to {{priority}}",
     clear_noted:

@@ -5,6 +5,7 @@ import { createTalk } from "./002-talk.migration";
 import { createReportIndexes } from "./003-reports.migration";
 import { createOperations } from "./004-operations.migration";
 import { createRoster } from "./005-roster.migration";
+import { addNeeds } from "./006-needs.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -16,4 +17,5 @@ export const migrations: Record<
   "003-reports": createReportIndexes,
   "004-operations": createOperations,
   "005-roster": createRoster,
+  "006-needs": addNeeds,
 };

@@ -83,8 +83,6 @@ export function helpersAmong(userIds: string[], call: CallRecord): string[] {
 export function listedFor(call: CallRecord, world: World): string[] {
   const { everAlerted, passedOn } = call.routing;
   const holders = membersOf("holders", call, world, "throughBreaks");
-  return without(
-    union(holders, everAlerted, call.assigneeId ? [call.assigneeId] : []),
-    passedOn
-  );
+  const ownIds = [call.assigneeId, call.raisedBy].filter((id) => id !== null);
+  return without(union(holders, everAlerted, ownIds), passedOn);
 }

@@ -1,83 +1,92 @@
 import {
   CLEARED_AT_BEDSIDE,
-  isWaiting,
+  compareCalls,
   outranks,
-  type CallAlertReason,
-  type Priority,
-  type ReasonIcon,
+  type CompleteCall,
 } from "@nurse-call/models";
 import { secondsFrom } from "../decision";
-import type { CallDraft } from "./call-record";
-import { afterOnePeriod, goOverdue, nudgeHolder } from "./escalation.rules";
+import { stayIdOf } from "../occupant.rules";
+import type { CallDraft, CallOrigin, CallRecord } from "./call-record";
+import { nudgeHolder } from "./escalation.rules";
 import { finish } from "./holding.rules";
 import { tell } from "./paging.rules";
 
-function alertAgain(
-  draft: CallDraft,
-  reason: CallAlertReason,
-  confirm = false
-): void {
-  const { record: call } = draft;
-  nudgeHolder(draft);
-  const again =
-    isWaiting(call) || call.assigneeId === null
-      ? "everyone"
-      : [call.assigneeId];
-  tell(draft, reason, { again, confirm });
+export const CARRY_ON_WITHIN_MS = 5 * 60_000;
+
+type Press = Pick<
+  CallOrigin,
+  "callPointId" | "roomId" | "stayId" | "priority" | "reasonIcon"
+>;
+
+function isFromSameBell(call: CallRecord, press: Press): boolean {
+  return (
+    call.callPointId === press.callPointId && stayIdOf(call) === stayIdOf(press)
+  );
 }
 
-function upgrade(
-  draft: CallDraft,
-  priority: Priority,
-  reasonIcon: ReasonIcon
-): void {
-  const { record: call, world } = draft;
-  const { routing } = call;
-  Object.assign(call, { priority, reasonIcon });
-  draft.audit.push({ action: "upgraded", details: { priority, reasonIcon } });
-
-  const dueAt = afterOnePeriod(draft);
-  call.nextDueAt = Math.min(call.nextDueAt ?? Infinity, dueAt);
-  routing.pausedMs &&= Math.min(routing.pausedMs, dueAt - world.now);
-  // Someone who could not fetch a drink may well come for a fall.
-  routing.declined = [];
-  alertAgain(draft, "upgraded", true);
-  if (!isWaiting(call)) goOverdue(draft);
+/** A press joins only a call for the same need, so that answering one need never closes another. */
+export function callToJoin(
+  press: Press,
+  unfinished: CallRecord[]
+): CallRecord | undefined {
+  return unfinished
+    .filter(
+      (call) =>
+        isFromSameBell(call, press) &&
+        call.reasonIcon === press.reasonIcon &&
+        !outranks(press.priority, call.priority)
+    )
+    .sort(compareCalls)
+    .at(-1);
 }
 
-export function pressAgain(
-  draft: CallDraft,
-  priority: Priority,
-  reasonIcon: ReasonIcon
-): void {
+/** Of the calls lately cleared with nobody accepting, the one that had got furthest. */
+export function callToCarryOn(
+  press: Press,
+  cleared: CallRecord[]
+): CallRecord | undefined {
+  const timeLeft = ({ routing }: CallRecord) => routing.pausedMs ?? Infinity;
+  return cleared
+    .filter((call) => isFromSameBell(call, press))
+    .sort(
+      (a, b) =>
+        b.escalationLevel - a.escalationLevel || timeLeft(a) - timeLeft(b)
+    )[0];
+}
+
+/** The patient pressed again, and whoever completed the call cannot have known it. */
+export function hasUnseenPress(
+  { pressedAgainAt, pressCount }: CallRecord,
+  seen: Pick<CompleteCall, "pressCount" | "tappedAt">
+): boolean {
+  if (pressedAgainAt === null) return false;
+  // The count is exact, where a phone's clock may be out.
+  return seen.pressCount === undefined
+    ? (seen.tappedAt ?? Infinity) < pressedAgainAt
+    : seen.pressCount < pressCount;
+}
+
+export function pressAgain(draft: CallDraft): void {
   const { record: call, world } = draft;
+  call.pressedAgainAt = world.now;
   draft.audit.push({
     action: "pressed_again",
     details: { pressCount: ++call.pressCount },
   });
 
-  const isNewReason = !call.reasonIcons.includes(reasonIcon);
-  if (isNewReason) {
-    call.reasonIcons = [...call.reasonIcons, reasonIcon];
-    draft.audit.push({ action: "reason_added", details: { reasonIcon } });
-  }
-  if (outranks(priority, call.priority))
-    return upgrade(draft, priority, reasonIcon);
-  if (isNewReason) return alertAgain(draft, "new_reason");
-
   const { holder } = call.routing;
+  if (!holder || call.assigneeId === null) return;
   const quietSec = world.settings.deliverWithinSec[call.priority];
-  if (
-    holder &&
-    secondsFrom(holder.nudgedAt ?? -Infinity, quietSec) <= world.now
-  ) {
-    alertAgain(draft, "pressed_again");
+  if (secondsFrom(holder.nudgedAt ?? -Infinity, quietSec) <= world.now) {
+    nudgeHolder(draft);
+    tell(draft, "pressed_again", { again: [call.assigneeId] });
   }
 }
 
-/** Only a person closes an urgent or emergency call. */
+/** Only a person closes an urgent or emergency call, or one that staff need help with. */
 export function clearAtBedside(draft: CallDraft): void {
-  if (outranks(draft.record.priority, "assistance"))
+  const { priority, helpAskedAt } = draft.record;
+  if (outranks(priority, "assistance") || helpAskedAt !== null)
     draft.audit.push({ action: "clear_noted" });
   else finish(draft, CLEARED_AT_BEDSIDE, CLEARED_AT_BEDSIDE);
 }

@@ -28,7 +28,7 @@ export interface CallRouting {
   /** An acknowledgement from any of these, by `deliveryDueAt`, stops the widening. */
   awaiting: string[];
   deliveryDueAt: number | null;
-  /** What was left of the escalation timer when it was accepted. */
+  /** What was left of the escalation timer when it was accepted or cleared. */
   pausedMs: number | null;
   forwardedAtLevel: number | null;
   holder: {
@@ -48,7 +48,7 @@ export interface CallRecord {
   roomId: string | null;
   wardId: string | null;
   locationText: string | null;
-  /** Which occupant's stay it belongs to. */
+  /** Which occupant's stay it belongs to. Read it with `stayIdOf`. */
   stayId: string | null;
   patientLabel: string;
   riskFlags: RiskFlag[];
@@ -60,6 +60,9 @@ export interface CallRecord {
   raisedBy: string | null;
   callPointId: string | null;
   pressCount: number;
+  pressedAgainAt: number | null;
+  /** When staff last asked for help with it. A clear in the room then no longer ends it. */
+  helpAskedAt: number | null;
   state: CallState;
   assigneeId: string | null;
   toRoleId: string | null;
@@ -104,6 +107,8 @@ export function unroutedCall(origin: CallOrigin, now: number): CallRecord {
     reasonIcons: [origin.reasonIcon],
     source: origin.callPointId === null ? "manual" : "bedside",
     pressCount: 1,
+    pressedAgainAt: null,
+    helpAskedAt: null,
     state: "open",
     assigneeId: null,
     toRoleId: null,

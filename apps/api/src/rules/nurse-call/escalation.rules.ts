@@ -2,7 +2,7 @@ import { isWaiting } from "@nurse-call/models";
 import { secondsFrom } from "../decision";
 import { union, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
-import type { CallDraft, Circle } from "./call-record";
+import type { CallDraft, CallRecord, Circle } from "./call-record";
 import {
   addCircles,
   findSomebody,
@@ -15,9 +15,9 @@ export function afterOnePeriod({ record: call, world }: CallDraft): number {
   return secondsFrom(world.now, world.settings.escalateAfterSec[call.priority]);
 }
 
-function riseOneLevel(draft: CallDraft): "everyone" {
+function riseTo(draft: CallDraft, level: number): "everyone" {
   const { record: call, world } = draft;
-  const level = ++call.escalationLevel;
+  call.escalationLevel = level;
   addCircles(draft, [...call.routing.earlierCircles, "named", "holders"]);
   if (level >= 2) addCircles(draft, ["leads"]);
   if (
@@ -33,6 +33,24 @@ function riseOneLevel(draft: CallDraft): "everyone" {
     passedOn: [],
   });
   return "everyone";
+}
+
+/** Clearing a bell unanswered does not send its caller to the back of the queue. */
+export function carryOn(draft: CallDraft, cleared: CallRecord): void {
+  const { record: call, world } = draft;
+  const level = Math.min(
+    cleared.escalationLevel,
+    world.settings.maxEscalationLevel
+  );
+  if (level > 0) riseTo(draft, level);
+  call.nextDueAt = Math.min(
+    afterOnePeriod(draft),
+    world.now + Math.max(1, cleared.routing.pausedMs ?? Infinity)
+  );
+  draft.audit.push({
+    action: "carried_on",
+    details: { level, fromId: cleared.id },
+  });
 }
 
 /** At the top only those nearest are alerted again, so that a whole site is not worn down. */
@@ -64,14 +82,19 @@ export function escalate(draft: CallDraft, byUserId: string | null): void {
   const { record: call, world } = draft;
   const manual = byUserId !== null;
   const atTop = call.escalationLevel >= world.settings.maxEscalationLevel;
-  const again = atTop ? repeatAtTop(draft) : riseOneLevel(draft);
+  const again = atTop
+    ? repeatAtTop(draft)
+    : riseTo(draft, call.escalationLevel + 1);
   const reason = atTop ? "repeated" : "escalated";
   draft.audit.push({
     action: reason,
     details: { level: call.escalationLevel, manual },
   });
 
-  if (manual) call.routing.helpSeekerId = byUserId;
+  if (manual) {
+    call.routing.helpSeekerId = byUserId;
+    call.helpAskedAt = world.now;
+  }
   if (isWaiting(call)) {
     call.nextDueAt = afterOnePeriod(draft);
     findSomebody(draft);

@@ -41,6 +41,13 @@ function changeHands(draft: CallDraft, assigneeId: string | null): void {
   stopAwaiting(draft);
 }
 
+function pauseEscalation({ record: call, world }: CallDraft): void {
+  call.routing.pausedMs = Math.max(
+    0,
+    (call.nextDueAt ?? world.now) - world.now
+  );
+}
+
 function restartCompletionTimer({ record: call, world }: CallDraft): void {
   const wasOnShift =
     call.assigneeId !== null && world.staffing.isOnShift(call.assigneeId);
@@ -79,10 +86,7 @@ function requireHolderOrLead(
 export function accept(draft: CallDraft, actor: Actor): void {
   const { record: call, world } = draft;
   if (isWaiting(call)) {
-    call.routing.pausedMs = Math.max(
-      0,
-      (call.nextDueAt ?? world.now) - world.now
-    );
+    pauseEscalation(draft);
     draft.audit.push({
       action: "accepted",
       details: { moves: move(draft, "accepted") },
@@ -201,6 +205,7 @@ export function finish(
   outcomeCode: string
 ): void {
   const { record: call, world } = draft;
+  if (isWaiting(call)) pauseEscalation(draft);
   const holderId = isWaiting(call) ? null : call.assigneeId;
   const moves = isWaiting(call)
     ? move(draft, "accepted", "completed")

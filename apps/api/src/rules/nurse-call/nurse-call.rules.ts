@@ -2,10 +2,9 @@ import {
   isWaiting,
   type ForwardCall,
   type NurseCallDetail,
-  type Priority,
-  type ReasonIcon,
 } from "@nurse-call/models";
 import type { Actor, Decision } from "../decision";
+import type { Stay } from "../occupant.rules";
 import { conflict } from "../refusal";
 import type { World } from "../roster";
 import { union, within, without } from "../sets";
@@ -14,6 +13,7 @@ import { clearAtBedside, pressAgain } from "./bedside.rules";
 import type { CallDraft, CallRecord } from "./call-record";
 import {
   afterOnePeriod,
+  carryOn,
   escalate,
   goOverdue,
   remindHolder,
@@ -35,20 +35,30 @@ import {
   watchUnreceived,
   widen,
 } from "./paging.rules";
+import { followPatient } from "./patient.rules";
 
 export type CallAction =
   | { type: "accept" | "escalate" | "decline" | "keep" }
   | { type: "forward"; target: ForwardCall }
   | { type: "complete"; outcomeCode: string };
 
+/** The finished call that a new one comes of, if any. */
+export interface Forerunner {
+  /** It was cleared in the room, with nobody having accepted it. */
+  carriesOn?: CallRecord;
+  /** It was completed by someone who had not seen its last press. */
+  pressMissedOn?: CallRecord;
+}
+
 export type CallEvent =
   | (CallAction & { actor: Actor })
-  | { type: "raise" | "clear" | "due" | "undelivered" | "rosterChanged" }
-  | { type: "press"; priority: Priority; reasonIcon: ReasonIcon }
+  | { type: "press" | "clear" | "due" | "undelivered" | "rosterChanged" }
+  | ({ type: "raise" } & Forerunner)
+  | { type: "patientChanged"; formerLabel: string; stay: Stay }
   | { type: "received"; userIds: string[] }
   | { type: "phoneLeft"; userId: string };
 
-function raise(draft: CallDraft): void {
+function raise(draft: CallDraft, forerunner: Forerunner): void {
   const { record: call } = draft;
   const { priority, reasonIcon, source, raisedBy } = call;
   draft.audit.push({
@@ -56,6 +66,13 @@ function raise(draft: CallDraft): void {
     details: { priority, reasonIcon, source },
   });
   call.nextDueAt = afterOnePeriod(draft);
+  const { carriesOn, pressMissedOn } = forerunner;
+  if (carriesOn) carryOn(draft, carriesOn);
+  if (pressMissedOn)
+    draft.audit.push({
+      action: "press_unseen",
+      details: { fromId: pressMissedOn.id },
+    });
   if (priority === "emergency") call.routing.helpSeekerId = raisedBy;
   findSomebody(draft);
   tell(draft, "raised", { confirm: true });
@@ -80,7 +97,15 @@ function decline(draft: CallDraft, userId: string): void {
   if (routing.declined.includes(userId)) return;
   const wasSounding = routing.sounding.includes(userId);
   routing.declined = [...routing.declined, userId];
-  draft.audit.push({ action: "declined" });
+  const targets = forwardTargets(call, draft.world);
+  // A forward that all its targets have turned down is nobody's, and must not read as theirs.
+  const lostTarget =
+    targets.length > 0 && without(targets, routing.declined).length === 0;
+  if (lostTarget) Object.assign(call, { assigneeId: null, toRoleId: null });
+  draft.audit.push({
+    action: "declined",
+    details: lostTarget ? { lostTarget } : {},
+  });
   tell(draft, "waiting");
   if (wasSounding && !hasHelpers(draft))
     widen(draft, "declined", { aboutIds: routing.declined });
@@ -145,7 +170,7 @@ function passTime(draft: CallDraft): void {
 function apply(draft: CallDraft, event: CallEvent): void {
   switch (event.type) {
     case "raise":
-      return raise(draft);
+      return raise(draft, event);
     case "accept":
       return accept(draft, event.actor);
     case "forward":
@@ -159,7 +184,9 @@ function apply(draft: CallDraft, event: CallEvent): void {
     case "escalate":
       return escalate(draft, event.actor.userId);
     case "press":
-      return pressAgain(draft, event.priority, event.reasonIcon);
+      return pressAgain(draft);
+    case "patientChanged":
+      return followPatient(draft, event.formerLabel, event.stay);
     case "clear":
       return clearAtBedside(draft);
     case "due":

@@ -1,0 +1,48 @@
+import { mayBeSomeoneElse } from "@nurse-call/models";
+import { maySeePatients, stayIdOf, type Stay } from "../occupant.rules";
+import type { World } from "../roster";
+import type { CallDraft, CallRecord } from "./call-record";
+
+/** A name that its raiser gave, and that was not the room's, stays. */
+export function followPatient(
+  draft: CallDraft,
+  formerLabel: string,
+  stay: Stay
+): void {
+  const { record: call } = draft;
+  const patientLabel = mayBeSomeoneElse(call.patientLabel, formerLabel)
+    ? call.patientLabel
+    : stay.patientLabel;
+  const isNews =
+    patientLabel !== call.patientLabel ||
+    stay.riskFlags.join() !== call.riskFlags.join();
+  Object.assign(call, stay, { patientLabel });
+  if (isNews) draft.audit.push({ action: "patient_changed" });
+}
+
+/** One stay is one person however the name was spelt, unless the call's raiser named someone else. */
+export function isSamePatient(
+  call: CallRecord,
+  other: CallRecord,
+  stayLabel: string
+): boolean {
+  return (
+    stayIdOf(call) === stayIdOf(other) &&
+    !(
+      mayBeSomeoneElse(call.patientLabel, stayLabel) &&
+      mayBeSomeoneElse(other.patientLabel, call.patientLabel)
+    )
+  );
+}
+
+export function maySeePatientOf(
+  call: CallRecord,
+  userId: string,
+  world: World
+): boolean {
+  return (
+    maySeePatients(userId, world) ||
+    call.assigneeId === userId ||
+    call.routing.everAlerted.includes(userId)
+  );
+}
