@@ -73,6 +73,20 @@ const onlyModels = {
   message: "Rules are pure: they import the models and each other.",
 };
 
+const appImports = [
+  onlyTypesOfApi,
+  {
+    regex: "^phosphor-react-native$",
+    allowTypeImports: true,
+    message: "Import each icon from its own file: the barrel adds 1 MB.",
+  },
+];
+
+const onlyTheKitsList = {
+  regex: "^@shopify/flash-list$",
+  message: "Use the kit's List, which survives being covered in a browser.",
+};
+
 function layerConfig([layer, { uses, types = [] }]) {
   const closed = Object.keys(API_LAYERS)
     .filter((other) => other !== layer && !uses.includes(other))
@@ -107,12 +121,6 @@ export const importDirection = [
     { regex: "^@nurse-call/", message: "This package is a leaf." },
   ]),
   restrict("{packages/api-client,apps/web-app}/**", [onlyTypesOfApi]),
-  restrict("apps/mobile-app/**", [
-    onlyTypesOfApi,
-    {
-      regex: "^phosphor-react-native$",
-      allowTypeImports: true,
-      message: "Import each icon from its own file: the barrel adds 1 MB.",
-    },
-  ]),
+  restrict("apps/mobile-app/**", [...appImports, onlyTheKitsList]),
+  restrict("apps/mobile-app/components/basic/List.component.tsx", appImports),
 ];

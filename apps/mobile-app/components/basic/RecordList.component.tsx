@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Badge } from "./Badge.component";
 import { Button } from "./Button.component";
 import type { EmptyStateProps } from "./EmptyState.component";
 import type { Glyph } from "./Icon.component";
+import { List } from "./List.component";
 import { ListRow } from "./ListRow.component";
 import { matchesSearch } from "./picking";
 import { QueryState } from "./QueryState.component";
@@ -90,12 +90,10 @@ export function RecordList<Item extends { id: string; active: boolean }>({
       <QueryState query={query} empty={empty}>
         {(records) => (
           <View className="-mx-1 flex-1">
-            <FlashList
+            <List
               data={rowsOf(records)}
               numColumns={columns}
               keyExtractor={({ record }) => record.id}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={
                 <Text colour="muted">{t("common.noMatches")}</Text>
               }

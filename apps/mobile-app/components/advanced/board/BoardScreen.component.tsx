@@ -1,7 +1,6 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
 import type { DuressEvent, NurseCall } from "@nurse-call/models";
-import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { ForwardSheet } from "@/components/advanced/requests/ForwardSheet.compon
 import { Slots } from "@/components/advanced/shell/Slots.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
+import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
@@ -129,7 +129,7 @@ function Board() {
 
   return (
     <View className="-mx-1 flex-1">
-      <FlashList
+      <List
         data={wards.flatMap(itemsOf)}
         numColumns={columns}
         keyExtractor={({ record }) => record.id}
@@ -137,7 +137,6 @@ function Board() {
         overrideItemLayout={(layout, { type }) => {
           layout.span = type === "call" ? 1 : columns;
         }}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <View className="grow p-1">{draw(item)}</View>
         )}

@@ -1,13 +1,13 @@
 import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import type { CallTarget } from "@nurse-call/models";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { IconBadge } from "@/components/basic/Icon.component";
+import { List } from "@/components/basic/List.component";
 import { matchesSearch } from "@/components/basic/picking";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
@@ -76,14 +76,12 @@ export function ContactsScreen() {
         value={search}
         onChangeText={setSearch}
       />
-      <FlashList
+      <List
         key={tab}
         data={rows.filter(({ name, keywords }) =>
           matchesSearch(search, name, keywords)
         )}
         keyExtractor={(row) => row.targetId}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <Contact row={item} />}
         ListHeaderComponent={<ListWarning />}
         ListEmptyComponent={

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import {
   EmptyState,
   type EmptyStateProps,
 } from "@/components/basic/EmptyState.component";
+import { List } from "@/components/basic/List.component";
 import { Loading, QueryState } from "@/components/basic/QueryState.component";
 import type { Pages } from "@/services/talk/useTalk";
 
@@ -23,10 +23,9 @@ export function PagedList<Item extends { id: string }>({
   children,
 }: PagedListProps<Item>) {
   return (
-    <FlashList
+    <List
       data={pages.data}
       keyExtractor={(item) => item.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <View className="pb-2">{children(item)}</View>}
       onEndReached={() => {
         if (pages.hasNextPage && !pages.isFetchingNextPage)

@@ -1,9 +1,9 @@
 import type { Message } from "@nurse-call/models";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
+import { List, type ListHandle } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { api } from "@/services/api/api";
@@ -39,7 +39,7 @@ export function ThreadScreen() {
   const { user } = useMember();
   const { data: thread } = useThread(id);
   const messages = useMessages(id);
-  const list = useRef<FlashListRef<Message>>(null);
+  const list = useRef<ListHandle>(null);
   const [editing, setEditing] = useState<Message | null>(null);
   const inGroup = thread !== undefined && thread.participants.length > 2;
   useReading(
@@ -63,12 +63,11 @@ export function ThreadScreen() {
     >
       <QueryState query={messages}>
         {(newestFirst) => (
-          <FlashList
+          <List
             ref={list}
             tabIndex={0}
             data={[...newestFirst].reverse()}
             keyExtractor={(message) => message.id}
-            keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={FROM_THE_BOTTOM}
             renderItem={({ item }) => (
               <Bubble message={item} inGroup={inGroup} onEdit={setEditing} />

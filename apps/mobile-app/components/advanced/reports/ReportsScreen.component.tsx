@@ -7,7 +7,6 @@ import {
   type ReportRecord,
   type ReportType,
 } from "@nurse-call/models";
-import { FlashList } from "@shopify/flash-list";
 import { useReducer, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,6 +16,7 @@ import { Section } from "@/components/basic/Card.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
@@ -82,10 +82,9 @@ function Report({ query, top }: { query: ReportQuery; top: ReactNode }) {
 
   return (
     <>
-      <FlashList
+      <List
         data={hasRecords ? records.data : []}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <View className="pb-2">
             <RecordRow

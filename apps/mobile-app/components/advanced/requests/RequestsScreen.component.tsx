@@ -1,7 +1,6 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { NurseCall } from "@nurse-call/models";
-import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { View } from "react-native";
 import { DuressRow } from "@/components/advanced/duress/DuressRow.component";
 import { Button } from "@/components/basic/Button.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
+import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { useOwnShifts } from "@/services/directory/useOnShift";
@@ -67,11 +67,9 @@ export function RequestsScreen() {
         />
       }
     >
-      <FlashList
+      <List
         data={calls.data ?? NO_CALLS}
         keyExtractor={(call) => call.id}
-        // Otherwise a new emergency would land above the top edge, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <View className="pb-2">
             <CallRow

@@ -1,10 +1,10 @@
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import type { Occupant } from "@nurse-call/models";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RiskMarks } from "@/components/advanced/requests/CallMarks.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
+import { List } from "@/components/basic/List.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { matchesSearch } from "@/components/basic/picking";
 import { QueryState } from "@/components/basic/QueryState.component";
@@ -50,12 +50,10 @@ function RoomList({ groups, occupants, onPress }: RoomListProps) {
         value={search}
         onChangeText={setSearch}
       />
-      <FlashList
+      <List
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ("rooms" in item ? "heading" : "room")}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text colour="muted">{t("common.noMatches")}</Text>}
         renderItem={({ item }) => {
           if ("rooms" in item)
