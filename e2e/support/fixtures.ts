@@ -12,6 +12,7 @@ import {
   openWard,
   type Ward,
 } from "../../apps/api/test/support/ward";
+import { waitForSettledControls } from "./taps";
 
 export { expect };
 
@@ -117,6 +118,7 @@ export const test = base.extend<Fixtures, { webRoot: string }>({
           ...options,
         });
         contexts.push(context);
+        await waitForSettledControls(context);
         context.on("weberror", (failure) =>
           pageErrors.push(failure.error().stack ?? failure.error().message)
         );

@@ -87,6 +87,13 @@ const onlyTheKitsList = {
   message: "Use the kit's List, which survives being covered in a browser.",
 };
 
+const onlyTheKitsPressable = {
+  regex: "^(react-native(-web|-gesture-handler)?|expo-router)$",
+  importNamePattern: "^(Pressable|Touchable.*|.*Button|Switch|Link)$",
+  message:
+    "Use components/ui/Pressable.component: it turns away a tap that was meant for something else.",
+};
+
 function layerConfig([layer, { uses, types = [] }]) {
   const closed = Object.keys(API_LAYERS)
     .filter((other) => other !== layer && !uses.includes(other))
@@ -121,6 +128,14 @@ export const importDirection = [
     { regex: "^@nurse-call/", message: "This package is a leaf." },
   ]),
   restrict("{packages/api-client,apps/web-app}/**", [onlyTypesOfApi]),
-  restrict("apps/mobile-app/**", [...appImports, onlyTheKitsList]),
-  restrict("apps/mobile-app/components/basic/List.component.tsx", appImports),
+  restrict("apps/mobile-app/**", [
+    ...appImports,
+    onlyTheKitsList,
+    onlyTheKitsPressable,
+  ]),
+  restrict("apps/mobile-app/components/basic/List.component.tsx", [
+    ...appImports,
+    onlyTheKitsPressable,
+  ]),
+  restrict("apps/mobile-app/components/ui/Pressable.component.tsx", appImports),
 ];

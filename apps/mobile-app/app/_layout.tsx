@@ -6,6 +6,7 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Loading } from "@/components/basic/QueryState.component";
+import { ScreenChanges } from "@/components/ui/Layer.component";
 import { fonts } from "@/lib/theme/fonts";
 import { usePalette } from "@/lib/theme/usePalette";
 import { queryClient } from "@/services/api/query-client";
@@ -23,6 +24,7 @@ export default function RootLayout() {
     <GestureHandlerRootView style={ground}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="auto" />
+        <ScreenChanges />
         {ready ? (
           <Stack
             screenOptions={{

@@ -1,6 +1,7 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { Colour } from "@nurse-call/config";
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator } from "react-native";
+import { Pressable } from "@/components/ui/Pressable.component";
 import {
   SpringPressable,
   type SpringPressableProps,
@@ -49,6 +50,7 @@ export function Button({
   size = "standard",
   busy = false,
   disabled,
+  subject,
   className = "",
   ...press
 }: ButtonProps) {
@@ -59,6 +61,7 @@ export function Button({
     <SpringPressable
       aria-label={label}
       aria-busy={busy}
+      subject={[label, press["aria-label"], subject].join()}
       disabled={busy || disabled}
       className={`max-w-full ${className}`}
       surfaceClassName={surface({ variant, size, disabled: disabled === true })}

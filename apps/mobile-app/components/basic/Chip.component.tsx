@@ -1,9 +1,8 @@
+import { View, type ViewProps } from "react-native";
 import {
   Pressable,
-  View,
   type PressableProps,
-  type ViewProps,
-} from "react-native";
+} from "@/components/ui/Pressable.component";
 import { Icon, type Glyph } from "./Icon.component";
 import { Text } from "./Text.component";
 
@@ -26,6 +25,7 @@ export function Chip({
     <Pressable
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
+      subject={label}
       className={`min-h-12 min-w-14 max-w-full flex-row items-center justify-center gap-2 rounded-control border px-3 py-1 active:opacity-70 ${selected ? "border-ink bg-ink" : "border-line bg-card"} ${press.disabled ? "opacity-50" : ""} ${className}`}
       {...press}
     >

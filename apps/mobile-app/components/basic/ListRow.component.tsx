@@ -1,6 +1,10 @@
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+} from "@/components/ui/Pressable.component";
 import { Icon, IconBadge, type Glyph } from "./Icon.component";
 import { Text } from "./Text.component";
 
@@ -57,6 +61,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      subject={title}
       className={`${ROW} active:opacity-70 ${press.disabled ? "opacity-50" : ""} ${className}`}
       {...press}
     >

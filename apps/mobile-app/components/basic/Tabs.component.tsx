@@ -1,4 +1,5 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { Icon, type Glyph } from "./Icon.component";
 import { Text } from "./Text.component";
 

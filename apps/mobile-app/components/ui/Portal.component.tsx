@@ -1,5 +1,6 @@
-import { Fragment, useId, useLayoutEffect, type ReactNode } from "react";
+import { useId, useLayoutEffect, type ReactNode } from "react";
 import { create } from "zustand";
+import { Layer } from "./Layer.component";
 
 /** `screen` lies under incoming calls and alerts, and `top` over them. */
 export type PortalLayer = "screen" | "top";
@@ -34,8 +35,10 @@ export function Portal({
 
 export function PortalHost({ layer }: { layer: PortalLayer }) {
   const contents = usePortals((portals) => portals[layer]);
-  return Array.from(contents, ([id, content]) => (
-    <Fragment key={id}>{content}</Fragment>
+  return Array.from(contents, ([id, content], index) => (
+    <Layer key={id} name={layer === "top" ? "topSheet" : "sheet"} index={index}>
+      {content}
+    </Layer>
   ));
 }
 

@@ -1,11 +1,6 @@
 import { useState, type ReactNode } from "react";
-import {
-  Animated,
-  Platform,
-  Pressable,
-  View,
-  type PressableProps,
-} from "react-native";
+import { Animated, Platform, View } from "react-native";
+import { Pressable, type PressableProps } from "./Pressable.component";
 
 export interface SpringPressableProps extends Omit<
   PressableProps,

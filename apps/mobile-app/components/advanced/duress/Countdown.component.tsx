@@ -106,6 +106,7 @@ export function Countdown({
       </ScrollView>
       <View className="px-4 py-2">
         <Button
+          immediate
           variant="danger"
           icon={PaperPlaneTiltIcon}
           label={t("duress.sendNow")}

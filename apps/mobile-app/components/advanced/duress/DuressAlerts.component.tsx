@@ -20,7 +20,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
 import { useHasPortal } from "@/components/ui/Portal.component";
-import { TapGuard } from "@/components/ui/TapGuard.component";
 import { catchBack } from "@/lib/back/catch-back";
 import { wordingFor } from "@/lib/i18n/wording";
 import {
@@ -164,7 +163,6 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
             />
           </View>
         )}
-        <TapGuard subject={alerts.map(({ duress }) => duress.id).join()} />
         <View className="min-w-[212px] self-center pb-[15px] pt-2">
           <DuressButton overAlert />
         </View>

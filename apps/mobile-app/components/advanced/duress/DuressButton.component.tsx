@@ -1,10 +1,11 @@
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning";
 import { DURESS_COUNTDOWN_SEC } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { callForHelp } from "@/services/duress/own-duress";
 import { Ring } from "./Ring.component";
 import { useDuressHold } from "./useDuressHold";
@@ -18,6 +19,7 @@ export function DuressButton({ overAlert = false }: { overAlert?: boolean }) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
         <Pressable
+          immediate
           role="button"
           aria-label={label}
           accessibilityHint={t("duress.button.spokenHint", {

@@ -2,11 +2,12 @@ import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning
 import type { DuressEvent } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Badge } from "@/components/basic/Badge.component";
 import { Elapsed } from "@/components/basic/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import { whoIsComing } from "@/services/duress/duress-wording";
 import { useMember } from "@/services/session/session.store";
@@ -21,6 +22,7 @@ export function DuressRow({ event }: { event: DuressEvent }) {
     <Pressable
       role="button"
       testID="duress-row"
+      subject={event.id}
       onPress={() => router.push(`/duress/${event.id}`)}
       className="grow gap-1 rounded-card bg-duress p-3 active:opacity-80"
     >

@@ -2,13 +2,14 @@ import type { NurseCall } from "@nurse-call/models";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { Elapsed } from "@/components/basic/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { reasonIcons } from "@/lib/theme/call-looks";
 import type { QueuedStep } from "@/services/requests/call-actions.rules";
 import {
@@ -53,6 +54,7 @@ export const CallRow = memo(function CallRow({
       <View className="flex-1">
         <Pressable
           role="button"
+          subject={call.id}
           onPress={() => router.push(`/requests/${call.id}`)}
           className="grow gap-2 p-3 active:opacity-70"
         >
@@ -97,6 +99,7 @@ export const CallRow = memo(function CallRow({
               aria-label={t("requests.board.reassignPlace", {
                 place: placeOf(call),
               })}
+              subject={call.id}
               onPress={() => onReassign(call.id)}
             />
           </View>

@@ -3,14 +3,14 @@ import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
 import type { Alert, NurseCall } from "@nurse-call/models";
 import { router, usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Button, IconButton } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { useHasPortal } from "@/components/ui/Portal.component";
-import { TapGuard } from "@/components/ui/TapGuard.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { priorityLooks, reasonIcons } from "@/lib/theme/call-looks";
 import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
 import { queueAccept } from "@/services/queue/queue";
@@ -218,7 +218,6 @@ export function RequestAlerts() {
             )}
           </ScrollView>
         </View>
-        <TapGuard subject={first.call.id} />
       </View>
     </View>
   );

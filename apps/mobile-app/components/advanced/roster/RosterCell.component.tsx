@@ -1,9 +1,10 @@
 import type { Assignment, RosterEntry } from "@nurse-call/models";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import {

@@ -125,6 +125,7 @@ function Roster() {
         </View>
         <View className="w-full flex-row items-center md:w-auto md:grow">
           <IconButton
+            repeatable
             icon={CaretLeftIcon}
             label={t(`roster.previous.${unit}`)}
             onPress={() => setDate(addSiteDays(date, -days))}
@@ -137,6 +138,7 @@ function Roster() {
             {spanLabel(span.from, days)}
           </Text>
           <IconButton
+            repeatable
             icon={CaretRightIcon}
             label={t(`roster.next.${unit}`)}
             onPress={() => setDate(addSiteDays(date, days))}

@@ -2,10 +2,11 @@ import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { HouseLineIcon } from "phosphor-react-native/src/icons/HouseLine";
 import { router, usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { CountBadge } from "@/components/basic/Badge.component";
 import { Icon, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
+import { Pressable } from "@/components/ui/Pressable.component";
 import { bottomBarControls } from "@/features/overlays";
 import { useOpenCount } from "@/services/requests/useOpenCount";
 import { Slots } from "./Slots.component";
@@ -31,6 +32,7 @@ function BarLink({ href, label, icon, count = 0 }: BarLinkProps) {
     <Pressable
       role="link"
       aria-label={count > 0 ? t("shell.withBadge", { label, count }) : label}
+      subject={href}
       onPress={go}
       className={`min-h-[64px] min-w-[72px] items-center justify-center rounded-card px-1 active:opacity-70 ${current ? "bg-tint" : "bg-card"}`}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ToastHost } from "@/components/basic/Toast.component";
+import { Layer } from "@/components/ui/Layer.component";
 import { PortalHost, useHasPortal } from "@/components/ui/Portal.component";
 import {
   contentOverlays,
@@ -41,16 +42,18 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
           <View role="main" className="flex-1 overflow-hidden">
             <Coverable covered={covered}>{children}</Coverable>
             <PortalHost layer="screen" />
-            <Slots components={contentOverlays} />
+            <Slots components={contentOverlays} layer="alert" />
             <PortalHost layer="top" />
             <ToastHost />
           </View>
           <View className={covered ? "bg-black/60" : "bg-transparent"}>
-            <BottomBar />
+            <Layer name="bar">
+              <BottomBar />
+            </Layer>
           </View>
         </Frame>
       </Coverable>
-      <Slots components={fullScreenOverlays} />
+      <Slots components={fullScreenOverlays} layer="alarm" />
     </View>
   );
 }
