@@ -84,6 +84,7 @@ function replay(timeline) {
     )
       call.assigneeId = null;
     if (action === "escalated") call.escalationLevel += 1;
+    if (action === "carried_on") call.escalationLevel = details.level;
     if (action === "pressed_again") call.pressCount += 1;
     call.priority = details.priority ?? call.priority;
     call.outcomeCode = details.outcomeCode ?? call.outcomeCode;

@@ -1,34 +1,50 @@
 import fc from "fast-check";
+import * as bedsideRules from "../../src/rules/nurse-call/bedside.rules";
 import { Staffing } from "../../src/rules/staffing";
 import { Tx } from "../../src/services/engine/transaction";
 import { openWard } from "../support/ward";
 import { Invariants } from "./invariants";
-import { play, STAFF, wardDay } from "./ward-day";
+import { Presses } from "./presses";
+import { busyRoom, play, STAFF, wardDay } from "./ward-day";
+
+// A copy, whose functions can be spied on.
+jest.mock("../../src/rules/nurse-call/bedside.rules", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../src/rules/nurse-call/bedside.rules"),
+}));
 
 // To search further: PROPERTY_SEED=7 PROPERTY_RUNS=500
 const seed = Number(process.env.PROPERTY_SEED ?? 20270106);
 const numRuns = Number(process.env.PROPERTY_RUNS ?? 10);
 
-const nothingIsUnmanaged = fc.asyncProperty(wardDay, async (moves) => {
-  const ward = await openWard(STAFF, { strict: false });
-  const invariants = new Invariants(ward);
-  try {
-    for (const move of moves) {
-      const shiftsBefore = await ward.admin.list("/shift-assignments");
-      await play(ward, move);
-      await invariants.check(shiftsBefore, move.seconds ?? 0);
+function nothingIsUnmanaged(days) {
+  return fc.asyncProperty(days, async (moves) => {
+    const ward = await openWard(STAFF, { strict: false });
+    const invariants = new Invariants(ward);
+    const presses = new Presses(ward);
+    const unsent = [];
+    try {
+      for (const move of moves) {
+        const shiftsBefore = await ward.admin.list("/shift-assignments");
+        await play(ward, move, presses, unsent);
+        await invariants.check(shiftsBefore, move.seconds ?? 0);
+        await presses.check();
+      }
+    } finally {
+      await ward.close();
     }
-  } finally {
-    await ward.close();
-  }
-});
+  });
+}
 
 afterEach(() => jest.restoreAllMocks());
 
-test(
-  "on a random day no call goes unmanaged and nobody else is disturbed",
-  async () => {
-    await fc.assert(nothingIsUnmanaged, {
+test.each([
+  ["on a random day", wardDay, numRuns],
+  ["in a busy room", busyRoom, Math.ceil(numRuns / 2)],
+])(
+  "%s no call goes unmanaged, every press is answered and nobody else is disturbed",
+  async (_, days, numRuns) => {
+    await fc.assert(nothingIsUnmanaged(days), {
       seed,
       numRuns,
       endOnFailure: true,
@@ -39,8 +55,8 @@ test(
 );
 
 describe("the property fails when a rule is broken on purpose", () => {
-  async function failure() {
-    const { errorInstance } = await fc.check(nothingIsUnmanaged, {
+  async function failure(days = wardDay) {
+    const { errorInstance } = await fc.check(nothingIsUnmanaged(days), {
       seed,
       numRuns,
       endOnFailure: true,
@@ -55,6 +71,18 @@ describe("the property fails when a rule is broken on purpose", () => {
         return this.everyone(breaks);
       });
     expect(await failure()).toMatch("Alerted outside the rules");
+  });
+
+  test("a press joins whatever call its bell has open", async () => {
+    jest
+      .spyOn(bedsideRules, "callToJoin")
+      .mockImplementation((_, unfinished) => unfinished[0]);
+    expect(await failure(busyRoom)).toMatch(/^A press is/);
+  });
+
+  test("a late Complete closes the presses made since it was tapped", async () => {
+    jest.spyOn(bedsideRules, "hasUnseenPress").mockReturnValue(false);
+    expect(await failure(busyRoom)).toMatch("someone who had not seen it");
   });
 
   test("escalation deadlines are not stored", async () => {

@@ -24,16 +24,40 @@ const step = (weight, kind, fields = {}) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
 });
 
+const reason = fc.constantFrom("pain", "drink");
+const patient = fc.constantFrom("Doyle", "Byrne", "Walsh");
+
+/** What meets a press half-way: a clear, a change of patient, and taps that arrive late. */
+const crossings = (room) => [
+  step(1, "clear", { room, reason: fc.option(reason) }),
+  step(1, "discharge", { room }),
+  step(1, "rename", { room, patient, samePerson: fc.boolean() }),
+  step(3, "tapOffline", { person, pick, sendsCount: fc.boolean() }),
+  step(2, "reconnect"),
+];
+
+/** One room that keeps ringing, so that its presses and the taps that answer them cross often. */
+export const busyRoom = fc.array(
+  fc.oneof(
+    step(7, "press", {
+      room: fc.constant("3"),
+      priority: fc.constantFrom("routine", "routine", "emergency"),
+      reason,
+    }),
+    step(3, "accept", { person, pick }),
+    step(1, "hold", { pick, action: fc.constantFrom("complete", "escalate") }),
+    step(1, "wait", { seconds: fc.constantFrom(1, 30, 120) }),
+    ...crossings(fc.constant("3"))
+  ),
+  { minLength: 25, maxLength: 30 }
+);
+
 /** A day on the ward. Many steps are refused, as they would be in life. */
 export const wardDay = fc.array(
   fc.oneof(
-    step(5, "press", {
-      room,
-      priority,
-      reason: fc.constantFrom("pain", "drink"),
-    }),
+    step(5, "press", { room, priority, reason }),
     step(2, "raise", { person, room, priority }),
-    step(1, "clear", { room }),
+    ...crossings(room),
     step(4, "accept", { person, pick }),
     step(3, "forward", { person, pick, to: person }),
     step(4, "answer", {
@@ -70,7 +94,8 @@ export const wardDay = fc.array(
   { minLength: 25, maxLength: 40 }
 );
 
-export async function play(ward, move) {
+/** `unsent` holds the taps that are waiting on phones in a dead spot. */
+export async function play(ward, move, presses, unsent) {
   const { admin } = ward;
   const who = ward.people[move.person];
   const calls = await admin.list("/requests?scope=site");
@@ -84,11 +109,21 @@ export async function play(ward, move) {
   const attempt = async (client, method, path, body?) => {
     const { status } = await client.send(method, path, body);
     if (status >= 500) throw new Error(`${method} ${path} gave ${status}`);
+    return status < 300;
   };
-  const onCall = (client, action, body?) =>
-    call &&
-    client &&
-    attempt(client, "POST", `/requests/${call.id}/${action}`, body);
+  /** Taps now, and gives the function that sends it. */
+  const tap = (client, action, body?) => {
+    const tappedAt = presses.now();
+    return async () => {
+      if (!call || !client) return;
+      const path = `/requests/${call.id}/${action}`;
+      if (!(await attempt(client, "POST", path, body))) return;
+      if (action === "complete") presses.completed(call.id, tappedAt);
+      if (action === "escalate") presses.askedForHelp(call.id);
+    };
+  };
+  const onCall = (client, action, body?) => tap(client, action, body)();
+  const roomPath = `/rooms/${ward.rooms[move.room]?.id}`;
   const onShift = (action, body?) =>
     shift &&
     attempt(admin, "POST", `/shift-assignments/${shift.id}/${action}`, body);
@@ -98,7 +133,36 @@ export async function play(ward, move) {
 
   switch (move.kind) {
     case "press":
-      return ward.bedside(move.room).press(move.priority, move.reason);
+      return presses.pressed(
+        move,
+        (await ward.bedside(move.room).press(move.priority, move.reason)).id
+      );
+    case "discharge":
+      presses.admit(move.room, "");
+      return admin.post(`${roomPath}/discharge`);
+    case "rename":
+      if (move.samePerson) presses.stayIn(move.room).name = move.patient;
+      else presses.admit(move.room, move.patient);
+      return admin.patch(`${roomPath}/occupant`, {
+        patientLabel: move.patient,
+        samePerson: move.samePerson,
+      });
+    case "tapOffline": {
+      const seen = {
+        tappedAt: ward.timeIn({}),
+        pressCount: move.sendsCount ? call?.pressCount : undefined,
+      };
+      const nurse = call?.state === "accepted" ? holder : who;
+      unsent.push(
+        tap(nurse, "accept", seen),
+        tap(nurse, "complete", { ...seen, outcomeCode: "care_given" })
+      );
+      // Nothing else happens in the same millisecond as a tap.
+      return ward.clock.advance({ milliseconds: 1 });
+    }
+    case "reconnect":
+      for (const send of unsent.splice(0)) await send();
+      return;
     case "raise":
       return attempt(who, "POST", "/requests", {
         roomCode: move.room,
@@ -106,10 +170,12 @@ export async function play(ward, move) {
         reasonIcon: "pain",
       });
     case "clear":
+      presses.cleared(move);
       return attempt(
         ward.client((await ward.bedside(move.room).device()).key),
         "POST",
-        "/bedside/clear"
+        "/bedside/clear",
+        { reasonIcon: move.reason }
       );
     case "accept":
       return onCall(who, "accept");
