@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { capture, expectAccessible } from "./support/inspect";
+import { expectAccessible, inspect } from "./support/inspect";
 
 const ORANGE = "rgb(245, 124, 0)";
 
@@ -9,11 +9,6 @@ const button = (scope, name) =>
   scope.getByRole("button", { name, exact: true });
 const openRequests = (page) =>
   page.getByRole("link", { name: /^Requests/ }).click();
-
-async function inspect(page, name) {
-  await expectAccessible(page);
-  await capture(page, name);
-}
 
 test("check 2, targeted nurse call: only the room's holder is alerted, and the call shows an orange bar", async ({
   openWard,

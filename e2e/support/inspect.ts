@@ -28,3 +28,8 @@ export async function capture(page: Page, name: string) {
     await page.screenshot({ path: join(folder, `${name}.${colorScheme}.png`) });
   }
 }
+
+export async function inspect(page: Page, name: string) {
+  await expectAccessible(page);
+  await capture(page, name);
+}

@@ -148,7 +148,7 @@ function Panel({
 
 interface ConfirmSheetProps extends Pick<
   SheetProps,
-  "open" | "title" | "onClose" | "layer"
+  "open" | "title" | "onClose" | "layer" | "children"
 > {
   body: string;
   confirmLabel: string;
@@ -163,6 +163,7 @@ export function ConfirmSheet({
   onConfirm,
   danger,
   busy,
+  children,
   ...sheet
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
@@ -185,6 +186,7 @@ export function ConfirmSheet({
         </>
       }
     >
+      {children}
       <Text>{body}</Text>
     </Sheet>
   );

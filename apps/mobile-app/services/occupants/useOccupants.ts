@@ -1,46 +1,77 @@
-import type { NurseCall, Occupant, OccupantChange } from "@nurse-call/models";
+import type {
+  Occupant,
+  OccupantChange,
+  OccupantDetail,
+  SeenStay,
+} from "@nurse-call/models";
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { isLeadOrAdmin } from "@/lib/access";
 import { api, unwrap } from "@/services/api/api";
-import { queryClient } from "@/services/api/query-client";
+import { refetch } from "@/services/api/query-client";
+import { useDuty } from "@/services/duty/duty.store";
+import { useMember } from "@/services/session/session.store";
 
-const queryKey = ["directory", "occupants"];
+const OCCUPANTS_KEY = ["directory", "occupants"];
 
+export function useMaySeePatients(): boolean {
+  const { user } = useMember();
+  return useDuty((duty) => duty.onShift) || isLeadOrAdmin(user);
+}
+
+/** What was fetched on shift is not shown after it. */
 export function useOccupants() {
+  const maySee = useMaySeePatients();
   return useQuery({
-    queryKey,
+    queryKey: OCCUPANTS_KEY,
+    enabled: maySee,
+    select: (occupants) => (maySee ? occupants : []),
     queryFn: async (): Promise<Occupant[]> =>
       (await unwrap(api.occupants.$get())).items,
   });
 }
 
-function refresh() {
-  return queryClient.invalidateQueries({ queryKey });
+export function useOccupant(roomId: string) {
+  return useQuery({
+    queryKey: [...OCCUPANTS_KEY, roomId],
+    // A form must not open on whoever was there last time.
+    gcTime: 0,
+    meta: { persist: false },
+    queryFn: (): Promise<OccupantDetail> =>
+      unwrap(api.rooms[":id"].occupant.$get({ param: { id: roomId } })),
+  });
+}
+
+export function refetchOccupant(roomId: string): void {
+  refetch([...OCCUPANTS_KEY, roomId]);
+}
+
+function useRoomWrite<Body>(
+  roomId: string,
+  send: (request: {
+    param: { id: string };
+    json: Body;
+  }) => Promise<OccupantDetail>
+) {
+  return useMutation({
+    mutationFn: (json: Body) => send({ param: { id: roomId }, json }),
+    onSettled: () => refetch(OCCUPANTS_KEY),
+  });
 }
 
 export function useSaveOccupant(roomId: string) {
-  return useMutation({
-    mutationFn: (json: OccupantChange) =>
-      unwrap(api.rooms[":id"].occupant.$patch({ param: { id: roomId }, json })),
-    onSuccess: refresh,
-  });
+  return useRoomWrite<OccupantChange>(roomId, (request) =>
+    unwrap(api.rooms[":id"].occupant.$patch(request))
+  );
 }
 
 export function useDischarge(roomId: string) {
-  return useMutation({
-    mutationFn: () =>
-      unwrap(api.rooms[":id"].discharge.$post({ param: { id: roomId } })),
-    onSuccess: refresh,
-  });
+  return useRoomWrite<SeenStay>(roomId, (request) =>
+    unwrap(api.rooms[":id"].discharge.$post(request))
+  );
 }
 
-/** A call keeps the patient's details as they were when it was raised. While it is open, newer ones are shown. */
-export function usePatientOf(
-  call: NurseCall
-): Pick<Occupant, "patientLabel" | "riskFlags"> {
-  const current = useOccupants().data?.find(
-    ({ roomId }) => roomId === call.roomId
+export function useUndoDischarge(roomId: string) {
+  return useRoomWrite<SeenStay>(roomId, (request) =>
+    unwrap(api.rooms[":id"]["undo-discharge"].$post(request))
   );
-  const samePerson =
-    call.patientLabel === "" || call.patientLabel === current?.patientLabel;
-  return current && samePerson && call.state !== "completed" ? current : call;
 }

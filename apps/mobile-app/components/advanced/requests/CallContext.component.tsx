@@ -9,7 +9,7 @@ import { ChipGroup } from "@/components/basic/Chip.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { reasonIcons } from "@/lib/theme/call-looks";
-import { usePatientOf } from "@/services/occupants/useOccupants";
+import { useMaySeePatients } from "@/services/occupants/useOccupants";
 import { reasonsOf } from "@/services/requests/call-wording";
 import { RiskMarks } from "./CallMarks.component";
 import { PriorityBand } from "./PriorityBand.component";
@@ -18,7 +18,8 @@ import { PriorityBand } from "./PriorityBand.component";
 export function CallContext({ call }: { call: NurseCall }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
-  const { patientLabel, riskFlags } = usePatientOf(call);
+  const { patientLabel, riskFlags } = call;
+  const mayEdit = useMaySeePatients() && call.state !== "completed";
   const room =
     call.roomId && call.roomCode
       ? { id: call.roomId, code: call.roomCode }
@@ -37,10 +38,15 @@ export function CallContext({ call }: { call: NurseCall }) {
           <View className="flex-1">
             <Text variant="heading">{reasonsOf(call)}</Text>
             <Text colour={patientLabel ? "ink" : "muted"}>
-              {patientLabel || t("requests.detail.noPatient")}
+              {patientLabel ||
+                t(
+                  call.patientHidden
+                    ? "requests.rooms.offShiftBody"
+                    : "requests.detail.noPatient"
+                )}
             </Text>
           </View>
-          {room && call.state !== "completed" && (
+          {room && mayEdit && (
             <IconButton
               icon={PencilSimpleIcon}
               label={t("requests.detail.editPatient")}

@@ -1,10 +1,13 @@
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import type { Occupant } from "@nurse-call/models";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RiskMarks } from "@/components/advanced/requests/CallMarks.component";
+import { Button } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { List } from "@/components/basic/List.component";
+import { EmptyState } from "@/components/basic/EmptyState.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { matchesSearch } from "@/components/basic/picking";
 import { QueryState } from "@/components/basic/QueryState.component";
@@ -16,7 +19,10 @@ import {
   type RoomGroup,
   type WardRoom,
 } from "@/services/directory/useRoomGroups";
-import { useOccupants } from "@/services/occupants/useOccupants";
+import {
+  useMaySeePatients,
+  useOccupants,
+} from "@/services/occupants/useOccupants";
 import { OccupantSheet } from "./OccupantSheet.component";
 
 interface RoomListProps {
@@ -102,6 +108,24 @@ export function RoomsScreen() {
   const roomGroups = useRoomGroups(true);
   const occupantsQuery = useOccupants();
   const [editing, setEditing] = useState<WardRoom | null>(null);
+
+  if (!useMaySeePatients()) {
+    return (
+      <Screen title={t("requests.rooms.title")}>
+        <EmptyState
+          icon={BedIcon}
+          title={t("requests.rooms.offShift")}
+          body={t("requests.rooms.offShiftBody")}
+          action={
+            <Button
+              label={t("requests.empty.startShift")}
+              onPress={() => router.push("/shift-start")}
+            />
+          }
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title={t("requests.rooms.title")} scroll={false}>
