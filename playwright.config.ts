@@ -23,6 +23,9 @@ export default defineConfig({
         "--allow-loopback-in-peer-connection",
         "--disable-quic",
         "--disable-gpu",
+        // A name for this machine that browsers treat as a plain-http LAN address.
+        "--host-resolver-rules=MAP ward.test 127.0.0.1",
+        "--no-proxy-server",
       ],
     },
   },

@@ -86,6 +86,8 @@ export const bedsideClearSchema = z.object({
   wardId: receivedTextSchema,
   /** Leaves the room's other calls. */
   reasonIcon: receivedReasonSchema.nullish(),
+  /** As a screen showed them. Leaves any other call, and any pressed since. */
+  shown: z.array(z.object({ id: idSchema, pressCount: z.int() })).nullish(),
 });
 export type BedsideClear = z.output<typeof bedsideClearSchema>;
 
@@ -96,6 +98,7 @@ export const bedsideCallViewSchema = z.object({
   state: callStateSchema,
   priority: prioritySchema,
   reasonIcons: z.array(reasonIconSchema),
+  pressCount: z.number(),
   deliveredCount: z.number(),
   /** Who is on the way, once it is accepted. */
   attendingName: z.string().nullable(),

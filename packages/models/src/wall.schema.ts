@@ -6,7 +6,9 @@ import { isWaiting, nurseCallSchema } from "./nurse-call.schema";
 /** Visitors walk past a wall board, so it gets no patient's name, risk flag or note. */
 const wallCallSchema = nurseCallSchema.pick({
   id: true,
+  roomId: true,
   roomCode: true,
+  wardId: true,
   wardName: true,
   locationText: true,
   priority: true,

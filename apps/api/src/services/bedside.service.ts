@@ -140,7 +140,13 @@ export function clearCallPoint(
       );
       // One with no call of its own is the room's reset button.
       const own = named.filter((call) => call.callPointId === point.deviceId);
-      const calls = own.length > 0 ? own : named;
+      const wasShown = (call: CallRecord) =>
+        sent.shown?.some(
+          ({ id, pressCount }) =>
+            id === call.id && pressCount === call.pressCount
+        );
+      const reset = own.length > 0 ? own : named;
+      const calls = sent.shown ? named.filter(wasShown) : reset;
       if (!calls[0])
         throw new Refusal(404, "no_call", "There is no call to clear.");
       for (const call of calls) await applyToCall(tx, call, { type: "clear" });

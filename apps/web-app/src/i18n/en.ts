@@ -20,7 +20,7 @@ export const en = {
     },
     unreachable: {
       title: "Not connected",
-      body: "Check the Wi-Fi, then try again.",
+      body: "This screen is out of order, and keeps trying. Check the Wi-Fi.",
     },
     noRoom: {
       title: "This link has no room",
@@ -36,7 +36,15 @@ export const en = {
     title: "Nurse call",
     connected: "Connected",
     callNurse: "Call a nurse",
-    asked: "You asked for this",
+    progress: {
+      unsent: "not sent",
+      sending: "sending",
+      sent: "sent",
+      undelivered: "not received yet",
+      delivered: "waiting for a nurse",
+      attending: "{{name}} is on the way",
+      cancelled: "cancelled",
+    },
     clear: "I no longer need help",
     clearFailed: "That did not go through. Your call is still on.",
     status: {
@@ -50,7 +58,7 @@ export const en = {
       },
       offline: {
         title: "Not connected",
-        body: "This screen cannot reach the nurses. Use the call bell, or call out for help.",
+        body: "This screen is out of order. Use the call bell, or call out for help.",
       },
       offlineAfterCall: {
         title: "Not connected",
@@ -69,6 +77,11 @@ export const en = {
         title: "Your call was sent",
         body: "Nobody has received it yet. If it cannot wait, use the call bell or call out.",
       },
+      partlyUndelivered: {
+        title: "Your calls were sent",
+        body: "If it cannot wait, use the call bell or call out.",
+      },
+      several: { title: "Your calls were sent", body: "" },
       delivered: {
         title: "Your call was sent",
         body: "It has reached a nurse's phone.",
@@ -104,6 +117,9 @@ export const en = {
     undelivered: "Nobody has received this",
     level: "Level {{level}}",
     more: "{{count}} more",
+    someWaiting: "{{count}} waiting",
+    allTaken: "{{count}} taken",
+    newRelease: "Tap to update this board",
     duress: "Duress",
     placeOnPhone: "Check your phone",
     duressActive: "Nobody is responding yet",
@@ -117,7 +133,7 @@ export const en = {
       "The connection was lost at {{time}}. Use your phone and check the rooms.",
     lastKnown: "Unfinished at that time: {{places}}",
     neverLive:
-      "The server cannot be reached. Use your phone and check the rooms.",
+      "This board is out of order: the server cannot be reached. Use your phone and check the rooms.",
     soundOff: "Sound is off. Tap to turn it on.",
     hush: "Quiet for {{minutes}} min",
     hushed: "Quiet for now",

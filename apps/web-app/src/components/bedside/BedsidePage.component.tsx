@@ -2,9 +2,9 @@ import { WifiHighIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
 import { useWakeLock } from "../../lib/useWakeLock";
 import { useBedside } from "../../services/bedside/useBedside";
-import { Button } from "../basic/Button.component";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
 import { CallButtons } from "./CallButtons.component";
+import { CancelButton } from "./CancelButton.component";
 import { StatusPanel } from "./StatusPanel.component";
 
 export function BedsidePage({ deviceKey }: { deviceKey: string }) {
@@ -12,7 +12,8 @@ export function BedsidePage({ deviceKey }: { deviceKey: string }) {
   const {
     connection,
     roomCode,
-    call,
+    calls,
+    needs,
     status,
     press,
     clear,
@@ -38,19 +39,12 @@ export function BedsidePage({ deviceKey }: { deviceKey: string }) {
           </p>
         )}
       </header>
-      <StatusPanel status={status} attendingName={call?.attendingName ?? ""}>
+      <StatusPanel status={status} needs={needs}>
         {canClear && (
-          <Button onClick={clear}>
-            {t("bedside.clear")}
-            {clearFailed && (
-              <span role="alert" className="block text-base text-danger-text">
-                {t("bedside.clearFailed")}
-              </span>
-            )}
-          </Button>
+          <CancelButton calls={calls} failed={clearFailed} onCancel={clear} />
         )}
       </StatusPanel>
-      <CallButtons asked={call?.reasonIcons ?? []} onPress={press} />
+      <CallButtons needs={needs} onPress={press} />
     </main>
   );
 }

@@ -1,7 +1,9 @@
 import { PRIORITY_OF_REASON, type ReasonIcon } from "@nurse-call/models";
-import { BellRingingIcon, CheckCircleIcon } from "@phosphor-icons/react";
+import { BellRingingIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
 import { REASON_GLYPHS } from "../../lib/looks";
+import type { Need } from "../../services/bedside/needs";
+import { PROGRESS_GLYPHS } from "./need-looks";
 
 const NAMED_NEEDS = [
   "fall",
@@ -15,24 +17,39 @@ const NAMED_NEEDS = [
 ] as const;
 
 interface Props {
-  asked: readonly ReasonIcon[];
+  needs: Need[];
   onPress: (reason: ReasonIcon) => void;
 }
 
-function AskedMark() {
+function groundOf(need: Need | undefined): string {
+  if (!need) return "border-line bg-card";
+  return need.progress === "unsent"
+    ? "border-danger-text bg-danger-tint"
+    : "border-ink bg-tint";
+}
+
+function ProgressMark({ need }: { need: Need | undefined }) {
   const { t } = useTranslation();
+  if (!need) return null;
+  const Glyph = PROGRESS_GLYPHS[need.progress];
   return (
-    <CheckCircleIcon
+    <Glyph
       role="img"
-      aria-label={t("bedside.asked")}
+      aria-label={t(`bedside.progress.${need.progress}`, {
+        name: need.name ?? "",
+      })}
       weight="fill"
       className="absolute top-1.5 right-1.5 size-7 roomy:top-3 roomy:right-3 roomy:size-10"
     />
   );
 }
 
-export function CallButtons({ asked, onPress }: Props) {
+export function CallButtons({ needs, onPress }: Props) {
   const { t } = useTranslation();
+  const askedFor = (reason: ReasonIcon) =>
+    needs.find(
+      (need) => need.reason === reason && need.progress !== "cancelled"
+    );
   return (
     <div className="grid flex-1 auto-rows-fr grid-cols-2 gap-2.5 roomy:gap-4 landscape:grid-cols-4 low:col-start-2 low:row-span-2 low:row-start-1">
       <button
@@ -46,18 +63,18 @@ export function CallButtons({ asked, onPress }: Props) {
           className="size-12 shrink-0 roomy:size-24"
         />
         {t("bedside.callNurse")}
-        {asked.includes("other") && <AskedMark />}
+        <ProgressMark need={askedFor("other")} />
       </button>
       {NAMED_NEEDS.map((reason) => {
         const Glyph = REASON_GLYPHS[reason];
-        const isAsked = asked.includes(reason);
+        const need = askedFor(reason);
         return (
           <button
             key={reason}
             type="button"
             data-alarm={PRIORITY_OF_REASON[reason]}
             onClick={() => onPress(reason)}
-            className={`relative flex flex-col items-center justify-center gap-0.5 rounded-sheet border-2 p-1 text-xl font-bold roomy:gap-1 roomy:text-3xl low:text-lg ${isAsked ? "border-ink bg-tint" : "border-line bg-card"}`}
+            className={`relative flex flex-col items-center justify-center gap-0.5 rounded-sheet border-2 p-1 text-xl font-bold roomy:gap-1 roomy:text-3xl low:text-lg ${groundOf(need)}`}
           >
             <span className="rounded-full bg-alarm p-2 text-on-alarm roomy:p-3.5">
               <Glyph
@@ -67,7 +84,7 @@ export function CallButtons({ asked, onPress }: Props) {
               />
             </span>
             {t(`reason.${reason}`)}
-            {isAsked && <AskedMark />}
+            <ProgressMark need={need} />
           </button>
         );
       })}

@@ -1,4 +1,4 @@
-import { PRIORITIES, type WallCall } from "@nurse-call/models";
+import { groupByRoom, PRIORITIES, type WallCall } from "@nurse-call/models";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
 import { CallTile } from "./CallTile.component";
@@ -68,23 +68,26 @@ export function CallGrid({ calls, now, showWard }: Props) {
     );
   }
 
+  const rooms = groupByRoom(calls);
   const { tiles, grid } =
-    LAYOUTS.find((layout) => calls.length <= layout.tiles) ?? DENSEST;
-  const shown = calls.length > tiles ? tiles - 1 : tiles;
+    LAYOUTS.find((layout) => rooms.length <= layout.tiles) ?? DENSEST;
+  const shown = rooms.length > tiles ? tiles - 1 : tiles;
   return (
     <ul
       aria-label={t("wall.calls")}
       className={`grid min-h-0 flex-1 gap-[0.4em] ${grid}`}
     >
-      {calls.slice(0, shown).map((call) => (
+      {rooms.slice(0, shown).map((room) => (
         <CallTile
-          key={call.id}
-          call={call}
-          age={formatAge(call.createdAt, now)}
+          key={room[0].id}
+          calls={room}
+          age={formatAge(room[0].createdAt, now)}
           showWard={showWard}
         />
       ))}
-      {calls.length > shown && <OverflowTile calls={calls.slice(shown)} />}
+      {rooms.length > shown && (
+        <OverflowTile calls={rooms.slice(shown).flat()} />
+      )}
     </ul>
   );
 }

@@ -1,10 +1,21 @@
-import { isWaiting, needsSomeone, type WallCall } from "@nurse-call/models";
+import {
+  isWaiting,
+  needsSomeone,
+  type RoomCalls,
+  type WallCall,
+} from "@nurse-call/models";
 import { t } from "i18next";
-import { memo } from "react";
 import { PRIORITY_GLYPHS, REASON_GLYPHS } from "../../lib/looks";
 
 const SHORT_PLACE_LENGTH = 4;
 const ROOM_CODE_LENGTH = 8;
+const MOST_LINES = 2;
+/** By how many lines of other calls the tile must fit. */
+const TEXT_SIZES = [
+  "text-[length:min(14cqh,6.4cqw)]/tight",
+  "text-[length:min(11.7cqh,6.4cqw)]/tight",
+  "text-[length:min(10cqh,6.4cqw)]/tight",
+];
 
 function placeSize(place: string): string {
   if (place.length <= SHORT_PLACE_LENGTH) return "text-[3.3em]/none";
@@ -21,14 +32,56 @@ function progressOf(call: WallCall): string {
   return name ? t("wall.forwarded", { name }) : t("wall.waiting");
 }
 
+/** The room's other calls, each in its own colour. */
+function OtherCalls({ calls }: { calls: WallCall[] }) {
+  const shown = calls.length > MOST_LINES ? MOST_LINES - 1 : MOST_LINES;
+  const rest = calls.slice(shown);
+  const reasonOf = (call: WallCall) => t(`reason.${call.reasonIcon}`);
+  const line = (group: RoomCalls<WallCall>, news: string) => {
+    const [call] = group;
+    const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
+    return (
+      <p
+        key={call.id}
+        data-alarm={call.priority}
+        className="flex items-center gap-[0.3em] rounded-control bg-page px-[0.3em] py-[0.1em] text-ink"
+      >
+        <PriorityGlyph
+          role="img"
+          aria-label={t(`priority.${call.priority}`)}
+          weight="fill"
+          className="box-content shrink-0 rounded-full bg-alarm p-[0.12em] text-on-alarm"
+        />
+        <span className="truncate">{group.map(reasonOf).join(", ")}</span>
+        <span className="ml-auto max-w-[65%] shrink-0 truncate">{news}</span>
+      </p>
+    );
+  };
+  const [next, ...later] = rest;
+  const waiting = rest.filter(needsSomeone).length;
+  return (
+    <div className="shrink-0 space-y-[0.15em] text-[0.9em]">
+      {calls.slice(0, shown).map((call) => line([call], progressOf(call)))}
+      {next &&
+        line(
+          [next, ...later],
+          waiting > 0
+            ? t("wall.someWaiting", { count: waiting })
+            : t("wall.allTaken", { count: rest.length })
+        )}
+    </div>
+  );
+}
+
 interface Props {
-  call: WallCall;
+  /** The one that most needs someone comes first, and gives the tile its colour. */
+  calls: RoomCalls<WallCall>;
   age: string;
   showWard: boolean;
 }
 
 /** Filled with its colour while it needs someone, and only edged with it once it is taken. */
-export const CallTile = memo(function CallTile({ call, age, showWard }: Props) {
+export function CallTile({ calls: [call, ...others], age, showWard }: Props) {
   const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
   const place = call.roomCode ?? call.locationText ?? t("wall.unknownPlace");
   const ReasonGlyph = REASON_GLYPHS[call.reasonIcon];
@@ -37,7 +90,7 @@ export const CallTile = memo(function CallTile({ call, age, showWard }: Props) {
   return (
     <li data-alarm={call.priority} className="[container-type:size]">
       <div
-        className={`flex h-full flex-col justify-between overflow-hidden rounded-sheet p-[0.55em] text-[length:min(14cqh,6.4cqw)]/tight font-bold ${needsSomeone(call) ? "bg-alarm text-on-alarm" : "border-l-[0.5em] border-alarm bg-card"}`}
+        className={`flex h-full flex-col justify-between overflow-hidden rounded-sheet p-[0.55em] font-bold ${TEXT_SIZES[Math.min(others.length, MOST_LINES)]} ${needsSomeone(call) ? "bg-alarm text-on-alarm" : "border-l-[0.5em] border-alarm bg-card"}`}
       >
         <p className="flex items-center gap-[0.3em] whitespace-nowrap">
           <PriorityGlyph aria-hidden weight="fill" className="shrink-0" />
@@ -64,7 +117,8 @@ export const CallTile = memo(function CallTile({ call, age, showWard }: Props) {
         >
           {progressOf(call)}
         </p>
+        {others.length > 0 && <OtherCalls calls={others} />}
       </div>
     </li>
   );
-});
+}

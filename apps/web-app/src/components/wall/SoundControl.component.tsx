@@ -5,7 +5,7 @@ import {
   type useWallSound,
 } from "../../services/wall/useWallSound";
 
-const PILL =
+export const PILL =
   "flex min-h-12 items-center gap-[0.4em] rounded-full px-[0.8em] py-[0.3em] text-[0.75em] font-bold";
 
 export function SoundControl({

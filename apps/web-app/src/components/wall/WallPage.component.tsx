@@ -1,12 +1,13 @@
 import { needsSomeone } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { useWakeLock } from "../../lib/useWakeLock";
+import { useNewRelease } from "../../services/device/useNewRelease";
 import { useWall } from "../../services/wall/useWall";
 import { useWallSound } from "../../services/wall/useWallSound";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
 import { CallGrid } from "./CallGrid.component";
 import { DuressBands } from "./DuressBands.component";
-import { SoundControl } from "./SoundControl.component";
+import { PILL, SoundControl } from "./SoundControl.component";
 import { StaleCover } from "./StaleCover.component";
 import { UncoveredRooms } from "./UncoveredRooms.component";
 import { formatClock } from "./wall-times";
@@ -16,6 +17,11 @@ export function WallPage({ deviceKey }: { deviceKey: string }) {
   const { wall, serverNow, connection, longLost } = useWall(deviceKey);
   const sound = useWallSound(wall?.calls ?? [], longLost);
   useWakeLock();
+  const outdated = useNewRelease({
+    live: connection === "live",
+    // A reload may take away the sound that a touch allowed.
+    idle: !sound.mayRestOnTouch && !wall?.calls.length && !wall?.duress.length,
+  });
 
   if (connection === "revoked" || connection === "connecting")
     return <FullPageNotice notice={connection} />;
@@ -34,6 +40,15 @@ export function WallPage({ deviceKey }: { deviceKey: string }) {
             live.calls.length > 0 &&
             t("wall.summary", { waiting, taken: live.calls.length - waiting })}
         </p>
+        {outdated && (
+          <button
+            type="button"
+            onClick={() => location.reload()}
+            className={`${PILL} border-2 border-line bg-card`}
+          >
+            {t("wall.newRelease")}
+          </button>
+        )}
         <SoundControl sound={sound} />
         {live && (
           <p className="flex items-center gap-[0.4em] font-bold">

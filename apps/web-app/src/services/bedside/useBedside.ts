@@ -6,20 +6,23 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
+import { DOUBLE_TAP_MS } from "../../lib/useSettled";
 import { apiWith } from "../device/pairing";
 import { liveViewKey, useLiveView } from "../device/useLiveView";
+import { useNewRelease } from "../device/useNewRelease";
 import { bedsideStatus, type PressProgress } from "./bedside-status";
+import { needsOf, worstOfEach, type Need } from "./needs";
 import {
   forgetPress,
   keepPress,
   unsentPresses,
   type Press,
 } from "./unsent-presses";
+import { useClear } from "./useClear";
 
 const HEARTBEAT_MS = 30_000;
 const RESEND_MS = 2_000;
-const SHOW_CLEARED_MS = 15_000;
 
 export function useBedside(deviceKey: string) {
   const queryClient = useQueryClient();
@@ -68,18 +71,9 @@ export function useBedside(deviceKey: string) {
     }),
   });
 
-  // Never retried: arriving late, it could end a newer call.
-  const clearing = useMutation({
-    mutationFn: () => unwrap(bedside.clear.$post({ json: {} })),
-    onSettled: refresh,
-  });
-
-  const { reset: forgetClear, status: clearStatus } = clearing;
-  useEffect(() => {
-    if (clearStatus === "idle" || clearStatus === "pending") return;
-    const showing = setTimeout(forgetClear, SHOW_CLEARED_MS);
-    return () => clearTimeout(showing);
-  }, [clearStatus, forgetClear]);
+  const calls = view?.calls ?? [];
+  const live = connection === "live";
+  const clearing = useClear(deviceKey, calls, refresh);
 
   function progress(): PressProgress {
     if (inFlight.some(({ failing }) => failing)) return "unsent";
@@ -87,8 +81,14 @@ export function useBedside(deviceKey: string) {
     return pressing.isError ? "refused" : "none";
   }
 
+  const lastPress = useRef<{ reasonIcon: ReasonIcon; at: number }>(null);
+
   function press(reasonIcon: ReasonIcon): void {
-    forgetClear();
+    const last = lastPress.current;
+    const at = performance.now();
+    if (last?.reasonIcon === reasonIcon && at - last.at < DOUBLE_TAP_MS) return;
+    lastPress.current = { reasonIcon, at };
+    clearing.forget();
     if (inFlight.some((unanswered) => unanswered.reasonIcon === reasonIcon))
       return;
     const pressed = {
@@ -101,25 +101,38 @@ export function useBedside(deviceKey: string) {
     keepPress(pressed);
   }
 
-  const call = view?.call ?? null;
+  const needs = worstOfEach([
+    ...inFlight.map(({ reasonIcon, failing }): Need => ({
+      reason: reasonIcon,
+      progress: failing || connection === "lost" ? "unsent" : "sending",
+    })),
+    ...(pressing.isError
+      ? [{ reason: pressing.variables.reasonIcon, progress: "unsent" } as const]
+      : []),
+    ...needsOf(calls, live),
+    ...clearing.cancelled,
+  ]);
+  useNewRelease({ live, idle: needs.length === 0 });
+
   return {
     connection,
     roomCode: view?.roomCode,
-    call,
+    calls,
+    needs,
     status: bedsideStatus({
       connection,
-      call,
+      needs,
       press: progress(),
-      afterClear: clearing.data,
+      clearNoted: clearing.noted,
     }),
     press,
-    clear: () => clearing.mutate(),
+    clear: clearing.clear,
     canClear:
-      call !== null &&
-      connection === "live" &&
+      calls.length > 0 &&
+      live &&
       inFlight.length === 0 &&
-      !clearing.isPending &&
-      !clearing.isSuccess,
-    clearFailed: call !== null && clearing.isError,
+      !clearing.pending &&
+      !clearing.noted,
+    clearFailed: clearing.failed,
   };
 }

@@ -20,12 +20,24 @@ export function canSound(): boolean {
   return output().state === "running";
 }
 
+// Kept for the tab, since a browser may honour a touch for one reload and no more.
+const NEEDED_TOUCH = "nurse-call.ward.sound-needed-touch";
+
+/** False when the browser sounds untouched, or nobody has touched the page yet. */
+export const soundRestsOnTouch = () =>
+  sessionStorage.getItem(NEEDED_TOUCH) !== null;
+
+function unlock(): void {
+  if (!canSound()) sessionStorage.setItem(NEEDED_TOUCH, "yes");
+  void output().resume();
+}
+
 /** A browser keeps a page silent until it is touched. */
 export function watchCanSound(onChange: () => void): () => void {
   const watching = new AbortController();
   const { signal } = watching;
   output().addEventListener("statechange", onChange, { signal });
-  document.addEventListener("click", () => void output().resume(), { signal });
+  document.addEventListener("click", unlock, { signal });
   return () => watching.abort();
 }
 

@@ -5,6 +5,7 @@ import {
   canSound,
   loadTone,
   loopTone,
+  soundRestsOnTouch,
   TONE_FILES,
   watchCanSound,
   type Tone,
@@ -60,6 +61,7 @@ export function useWallSound(calls: WallCall[], linkLost: boolean) {
 
   return {
     allowed,
+    mayRestOnTouch: soundRestsOnTouch(),
     sounding: tone !== undefined,
     hushed: tone === undefined && causes.length > 0,
     hush: () => setHushedIds(new Set(causes.map(({ id }) => id))),
