@@ -129,6 +129,7 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
             icon={XIcon}
             colour="onDuress"
             label={t("duress.alert.close")}
+            subject={alerts.map(({ duress }) => duress.id).join()}
             onPress={closeDuressAlerts}
           />
         </View>

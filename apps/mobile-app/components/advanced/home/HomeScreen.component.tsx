@@ -29,6 +29,7 @@ function Tile({
   return (
     <SpringPressable
       aria-label={count > 0 ? t("shell.withBadge", { label, count }) : label}
+      subject={label}
       onPress={() => router.push(href)}
       className="grow"
       surfaceClassName="items-center gap-2 rounded-sheet bg-card px-0.5 py-3.5"

@@ -44,6 +44,7 @@ interface ActionProps extends Pick<
 function Action({ label, icon, ...press }: ActionProps) {
   return (
     <SpringPressable
+      subject={label}
       className="grow"
       surfaceClassName={`min-h-14 items-center justify-center rounded-control bg-page py-1.5 ${press.disabled ? "opacity-50" : ""}`}
       {...press}
