@@ -12,7 +12,8 @@ export function StaleCover({ wall }: { wall: Wall | undefined }) {
     ...(wall?.duress.map((event) =>
       [t("wall.duress"), event.place].filter(Boolean).join(": ")
     ) ?? []),
-    ...lastCalls,
+    // Once for each room, however many calls it had.
+    ...new Set(lastCalls),
   ];
   return (
     <div className="flex min-h-0 flex-1 rounded-sheet bg-[repeating-linear-gradient(-45deg,var(--ink)_0_1em,var(--page)_1em_2em)] p-[1em]">
