@@ -19,6 +19,7 @@ import {
   ReadinessWarnings,
   StayOpenNote,
 } from "@/components/advanced/readiness/ReadinessCard.component";
+import { QueuedRaisesOnHome } from "@/components/advanced/requests/QueuedRaises.component";
 import { SetupChecklist } from "@/components/advanced/setup/SetupChecklist.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import {
@@ -108,6 +109,7 @@ export const homeTiles: HomeTile[] = [
 
 /** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
 export const homeCards: ComponentType[] = [
+  QueuedRaisesOnHome,
   ReadinessWarnings,
   SetupChecklist,
   ShiftCard,

@@ -13,7 +13,7 @@ export const requests = {
     other: "Accepted by {{name}}",
     forwardedToYou: "Forwarded to you",
     forwardedTo: "Forwarded to {{name}}",
-    handedBack: "Handed back",
+    waitingAgain: "Waiting again",
   },
   mark: {
     overdue: "Overdue",
@@ -26,10 +26,13 @@ export const requests = {
     complete: "Complete queued – not sent yet",
     raise: "Queued. Nobody has been told yet",
     seekHelp: "Seek help directly",
+    raiseSent: "Your request has now been sent.",
+    completeDropped: "Your Mark complete was not recorded.",
   },
   action: {
     more: "More actions",
     accept: "Accept",
+    acceptAll: "Accept all",
     takeOver: "Take over",
     complete: "Mark complete",
     forward: "Forward",
@@ -40,7 +43,7 @@ export const requests = {
   },
   done: {
     accept: "{{place}} is yours",
-    complete: "{{place}} completed",
+    complete: "{{calls}} completed",
     forward: "Forwarded to {{name}}",
     escalate: "Escalated",
     decline: "Noted that you can't attend",
@@ -49,13 +52,15 @@ export const requests = {
   outcome: {
     title: "Choose an outcome",
     prompt: "A request cannot be completed without an outcome code.",
+    also: "Complete these too",
   },
   forward: {
     title: "Forward {{place}}",
     people: "People",
     roles: "Roles",
     onShift: "{{count}} on shift",
-    nobody: "Nobody on shift",
+    nobody: "Nobody else on shift",
+    onBreak: "{{count}} on a break",
     noRoles: "This site has no roles.",
   },
   detail: {
@@ -74,6 +79,7 @@ export const requests = {
     you: "you",
     reachesNobody: "Nobody is there to reach",
     andMore: "{{names}} and {{count}} more",
+    alsoHere: "Also in this room",
     prior: "Prior calls in 24 hours",
     noPrior: "No other calls.",
     alerted: "Who was alerted",

@@ -122,3 +122,16 @@ test("a reminder sounds although the reply to Accept has not arrived", async () 
   expect(phone.queued()).toEqual(["accept"]);
   expect(heard()).toEqual(["urgent"]);
 });
+
+test("a Complete that is still queued does not silence a press that came after it", async () => {
+  const phone = await signedInPhone();
+  await phone.disconnect();
+  await phone.queueAccept("a");
+  await phone.queueComplete("a", "care_given", 1);
+  await phone.connect(urgent);
+  expect(heard()).toEqual([]);
+
+  const request = aCall("a", { version: 2, pressCount: 2 });
+  await phone.receive(anAlert("again", { request }));
+  expect(heard()).toEqual(["urgent"]);
+});

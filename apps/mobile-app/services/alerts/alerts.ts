@@ -40,17 +40,18 @@ function acknowledge(): void {
 
 /** The person has answered it, though the server may not know yet. */
 function isAnswered({ request }: Alert): boolean {
+  if (!request) return false;
   // An Accept whose reply is still awaited does not answer what came after it, such as a reminder.
   const isHeld =
-    request?.state === "accepted" &&
+    request.state === "accepted" &&
     request.assigneeId === useSession.getState().user?.id;
-  return useQueue
+  const last = useQueue
     .getState()
-    .actions.some(
-      (action) =>
-        callIdOf(action) === request?.id &&
-        !(isHeld && action.kind === "accept")
-    );
+    .actions.filter((action) => callIdOf(action) === request.id)
+    .at(-1);
+  if (last?.kind !== "complete") return last !== undefined && !isHeld;
+  // Nor does a Complete answer a later press.
+  return request.pressCount <= (last.body.pressCount ?? Infinity);
 }
 
 function receive(alert: Alert): void {

@@ -11,25 +11,28 @@ export type RaiseBody = Omit<z.input<typeof raiseCallSchema>, "tappedAt">;
 
 const tapped = z.object({ tappedAt: z.string() });
 
+const queued = z.object({
+  idempotencyKey: z.string(),
+  /** Its room and reason in words, since the call may have left the lists by the time that it is sent. */
+  about: z.string().optional(),
+});
+
 /** A body is kept exactly as tapped: the server compares it with the first one under its key. */
 const actionSchema = z.discriminatedUnion("kind", [
-  z.object({
+  queued.extend({
     kind: z.literal("accept"),
-    idempotencyKey: z.string(),
     callId: z.string(),
     body: tapped,
   }),
-  z.object({
+  queued.extend({
     kind: z.literal("complete"),
-    idempotencyKey: z.string(),
     callId: z.string(),
     body: z.custom<
       z.input<typeof completeCallSchema> & z.output<typeof tapped>
     >(),
   }),
-  z.object({
+  queued.extend({
     kind: z.literal("raise"),
-    idempotencyKey: z.string(),
     body: z.custom<RaiseBody & z.output<typeof tapped>>(),
   }),
 ]);

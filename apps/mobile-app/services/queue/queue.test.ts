@@ -30,7 +30,7 @@ describe("where React Query's defaults would lose an action", () => {
   test("1: a restart keeps the action in flight as well as the one behind it, under the same keys", async () => {
     const phone = await signedInPhone();
     void phone.queueAccept("a");
-    void phone.queueComplete("a", "care_given");
+    void phone.queueComplete("a", "care_given", 1);
     await pass(0);
     expect(network.posts()).toEqual([ACCEPT]);
 
@@ -45,7 +45,7 @@ describe("where React Query's defaults would lose an action", () => {
     const before = await signedInPhone();
     await before.disconnect();
     await before.queueAccept("a");
-    await before.queueComplete("a", "care_given");
+    await before.queueComplete("a", "care_given", 1);
 
     const phone = await launch();
     void phone.queueRaise(raise);
@@ -148,7 +148,7 @@ describe("where React Query's defaults would lose an action", () => {
     await phone.disconnect();
     network.answer(ACCEPT, () => refusal(500, "internal"));
     await phone.queueAccept("a");
-    await phone.queueComplete("a", "care_given");
+    await phone.queueComplete("a", "care_given", 1);
     const list = new (require("@tanstack/react-query").QueryObserver)(
       phone.queryClient,
       phone.requestListQuery("mine")
@@ -180,7 +180,7 @@ test("a 409 says who took it and drops the later actions for that call only", as
   await phone.disconnect();
   await phone.queueAccept("a");
   await phone.queueRaise(raise);
-  await phone.queueComplete("a", "care_given");
+  await phone.queueComplete("a", "care_given", 1);
   serverAgrees();
   network.answer(ACCEPT, () =>
     refusal(409, "taken", { takenBy: { id: "ben", displayName: "Ben" } })
@@ -189,7 +189,10 @@ test("a 409 says who took it and drops the later actions for that call only", as
   await pass(2_000);
 
   expect(network.posts()).toEqual([ACCEPT, "POST /requests"]);
-  expect(phone.toasts()).toEqual(["Taken by Ben"]);
+  expect(phone.toasts()).toEqual([
+    "Taken by Ben\nYour Mark complete was not recorded.",
+    "Room 4 · Pain: Your request has now been sent.",
+  ]);
   expect((await launch()).queued()).toEqual([]);
 });
 
@@ -207,7 +210,7 @@ test("a refused Raise goes back to its form, or to a toast once the form has gon
   await phone.connect();
   await pass(2_000);
   expect(phone.toasts()).toEqual([
-    "Your request was not raised, and nobody has been told. Refused: no_such_room.",
+    "Room 4 · Pain: Your request was not raised, and nobody has been told. Refused: no_such_room.",
   ]);
 });
 
@@ -251,7 +254,7 @@ test("on a full disk an action is still sent online, and is never called queued 
   serverAgrees();
   expect(await phone.queueAccept("a")).toMatchObject({ status: "sent" });
   await phone.disconnect();
-  expect(await phone.queueComplete("a", "care_given")).toMatchObject({
+  expect(await phone.queueComplete("a", "care_given", 1)).toMatchObject({
     status: "refused",
   });
 });
@@ -277,4 +280,48 @@ test("what a closed tab left on the disk is sent when the link returns", async (
   await phone.connect();
   expect(network.to(ACCEPT).map(({ key }) => key)).toEqual(["left"]);
   expect(phone.queued()).toEqual([]);
+});
+
+test("a Complete carries the presses that were seen, and one stored by 0.1.0 is sent as it was", async () => {
+  const before = await signedInPhone();
+  const body = {
+    outcomeCode: "care_given",
+    tappedAt: new Date().toISOString(),
+  };
+  require("./queue.store")
+    .savedQueueOf(signedInAs("ana").user.id)
+    .write([{ kind: "complete", idempotencyKey: "old", callId: "a", body }]);
+  await before.disconnect();
+
+  serverAgrees();
+  const phone = await launch();
+  await phone.connect();
+  await pass(2_000);
+  await phone.queueComplete("a", "care_given", 2);
+  expect(network.to(COMPLETE).map((sent) => sent.body)).toEqual([
+    body,
+    expect.objectContaining({ pressCount: 2 }),
+  ]);
+});
+
+test("more refusals than fit on the screen are each shown in turn", async () => {
+  const phone = await signedInPhone();
+  const rooms = ["1", "2", "3", "4", "5"];
+  phone.queryClient.setQueryData(
+    ["requests", "mine"],
+    rooms.map((roomCode) => aCall(roomCode, { roomCode }))
+  );
+  await phone.disconnect();
+  for (const id of rooms) {
+    await phone.queueAccept(id);
+    network.answer(`POST /requests/${id}/accept`, () =>
+      refusal(409, "taken", { takenBy: { id: "ben", displayName: "Ben" } })
+    );
+  }
+  await phone.connect();
+  await pass(2_000);
+  const taken = rooms.map((code) => `Room ${code} · Pain: Taken by Ben`);
+  expect(phone.toasts()).toEqual(taken.slice(0, 3));
+  await pass(10_000);
+  expect(phone.toasts()).toEqual(taken.slice(3));
 });

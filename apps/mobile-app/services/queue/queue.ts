@@ -12,7 +12,8 @@ import { pushGateway } from "@/lib/push/push-gateway";
 import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
-import { applyCall } from "@/services/requests/request-cache";
+import { nameOfCalls, nameOfRaise } from "@/services/requests/call-wording";
+import { applyCall, findCachedCall } from "@/services/requests/request-cache";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
 import { showToast } from "@/services/toast/toast";
@@ -64,18 +65,37 @@ function refusalText(action: Action, error: Error): string {
     : t(`phone.queue.refused.${action.kind}`, { reason: error.message });
 }
 
-function refuse(action: Action, error: Error): void {
+function withSubject({ about }: Action, text: string): string {
+  return about ? `${about}: ${text}` : text;
+}
+
+/** For what happens after its author has moved on. A toast comes and goes unseen in a pocket. */
+function leaveNotification(action: Action, body: string): void {
+  pushGateway.show({
+    id: action.idempotencyKey,
+    channel: "notice",
+    title: t("shell.appName"),
+    body,
+  });
+}
+
+function refuse(action: Action, error: Error, dropsComplete = false): void {
   const callerKnows = tellCaller(action, { status: "refused", error });
-  const text = refusalText(action, error);
+  const refusal = withSubject(action, refusalText(action, error));
+  const text = dropsComplete
+    ? `${refusal}\n${t("requests.queued.completeDropped")}`
+    : refusal;
   if (action.kind !== "raise" || !callerKnows) showToast(text, "danger");
-  // A toast comes and goes unseen in a pocket.
-  if (!callerKnows)
-    pushGateway.show({
-      id: action.idempotencyKey,
-      channel: "notice",
-      title: t("shell.appName"),
-      body: text,
-    });
+  if (!callerKnows) leaveNotification(action, text);
+}
+
+function confirm(action: Action, call: NurseCall): void {
+  const callerKnows = tellCaller(action, { status: "sent", call });
+  if (callerKnows || action.kind !== "raise") return;
+  // The last word on it was that nobody had been told.
+  const text = withSubject(action, t("requests.queued.raiseSent"));
+  showToast(text, "success");
+  leaveNotification(action, text);
 }
 
 function drop(action: Action, error: Error): void {
@@ -88,7 +108,13 @@ function drop(action: Action, error: Error): void {
       (other) => lostTheCall && other !== action && callIdOf(other) === callId
     );
   remove([action, ...later]);
-  refuse(action, error);
+  const wasTaken = error instanceof ApiError && Boolean(error.body.takenBy);
+  refuse(
+    action,
+    error,
+    later.some(({ kind }) => kind === "complete") ||
+      (wasTaken && action.kind === "complete")
+  );
   for (const other of later) tellCaller(other, { status: "refused", error });
   refetch(["requests"]);
 }
@@ -117,7 +143,7 @@ function send(action: Action, isOnDisk = true): void {
         action.kind === "accept" && call.state === "accepted" ? true : undefined
       );
       remove([action]);
-      tellCaller(action, { status: "sent", call });
+      confirm(action, call);
     },
     onError(error: Error) {
       // After a 401 it is no longer queued here, and stays on disk for the next sign-in.
@@ -161,31 +187,44 @@ function tappedNow() {
   return { tappedAt: toIso(serverNow()) };
 }
 
+function onCall(callId: string) {
+  const call = findCachedCall(callId);
+  return {
+    idempotencyKey: uuid.v4(),
+    callId,
+    about: call && nameOfCalls(call),
+  };
+}
+
 export function queueAccept(callId: string): Promise<QueueResult> {
   return enqueue({
     kind: "accept",
-    idempotencyKey: uuid.v4(),
-    callId,
+    ...onCall(callId),
     body: tappedNow(),
   });
 }
 
+/** `pressCount` is what the screen showed. The server makes a new call of any press beyond it. */
 export function queueComplete(
   callId: string,
-  outcomeCode: string
+  outcomeCode: string,
+  pressCount: number
 ): Promise<QueueResult> {
   return enqueue({
     kind: "complete",
-    idempotencyKey: uuid.v4(),
-    callId,
-    body: { outcomeCode, ...tappedNow() },
+    ...onCall(callId),
+    body: { outcomeCode, pressCount, ...tappedNow() },
   });
 }
 
-export function queueRaise(body: RaiseBody): Promise<QueueResult> {
+export function queueRaise(
+  body: RaiseBody,
+  roomCode = body.roomCode ?? null
+): Promise<QueueResult> {
   return enqueue({
     kind: "raise",
     idempotencyKey: uuid.v4(),
+    about: nameOfRaise(roomCode, body.reasonIcon),
     body: { ...body, ...tappedNow() },
   });
 }

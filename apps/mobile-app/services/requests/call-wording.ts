@@ -4,6 +4,7 @@ import {
   type AuditEvent,
   type NurseCall,
   type Priority,
+  type ReasonIcon,
 } from "@nurse-call/models";
 import { t } from "i18next";
 import { wordingFor } from "@/lib/i18n/wording";
@@ -22,6 +23,11 @@ export function reasonsOf(call: NurseCall): string {
     .join(", ");
 }
 
+/** "Room 3 · Fall, Drink": tells calls from the others in their room, and names no patient. */
+export function nameOfCalls(...calls: [NurseCall, ...NurseCall[]]): string {
+  return `${placeOf(calls[0])} · ${calls.map(reasonsOf).join(", ")}`;
+}
+
 /** Its state, with who has it. */
 export function standingOf(call: NurseCall, viewerId: string): string {
   const mine = call.assigneeId === viewerId;
@@ -34,7 +40,7 @@ export function standingOf(call: NurseCall, viewerId: string): string {
   if (mine) return t("requests.holder.forwardedToYou");
   return name
     ? t("requests.holder.forwardedTo", { name })
-    : t("requests.holder.handedBack");
+    : t("requests.holder.waitingAgain");
 }
 
 const REASONS_THAT_NAME = [
@@ -99,6 +105,14 @@ export function timelineValues({
       t("requests.timeline.nobody");
   }
   return values;
+}
+
+/** "Room 3 · Fall", for a request that the server has not had. */
+export function nameOfRaise(
+  roomCode: string | null,
+  reason: ReasonIcon
+): string {
+  return `${placeOf({ roomCode, locationText: null })} · ${t(`common.reason.${reason}`)}`;
 }
 
 export function describeQueuedRaise(priority: Priority): string {

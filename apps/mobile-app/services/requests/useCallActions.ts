@@ -10,13 +10,18 @@ import { applyCall } from "./request-cache";
 
 // These are not queued: each changes who is told now, which cannot wait for a connection.
 
-export function useCallSignal(callId: string) {
+export function useCallSignal(callIds: readonly string[]) {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: (signal: "escalate" | "decline" | "keep") =>
-      unwrap(api.requests[":id"][signal].$post({ param: { id: callId } })),
-    onSuccess: (call, signal) => {
-      applyCall(call);
+      Promise.all(
+        callIds.map(async (id) =>
+          applyCall(
+            await unwrap(api.requests[":id"][signal].$post({ param: { id } }))
+          )
+        )
+      ),
+    onSuccess: (_done, signal) => {
       showToast(t(`requests.done.${signal}`), "success");
     },
     onError: toastError,

@@ -1,7 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { raiseCallSchema, roomCodeSchema } from "@nurse-call/models";
+import {
+  PRIORITY_OF_REASON,
+  raiseCallSchema,
+  roomCodeSchema,
+  type Priority,
+  type ReasonIcon,
+} from "@nurse-call/models";
 import { router } from "expo-router";
 import { t } from "i18next";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { showFormError } from "@/lib/errors";
@@ -50,6 +57,19 @@ export function useRaiseForm() {
     form.setValue("roomCode", code, { shouldValidate: true });
   };
 
+  const [priorityChosen, setPriorityChosen] = useState(false);
+  const choosePriority = (priority: Priority) => {
+    setPriorityChosen(true);
+    form.setValue("priority", priority, { shouldValidate: true });
+  };
+  const chooseReason = (reason: ReasonIcon) => {
+    form.setValue("reasonIcon", reason, { shouldValidate: true });
+    if (priorityChosen) return;
+    form.setValue("priority", PRIORITY_OF_REASON[reason], {
+      shouldValidate: true,
+    });
+  };
+
   const submit = form.handleSubmit(
     async ({ priority, reasonIcon, note, roomCode: code }) => {
       // Without the list of rooms, the server resolves the code.
@@ -61,12 +81,15 @@ export function useRaiseForm() {
         form.setError("roomCode", { message }, { shouldFocus: true });
         return;
       }
-      const result = await queueRaise({
-        ...(room ? { roomId: room.id } : { roomCode: code }),
-        priority,
-        reasonIcon,
-        note,
-      });
+      const result = await queueRaise(
+        {
+          ...(room ? { roomId: room.id } : { roomCode: code }),
+          priority,
+          reasonIcon,
+          note,
+        },
+        room?.code
+      );
       if (result.status === "refused") {
         showFormError(form, result.error);
       } else if (result.status === "sent") {
@@ -77,5 +100,14 @@ export function useRaiseForm() {
     }
   );
 
-  return { form, room, ownRooms, candidates, chooseRoom, submit };
+  return {
+    form,
+    room,
+    ownRooms,
+    candidates,
+    chooseRoom,
+    chooseReason,
+    choosePriority,
+    submit,
+  };
 }

@@ -1,13 +1,11 @@
-import { isWaiting } from "@nurse-call/models";
+import { interruptsBreaks, isWaiting } from "@nurse-call/models";
 import type { World } from "../roster";
 import { union, without } from "../sets";
 import type { Breaks } from "../staffing";
 import type { CallRecord, Circle } from "./call-record";
 
 function breaksFor(call: CallRecord): Breaks {
-  return call.priority === "emergency" || call.escalationLevel >= 3
-    ? "throughBreaks"
-    : "skipBreaks";
+  return interruptsBreaks(call) ? "throughBreaks" : "skipBreaks";
 }
 
 export function membersOf(

@@ -1,13 +1,17 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
-import type { DuressEvent, NurseCall } from "@nurse-call/models";
+import {
+  groupByRoom,
+  type DuressEvent,
+  type NurseCall,
+} from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { DuressRow } from "@/components/advanced/duress/DuressRow.component";
-import { CallRow } from "@/components/advanced/requests/CallRow.component";
 import { ForwardSheet } from "@/components/advanced/requests/ForwardSheet.component";
+import { RoomCard } from "@/components/advanced/requests/RoomCard.component";
 import { Slots } from "@/components/advanced/shell/Slots.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
@@ -25,7 +29,6 @@ import {
   narrowToWard,
   type BoardWard,
 } from "@/services/requests/board.rules";
-import { actionsFor } from "@/services/requests/call-actions.rules";
 import { requestListQuery } from "@/services/requests/request-cache";
 import { useQueuedSteps } from "@/services/requests/useCallActions";
 import { useMember } from "@/services/session/session.store";
@@ -37,13 +40,16 @@ const MAX_COLUMNS = 4;
 type Item =
   | { type: "ward"; record: BoardWard }
   | { type: "duress"; record: DuressEvent }
-  | { type: "call"; record: NurseCall };
+  | { type: "room"; record: { id: string; calls: NurseCall[] } };
 
 function itemsOf(ward: BoardWard): Item[] {
   return [
     { type: "ward", record: ward },
     ...ward.duress.map((record): Item => ({ type: "duress", record })),
-    ...ward.calls.map((record): Item => ({ type: "call", record })),
+    ...groupByRoom(ward.calls).map((calls): Item => ({
+      type: "room",
+      record: { id: calls[0].id, calls },
+    })),
   ];
 }
 
@@ -79,7 +85,6 @@ function WardFilter({
 
 function Board() {
   const { t } = useTranslation();
-  const { user } = useMember();
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const calls = useQuery(requestListQuery("site"));
@@ -111,18 +116,11 @@ function Board() {
         </Text>
       );
     }
-    const queued = queuedSteps.get(record.id);
-    const mayReassign = actionsFor(record, {
-      user,
-      alerted: false,
-      queued,
-    }).others.includes("forward");
     return (
-      <CallRow
-        call={record}
-        viewerId={user.id}
-        queued={queued}
-        onReassign={mayReassign ? setChosenId : undefined}
+      <RoomCard
+        calls={record.calls}
+        queuedSteps={queuedSteps}
+        onReassign={setChosenId}
       />
     );
   };
@@ -135,11 +133,9 @@ function Board() {
         keyExtractor={({ record }) => record.id}
         getItemType={({ type }) => type}
         overrideItemLayout={(layout, { type }) => {
-          layout.span = type === "call" ? 1 : columns;
+          layout.span = type === "room" ? 1 : columns;
         }}
-        renderItem={({ item }) => (
-          <View className="grow p-1">{draw(item)}</View>
-        )}
+        renderItem={({ item }) => <View className="p-1">{draw(item)}</View>}
         ListHeaderComponent={
           <View className="gap-3 px-1">
             <WardFilter value={wardId} onChange={setWardId} />

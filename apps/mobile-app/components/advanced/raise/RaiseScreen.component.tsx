@@ -1,15 +1,11 @@
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
-import {
-  PRIORITIES,
-  PRIORITY_OF_REASON,
-  REASON_ICONS,
-  type ReasonIcon,
-} from "@nurse-call/models";
+import { PRIORITIES, REASON_ICONS } from "@nurse-call/models";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AskBeforeLeaving } from "@/components/basic/AskBeforeLeaving.component";
+import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
@@ -20,10 +16,14 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { priorityLooks, reasonIcons } from "@/lib/theme/call-looks";
+import { useTextScale } from "@/lib/theme/display";
 import { useOccupants } from "@/services/occupants/useOccupants";
 import { useRaiseForm } from "@/services/requests/useRaiseForm";
 
 type RaiseForm = ReturnType<typeof useRaiseForm>;
+
+/** The window, at normal text size, from which the priorities fit in one row that stays above Send. */
+const ROOMY = { width: 384, height: 700 };
 
 function RoomFields({
   form,
@@ -39,7 +39,7 @@ function RoomFields({
   );
 
   return (
-    <View className="gap-3">
+    <View className="-mb-2 gap-2">
       {ownRooms && (
         <RoomChips
           group={ownRooms}
@@ -100,52 +100,66 @@ function RoomFields({
   );
 }
 
-function NeedFields({ form: { control } }: Pick<RaiseForm, "form">) {
+function ReasonField({ form: { control }, chooseReason }: RaiseForm) {
   const { t } = useTranslation();
-  const reason = useController({ control, name: "reasonIcon" });
-  const priority = useController({ control, name: "priority" });
-  const [priorityChosen, setPriorityChosen] = useState(false);
-
-  const chooseReason = (value: ReasonIcon) => {
-    reason.field.onChange(value);
-    if (!priorityChosen) priority.field.onChange(PRIORITY_OF_REASON[value]);
-  };
-
+  const { field, fieldState } = useController({ control, name: "reasonIcon" });
   return (
-    <>
-      <View className="gap-1.5">
-        <Text variant="captionStrong">{t("requests.raise.reason")}</Text>
-        <FieldError message={reason.fieldState.error?.message} />
-        <IconChoice
-          label={t("requests.raise.reason")}
-          choices={REASON_ICONS.map((value) => ({
-            value,
-            label: t(`common.reason.${value}`),
-            icon: reasonIcons[value],
-          }))}
-          value={reason.field.value ?? null}
-          onChoose={chooseReason}
-        />
-      </View>
-      <View className="gap-1.5">
+    <View className="gap-1.5">
+      <Text variant="captionStrong">{t("requests.raise.reason")}</Text>
+      <FieldError message={fieldState.error?.message} />
+      <IconChoice
+        label={t("requests.raise.reason")}
+        choices={REASON_ICONS.map((value) => ({
+          value,
+          label: t(`common.reason.${value}`),
+          icon: reasonIcons[value],
+        }))}
+        value={field.value ?? null}
+        onChoose={chooseReason}
+      />
+    </View>
+  );
+}
+
+function PriorityField({
+  form: { control },
+  choosePriority,
+  pinned = false,
+}: RaiseForm & { pinned?: boolean }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: "priority" });
+  return (
+    <View className={pinned ? "border-t border-line pt-2" : "gap-1.5"}>
+      {/* Pinned, a caption would cost the last row of reasons its words. */}
+      {!pinned && (
         <Text variant="captionStrong">{t("requests.raise.priority")}</Text>
-        <FieldError message={priority.fieldState.error?.message} />
-        <IconChoice
-          label={t("requests.raise.priority")}
-          columns={4}
-          choices={PRIORITIES.map((value) => ({
-            value,
-            label: t(`common.priority.${value}`),
-            ...priorityLooks[value],
-          }))}
-          value={priority.field.value ?? null}
-          onChoose={(value) => {
-            setPriorityChosen(true);
-            priority.field.onChange(value);
-          }}
-        />
-      </View>
-    </>
+      )}
+      <FieldError message={fieldState.error?.message} />
+      <IconChoice
+        label={t("requests.raise.priority")}
+        columns={4}
+        choices={PRIORITIES.map((value) => ({
+          value,
+          label: t(`common.priority.${value}`),
+          ...priorityLooks[value],
+        }))}
+        value={field.value ?? null}
+        onChoose={choosePriority}
+      />
+    </View>
+  );
+}
+
+/** Where the priorities may be scrolled out of view, says which one Send will use. */
+function ChosenPriority({ form: { control } }: RaiseForm) {
+  const { t } = useTranslation();
+  const priority = useWatch({ control, name: "priority" });
+  if (!priority) return null;
+  return (
+    <View testID="chosen-priority" className="flex-row items-center gap-2">
+      <Text variant="captionStrong">{t("requests.raise.priority")}</Text>
+      <PriorityBadge priority={priority} />
+    </View>
   );
 }
 
@@ -165,12 +179,21 @@ export function RaiseScreen() {
   )?.message;
   const note = useWatch({ control: form.control, name: "note" });
   const unsent = Boolean(note) && !isSubmitting && !isSubmitSuccessful;
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const roomy =
+    width >= ROOMY.width * textScale && height >= ROOMY.height * textScale;
 
   return (
     <Screen
       title={t("requests.raise.title")}
       footer={
         <>
+          {roomy ? (
+            <PriorityField {...raise} pinned />
+          ) : (
+            <ChosenPriority {...raise} />
+          )}
           <FieldError
             message={problem && t("requests.raise.incomplete", { problem })}
           />
@@ -185,7 +208,8 @@ export function RaiseScreen() {
       }
     >
       <RoomFields {...raise} />
-      <NeedFields form={form} />
+      <ReasonField {...raise} />
+      {!roomy && <PriorityField {...raise} />}
       <FormTextField
         control={form.control}
         name="note"

@@ -11,14 +11,19 @@ import { Timeline } from "@/components/basic/Timeline.component";
 import { outcomeLabel } from "@/lib/i18n/wording";
 import { reasonIcons } from "@/lib/theme/call-looks";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { reasonsOf, timelineValues } from "@/services/requests/call-wording";
+import {
+  reasonsOf,
+  standingOf,
+  timelineValues,
+} from "@/services/requests/call-wording";
+import { useMember } from "@/services/session/session.store";
 
 function PriorCall({ call }: { call: NurseCall }) {
-  const { t } = useTranslation();
+  const { user } = useMember();
   const siteTime = useSiteTime();
   const result = call.outcomeCode
     ? outcomeLabel(call.outcomeCode)
-    : t(`common.state.${call.state}`);
+    : standingOf(call, user.id);
   return (
     <ListRow
       icon={reasonIcons[call.reasonIcon]}

@@ -13,6 +13,7 @@ import { Pressable } from "@/components/ui/Pressable.component";
 import { reasonIcons } from "@/lib/theme/call-looks";
 import type { QueuedStep } from "@/services/requests/call-actions.rules";
 import {
+  nameOfCalls,
   placeOf,
   reasonsOf,
   standingOf,
@@ -23,6 +24,8 @@ interface CallRowProps {
   call: NurseCall;
   viewerId: string;
   queued?: QueuedStep;
+  /** It stands under another call from its room. */
+  follows: boolean;
   /** Must keep its identity, or every row is drawn again. */
   onReassign?: (callId: string) => void;
 }
@@ -31,6 +34,7 @@ export const CallRow = memo(function CallRow({
   call,
   viewerId,
   queued,
+  follows,
   onReassign,
 }: CallRowProps) {
   const { t } = useTranslation();
@@ -46,21 +50,19 @@ export const CallRow = memo(function CallRow({
   );
 
   return (
-    <View
-      testID="request-row"
-      className="grow flex-row overflow-hidden rounded-card bg-card"
-    >
+    <View testID="request-row" className="flex-row bg-card">
       <View testID="priority-bar" className={`w-2.5 bg-${call.priority}`} />
       <View className="flex-1">
         <Pressable
           role="button"
           subject={call.id}
           onPress={() => router.push(`/requests/${call.id}`)}
-          className="grow gap-2 p-3 active:opacity-70"
+          className="gap-2 p-3 active:opacity-70"
         >
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Text
               variant={call.roomCode ? "title" : "heading"}
+              colour={follows ? "muted" : "ink"}
               className="min-w-14 max-w-full"
             >
               {call.roomCode ?? placeOf(call)}
@@ -97,7 +99,7 @@ export const CallRow = memo(function CallRow({
               variant="quiet"
               label={t("requests.board.reassign")}
               aria-label={t("requests.board.reassignPlace", {
-                place: placeOf(call),
+                place: follows ? nameOfCalls(call) : placeOf(call),
               })}
               subject={call.id}
               onPress={() => onReassign(call.id)}

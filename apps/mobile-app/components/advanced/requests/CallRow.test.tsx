@@ -20,6 +20,7 @@ jest.mock("expo-router", () => ({ router: {}, useIsFocused: () => true }));
 const calls = Array.from({ length: 500 }, (_, index) => ({
   id: `call-${index}`,
   version: 1,
+  roomId: `room-${index}`,
   roomCode: `R${index}`,
   wardId: "ward",
   wardName: "Ward A",

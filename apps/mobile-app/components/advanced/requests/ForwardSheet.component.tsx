@@ -1,6 +1,10 @@
 import { IdentificationBadgeIcon } from "phosphor-react-native/src/icons/IdentificationBadge";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
-import type { ForwardCall, NurseCall } from "@nurse-call/models";
+import {
+  interruptsBreaks,
+  type ForwardCall,
+  type NurseCall,
+} from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,14 +17,16 @@ import { Text } from "@/components/basic/Text.component";
 import { roleIcon } from "@/lib/theme/role-icons";
 import { useRoles, useUsers } from "@/services/directory/useDirectory";
 import { useOnShift } from "@/services/directory/useOnShift";
-import { placeOf } from "@/services/requests/call-wording";
+import { nameOfCalls } from "@/services/requests/call-wording";
 import { useForwardCall } from "@/services/requests/useCallActions";
 import { useMember } from "@/services/session/session.store";
 
 function RolePicker({
+  call,
   onPick,
   disabled,
 }: {
+  call: NurseCall;
   onPick: (roleId: string) => void;
   disabled: boolean;
 }) {
@@ -30,6 +36,12 @@ function RolePicker({
   const { data: users = [] } = useUsers();
   const { data: shifts = [] } = useOnShift();
 
+  const giverIds = [user.id, call.state === "accepted" && call.assigneeId];
+  const restingIds = new Set(
+    shifts
+      .filter(({ breakEndsAt }) => breakEndsAt && !interruptsBreaks(call))
+      .map(({ userId }) => userId)
+  );
   const countHolders = (roleId: string) => {
     const byAccount = new Set(
       users
@@ -38,33 +50,38 @@ function RolePicker({
     );
     const held = shifts.filter(
       ({ userId, roleIds }) =>
-        userId !== user.id &&
+        !giverIds.includes(userId) &&
         (roleIds.includes(roleId) || byAccount.has(userId))
     );
-    return new Set(held.map(({ userId }) => userId)).size;
+    const holderIds = [...new Set(held.map(({ userId }) => userId))];
+    const resting = holderIds.filter((id) => restingIds.has(id)).length;
+    return { count: holderIds.length - resting, resting };
   };
+  const describe = (count: number, resting: number) =>
+    [
+      count > 0 && t("requests.forward.onShift", { count }),
+      resting > 0 && t("requests.forward.onBreak", { count: resting }),
+    ]
+      .filter(Boolean)
+      .join(" · ") || t("requests.forward.nobody");
 
   return (
     <QueryState query={roles}>
       {(all) => {
         const offered = all
           .filter((role) => role.active)
-          .map((role) => ({ ...role, count: countHolders(role.id) }))
+          .map((role) => ({ ...role, ...countHolders(role.id) }))
           .sort(
             (left, right) => Math.sign(right.count) - Math.sign(left.count)
           );
         return (
           <View className="gap-2">
-            {offered.map(({ id, name, iconKey, count }) => (
+            {offered.map(({ id, name, iconKey, count, resting }) => (
               <ListRow
                 key={id}
                 icon={roleIcon(iconKey)}
                 title={name}
-                subtitle={
-                  count > 0
-                    ? t("requests.forward.onShift", { count })
-                    : t("requests.forward.nobody")
-                }
+                subtitle={describe(count, resting)}
                 disabled={disabled || count === 0}
                 onPress={() => onPick(id)}
               />
@@ -100,7 +117,7 @@ export function ForwardSheet({
   return (
     <Sheet
       open
-      title={t("requests.forward.title", { place: placeOf(call) })}
+      title={t("requests.forward.title", { place: nameOfCalls(call) })}
       onClose={onClose}
     >
       <Tabs
@@ -129,6 +146,7 @@ export function ForwardSheet({
         />
       ) : (
         <RolePicker
+          call={call}
           disabled={forward.isPending}
           onPick={(toRoleId) => send({ toRoleId })}
         />

@@ -1,9 +1,13 @@
 import { CloudArrowUpIcon } from "phosphor-react-native/src/icons/CloudArrowUp";
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { useRooms } from "@/services/directory/useDirectory";
 import { useQueuedActions } from "@/services/queue/queue.store";
-import { describeQueuedRaise, placeOf } from "@/services/requests/call-wording";
+import {
+  describeQueuedRaise,
+  nameOfRaise,
+} from "@/services/requests/call-wording";
 
 export function QueuedRaises() {
   const { t } = useTranslation();
@@ -16,9 +20,8 @@ export function QueuedRaises() {
         body.roomCode ??
         null;
       const summary = [
-        placeOf({ roomCode, locationText: null }),
+        nameOfRaise(roomCode, body.reasonIcon),
         t(`common.priority.${body.priority}`),
-        t(`common.reason.${body.reasonIcon}`),
       ];
       return (
         <Banner
@@ -30,4 +33,9 @@ export function QueuedRaises() {
         />
       );
     });
+}
+
+/** Home stays behind every screen, and a screen reader would say each warning twice. */
+export function QueuedRaisesOnHome() {
+  return useIsFocused() ? <QueuedRaises /> : null;
 }

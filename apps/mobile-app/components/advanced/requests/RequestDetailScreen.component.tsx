@@ -9,7 +9,9 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
+import { Section } from "@/components/basic/Card.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
@@ -27,12 +29,15 @@ import {
   useCallSignal,
   useQueuedSteps,
 } from "@/services/requests/useCallActions";
+import { useRoomCalls } from "@/services/requests/useRoomCalls";
 import { useMember } from "@/services/session/session.store";
 import { CallContext } from "./CallContext.component";
 import { CallHistory } from "./CallHistory.component";
 import { CallStanding } from "./CallStanding.component";
 import { ForwardSheet } from "./ForwardSheet.component";
+import { Need } from "./Need.component";
 import { OutcomeSheet } from "./OutcomeSheet.component";
+import { RoomCard } from "./RoomCard.component";
 
 const actionIcons = {
   accept: CheckIcon,
@@ -55,20 +60,23 @@ function CallScreen({ call, detail, children }: CallScreenProps) {
   const { t } = useTranslation();
   const { user } = useMember();
   const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
-  const queued = useQueuedSteps().get(call.id);
-  const signal = useCallSignal(call.id);
+  const queuedSteps = useQueuedSteps();
+  const queued = queuedSteps.get(call.id);
+  const inRoom = useRoomCalls(call);
+  const signal = useCallSignal([call.id]);
   const alerted =
     detail?.alerts.some(({ audience }) =>
       audience.some(({ id }) => id === user.id)
     ) ?? false;
   const { main, others } = actionsFor(call, { user, alerted, queued });
+  const alsoTaken = main === "accept" ? inRoom.free : [];
 
   const act = (
     action: NonNullable<CallActions["main"]> | CallActions["others"][number]
   ) => {
     if (action === "complete" || action === "forward") setSheet(action);
     else if (action === "accept" || action === "takeOver")
-      void queueAccept(call.id);
+      for (const { id } of [call, ...alsoTaken]) void queueAccept(id);
     else if (!signal.isPending)
       signal.mutate(action, {
         onSuccess: action === "decline" ? goBack : undefined,
@@ -82,12 +90,24 @@ function CallScreen({ call, detail, children }: CallScreenProps) {
       subtitle={call.wardName ?? undefined}
       footer={
         main && (
-          <Button
-            size="critical"
-            icon={actionIcons[main]}
-            label={t(`requests.action.${main}`)}
-            onPress={() => act(main)}
-          />
+          <>
+            {alsoTaken.length > 0 && (
+              <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+                {[call, ...alsoTaken].map((taken) => (
+                  <Need key={taken.id} call={taken} />
+                ))}
+              </View>
+            )}
+            <Button
+              subject={[main, ...alsoTaken.map(({ id }) => id)].join()}
+              size="critical"
+              icon={actionIcons[main]}
+              label={t(
+                `requests.action.${alsoTaken.length > 0 ? "acceptAll" : main}`
+              )}
+              onPress={() => act(main)}
+            />
+          </>
         )
       }
     >
@@ -105,9 +125,19 @@ function CallScreen({ call, detail, children }: CallScreenProps) {
           onChoose={act}
         />
       )}
+      {inRoom.all.length > 0 && (
+        <Section title={t("requests.detail.alsoHere")}>
+          <RoomCard calls={inRoom.all} queuedSteps={queuedSteps} />
+        </Section>
+      )}
       {children}
       {sheet === "complete" && main === "complete" && (
-        <OutcomeSheet call={call} onClose={closeSheet} onChosen={goBack} />
+        <OutcomeSheet
+          call={call}
+          alsoHeld={inRoom.held}
+          onClose={closeSheet}
+          onChosen={goBack}
+        />
       )}
       {sheet === "forward" && others.includes("forward") && (
         <ForwardSheet call={call} onClose={closeSheet} onForwarded={goBack} />

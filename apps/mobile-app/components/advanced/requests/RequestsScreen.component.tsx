@@ -1,6 +1,6 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import type { NurseCall } from "@nurse-call/models";
+import { groupByRoom } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -16,11 +16,8 @@ import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useQueuedActions } from "@/services/queue/queue.store";
 import { requestListQuery } from "@/services/requests/request-cache";
 import { useQueuedSteps } from "@/services/requests/useCallActions";
-import { useMember } from "@/services/session/session.store";
-import { CallRow } from "./CallRow.component";
 import { QueuedRaises } from "./QueuedRaises.component";
-
-const NO_CALLS: NurseCall[] = [];
+import { RoomCard } from "./RoomCard.component";
 
 function NoRequests() {
   const { t } = useTranslation();
@@ -44,7 +41,6 @@ function NoRequests() {
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const { user } = useMember();
   const calls = useQuery(requestListQuery("mine"));
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
@@ -68,15 +64,11 @@ export function RequestsScreen() {
       }
     >
       <List
-        data={calls.data ?? NO_CALLS}
-        keyExtractor={(call) => call.id}
+        data={groupByRoom(calls.data ?? [])}
+        keyExtractor={([call]) => call.id}
         renderItem={({ item }) => (
           <View className="pb-2">
-            <CallRow
-              call={item}
-              viewerId={user.id}
-              queued={queuedSteps.get(item.id)}
-            />
+            <RoomCard calls={item} queuedSteps={queuedSteps} />
           </View>
         )}
         ListHeaderComponent={
