@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { NodeChannel } from "../db/node-channel";
 import type { Db } from "../db/tables";
 import type { Clock } from "../lib/clock";
+import { faultsOfBestPhone } from "../rules/reach.rules";
 import type {
   Presence,
   Publication,
@@ -10,7 +11,7 @@ import type {
 } from "../services/engine/ports";
 import { NodeLink, type NodeMessage, type Report } from "./node-link";
 import { Peers, type Sighting } from "./peers";
-import { fewestFaults, type Switchboard } from "./switchboard";
+import type { Switchboard } from "./switchboard";
 
 const BEAT_EVERY_MS = 1000;
 const GATHER_MS = 10;
@@ -100,7 +101,7 @@ export class Cluster implements Publisher, Presence {
     const here = this.#isHere(userId)
       ? [this.switchboard.faultsOf(userId)]
       : [];
-    return fewestFaults([...here, ...this.#peers.faultsOf(userId)]);
+    return faultsOfBestPhone([...here, ...this.#peers.faultsOf(userId)]);
   }
 
   #isHere(userId: string): boolean {

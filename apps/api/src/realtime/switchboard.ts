@@ -1,5 +1,6 @@
 import { CLOSE_UNAUTHORISED, type ReadinessFault } from "@nurse-call/models";
 import type { Clock } from "../lib/clock";
+import { faultsOfBestPhone } from "../rules/reach.rules";
 import { addTo } from "../rules/sets";
 import type { Caller } from "../services/engine/context";
 import {
@@ -22,12 +23,6 @@ function addressesOf(caller: Caller): string[] {
   return caller.roomId === null
     ? [caller.deviceId]
     : [caller.deviceId, address.bedside(caller.roomId)];
-}
-
-export function fewestFaults(
-  ofEachPhone: (readonly ReadinessFault[])[]
-): readonly ReadinessFault[] {
-  return ofEachPhone.sort((a, b) => a.length - b.length)[0] ?? [];
 }
 
 type PresenceWatcher = (
@@ -113,7 +108,7 @@ export class Switchboard implements Publisher, Presence {
   }
 
   faultsOf(userId: string): readonly ReadinessFault[] {
-    return fewestFaults(
+    return faultsOfBestPhone(
       (this.#byAddress.get(userId) ?? []).map(({ faults }) => faults)
     );
   }

@@ -4,6 +4,7 @@ import {
   type Period,
   type Room,
 } from "@nurse-call/models";
+import { canBeReached, type Reach } from "./reach.rules";
 import type { World } from "./roster";
 import { addTo } from "./sets";
 
@@ -11,7 +12,7 @@ const NOTICE_AFTER_MS = UNCOVERED_NOTICE_MINUTES * 60_000;
 
 interface Situation {
   world: World;
-  presence: { unreachableSince(userId: string): number | null };
+  presence: Reach;
 }
 
 interface RoomCoverage {
@@ -28,7 +29,7 @@ export function roomCoverage({ world, presence }: Situation): RoomCoverage[] {
     if (holderIds.length === 0) return "uncovered";
     const working = staffing.onShiftAmong(holderIds, "skipBreaks");
     if (working.length === 0) return "on_break";
-    return working.some((id) => presence.unreachableSince(id) === null)
+    return working.some((id) => canBeReached(presence, id))
       ? "covered"
       : "unreachable";
   };

@@ -5,6 +5,7 @@ import {
   markMissesSeen,
 } from "../repositories/voice-call.repository";
 import { countUnplayed } from "../repositories/voicemail.repository";
+import { canBeReached } from "../rules/reach.rules";
 import { union } from "../rules/sets";
 import { ringingOrder } from "../rules/talk/holders.rules";
 import { read, write, type Context } from "./engine/context";
@@ -14,7 +15,7 @@ export async function listContacts(context: Context): Promise<Contacts> {
   const { userId } = context.caller;
   const { world, presence } = await read(context);
   const { directory, staffing } = world;
-  const isReachable = (id: string) => presence.unreachableSince(id) === null;
+  const isReachable = (id: string) => canBeReached(presence, id);
   const holderIds = (targetType: CallTarget["targetType"], targetId: string) =>
     ringingOrder({ targetType, targetId }, userId, world, isReachable);
   const isActive = ({ active }: { active: boolean }) => active;

@@ -11,6 +11,7 @@ import {
   roomCoverage,
   uncoveredRooms,
 } from "../rules/coverage.rules";
+import { canBeReached } from "../rules/reach.rules";
 import { groupBy, union } from "../rules/sets";
 import { requireRecord } from "./directory-records";
 import { read, type Context } from "./engine/context";
@@ -69,7 +70,7 @@ function describeWards(scope: Scope, wardId?: string): CoverageAnswer["wards"] {
           holders: group.holderIds.map((userId) => ({
             ...directory.person(userId),
             onBreak: staffing.isOnBreak(userId),
-            reachable: presence.unreachableSince(userId) === null,
+            reachable: canBeReached(presence, userId),
           })),
         })),
       gaps: merged(gaps.get(id) ?? [], (gap) =>
@@ -101,7 +102,7 @@ export async function describeCoverage(
     .map((userId) => ({
       ...directory.person(userId),
       labels: union(staffing.shiftsOf(userId).map((shift) => shift.label)),
-      reachable: presence.unreachableSince(userId) === null,
+      reachable: canBeReached(presence, userId),
       faults: [...presence.faultsOf(userId)],
     }))
     .filter(({ reachable, faults }) => !reachable || faults.length > 0)

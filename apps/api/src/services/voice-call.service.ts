@@ -12,6 +12,7 @@ import {
   liveVoiceCalls,
 } from "../repositories/voice-call.repository";
 import type { Directory } from "../rules/directory";
+import { canBeReached } from "../rules/reach.rules";
 import { forbidden, found, invalid } from "../rules/refusal";
 import { ownWardOf, ringingOrder } from "../rules/talk/holders.rules";
 import { occupies } from "../rules/talk/ringing.rules";
@@ -80,11 +81,8 @@ function newCall(tx: Tx, caller: Member, target: CallTarget): VoiceCallRecord {
     endedAt: null,
     endReason: null,
     routing: {
-      holderIds: ringingOrder(
-        target,
-        userId,
-        world,
-        (id) => presence.unreachableSince(id) === null
+      holderIds: ringingOrder(target, userId, world, (id) =>
+        canBeReached(presence, id)
       ),
       triedIds: [],
       declinedIds: [],

@@ -39,13 +39,14 @@ function NotReady({ people }: { people: Coverage["notReady"] }) {
             leading={<Avatar name={displayName} />}
             className="grow"
           >
-            {!reachable && (
+            {/* Only a connected phone can report a fault. */}
+            {!reachable && faults.length === 0 && (
               <Badge tone="danger" label={t("roster.coverage.notConnected")} />
             )}
             {faults.map((fault) => (
               <Badge
                 key={fault}
-                tone="warning"
+                tone={fault === "sound" ? "danger" : "warning"}
                 label={t(`roster.coverage.fault.${fault}`)}
               />
             ))}
