@@ -18,7 +18,11 @@ export const newDisplaySchema = z.object({
 });
 
 export const deviceChangeSchema = z
-  .object({ label: deviceLabelSchema, active: z.boolean() })
+  .object({
+    label: deviceLabelSchema,
+    active: z.boolean(),
+    watched: z.boolean(),
+  })
   .partial();
 
 /** Something that holds a key and is not a person: a call point or a wall board. */
@@ -29,6 +33,10 @@ export const deviceSchema = z.object({
   roomId: z.string().nullable(),
   wardId: z.string().nullable(),
   active: z.boolean(),
+  /** False from a deactivation until it is paired or given a new key. */
+  hasKey: z.boolean(),
+  /** Whether the leads are told when its heartbeats stop. */
+  watched: z.boolean(),
   faulty: z.boolean(),
   lastHeardAt: instantSchema.nullable(),
 });

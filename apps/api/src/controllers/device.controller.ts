@@ -25,6 +25,7 @@ import {
   changeDevice,
   createDevice,
   heartbeat,
+  issueNewKey,
   listDevices,
   offerPairing,
   pair,
@@ -39,11 +40,18 @@ function manage(kind: Device["kind"], name: string) {
     ),
     change: endpoint(
       {
-        summary: `Rename or revoke a ${name}`,
+        summary: `Change or revoke a ${name}`,
         body: deviceChangeSchema,
         answer: deviceSchema,
       },
       ({ context, id, body }) => changeDevice(context, kind, id, body)
+    ),
+    newKey: endpoint(
+      {
+        summary: `Replace a ${name}'s key`,
+        answer: keyedDeviceSchema,
+      },
+      ({ context, id }) => issueNewKey(context, kind, id)
     ),
     offerPairing: endpoint(
       {

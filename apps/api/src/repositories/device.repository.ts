@@ -4,6 +4,7 @@ import { recordStore } from "./record-store";
 
 export const deviceStore = recordStore<DeviceRecord>("devices", {
   active: "boolean",
+  watched: "boolean",
   faulty: "boolean",
 });
 

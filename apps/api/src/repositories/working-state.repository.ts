@@ -53,3 +53,31 @@ export async function removeEndedSessions(
 export async function removeExpiredCodes(db: Db, now: number): Promise<void> {
   await db.deleteFrom("codes").where("expiresAt", "<", now).execute();
 }
+
+/**
+ * Removes the keys with this fingerprint from about `limit` keys that were stored after `after`.
+ * It gives the time to go on from, or null at the end.
+ */
+export async function sweepIdempotencyKeys(
+  db: Db,
+  fingerprint: string,
+  after: number,
+  limit: number
+): Promise<number | null> {
+  const next = await db
+    .selectFrom("idempotencyKeys")
+    .select("createdAt")
+    .where("createdAt", ">", after)
+    .orderBy("createdAt")
+    .limit(limit)
+    .execute();
+  const until = next.at(-1)?.createdAt;
+  if (until === undefined) return null;
+  await db
+    .deleteFrom("idempotencyKeys")
+    .where("createdAt", ">", after)
+    .where("createdAt", "<=", until)
+    .where("fingerprint", "=", fingerprint)
+    .execute();
+  return next.length < limit ? null : until;
+}

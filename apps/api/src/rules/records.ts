@@ -55,7 +55,7 @@ export interface SessionRecord {
   endedBy: SessionEnd | null;
 }
 
-export interface DeviceRecord extends Omit<Device, "lastHeardAt"> {
+export interface DeviceRecord extends Omit<Device, "hasKey" | "lastHeardAt"> {
   siteId: string;
   keyHash: string;
   lastHeardAt: number | null;

@@ -4,13 +4,15 @@ const EVERY_MS = 3_600_000;
 
 type Chore = (signal: AbortSignal) => void | Promise<void>;
 
-/** Runs each chore once an hour. What it returns stops them. */
+type Chores = Record<string, Chore>;
+
+/** Runs the chores in the background, one at a time. What it returns stops them. */
 export function keepHouse(
   log: Logger,
-  chores: Record<string, Chore>
+  { atStart, hourly }: Record<"atStart" | "hourly", Chores>
 ): () => Promise<void> {
   const stopping = new AbortController();
-  const runAll = async () => {
+  const runAll = async (chores: Chores) => {
     for (const [chore, run] of Object.entries(chores)) {
       try {
         await run(stopping.signal);
@@ -19,9 +21,9 @@ export function keepHouse(
       }
     }
   };
-  let running = Promise.resolve();
+  let running = runAll(atStart);
   const timer = setInterval(() => {
-    running = running.then(runAll);
+    running = running.then(() => runAll(hourly));
   }, EVERY_MS);
   return () => {
     clearInterval(timer);

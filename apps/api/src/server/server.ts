@@ -7,7 +7,7 @@ import { openDatabase, type DatabaseLocation } from "../db/database";
 import { migrate } from "../db/migrate";
 import { systemClock, type Clock } from "../lib/clock";
 import type { Engine } from "../services/engine/engine";
-import { prune } from "../services/pruning.service";
+import { prune, pruneHeartbeatKeys } from "../services/pruning.service";
 import { SignInThrottle } from "../services/sign-in-throttle";
 import { createApp } from "./app";
 import { Core } from "./core";
@@ -121,8 +121,13 @@ async function assemble(options: ServerOptions, onClose: OnClose) {
   await core.start();
   onClose(
     keepHouse(options.log, {
-      certificate: () => tls && listener.renew(tls.read()),
-      pruning: (signal) => prune(engine, signal),
+      atStart: {
+        heartbeatKeys: (signal) => pruneHeartbeatKeys(engine, signal),
+      },
+      hourly: {
+        certificate: () => tls && listener.renew(tls.read()),
+        pruning: (signal) => prune(engine, signal),
+      },
     })
   );
   const url = originOf(tls !== undefined, host, port);

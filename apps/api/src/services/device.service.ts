@@ -3,8 +3,13 @@ import { randomUUID } from "node:crypto";
 import { digest, newSecret } from "../lib/secrets";
 import { removeCodesFor } from "../repositories/credential.repository";
 import { deviceStore } from "../repositories/device.repository";
+import {
+  hasKey,
+  isExpectedToBeat,
+  revokedKeyHash,
+} from "../rules/device.rules";
 import type { DeviceRecord } from "../rules/records";
-import { conflict, found } from "../rules/refusal";
+import { conflict, found, notSignedIn } from "../rules/refusal";
 import {
   CODE_LIFE_MS,
   issueCode,
@@ -33,23 +38,30 @@ async function requireDevice(
   );
 }
 
+function present(device: DeviceRecord) {
+  return { ...device, hasKey: hasKey(device) };
+}
+
+async function answerWithDevice(scope: Scope, id: string) {
+  return present(await requireDevice(scope, id));
+}
+
 function record(tx: Tx, device: DeviceRecord, action: string): void {
   tx.audit(device.kind, device.id, action, {
     label: device.label,
     active: device.active,
+    watched: device.watched,
   });
   tx.markStale("devices", tx.world.directory.supervisorIds);
   tx.markStale("ward", [address.walls(tx.siteId)]);
 }
 
-export async function listDevices(
-  { engine, caller }: Context,
-  kind: Kind
-): Promise<DeviceRecord[]> {
+export async function listDevices({ engine, caller }: Context, kind: Kind) {
   const devices = await deviceStore.all(engine.db, caller.siteId);
   return devices
     .filter((device) => device.kind === kind)
-    .sort((a, b) => compareNaturally(a.label, b.label));
+    .sort((a, b) => compareNaturally(a.label, b.label))
+    .map(present);
 }
 
 export function createDevice(
@@ -76,6 +88,7 @@ export function createDevice(
         wardId,
         keyHash: digest(key),
         active: true,
+        watched: true,
         faulty: false,
         lastHeardAt: null,
       };
@@ -83,15 +96,36 @@ export function createDevice(
       record(tx, device, "created");
       return device.id;
     },
-    async (scope, id) => ({ ...(await requireDevice(scope, id)), key })
+    async (scope, id) => ({ ...(await answerWithDevice(scope, id)), key })
   );
+}
+
+/** Its key, any unused pairing link and its open sockets all end together. */
+async function cutOff(tx: Tx, deviceId: string): Promise<void> {
+  await removeCodesFor(tx.db, deviceId);
+  tx.revoke(deviceId);
+}
+
+/** Saves it as sound, and counts its silence from now if it is watched. */
+async function restartWatch(
+  tx: Tx,
+  before: DeviceRecord,
+  after: DeviceRecord
+): Promise<void> {
+  await deviceStore.update(tx.db, before, { ...after, faulty: false });
+  tx.setDeadline(
+    "call_point.silence",
+    after.id,
+    isExpectedToBeat(after) ? tx.now + CALL_POINT_SILENCE_MS : null
+  );
+  if (before.faulty) await endRounds(tx, after.id);
 }
 
 export function changeDevice(
   context: Context,
   kind: Kind,
   id: string,
-  change: Partial<Pick<Device, "label" | "active">>
+  change: Partial<Pick<Device, "label" | "active" | "watched">>
 ) {
   return write(
     context,
@@ -99,16 +133,45 @@ export function changeDevice(
       const before = await requireDevice(tx, id, kind);
       const after = { ...before, ...change };
       if (!after.active) {
-        after.faulty = false;
-        tx.setDeadline("call_point.silence", id, null);
-        tx.revoke(id);
-        await removeCodesFor(tx.db, id);
+        after.keyHash = revokedKeyHash(after);
+        // Whatever takes its place is watched from its own first heartbeat.
+        after.lastHeardAt = null;
+        await cutOff(tx, id);
       }
-      await deviceStore.update(tx.db, before, after);
+      if (isExpectedToBeat(before) === isExpectedToBeat(after))
+        await deviceStore.update(tx.db, before, after);
+      else await restartWatch(tx, before, after);
       record(tx, after, "updated");
       return id;
     },
-    requireDevice
+    answerWithDevice
+  );
+}
+
+async function replaceKey(
+  tx: Tx,
+  device: DeviceRecord,
+  action: string
+): Promise<string> {
+  const key = newSecret();
+  await deviceStore.update(tx.db, device, { ...device, keyHash: digest(key) });
+  await cutOff(tx, device.id);
+  record(tx, device, action);
+  return key;
+}
+
+export function issueNewKey(context: Context, kind: Kind, id: string) {
+  let key: string | null = null;
+  return write(
+    context,
+    async (tx) => {
+      const device = await requireDevice(tx, id, kind);
+      if (!device.active)
+        throw conflict("inactive", "Reactivate it before making a new key.");
+      key = await replaceKey(tx, device, "key_replaced");
+      return id;
+    },
+    async (scope) => ({ ...(await answerWithDevice(scope, id)), key })
   );
 }
 
@@ -146,41 +209,20 @@ export async function pair(
   return engine.transact(found(pairing.siteId, "site"), async (tx) => {
     await spendCode(tx.db, pairing);
     const device = await requireDevice(tx, pairing.subjectId);
-    const key = newSecret();
-    await deviceStore.update(tx.db, device, {
-      ...device,
-      keyHash: digest(key),
-    });
-    tx.revoke(device.id);
-    record(tx, device, "paired");
-    return { key, kind: device.kind };
+    return { key: await replaceKey(tx, device, "paired"), kind: device.kind };
   });
 }
 
-export function heartbeat(context: Context<KeyHolder>) {
-  const { deviceId } = context.caller;
-  return write(
-    context,
-    async (tx) => {
-      const device = await requireDevice(tx, deviceId);
-      await deviceStore.update(tx.db, device, {
-        ...device,
-        lastHeardAt: tx.now,
-        faulty: false,
-      });
-      tx.setDeadline(
-        "call_point.silence",
-        deviceId,
-        tx.now + CALL_POINT_SILENCE_MS
-      );
-      if (device.faulty) {
-        record(tx, device, "recovered");
-        await endRounds(tx, deviceId);
-      }
-      return deviceId;
-    },
-    ({ now }) => ({ serverTime: now })
-  );
+/** Safe to repeat, so an idempotency key that comes with it is not stored. */
+export function heartbeat({ engine, caller }: Context<KeyHolder>) {
+  return engine.transactRoutine(caller.siteId, async (tx) => {
+    const device = await requireDevice(tx, caller.deviceId);
+    // It may have been deactivated while this waited for its turn.
+    if (!hasKey(device)) throw notSignedIn();
+    await restartWatch(tx, device, { ...device, lastHeardAt: tx.now });
+    if (device.faulty) record(tx, device, "recovered");
+    return { serverTime: tx.now };
+  });
 }
 
 export async function markFaulty(tx: Tx, deviceId: string): Promise<void> {

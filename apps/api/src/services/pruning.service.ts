@@ -4,8 +4,10 @@ import {
   removeEndedSessions,
   removeExpiredCodes,
   removeIdempotencyKeys,
+  sweepIdempotencyKeys,
 } from "../repositories/working-state.repository";
 import type { Engine } from "./engine/engine";
+import { fingerprintOf } from "./engine/fingerprint";
 
 // A phone can lie in a drawer for months with a sign-out ticket and unsent actions.
 const KEEP_SIGN_INS_MS = milliseconds({ days: 180 });
@@ -27,5 +29,18 @@ export async function prune(
   ]) {
     while (!signal?.aborted && (await removeSome()) === BATCH_SIZE)
       await wait(BREATHER_MS);
+  }
+}
+
+/** Release 0.1.0 stored a key for each heartbeat. There can be millions: too many for a migration, while nobody can call. */
+export async function pruneHeartbeatKeys(
+  { db }: Engine,
+  signal?: AbortSignal
+): Promise<void> {
+  const heartbeat = fingerprintOf("POST", "/bedside/heartbeat");
+  let after: number | null = 0;
+  while (after !== null && !signal?.aborted) {
+    after = await sweepIdempotencyKeys(db, heartbeat, after, BATCH_SIZE);
+    if (after !== null) await wait(BREATHER_MS);
   }
 }

@@ -154,7 +154,19 @@ export const setup = {
     keyBody:
       "It is shown only now. A screen does not need it: pair that instead.",
     faulty: "Silent",
-    revoked: "Turning this off revokes its key at once.",
+    revoked: "Turning this off revokes its key at once, and for good.",
+    noKey: "No key",
+    noKeyBody:
+      "Its old key was revoked. It does not work until you pair a screen or make a new key.",
+    newKey: "New key",
+    replaceKeyTitle: "The old key stops working at once",
+    replaceKeyBody:
+      "Whatever uses it is cut off until it has the new key or is paired again.",
+    replaceKey: "Replace the key",
+    watched: "Watch its heartbeat",
+    watchedHint:
+      "Leads are told when it has been silent for 90 seconds. Turn this off for a device that sleeps.",
+    unwatched: "Not watched",
     call_point: {
       title: "Call points",
       about: "Bedside screens, buttons and gateways",

@@ -24,3 +24,7 @@ export function useDevices(kind: Device["kind"]) {
     queryFn: async () => (await unwrap(deviceRoutes[kind].$get())).items,
   });
 }
+
+export function needsKey({ active, hasKey }: Device): boolean {
+  return active && !hasKey;
+}

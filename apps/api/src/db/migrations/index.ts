@@ -6,6 +6,7 @@ import { createReportIndexes } from "./003-reports.migration";
 import { createOperations } from "./004-operations.migration";
 import { createRoster } from "./005-roster.migration";
 import { addNeeds } from "./006-needs.migration";
+import { retireDeviceKeys } from "./007-device-keys.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -18,4 +19,5 @@ export const migrations: Record<
   "004-operations": createOperations,
   "005-roster": createRoster,
   "006-needs": addNeeds,
+  "007-device-keys": retireDeviceKeys,
 };

@@ -16,6 +16,14 @@ function leaveOutSecrets(
 }
 
 /** Identifies a request by its parsed body, so that spacing and field order do not matter. */
+export function fingerprintOf(
+  method: string,
+  path: string,
+  body?: unknown
+): string {
+  return digest(JSON.stringify([method, path, body], leaveOutSecrets));
+}
+
 export function idempotencyOf(
   key: string,
   method: string,
@@ -26,6 +34,6 @@ export function idempotencyOf(
     throw invalid("Idempotency-Key", "The Idempotency-Key must be a UUID.");
   return {
     key: key.toLowerCase(),
-    fingerprint: digest(JSON.stringify([method, path, body], leaveOutSecrets)),
+    fingerprint: fingerprintOf(method, path, body),
   };
 }

@@ -5,13 +5,11 @@ import {
   newDisplaySchema,
   type Device,
 } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
-import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
+import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
-import { Card } from "@/components/basic/Card.component";
 import {
   FormSwitch,
   FormTextField,
@@ -20,20 +18,21 @@ import { FormSheet } from "@/components/basic/FormSheet.component";
 import { RecordChips } from "@/components/basic/RecordChips.component";
 import { RoomPicker } from "@/components/basic/RoomPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
-import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
-import { toastError } from "@/lib/errors";
 import { api, unwrap } from "@/services/api/api";
-import { serverUrl } from "@/services/api/server-address";
 import { useWards } from "@/services/directory/useDirectory";
-import { deviceRoutes } from "@/services/setup/useSetup";
+import { deviceRoutes, needsKey } from "@/services/setup/useSetup";
+import { showToast } from "@/services/toast/toast";
 import { ActiveSwitch } from "./ActiveSwitch.component";
-import { LinkCode } from "./LinkCode.component";
-
-export type NewDevice = Device & { key: string | null };
+import {
+  KeyCard,
+  NewKey,
+  Pairing,
+  type KeyedDevice,
+} from "./DeviceKeys.component";
 
 interface NewDeviceProps {
-  onSaved: (device: NewDevice) => void;
+  onSaved: (device: KeyedDevice) => void;
   onClose: () => void;
 }
 
@@ -130,45 +129,12 @@ export function NewDisplaySheet(props: NewDeviceProps) {
   );
 }
 
-/** A gateway has no screen to pair. */
-function Pairing({ device: { id, kind, roomId } }: { device: Device }) {
-  const pairing = useMutation({
-    mutationFn: () =>
-      unwrap(deviceRoutes[kind][":id"].pairing.$post({ param: { id } })),
-    onError: toastError,
-    gcTime: 0,
-  });
-  if (kind === "call_point" && roomId === null) return null;
-  if (!pairing.data) {
-    return (
-      <Button
-        variant="secondary"
-        icon={QrCodeIcon}
-        label={t("setup.devices.pair")}
-        busy={pairing.isPending}
-        onPress={() => pairing.mutate()}
-      />
-    );
-  }
-  return (
-    <Card>
-      <Text variant="label">{t("setup.devices.pairTitle")}</Text>
-      <LinkCode
-        link={`${serverUrl()}/ward/#pair=${pairing.data.code}`}
-        label={t("setup.devices.pairTitle")}
-      />
-      <Text variant="caption" colour="muted">
-        {t("setup.devices.pairBody")}
-      </Text>
-    </Card>
-  );
-}
-
-export function DeviceAddedSheet({
+/** Shows a key that has just been made, which is never shown again. */
+export function DeviceKeySheet({
   device,
   onClose,
 }: {
-  device: NewDevice;
+  device: KeyedDevice;
   onClose: () => void;
 }) {
   return (
@@ -180,49 +146,78 @@ export function DeviceAddedSheet({
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
       <Pairing device={device} />
-      {device.kind === "call_point" && (
-        <Card>
-          <Text variant="label">{t("setup.devices.key")}</Text>
-          <Text selectable testID="call-point-key">
-            {device.key}
-          </Text>
-          <Text variant="caption" colour="muted">
-            {t("setup.devices.keyBody")}
-          </Text>
-        </Card>
-      )}
+      {device.kind === "call_point" && <KeyCard device={device} />}
     </Sheet>
   );
 }
 
+interface DeviceSheetProps {
+  device: Device;
+  onKeyMade: (device: KeyedDevice) => void;
+  /** It is in use again, and has yet to be paired or given a key. */
+  onReactivated: (device: Device) => void;
+  onClose: () => void;
+}
+
 export function DeviceSheet({
   device,
+  onKeyMade,
+  onReactivated,
   onClose,
-}: {
-  device: Device;
-  onClose: () => void;
-}) {
+}: DeviceSheetProps) {
   const form = useForm({
     resolver: zodResolver(deviceChangeSchema.required()),
     defaultValues: device,
   });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
   const param = { id: device.id };
   return (
     <FormSheet
       title={device.label}
       form={form}
-      save={(json) =>
-        unwrap(deviceRoutes[device.kind][":id"].$patch({ param, json }))
-      }
+      save={({ label, active, watched }) => {
+        // Only what was changed here, so that a sheet left open cannot undo another administrator's work.
+        const json = {
+          ...(dirtyFields.label && { label }),
+          ...(dirtyFields.active && { active }),
+          ...(dirtyFields.watched && { watched }),
+        };
+        return unwrap(deviceRoutes[device.kind][":id"].$patch({ param, json }));
+      }}
+      onSaved={(saved) => {
+        showToast(t("common.saved"), "success");
+        if (needsKey(saved) && !device.active) onReactivated(saved);
+        else onClose();
+      }}
       onClose={onClose}
     >
+      {needsKey(device) && (
+        <Banner
+          tone="warning"
+          title={t("setup.devices.noKey")}
+          body={t("setup.devices.noKeyBody")}
+        />
+      )}
       <FormTextField
-        control={form.control}
+        control={control}
         name="label"
         label={t("setup.devices.label")}
       />
-      <ActiveSwitch control={form.control} hint={t("setup.devices.revoked")} />
+      <ActiveSwitch control={control} hint={t("setup.devices.revoked")} />
+      {device.kind === "call_point" && (
+        <FormSwitch
+          control={control}
+          name="watched"
+          label={t("setup.devices.watched")}
+          hint={t("setup.devices.watchedHint")}
+        />
+      )}
       {device.active && <Pairing device={device} />}
+      {/* It leaves this sheet, which would lose an unsaved change. */}
+      {device.active && !isDirty && (
+        <NewKey device={device} onMade={onKeyMade} />
+      )}
     </FormSheet>
   );
 }

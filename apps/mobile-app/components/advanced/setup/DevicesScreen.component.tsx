@@ -8,24 +8,40 @@ import {
   type EditorProps,
 } from "@/components/basic/RecordList.component";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
-import { useDevices } from "@/services/setup/useSetup";
+import { needsKey, useDevices } from "@/services/setup/useSetup";
+import type { KeyedDevice } from "./DeviceKeys.component";
 import {
-  DeviceAddedSheet,
+  DeviceKeySheet,
   DeviceSheet,
   NewCallPointSheet,
   NewDisplaySheet,
-  type NewDevice,
 } from "./DeviceSheets.component";
 
 type Kind = Pick<Device, "kind">;
 
 function DeviceEditor({ kind, record, onClose }: Kind & EditorProps<Device>) {
-  const [added, setAdded] = useState<NewDevice>();
-  if (record) return <DeviceSheet device={record} onClose={onClose} />;
-  if (added) return <DeviceAddedSheet device={added} onClose={onClose} />;
+  const [device, setDevice] = useState(record);
+  const [keyed, setKeyed] = useState<KeyedDevice>();
+  if (keyed) return <DeviceKeySheet device={keyed} onClose={onClose} />;
+  if (device)
+    return (
+      <DeviceSheet
+        key={String(device.active)}
+        device={device}
+        onKeyMade={setKeyed}
+        onReactivated={setDevice}
+        onClose={onClose}
+      />
+    );
   const NewDeviceSheet =
     kind === "call_point" ? NewCallPointSheet : NewDisplaySheet;
-  return <NewDeviceSheet onSaved={setAdded} onClose={onClose} />;
+  return <NewDeviceSheet onSaved={setKeyed} onClose={onClose} />;
+}
+
+function warningOf(device: Device): string | false {
+  if (needsKey(device)) return t("setup.devices.noKey");
+  if (device.faulty) return t("setup.devices.faulty");
+  return device.active && !device.watched && t("setup.devices.unwatched");
 }
 
 function DevicesScreen({ kind }: Kind) {
@@ -59,7 +75,7 @@ function DevicesScreen({ kind }: Kind) {
         title: device.label,
         icon,
         subtitle: placeOf(device),
-        warning: device.faulty && t("setup.devices.faulty"),
+        warning: warningOf(device),
       })}
       renderEditor={(props) => <DeviceEditor kind={kind} {...props} />}
     />
