@@ -16,6 +16,7 @@ import { startLostLinkAlarm } from "./duty/lost-link";
 import { startShiftWatch } from "./duty/on-shift";
 import { startDuressLane } from "./queue/duress-lane";
 import { startQueue } from "./queue/queue";
+import { startNotificationTest } from "./readiness/notification-test";
 import { startReadiness } from "./readiness/readiness";
 import { startRequestCache } from "./requests/request-cache";
 import { duringSession, restoreSession } from "./session/session";
@@ -48,6 +49,7 @@ export function startServices(): void {
   duringSession(startNotifications);
   duringSession(startAlerts);
   duringSession(startReadiness);
+  duringSession(startNotificationTest);
   duringSession(startShiftWatch);
   duringSession(startLostLinkAlarm);
   duringSession(startKeepAlive);

@@ -77,6 +77,9 @@ export const phone = {
     waiting: "Sent. It should arrive in 5 seconds.",
     arrived: "The test arrived. Did you hear it?",
     arrivedBody: "If not, turn the volume up and test again.",
+    notPassed: "The test did not pass",
+    notPassedBody:
+      "It reached the app, but you could miss a real alert. {{faults}}.",
     missing: "The test did not arrive",
     missingBody:
       "Real alerts may not reach you either. Check the Wi-Fi and test again.",

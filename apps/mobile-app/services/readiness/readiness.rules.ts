@@ -12,11 +12,11 @@ export interface DeviceFacts extends NotifierStatus {
 
 export function faultsOf(
   facts: DeviceFacts,
-  soundUnlocked: boolean
+  canSound: boolean
 ): ReadinessFault[] {
   const faults: ReadinessFault[] = [];
   if (facts.permission !== "granted") faults.push("notifications");
-  if (facts.muted || !soundUnlocked) faults.push("sound");
+  if (facts.muted || !canSound) faults.push("sound");
   if (facts.batteryOptimised) faults.push("battery_optimisation");
   if (
     !facts.charging &&
@@ -25,4 +25,9 @@ export function faultsOf(
   )
     faults.push("low_battery");
   return faults;
+}
+
+/** The faults that can keep an alert from being noticed now. */
+export function obstaclesAmong(faults: ReadinessFault[]): ReadinessFault[] {
+  return faults.filter((fault) => fault !== "low_battery");
 }

@@ -7,8 +7,11 @@ import { askBatteryExemption } from "@/lib/device/battery-exemption";
 import { notifier } from "@/lib/push/notifier";
 import { pushGateway } from "@/lib/push/push-gateway";
 import { every, stopAll, type Stop } from "@/lib/stop";
-import { useSpeaker } from "@/lib/tones/speaker";
-import { leaveToNotifications } from "@/services/alerts/sound";
+import {
+  canSound,
+  leaveToNotifications,
+  onCanSoundChange,
+} from "@/services/alerts/sound";
 import { onFrame, sendFrame } from "@/services/socket/socket";
 import { faultsOf, type DeviceFacts } from "./readiness.rules";
 
@@ -27,7 +30,7 @@ function judge(facts: DeviceFacts | null): void {
   if (!facts) return;
   useReadiness.setState({
     facts,
-    faults: faultsOf(facts, useSpeaker.getState().unlocked),
+    faults: faultsOf(facts, canSound()),
   });
 }
 
@@ -96,7 +99,7 @@ export function startReadiness(): Stop {
   return stopAll(
     useReadiness.subscribe(tellServer),
     useReadiness.subscribe(shareTheSound),
-    useSpeaker.subscribe(() => judge(useReadiness.getState().facts)),
+    onCanSoundChange(() => judge(useReadiness.getState().facts)),
     onFrame("ready", () => {
       told = null;
       tellServer();

@@ -1,3 +1,4 @@
+import type { ReadinessFault } from "@nurse-call/models";
 import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
@@ -5,12 +6,39 @@ import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
 import { needsToStayOpen } from "@/lib/device/device-kind";
-import { useNotificationTest } from "@/services/readiness/useNotificationTest";
+import {
+  sendNotificationTest,
+  useNotificationTest,
+} from "@/services/readiness/notification-test";
 import { ReadinessWarnings } from "./ReadinessCard.component";
+
+function Arrival({ obstacles }: { obstacles: ReadinessFault[] }) {
+  const { t } = useTranslation();
+  if (obstacles.length === 0)
+    return (
+      <Banner
+        tone="success"
+        title={t("phone.test.arrived")}
+        body={t("phone.test.arrivedBody")}
+      />
+    );
+  return (
+    <Banner
+      tone="danger"
+      title={t("phone.test.notPassed")}
+      body={t("phone.test.notPassedBody", {
+        faults: obstacles
+          .map((fault) => t(`phone.readiness.${fault}`))
+          .join(". "),
+      })}
+    />
+  );
+}
 
 export function NotificationTest() {
   const { t } = useTranslation();
-  const { stage, busy, send } = useNotificationTest();
+  const { result } = useNotificationTest();
+  const { stage } = result;
   return (
     <Section title={t("phone.test.title")}>
       <ReadinessWarnings />
@@ -18,8 +46,8 @@ export function NotificationTest() {
         variant="secondary"
         icon={BellRingingIcon}
         label={t("phone.test.send")}
-        busy={busy}
-        onPress={send}
+        busy={stage === "sending" || stage === "waiting"}
+        onPress={() => void sendNotificationTest()}
       />
       {stage === "idle" && (
         <Text variant="caption" colour="muted" className="text-center">
@@ -27,13 +55,7 @@ export function NotificationTest() {
         </Text>
       )}
       {stage === "waiting" && <Banner title={t("phone.test.waiting")} />}
-      {stage === "arrived" && (
-        <Banner
-          tone="success"
-          title={t("phone.test.arrived")}
-          body={t("phone.test.arrivedBody")}
-        />
-      )}
+      {result.stage === "arrived" && <Arrival obstacles={result.obstacles} />}
       {stage === "missing" && (
         <Banner
           tone="danger"

@@ -72,7 +72,7 @@ function adviceFor(
 export function ReadinessWarnings() {
   const { facts, faults } = useReadiness();
   if (!facts) return null;
-  // A browser that has not been tapped yet has its own strip, on every screen.
+  // A browser that has not been tapped yet has its own strip, and duress is silent on purpose.
   const shown = faults.filter((fault) => fault !== "sound" || facts.muted);
   return shown.map((fault) => {
     const { body, fix } = adviceFor(fault, facts);

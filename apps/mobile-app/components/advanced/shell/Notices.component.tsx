@@ -14,7 +14,7 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   shift_ended: "danger",
   call_point_faulty: "danger",
   rooms_uncovered: "danger",
-  notification_test: "success",
+  notification_test: "neutral",
 };
 
 function Notice({ alert }: { alert: Alert }) {
