@@ -135,6 +135,7 @@ test("check 10, offline logout: Sign-in at once, nothing readable left, and the 
       (signOutTries += Number(request.url().endsWith("/auth/logout")))
   );
   await button(ana, "Log out").click();
+  await button(ana, "Log out, send later").click();
 
   for (const tab of [ana, otherTab]) {
     await expect(button(tab, "Sign in")).toBeVisible();

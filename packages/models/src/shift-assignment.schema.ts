@@ -33,6 +33,11 @@ export const shiftAssignmentSchema = z.object({
 });
 export type ShiftAssignment = z.output<typeof shiftAssignmentSchema>;
 
+export const listedShiftSchema = shiftAssignmentSchema.extend({
+  /** The caller's own sign-in last started or confirmed it, so logging out ends it. */
+  endsWithLogOut: z.boolean(),
+});
+
 export const startShiftSchema = z
   .object({
     assignmentId: idSchema,

@@ -1,6 +1,7 @@
 import {
   adjustShiftSchema,
   extendShiftSchema,
+  listedShiftSchema,
   listOf,
   shiftAssignmentSchema,
   startShiftSchema,
@@ -24,7 +25,7 @@ export const shiftAssignmentController = {
     {
       summary: "List who is on shift, or the caller's own shifts",
       query: listQuerySchema,
-      answer: listOf(answer),
+      answer: listOf(listedShiftSchema),
     },
     async ({ context, query }) => whole(await listShifts(context, query.scope))
   ),

@@ -203,5 +203,8 @@ export async function listShifts(context: Context, which: "on_shift" | "mine") {
     which === "mine"
       ? await shiftsDuring(db, { userId: context.caller.userId }, around)
       : world.staffing.running;
-  return shifts.map((shift) => presentShift(shift, world));
+  return shifts.map((shift) => ({
+    ...presentShift(shift, world),
+    endsWithLogOut: shift.sessionId === context.caller.sessionId,
+  }));
 }

@@ -22,7 +22,7 @@ export const shell = {
     call_reassigned: "{{by}} gave your call in room {{room}} to {{name}}",
     call_taken_over: "{{by}} took over your call in room {{room}}",
     call_closed: "{{by}} completed your call in room {{room}}",
-    notification_test: "Test alert received. Alerts reach this device",
+    notification_test: "Test alert received",
   },
   dismissNotice: "Dismiss notice",
   settings: {
@@ -30,8 +30,22 @@ export const shell = {
     lead: "Shift lead",
     admin: "Administrator",
     logOut: "Log out",
-    logOutHint:
-      "Logging out ends the shift that you started here, and hands back any calls you hold.",
+    leaves: "You leave {{rooms}}",
+    endsShift:
+      "Logging out ends your shift, and hands back any calls you hold.",
+    shiftGoesOn:
+      "Your shift was not started on this device, so you keep its rooms.",
+    notOnShift: "You are not on shift, so you leave no rooms.",
+  },
+  unsent: {
+    title: "Nobody has been told",
+    duress: "Not sent: your duress alert",
+    request: "Not sent: {{place}}, {{reason}}",
+    body: "Get help directly now. Anything sent later goes out in your name, even after you have left.",
+    stay: "Stay signed in",
+    sendLater: "Log out, send later",
+    discard: "Log out, do not send",
+    none: "Nothing is waiting to be sent now",
   },
   signIn: {
     title: "Sign in",
@@ -44,6 +58,10 @@ export const shell = {
     needsSetupBody:
       "Open the set-up link that the server printed when it started. It creates your site and its administrator.",
     expired: "You were signed out. Sign in again to receive calls.",
+    unsent_one: "A request was not sent. Nobody has been told",
+    unsent_other: "{{count}} requests were not sent. Nobody has been told",
+    unsentBody:
+      "Get help directly. Sending goes on only when the same person signs in here again.",
     demo: "Try the demo as",
   },
 };

@@ -3,6 +3,7 @@ import { welcomeSchema } from "@nurse-call/models";
 import { queryClient } from "@/services/api/query-client";
 import { serverUrl, setServerUrl } from "@/services/api/server-address";
 import { logOut } from "@/services/session/session";
+import type { UnsentChoice } from "@/services/session/unsent-help";
 
 /** The origin of a typed or scanned address, or null. A bare name means https. */
 export function originOf(address: string): string | null {
@@ -30,14 +31,17 @@ export function appLink(): string {
 }
 
 /** Signs out of the old server only once the new one has answered. No token is ever sent to it. */
-export async function switchServer(origin: string): Promise<void> {
+export async function switchServer(
+  origin: string,
+  help?: UnsentChoice
+): Promise<void> {
   if (origin === serverUrl()) return;
   const { api } = createApiClient({
     getBaseUrl: () => origin,
     getToken: () => null,
   });
   welcomeSchema.parse(await unwrap(api.auth.welcome.$get()));
-  logOut();
+  logOut(help);
   setServerUrl(origin);
   void queryClient.resetQueries();
 }

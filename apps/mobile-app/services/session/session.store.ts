@@ -10,6 +10,8 @@ interface SessionState {
   token: string | null;
   /** The server ended the last sign-in, and the person did not ask for that. */
   expired: boolean;
+  /** Requests that it left unsent, which wait for the same person's next sign-in. */
+  unsentRaises: number;
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -18,6 +20,7 @@ export const useSession = create<SessionState>(() => ({
   site: null,
   token: null,
   expired: false,
+  unsentRaises: 0,
 }));
 
 /** For signed-in screens. One that is on its way out after Log out keeps its last member. */

@@ -11,11 +11,12 @@ import { stored } from "@/lib/storage/stored";
 import { api, onTokenRefused, unwrap } from "@/services/api/api";
 import { wipeSavedCache } from "@/services/api/saved-cache";
 import { savedLaneOf, unsentDuress } from "@/services/queue/duress-lane.store";
-import { savedQueueOf, toPost, useQueue } from "@/services/queue/queue.store";
+import { savedQueueOf, toPost } from "@/services/queue/queue.store";
 import { onFrame, onStale } from "@/services/socket/socket";
 import { clearToasts } from "@/services/toast/toast";
 import { sealSignOut, sendSealedSignOuts } from "./sealed-sign-out";
 import { useSession } from "./session.store";
+import { unsentActionsOf, unsentHelp, type UnsentChoice } from "./unsent-help";
 
 const CREDENTIALS_KEY = "session";
 const KEYCHAIN_RETRY_MS = 1_000;
@@ -45,11 +46,13 @@ function run(signedIn: SignedIn): void {
     site,
     token,
     expired: false,
+    unsentRaises: 0,
   });
   running = { signedIn, stops: work.map((start) => start({ user, site })) };
 }
 
 function halt(expired = false): void {
+  const unsentRaises = expired ? unsentHelp().raises.length : 0;
   const stops = running?.stops ?? [];
   running = null;
   useSession.setState({
@@ -58,6 +61,7 @@ function halt(expired = false): void {
     site: null,
     token: null,
     expired,
+    unsentRaises,
   });
   stopAll(...stops.reverse())();
   clearToasts();
@@ -75,18 +79,20 @@ function forget(userId: string): void {
 }
 
 /** Needs no network. What was not sent goes with the sign-out, whenever that gets through. */
-export function logOut(): void {
+export function logOut(help: UnsentChoice = "sendLater"): void {
   if (!running) return;
   const { user, signOutTicket } = running.signedIn;
   const queue = savedQueueOf(user.id);
-  const actions = [
-    ...unsentDuress(),
-    ...(queue.read() ?? useQueue.getState().actions).map(toPost),
-  ];
+  const queued = unsentActionsOf(user.id);
+  const sendsHelp = help === "sendLater";
+  const kept = queued.filter(({ kind }) => sendsHelp || kind !== "raise");
+  const actions = [...(sendsHelp ? unsentDuress() : []), ...kept.map(toPost)];
   halt();
   // Makes room on a full disk.
   wipeSavedCache();
-  if (sealSignOut(signOutTicket, actions)) queue.write(null);
+  // What could not be sealed waits for this user's next sign-in, but never what she discarded.
+  const left = sealSignOut(signOutTicket, actions) ? [] : kept;
+  if (left.length < queued.length) queue.write(left.length > 0 ? left : null);
   forget(user.id);
   sendSealedSignOuts();
 }
@@ -108,6 +114,7 @@ export function beginSession({
   user,
   site,
 }: SignedIn): void {
+  // The server has just answered, so whatever the last person left unsent goes out now.
   logOut();
   wipeSavedCache();
   secrets.write(CREDENTIALS_KEY, JSON.stringify({ token, signOutTicket }));

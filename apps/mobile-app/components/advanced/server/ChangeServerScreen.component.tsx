@@ -4,6 +4,7 @@ import { t } from "i18next";
 import { useForm, useWatch } from "react-hook-form";
 import { Platform } from "react-native";
 import { z } from "zod";
+import { useAskBeforeLogOut } from "@/components/advanced/settings/UnsentHelpSheet.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import {
@@ -15,6 +16,7 @@ import { Text } from "@/components/basic/Text.component";
 import { serverUrl } from "@/services/api/server-address";
 import { originOf, switchServer } from "@/services/server/server-link";
 import { useSession } from "@/services/session/session.store";
+import type { UnsentChoice } from "@/services/session/unsent-help";
 
 const formSchema = z.object({
   address: z
@@ -32,15 +34,17 @@ function ServerForm({ linked }: { linked: string }) {
   const origin = originOf(useWatch({ control: form.control, name: "address" }));
   const isNew = origin !== null && origin !== serverUrl();
 
-  const submit = form.handleSubmit(async ({ address }) => {
-    try {
-      await switchServer(address);
-      // Logging out leads to Sign-in by itself.
-      if (!signedIn || !isNew) goBack();
-    } catch {
-      form.setError("root", { message: t("phone.server.notAnswering") });
-    }
-  });
+  const submit = (help?: UnsentChoice) =>
+    void form.handleSubmit(async ({ address }) => {
+      try {
+        await switchServer(address, help);
+        // Logging out leads to Sign-in by itself.
+        if (!signedIn || !isNew) goBack();
+      } catch {
+        form.setError("root", { message: t("phone.server.notAnswering") });
+      }
+    })();
+  const { ask, question } = useAskBeforeLogOut(submit);
 
   return (
     <Screen title={t("phone.server.title")}>
@@ -74,9 +78,10 @@ function ServerForm({ linked }: { linked: string }) {
           signedIn && isNew ? "phone.server.useAndLogOut" : "phone.server.use"
         )}
         busy={form.formState.isSubmitting}
-        onPress={() => void submit()}
+        onPress={() => (isNew ? ask() : submit())}
       />
       <Button variant="secondary" label={t("common.cancel")} onPress={goBack} />
+      {question}
     </Screen>
   );
 }

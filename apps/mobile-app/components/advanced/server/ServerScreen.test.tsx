@@ -31,7 +31,7 @@ test("a server link shows its address and does nothing until the person agrees",
 
   fireEvent.press(screen.getByRole("button", { name: "Use this server" }));
   expect(await screen.findByText("Start")).toBeOnTheScreen();
-  expect(switchServer).toHaveBeenCalledWith("https://other.test");
+  expect(switchServer).toHaveBeenCalledWith("https://other.test", undefined);
 });
 
 test("someone signed in is warned of the log out and of plain HTTP, and told when nothing answers", async () => {

@@ -1,18 +1,16 @@
-import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Slots } from "@/components/advanced/shell/Slots.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
-import { Button } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { settingsSections } from "@/features/settings";
 import { useRoles } from "@/services/directory/useDirectory";
-import { logOut } from "@/services/session/session";
 import { useMember } from "@/services/session/session.store";
+import { LogOut } from "./LogOut.component";
 
 function Profile() {
   const { t } = useTranslation();
@@ -49,17 +47,7 @@ export function SettingsScreen() {
     <Screen title={t("shell.settings.title")}>
       <Profile />
       {/* First, since a shared phone changes hands at every shift. */}
-      <View className="gap-2">
-        <Button
-          variant="danger"
-          icon={SignOutIcon}
-          label={t("shell.settings.logOut")}
-          onPress={() => void logOut()}
-        />
-        <Text variant="caption" colour="muted" className="text-center">
-          {t("shell.settings.logOutHint")}
-        </Text>
-      </View>
+      <LogOut />
       <Slots components={settingsSections} />
     </Screen>
   );

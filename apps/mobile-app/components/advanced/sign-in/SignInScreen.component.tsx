@@ -38,6 +38,7 @@ export function SignInScreen() {
 function SignInForm() {
   const welcome = useWelcome();
   const expired = useSession((session) => session.expired);
+  const unsentRaises = useSession((session) => session.unsentRaises);
   const form = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { username: "", password: "" },
@@ -61,7 +62,7 @@ function SignInForm() {
         <Button
           variant="secondary"
           label={t("common.retry")}
-          onPress={() => attempt.mutate(attempt.variables)}
+          onPress={submit}
         />
       )}
     </Banner>
@@ -92,6 +93,13 @@ function SignInForm() {
           <Text colour="muted">{t("shell.signIn.tagline")}</Text>
         </View>
         {expired && <Banner tone="warning" title={t("shell.signIn.expired")} />}
+        {unsentRaises > 0 && (
+          <Banner
+            tone="danger"
+            title={t("shell.signIn.unsent", { count: unsentRaises })}
+            body={t("shell.signIn.unsentBody")}
+          />
+        )}
         {welcome.data?.needsSetup && (
           <Banner
             title={t("shell.signIn.needsSetup")}
@@ -111,7 +119,10 @@ function SignInForm() {
                   subtitle={description}
                   leading={<Avatar name={displayName} />}
                   disabled={attempt.isPending}
-                  onPress={() => attempt.mutate({ username, password })}
+                  onPress={() => {
+                    form.reset({ username, password });
+                    submit();
+                  }}
                 />
               )
             )}
