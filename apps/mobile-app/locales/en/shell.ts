@@ -41,7 +41,7 @@ export const shell = {
     title: "Nobody has been told",
     duress: "Not sent: your duress alert",
     request: "Not sent: {{place}}, {{reason}}",
-    body: "Get help directly now. Anything sent later goes out in your name, even after you have left.",
+    body: "Get help directly now. Sent later, it goes out in your name after you have left.",
     stay: "Stay signed in",
     sendLater: "Log out, send later",
     discard: "Log out, do not send",

@@ -1,7 +1,17 @@
-import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { QueryClientProvider } from "@tanstack/react-query";
+import {
+  fireEvent,
+  renderRouter,
+  screen,
+  waitFor,
+} from "expo-router/testing-library";
 import { Text } from "react-native";
+import { PortalHost } from "@/components/ui/Portal.component";
+import { queryClient } from "@/services/api/query-client";
+import { useQueue } from "@/services/queue/queue.store";
 import { switchServer } from "@/services/server/server-link";
 import { useSession } from "@/services/session/session.store";
+import { signedInAs } from "@/test/records";
 import { ChangeServerScreen } from "./ChangeServerScreen.component";
 import { ServerScreen } from "./ServerScreen.component";
 
@@ -16,7 +26,12 @@ function openLink(address: string, status: "signedIn" | "signedOut") {
     {
       index: () => <Text>Start</Text>,
       server: ServerScreen,
-      "change-server": ChangeServerScreen,
+      "change-server": () => (
+        <QueryClientProvider client={queryClient}>
+          <ChangeServerScreen />
+          <PortalHost layer="screen" />
+        </QueryClientProvider>
+      ),
     },
     { initialUrl: `/server?url=${encodeURIComponent(address)}` }
   );
@@ -52,4 +67,28 @@ test("a link that hides its real host fills nothing in", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Use this server" }));
   expect(await screen.findByText(/Enter an address such as/)).toBeOnTheScreen();
   expect(switchServer).not.toHaveBeenCalled();
+});
+
+test("with a Fall unsent, changing server first says that nobody has been told", async () => {
+  useSession.setState({ user: signedInAs("ana").user });
+  const body = {
+    roomCode: "4",
+    priority: "emergency",
+    reasonIcon: "fall",
+    tappedAt: "",
+  } as const;
+  useQueue.setState({
+    actions: [{ kind: "raise", idempotencyKey: "key", body }],
+  });
+  openLink("https://other.test", "signedIn");
+
+  fireEvent.press(
+    screen.getByRole("button", { name: "Log out and use this server" })
+  );
+  expect(await screen.findByText("Not sent: Room 4, Fall")).toBeOnTheScreen();
+  expect(switchServer).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole("button", { name: "Log out, do not send" }));
+  await waitFor(() =>
+    expect(switchServer).toHaveBeenCalledWith("https://other.test", "discard")
+  );
 });

@@ -4,6 +4,7 @@ import { SirenIcon } from "phosphor-react-native/src/icons/Siren";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Sheet } from "@/components/basic/Sheet.component";
@@ -50,7 +51,33 @@ function UnsentHelpSheet({
       />
     );
   return (
-    <Sheet open title={t("shell.unsent.title")} onClose={onStay} footer={stay}>
+    <Sheet
+      open
+      title={t("shell.unsent.title")}
+      onClose={onStay}
+      footer={
+        <>
+          <View className="flex-row gap-2">
+            {" "}
+            <Button
+              variant="secondary"
+              icon={CloudArrowUpIcon}
+              label={t("shell.unsent.sendLater")}
+              className="flex-1"
+              onPress={() => onLeave("sendLater")}
+            />
+            <Button
+              variant="danger"
+              icon={TrashIcon}
+              label={t("shell.unsent.discard")}
+              className="flex-1"
+              onPress={() => onLeave("discard")}
+            />
+          </View>
+          {stay}
+        </>
+      }
+    >
       {hasDuress && (
         <Banner
           tone="danger"
@@ -73,18 +100,6 @@ function UnsentHelpSheet({
         />
       ))}
       <Text>{t("shell.unsent.body")}</Text>
-      <Button
-        variant="secondary"
-        icon={CloudArrowUpIcon}
-        label={t("shell.unsent.sendLater")}
-        onPress={() => onLeave("sendLater")}
-      />
-      <Button
-        variant="danger"
-        icon={TrashIcon}
-        label={t("shell.unsent.discard")}
-        onPress={() => onLeave("discard")}
-      />
     </Sheet>
   );
 }

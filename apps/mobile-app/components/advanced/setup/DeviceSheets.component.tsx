@@ -172,6 +172,13 @@ export function DeviceSheet({
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const param = { id: device.id };
+  const keyActions = (
+    <>
+      <Pairing device={device} />
+      {/* It leaves this sheet, which would lose an unsaved change. */}
+      {!isDirty && <NewKey device={device} onMade={onKeyMade} />}
+    </>
+  );
   return (
     <FormSheet
       title={device.label}
@@ -193,11 +200,14 @@ export function DeviceSheet({
       onClose={onClose}
     >
       {needsKey(device) && (
-        <Banner
-          tone="warning"
-          title={t("setup.devices.noKey")}
-          body={t("setup.devices.noKeyBody")}
-        />
+        <>
+          <Banner
+            tone="warning"
+            title={t("setup.devices.noKey")}
+            body={t("setup.devices.noKeyBody")}
+          />
+          {keyActions}
+        </>
       )}
       <FormTextField
         control={control}
@@ -213,11 +223,7 @@ export function DeviceSheet({
           hint={t("setup.devices.watchedHint")}
         />
       )}
-      {device.active && <Pairing device={device} />}
-      {/* It leaves this sheet, which would lose an unsaved change. */}
-      {device.active && !isDirty && (
-        <NewKey device={device} onMade={onKeyMade} />
-      )}
+      {device.hasKey && keyActions}
     </FormSheet>
   );
 }
