@@ -82,12 +82,12 @@ test("while the only holder's phone cannot sound, Coverage and the wall say that
   ).toBeVisible();
   await expect(lee.getByText(WHOLE)).toHaveCount(0);
   await expect(lee.getByText("Not connected")).toHaveCount(0);
-  await expect(wall.getByText(/1–4/)).toBeVisible();
+  await expect(wall.getByText("4 rooms are not covered")).toBeVisible();
   await capture(lee, "coverage-cannot-sound");
 
   await ana.keyboard.press("a");
   await expect(lee.getByText(WHOLE)).toBeVisible();
-  await expect(wall.getByText(/1–4/)).toHaveCount(0);
+  await expect(wall.getByText("4 rooms are not covered")).toHaveCount(0);
 
   // Her phone is silent on purpose while her own duress alert is on.
   await ward.people.ana.post("/duress", {});
