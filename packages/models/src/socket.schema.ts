@@ -35,9 +35,21 @@ export const clientFrameSchema = z.discriminatedUnion("type", [
 ]);
 export type ClientFrame = z.output<typeof clientFrameSchema>;
 
+// The defaults are for a server that is older than the app.
+const pulse = {
+  serverTime: instantSchema,
+  /** False while the server cannot store anything, so that every press and action fails. */
+  takingCalls: z.boolean().default(true),
+};
+
 export const serverFrameSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("ready"), serverTime: instantSchema }),
-  z.object({ type: z.literal("ping"), serverTime: instantSchema }),
+  z.object({
+    type: z.literal("ready"),
+    /** Under another one, the store may have been restored: records may be gone, and versions lower. */
+    runId: z.string().default(""),
+    ...pulse,
+  }),
+  z.object({ type: z.literal("ping"), ...pulse }),
   alertSchema,
   z.object({ type: z.literal("alert.ended"), alertId: z.string() }),
   z.object({

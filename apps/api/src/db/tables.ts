@@ -1,4 +1,5 @@
 import type { Generated, Kysely } from "kysely";
+import type { ServerState } from "../rules/clock.rules";
 import type {
   DirectoryKind,
   DirectoryRecords,
@@ -52,6 +53,7 @@ export interface Tables extends DirectoryTables {
   rosterBatches: Row<RosterBatch>;
   whereabouts: WhereaboutsRecord;
   probes: { id: string; filler: string };
+  serverState: ServerState;
   voiceCalls: Row<VoiceCallRecord>;
   callLog: Row<CallLogRecord> & { id: Generated<number> };
   voicemails: Row<VoicemailRecord>;

@@ -52,3 +52,20 @@ export class PoliteQueue {
     );
   }
 }
+
+/** Runs `work`, which must not reject, with a rest before each run. What it returns stops it. */
+export function repeat(
+  restMs: number,
+  work: () => Promise<void>
+): () => Promise<void> {
+  let running = Promise.resolve();
+  let isStopped = false;
+  const timer = setTimeout(() => {
+    running = work().then(() => void (isStopped || timer.refresh()));
+  }, restMs);
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    return running;
+  };
+}

@@ -1,8 +1,8 @@
 // A quota or a file size limit reaches SQLite as a failed write.
 const OUT_OF_SPACE = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
-// The network, then PostgreSQL starting, stopping, read-only or out of connections.
+// The network, SQLite locked or read-only, then PostgreSQL starting, stopping, read-only or out of connections.
 const UNAVAILABLE =
-  /^(E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|SQLITE_BUSY\w*|08...|57P0.|25P03|25006|53300)$/;
+  /^(E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|SQLITE_(BUSY|READONLY|IOERR)\w*|08...|57P0.|25P03|25006|53300)$/;
 // The driver gives these no code.
 const CONNECTION_LOST =
   /^(Connection terminated|Client .* not queryable|timeout exceeded when trying to connect)/;

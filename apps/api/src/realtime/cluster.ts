@@ -4,6 +4,7 @@ import type { NodeChannel } from "../db/node-channel";
 import type { Db } from "../db/tables";
 import type { Clock } from "../lib/clock";
 import { faultsOfBestPhone } from "../rules/reach.rules";
+import type { ServerClock } from "../services/clock/server-clock";
 import type {
   Presence,
   Publication,
@@ -46,9 +47,10 @@ export class Cluster implements Publisher, Presence {
   constructor(
     private readonly channel: NodeChannel,
     private readonly switchboard: Switchboard,
-    private readonly clock: Clock
+    private readonly steady: Clock,
+    private readonly clock: ServerClock
   ) {
-    this.#peers = new Peers(clock, (userId, siteId) =>
+    this.#peers = new Peers(steady, (userId, siteId) =>
       switchboard.notePresence(userId, siteId, "elsewhere")
     );
     switchboard.watchPresence((userId, siteId, where) => {
@@ -58,6 +60,10 @@ export class Cluster implements Publisher, Presence {
       this.#unreported.set(userId, siteId);
       this.#gathering ??= setTimeout(() => void this.idle(), GATHER_MS);
     });
+  }
+
+  get isAlone(): boolean {
+    return this.#peers.isEmpty;
   }
 
   /** The first join must succeed. After that it joins again by itself. */
@@ -120,11 +126,20 @@ export class Cluster implements Publisher, Presence {
     this.#unreported.clear();
     clearTimeout(this.#gathering);
     this.#gathering = undefined;
-    const [nodeId, isServing] = [this.#nodeId, this.#isServing];
-    return { nodeId, isServing, sightings, isWhole, isRollCall };
+    return {
+      nodeId: this.#nodeId,
+      isServing: this.#isServing,
+      unsteppedTime: this.clock.unstepped(),
+      sightings,
+      isWhole,
+      isRollCall,
+    };
   }
 
-  #hear({ nodeId, sightings, isWhole, isRollCall }: Report): void {
+  #hear(report: Report): void {
+    const { nodeId, sightings, isWhole, isRollCall } = report;
+    if (report.isServing)
+      this.clock.agreeWith(report.unsteppedTime, !this.#isServing);
     // Its lease lapsed here, so its changes alone say too little.
     const isStranger = !isWhole && !this.#peers.knows(nodeId);
     this.#peers.hear(nodeId, sightings, isWhole);
@@ -153,7 +168,7 @@ export class Cluster implements Publisher, Presence {
       const hasCompany = await link.callRoll(
         this.#report({ isWhole: true, isRollCall: true })
       );
-      if (!hasCompany) this.#aloneSince = this.clock.now();
+      if (!hasCompany) this.#aloneSince = this.steady.now();
       await hooks.onJoined(!hasCompany);
     } catch (error) {
       link.close();

@@ -1,7 +1,6 @@
 import {
   PING_EVERY_MS,
   SILENCE_LIMIT_MS,
-  toIso,
   type ReadinessFault,
   type ServerFrame,
 } from "@nurse-call/models";
@@ -29,6 +28,9 @@ export function encodeFrame(frame: ServerFrame): Outgoing {
   };
 }
 
+/** What `ready` and each `ping` say of the server. */
+export type Pulse = Omit<Extract<ServerFrame, { type: "ping" }>, "type">;
+
 /** One socket, from its opening to its close. */
 export class Connection {
   /** Null until its hello has been checked. */
@@ -52,6 +54,13 @@ export class Connection {
   ) {
     this.heardAt = openedAt;
     this.#pingAt = openedAt + PING_EVERY_MS;
+  }
+
+  /** Keeps frames back for another greeting. False if one is already being read. */
+  hold(): boolean {
+    if (this.#held) return false;
+    this.#held = [];
+    return true;
   }
 
   greet(greeting: ServerFrame[], now: number): void {
@@ -81,16 +90,13 @@ export class Connection {
     if (this.#unacknowledged?.size === 0) this.#unacknowledged = undefined;
   }
 
-  /** Pings, resends and gives a silent link up. `serverTime` is what the phone sets its display by. */
-  keepAlive(now: number, serverTime: number): void {
+  /** Pings, resends and gives a silent link up. */
+  keepAlive(now: number, pulse: Pulse): void {
     if (now - this.heardAt >= SILENCE_LIMIT_MS) return this.socket.terminate();
     if (this.#held) return;
     if (now >= this.#pingAt) {
       this.#pingAt = Math.max(this.#pingAt + PING_EVERY_MS, now + 1);
-      this.send(
-        encodeFrame({ type: "ping", serverTime: toIso(serverTime) }),
-        now
-      );
+      this.send(encodeFrame({ type: "ping", ...pulse }), now);
     }
     for (const alert of this.#unacknowledged?.values() ?? []) {
       if (now < alert.resendAt) continue;

@@ -11,6 +11,7 @@ const MOST_UNHEARD_BEATS = 8;
 export interface Report {
   nodeId: string;
   isServing: boolean;
+  unsteppedTime: number;
   sightings: Sighting[];
   isWhole: boolean;
   /** Asks every other node for a whole report. */

@@ -26,6 +26,10 @@ export class Peers {
     private readonly onChange: (userId: string, siteId: string) => void
   ) {}
 
+  get isEmpty(): boolean {
+    return this.#nodes.size === 0;
+  }
+
   knows(nodeId: string): boolean {
     return this.#nodes.has(nodeId);
   }

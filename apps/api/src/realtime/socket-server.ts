@@ -5,6 +5,7 @@ import {
   MAX_FRAME_BYTES,
   toIso,
   type ClientFrame,
+  type ServerFrame,
 } from "@nurse-call/models";
 import type { IncomingMessage } from "node:http";
 import type { Duplex } from "node:stream";
@@ -12,10 +13,13 @@ import { WebSocketServer, type WebSocket } from "ws";
 import type { Cancel, Clock } from "../lib/clock";
 import { Refusal } from "../rules/refusal";
 import { alertsSoundingFor } from "../services/delivery.service";
+import type { Caller } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
+import type { StoreHealth } from "../services/health.service";
+import { currentRunId } from "../services/run.service";
 import { identify } from "../services/session.service";
 import { callsRingingFor } from "../services/voice-call.service";
-import { Connection, encodeFrame } from "./connection";
+import { Connection, encodeFrame, type Pulse } from "./connection";
 import { handleMemberFrame } from "./frame-handlers";
 import { ReceiptBatcher } from "./receipt-batcher";
 import type { Switchboard } from "./switchboard";
@@ -46,11 +50,12 @@ export class SocketServer {
   readonly #working = new Set<Promise<void>>();
   #cancelSweep: Cancel = ignore;
 
-  /** `linkClock` times pings, silence and resends. It is the engine's clock outside tests. */
+  /** `linkClock` times pings, silence and resends. It never steps. */
   constructor(
     private readonly engine: Engine,
     private readonly switchboard: Switchboard,
-    private readonly linkClock: Clock
+    private readonly linkClock: Clock,
+    private readonly store: StoreHealth
   ) {
     this.receipts = new ReceiptBatcher(engine);
     this.#sweep();
@@ -80,6 +85,23 @@ export class SocketServer {
     }
   }
 
+  /** Does not wait for the next ping to say that calls can, or cannot, be taken. */
+  pingAll(): void {
+    const ping = encodeFrame({ type: "ping", ...this.#pulse() });
+    for (const connection of this.#connections)
+      if (connection.caller) connection.send(ping, this.linkClock.now());
+  }
+
+  /** Once every time that a screen holds is out of date. Each is treated as if it had just connected. */
+  greetAllAgain(): void {
+    const earlier = Promise.all(this.#working);
+    for (const connection of this.#connections)
+      this.#track(
+        connection,
+        earlier.then(() => this.#greetAgain(connection))
+      );
+  }
+
   async close(): Promise<void> {
     this.#cancelSweep();
     this.#server.close();
@@ -99,14 +121,18 @@ export class SocketServer {
     });
     socket.on("message", (data: Buffer) => {
       connection.heardAt = this.linkClock.now();
-      const work: Promise<void> = this.#receive(
+      this.#track(
         connection,
-        parseFrame(data.toString())
-      )
-        .catch((error: unknown) => this.#fail(connection, error))
-        .finally(() => this.#working.delete(work));
-      this.#working.add(work);
+        this.#receive(connection, parseFrame(data.toString()))
+      );
     });
+  }
+
+  #track(connection: Connection, begun: Promise<void>): void {
+    const work: Promise<void> = begun
+      .catch((error: unknown) => this.#fail(connection, error))
+      .finally(() => this.#working.delete(work));
+    this.#working.add(work);
   }
 
   async #receive(
@@ -145,6 +171,21 @@ export class SocketServer {
 
     // Listening starts before reading, so that nothing falls between the two.
     switchboard.add(connection, caller);
+    const greeting = await this.#greetingFor(caller);
+    // A revocation just before listening started would have been missed.
+    if (!(await identify(engine, frame.token))) return refuse();
+    connection.greet(greeting, this.linkClock.now());
+  }
+
+  async #greetAgain(connection: Connection): Promise<void> {
+    const { caller } = connection;
+    if (caller && connection.hold())
+      connection.greet(await this.#greetingFor(caller), this.linkClock.now());
+  }
+
+  async #greetingFor(caller: Caller): Promise<ServerFrame[]> {
+    const { engine } = this;
+    const runId = await currentRunId(engine);
     const alerts =
       caller.kind === "member"
         ? [
@@ -152,12 +193,14 @@ export class SocketServer {
             ...(await callsRingingFor(engine, caller)),
           ]
         : [];
-    // A revocation just before listening started would have been missed.
-    if (!(await identify(engine, frame.token))) return refuse();
-    connection.greet(
-      [{ type: "ready", serverTime: toIso(engine.clock.now()) }, ...alerts],
-      this.linkClock.now()
-    );
+    return [{ type: "ready", runId, ...this.#pulse() }, ...alerts];
+  }
+
+  #pulse(): Pulse {
+    return {
+      serverTime: toIso(this.engine.clock.now()),
+      takingCalls: this.store.isTakingCalls,
+    };
   }
 
   #fail(connection: Connection, error: unknown): void {
@@ -172,7 +215,7 @@ export class SocketServer {
 
   #sweep(): void {
     const now = this.linkClock.now();
-    const serverTime = this.engine.clock.now();
+    const pulse = this.#pulse();
     for (const connection of this.#connections) {
       if (
         !connection.hasSaidHello &&
@@ -181,7 +224,7 @@ export class SocketServer {
         connection.hasSaidHello = true;
         this.switchboard.dismiss(connection, CLOSE_UNAUTHORISED, "No hello");
       }
-      connection.keepAlive(now, serverTime);
+      connection.keepAlive(now, pulse);
     }
     this.#cancelSweep = this.linkClock.at(now + SWEEP_EVERY_MS, () =>
       this.#sweep()

@@ -54,7 +54,7 @@ export type ShiftEvent =
 
 type ShiftDraft = Draft<ShiftRecord>;
 
-function phaseAt(shift: ShiftRecord, now: number): Phase {
+export function phaseAt(shift: ShiftRecord, now: number): Phase {
   if (!shift.active || now >= shift.endsAt) return "over";
   if (now < shift.startsAt) return "upcoming";
   return now >= shift.endsAt - WARNING_MS ? "ending" : "running";

@@ -13,7 +13,7 @@ import type { Engine } from "../services/engine/engine";
 // Few enough that one transaction never keeps a call for help waiting.
 const BATCH_SIZE = 20;
 const RETRY_AFTER_MS = 1000;
-// Finds the deadlines that another node set, and survives a change of the system clock.
+// Finds the deadlines that another node set.
 const LOOK_EVERY_MS = 1000;
 
 interface SchedulerHooks {
@@ -58,6 +58,14 @@ export class Scheduler {
     this.#alarm?.cancel();
     this.#alarm = undefined;
     await this.#turn.waitForUnlock();
+  }
+
+  /** Forgets the times that it holds, after the clock has stepped. */
+  lookAfresh(): void {
+    this.#alarm?.cancel();
+    this.#alarm = undefined;
+    this.#retries.clear();
+    void this.runDue();
   }
 
   /** Resolves once nothing is due. It never rejects. */

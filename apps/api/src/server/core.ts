@@ -1,7 +1,8 @@
 import type { Logger } from "pino";
 import type { Database } from "../db/database";
 import { nodeChannel } from "../db/node-channel";
-import type { Clock } from "../lib/clock";
+import type { Clock, MachineClock } from "../lib/clock";
+import { repeat } from "../lib/pacing";
 import { Cluster } from "../realtime/cluster";
 import { CoverageWatch } from "../realtime/coverage-watch";
 import { SilentDatabase } from "../realtime/node-link";
@@ -9,18 +10,37 @@ import { SocketServer } from "../realtime/socket-server";
 import { Switchboard } from "../realtime/switchboard";
 import type { DeadlineRecord } from "../rules/records";
 import { Scheduler } from "../scheduler/scheduler";
+import { ServerClock } from "../services/clock/server-clock";
 import { planFirstCoverageReviews } from "../services/coverage.service";
 import { allowTimeToReconnect } from "../services/delivery.service";
 import { Engine } from "../services/engine/engine";
+import type { Presence } from "../services/engine/ports";
 import { StoreHealth } from "../services/health.service";
 import { retarget } from "../services/retarget.service";
+import { beginRun } from "../services/run.service";
 import type { HealthState } from "./operations";
+
+const CHECK_CLOCK_EVERY_MS = 1000;
+const MARK_CLOCK_EVERY_MS = 5000;
+// With two probes that each time out, the screens still hear within 10 s.
+const CHECK_STORE_EVERY_MS = 2000;
 
 interface CoreParts {
   database: Database;
-  clock: Clock;
+  clock: MachineClock;
   linkClock: Clock;
   log: Logger;
+}
+
+/** The network keeps its times by the steady clock, so that no step can leave them behind. */
+function presenceBy(clock: ServerClock, network: Presence): Presence {
+  return {
+    faultsOf: (userId) => network.faultsOf(userId),
+    unreachableSince(userId) {
+      const since = network.unreachableSince(userId);
+      return since === null ? null : clock.timeOf(since);
+    },
+  };
 }
 
 /** The engine with its timers and sockets: all of a node but its HTTP. */
@@ -29,20 +49,26 @@ export class Core {
   readonly sockets: SocketServer;
   /** False while this node could miss a commit. A socket would then look alive and hear nothing. */
   canTakeSockets = false;
+  /** Settles once this node knows the time, or has failed to start. Requests wait for it. */
+  started?: Promise<unknown>;
   onFired?: (deadline: DeadlineRecord) => void;
   readonly #cluster?: Cluster;
   readonly #scheduler: Scheduler;
   readonly #coverage: CoverageWatch;
   readonly #store: StoreHealth;
+  readonly #clock: ServerClock;
+  #stopChecks: (() => Promise<void>)[] = [];
   #isClosing = false;
 
-  constructor({ database, clock, linkClock, log }: CoreParts) {
-    const switchboard = new Switchboard(clock, linkClock);
+  constructor({ database, clock: machine, linkClock, log }: CoreParts) {
+    const clock = (this.#clock = new ServerClock(machine, database.db));
+    const switchboard = new Switchboard(machine.steady, linkClock);
     const { location } = database;
     if (location.dialect === "postgres")
       this.#cluster = new Cluster(
         nodeChannel(location.url),
         switchboard,
+        machine.steady,
         clock
       );
     const network = this.#cluster ?? switchboard;
@@ -50,28 +76,35 @@ export class Core {
       database,
       clock,
       log,
-      presence: network,
+      presence: presenceBy(clock, network),
       publisher: network,
       retarget,
     });
-    this.sockets = new SocketServer(this.engine, switchboard, linkClock);
+    const store = (this.#store = new StoreHealth(this.engine));
+    this.sockets = new SocketServer(this.engine, switchboard, linkClock, store);
     this.#scheduler = new Scheduler(this.engine, {
-      beforeFiring: () => this.sockets.receipts.flush(),
+      beforeFiring: async () => {
+        if (!store.isTakingCalls) await store.review();
+        await this.sockets.receipts.flush();
+      },
       onFired: (deadline) => this.onFired?.(deadline),
     });
     this.#coverage = new CoverageWatch(this.engine);
     switchboard.watchPresence((userId, siteId) =>
       this.#coverage.note(userId, siteId)
     );
-    this.#store = new StoreHealth(this.engine);
+    store.onChange = () => this.sockets.pingAll();
+    clock.onStep = () => {
+      log.warn("The clock has stepped, and the running timers with it");
+      this.#scheduler.lookAfresh();
+      this.sockets.greetAllAgain();
+    };
   }
 
   start(): Promise<void> {
-    if (!this.#cluster) return this.#resume(true);
-    return this.#cluster.start({
-      onJoined: (isAlone) => this.#resume(isAlone),
-      onLost: (error) => this.#suspend(error),
-    });
+    const starting = this.#start();
+    this.started = starting.catch(() => undefined);
+    return starting;
   }
 
   async checkHealth(): Promise<HealthState> {
@@ -81,6 +114,7 @@ export class Core {
   }
 
   async idle(): Promise<void> {
+    await this.#followClock();
     await this.sockets.idle();
     await this.#coverage.flush();
     await this.#scheduler.runDue();
@@ -89,6 +123,8 @@ export class Core {
 
   async close(): Promise<void> {
     this.#isClosing = true;
+    await Promise.all(this.#stopChecks.map((stop) => stop()));
+    await this.#markClock();
     await this.#scheduler.stop();
     await this.#coverage.close();
     await this.#cluster?.idle();
@@ -96,15 +132,46 @@ export class Core {
     await this.#cluster?.close();
   }
 
+  async #start(): Promise<void> {
+    await this.#clock.resume();
+    await (this.#cluster?.start({
+      onJoined: (isAlone) => this.#resume(isAlone),
+      onLost: (error) => this.#suspend(error),
+    }) ?? this.#resume(true));
+    this.#stopChecks = [
+      repeat(CHECK_CLOCK_EVERY_MS, () => this.#followClock()),
+      repeat(MARK_CLOCK_EVERY_MS, () => this.#markClock()),
+      repeat(CHECK_STORE_EVERY_MS, () => this.#store.review()),
+    ];
+  }
+
+  /** A node that cannot hear the other cannot tell whether it is alone. */
+  async #followClock(): Promise<void> {
+    if (!this.canTakeSockets) return;
+    await this.#clock
+      .follow(this.#cluster?.isAlone ?? true)
+      .catch((error: unknown) =>
+        this.engine.log.warn({ err: error }, "The clock was not checked")
+      );
+  }
+
+  /** A store that takes no write is reported by its own check. */
+  async #markClock(): Promise<void> {
+    if (this.canTakeSockets) await this.#clock.mark().catch(() => undefined);
+  }
+
   async #resume(isAlone: boolean): Promise<void> {
+    await this.#clock.follow(isAlone);
     // Beside a node that is serving, a silent phone really is silent.
     if (isAlone) {
+      await beginRun(this.engine);
       await allowTimeToReconnect(this.engine);
       await planFirstCoverageReviews(this.engine);
     }
     if (this.#isClosing) return;
     this.#scheduler.start();
     this.canTakeSockets = true;
+    await this.#markClock();
     this.engine.log.info({ isAlone }, "Taking sockets and firing deadlines");
   }
 

@@ -66,7 +66,7 @@ export class Metrics {
   }
 
   noteReceipt(kind: string, afterMs: number): void {
-    this.#alertLatency.observe({ kind }, afterMs / 1000);
+    this.#alertLatency.observe({ kind }, Math.max(0, afterMs) / 1000);
   }
 
   noteFired({ kind: deadline, dueAt }: DeadlineRecord, now: number): void {

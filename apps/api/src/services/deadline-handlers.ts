@@ -1,3 +1,4 @@
+import { rerouteAfterStep } from "./clock/clock-step.service";
 import { sendNotificationTest } from "./delivery.service";
 import { markFaulty } from "./device.service";
 import { changeDuress } from "./duress.lifecycle";
@@ -28,6 +29,7 @@ export const deadlineHandlers: Record<
   "voice.ring": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
   "voice.silence": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
   "shift.step": passShiftTime,
+  "clock.stepped": rerouteAfterStep,
   "coverage.review": reviewCoverage,
   "roster.batch": resumeRostering,
   "session.expiry": expireIfIdle,

@@ -35,6 +35,7 @@ import { notify } from "./engine/alerting";
 import {
   isSupervisor,
   read,
+  timeOfTap,
   urgently,
   write,
   type Context,
@@ -131,7 +132,11 @@ export function raiseCall(context: Context, input: RaiseCall) {
         wardId: room.wardId,
         locationText: null,
       };
-      const patient = await patientIn(tx, place, input.tappedAt);
+      const patient = await patientIn(
+        tx,
+        place,
+        timeOfTap(context, input.tappedAt)
+      );
       return openCall(tx, {
         ...place,
         ...patient,
@@ -190,7 +195,8 @@ export function completeCall(
     async (tx) => {
       const action = { type: "complete", outcomeCode } as const;
       const call = await act(tx, context.caller, id, action);
-      if (hasUnseenPress(call, seen)) {
+      const tappedAt = timeOfTap(context, seen.tappedAt);
+      if (hasUnseenPress(call, { ...seen, tappedAt })) {
         // The patient raised it, not whoever completed the last.
         tx.actorId = null;
         await openCall(tx, call, { pressMissedOn: call });

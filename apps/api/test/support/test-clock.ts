@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { milliseconds, type Duration } from "date-fns";
 
 export type Span = Duration & { milliseconds?: number };
@@ -6,6 +7,13 @@ export type Span = Duration & { milliseconds?: number };
 export class TestClock {
   /** Runs after each timer, so that its effects land before the next one fires. */
   settle = () => Promise.resolve();
+  bootId = randomUUID();
+  readonly steady = {
+    now: () => this.now() - this.#bootedAt,
+    at: (time: number, callback: () => void) =>
+      this.at(time + this.#bootedAt, callback),
+  };
+  #bootedAt: number;
   #offset: number;
   #timers = new Set<{
     time: number;
@@ -18,6 +26,7 @@ export class TestClock {
     private readonly flowing = false
   ) {
     this.#offset = flowing ? start - Date.now() : start;
+    this.#bootedAt = start;
   }
 
   now() {
@@ -54,6 +63,20 @@ export class TestClock {
   jumpTo(time: number) {
     this.#offset += Math.max(0, time - this.now());
     for (const timer of this.#timers) this.#arm(timer);
+  }
+
+  /** Sets the machine's clock, as NTP or a person would. No time passes. */
+  step(span: Span) {
+    const byMs = milliseconds(span) + (span.milliseconds ?? 0);
+    this.#offset += byMs;
+    this.#bootedAt += byMs;
+    for (const timer of this.#timers) timer.time += byMs;
+  }
+
+  /** The steady clock starts again, so nothing says how long the machine was off. */
+  reboot() {
+    this.bootId = randomUUID();
+    this.#bootedAt = this.now();
   }
 
   #arm(timer) {

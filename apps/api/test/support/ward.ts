@@ -83,7 +83,7 @@ export class Ward {
       { level: "error" },
       { write: (line) => this.errors.push(line) }
     );
-    const linkClock = options.movesHeartbeats ? clock : undefined;
+    const linkClock = options.movesHeartbeats ? clock.steady : undefined;
     this.server = await startServer({
       location: this.database.location,
       host: "127.0.0.1",
@@ -247,7 +247,11 @@ export class Ward {
   }
 
   /** Stops the server, lets time pass, and starts it on the same store and port. */
-  async restart({ downFor = {} as Span, reconnect = true } = {}) {
+  async restart({
+    downFor = {} as Span,
+    reconnect = true,
+    meanwhile = (): unknown => undefined,
+  } = {}) {
     await this.settle();
     const connected = Object.values(this.people).filter(
       (person) => person.phone.isConnected
@@ -257,6 +261,7 @@ export class Ward {
     await Promise.all(connected.map((person) => person.phone.closed()));
     forgetConnections();
     this.clock.jumpTo(Date.parse(this.timeIn(downFor)));
+    await meanwhile();
     await this.start(port);
     await this.settle();
     if (reconnect) for (const person of connected) await person.connect();

@@ -1,44 +1,12 @@
 import { sql } from "kysely";
-import pino from "pino";
-import { startServer } from "../../src/server/server";
 import { Client } from "../support/client";
+import { addNode } from "../support/second-node";
 import { dial } from "../support/talk";
 import { until } from "../support/until";
 import { openWard } from "../support/ward";
 
 const LISTENERS = sql`select pid from pg_stat_activity
   where datname = current_database() and application_name = 'nurse-call listener' order by backend_start`;
-
-/** A second node on the ward's database and clock. The ward then settles and closes both. */
-async function addNode(ward) {
-  const first = ward.server;
-  const second = await startServer({
-    location: ward.database.location,
-    host: "127.0.0.1",
-    port: 0,
-    clock: ward.clock,
-    log: pino({ level: "error" }, { write: (line) => ward.errors.push(line) }),
-  });
-  ward.server = {
-    ...first,
-    async idle() {
-      for (const node of [second, first, second]) await node.idle();
-    },
-    close: () => Promise.all([first.close(), second.close()]),
-  };
-  return {
-    ...second,
-    as: (person) => new Client(() => second.url, person.token),
-    async connect(person) {
-      await person.phone.disconnect();
-      await person.phone.connect(second.url, person.token);
-    },
-    async close() {
-      ward.server = first;
-      await second.close();
-    },
-  };
-}
 
 async function presenceOn({ engine }, ward) {
   await ward.settle();

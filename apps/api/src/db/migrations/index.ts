@@ -7,6 +7,7 @@ import { createOperations } from "./004-operations.migration";
 import { createRoster } from "./005-roster.migration";
 import { addNeeds } from "./006-needs.migration";
 import { retireDeviceKeys } from "./007-device-keys.migration";
+import { createServerState } from "./009-server-state.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -20,4 +21,5 @@ export const migrations: Record<
   "005-roster": createRoster,
   "006-needs": addNeeds,
   "007-device-keys": retireDeviceKeys,
+  "009-server-state": createServerState,
 };

@@ -49,11 +49,20 @@ function callerId(caller: Caller): string {
   return caller.kind === "member" ? caller.userId : caller.deviceId;
 }
 
+/** A phone's `tappedAt` by the server's clock as it stands, which may have stepped since. */
+export function timeOfTap({ engine }: Context<unknown>, tappedAt?: number) {
+  return tappedAt && (engine.clock.timeOfTap?.(tappedAt) ?? tappedAt);
+}
+
 export function urgently<Who>(
   context: Context<Who>,
   tappedAt?: number
 ): Context<Who> {
-  return { ...context, tappedAt, isUrgent: true };
+  return {
+    ...context,
+    tappedAt: timeOfTap(context, tappedAt),
+    isUrgent: true,
+  };
 }
 
 export function read({ engine, caller }: Context<Caller>): Promise<Scope> {

@@ -13,12 +13,18 @@ import {
   writeRosterVersion,
 } from "../../repositories/directory.repository";
 import type { Presence, Publisher } from "./ports";
-import { RosterCache } from "./roster-cache";
+import { RosterCache, type LoadedRoster } from "./roster-cache";
 import { Tx, type Scope } from "./transaction";
+
+/** A clock that follows its machine's steps. A command or a simulation needs only a plain one. */
+interface EngineClock extends Clock {
+  catchUp?(db: Db): Promise<void>;
+  timeOfTap?(tappedAt: number): number;
+}
 
 interface EngineParts {
   database: Database;
-  clock: Clock;
+  clock: EngineClock;
   log: Logger;
   presence: Presence;
   publisher: Publisher;
@@ -29,7 +35,7 @@ interface EngineParts {
 export class Engine {
   readonly database: Database;
   readonly db: Db;
-  readonly clock: Clock;
+  readonly clock: EngineClock;
   readonly log: Logger;
   /** Told of each deadline that is committed, so that a sleeping scheduler can wake sooner. */
   onDeadline?: (dueAt: number) => void;
@@ -54,7 +60,11 @@ export class Engine {
     const version = await readRosterVersion(this.db, siteId);
     const roster =
       this.#rosters.current(siteId, version, this.clock.now())?.roster ??
-      (await this.transact(siteId, (tx) => Promise.resolve(tx.roster)));
+      (await this.transact(siteId, (tx) => Promise.resolve(tx.roster))
+        // The lock is a write. A store that takes none can still be read, so that screens can say so.
+        .catch(
+          async () => (await this.#load(this.db, siteId, version)).roster
+        ));
     const now = this.clock.now();
     return {
       db: this.db,
@@ -104,6 +114,12 @@ export class Engine {
     publish();
   }
 
+  /** A step of the clock changes every site's version, so this is where a node learns of one in time. */
+  async #load(db: Db, siteId: string, version: number): Promise<LoadedRoster> {
+    await this.clock.catchUp?.(db);
+    return this.#rosters.load(db, siteId, version, this.clock.now());
+  }
+
   async #run<Result>(
     db: Db,
     siteId: string,
@@ -111,11 +127,10 @@ export class Engine {
   ) {
     const { presence, publisher, retarget } = this.#parts;
     let version = await lockSite(db, siteId);
-    const now = this.clock.now();
     const loaded =
-      this.#rosters.current(siteId, version, now) ??
-      (await this.#rosters.load(db, siteId, version, now));
-    const tx = new Tx(db, now, presence, loaded);
+      this.#rosters.current(siteId, version, this.clock.now()) ??
+      (await this.#load(db, siteId, version));
+    const tx = new Tx(db, this.clock.now(), presence, loaded);
 
     const result = await work(tx);
     if (tx.rosterChanges) await retarget(tx);
