@@ -147,7 +147,12 @@ export async function launch() {
       ),
     async connect(...waiting: Alert[]) {
       network.reachable = true;
-      link.emit({ type: "ready", serverTime: new Date().toISOString() });
+      link.emit({
+        type: "ready",
+        runId: "first",
+        takingCalls: true,
+        serverTime: new Date().toISOString(),
+      });
       for (const alert of waiting) link.emit(alert);
       await pass(0);
     },

@@ -54,7 +54,11 @@ test("each heartbeat moves the dead-man 90 s ahead, and duress disarms it", asyn
   const phone = await pocketedPhone();
   await pass(25_000);
   expect(deadManIn()).toBe(65_000);
-  await phone.receive({ type: "ping", serverTime: new Date().toISOString() });
+  await phone.receive({
+    type: "ping",
+    takingCalls: true,
+    serverTime: new Date().toISOString(),
+  });
   expect(deadManIn()).toBe(90_000);
   expect(device.triggers.get("dead-man").title).toBe("Not receiving alerts");
 

@@ -7,6 +7,8 @@ import { serverNow } from "@/services/clock/clock";
 import { Text } from "./Text.component";
 
 const LATE_FROM_MS = 5_000;
+/** These can happen to any kind of record. */
+const COMMON_ACTIONS = ["corrected", "clock_stepped"];
 
 function textOf(detail: unknown): string {
   if (Array.isArray(detail)) return detail.map(textOf).join(", ");
@@ -33,11 +35,9 @@ function wordEvent(
     actor: event.actorName ?? t("common.timeline.system"),
     ...ownValues,
   };
-  // Any kind of record can be corrected.
-  const prefix =
-    event.action === "corrected"
-      ? "common.timeline"
-      : `audit.${event.entityType}`;
+  const prefix = COMMON_ACTIONS.includes(event.action)
+    ? "common.timeline"
+    : `audit.${event.entityType}`;
   return wordingFor(prefix, event.action, values);
 }
 

@@ -52,6 +52,8 @@ export const common = {
   timeline: {
     system: "The system",
     corrected: "{{actor}} added a correction: {{correction}}",
+    clock_stepped:
+      "The server's clock was changed by {{bySec}} s. Times above are by the old clock.",
     tapped: "Tapped at {{time}}, sent later",
     received: "{{name}}: phone got it at {{time}}",
     notReceived: "{{name}}: not received",

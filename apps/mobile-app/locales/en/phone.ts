@@ -37,6 +37,8 @@ export const phone = {
     onShiftBody: "Nurse Call keeps running so that alerts reach you.",
     notReceiving: "Not receiving alerts",
     openAgain: "Open Nurse Call to receive them again.",
+    outOfOrder: "Alerts and Duress do not work",
+    checkRooms: "Check your rooms yourself, and tell your shift lead.",
     findWifi: "Move to where there is Wi-Fi, or tell your shift lead.",
   },
   readiness: {

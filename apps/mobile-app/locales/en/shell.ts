@@ -3,6 +3,7 @@ export const shell = {
   home: "Home",
   navigation: "Main",
   offline: "Offline – showing last known data",
+  notTakingCalls: "Out of order – calls cannot be taken",
   withBadge: "{{label}}, {{count}} waiting",
   crashed: {
     title: "This screen could not be shown",

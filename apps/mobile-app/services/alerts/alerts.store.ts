@@ -27,6 +27,14 @@ export function removeAlerts(matches: (alert: Alert) => boolean): void {
   useAlerts.setState({ alerts: without(alerts), notices: without(notices) });
 }
 
+/** If an alert that has ended comes again, the server was restored and it must sound. */
+export function endAlert(alertId: string): void {
+  const closed = closedAlertIds.read();
+  if (closed?.includes(alertId))
+    closedAlertIds.write(closed.filter((id) => id !== alertId));
+  removeAlerts((alert) => alert.alertId === alertId);
+}
+
 /** Closes it on this device only. A re-alert has a new id, and sounds again. */
 export function closeAlert(alertId: string): void {
   closedAlertIds.write(

@@ -102,6 +102,7 @@ test("times follow the server's clock, also after a cold start offline", async (
   const phone = await signedInPhone();
   await phone.receive({
     type: "ping",
+    takingCalls: true,
     serverTime: new Date(Date.now() + 600_000).toISOString(),
   });
   await launch();

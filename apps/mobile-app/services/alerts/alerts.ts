@@ -14,7 +14,7 @@ import {
 import {
   closeAlert,
   closedAlertIds,
-  removeAlerts,
+  endAlert,
   useAlerts,
 } from "./alerts.store";
 import { canSound, chime, holdTones, onCanSoundChange } from "./sound";
@@ -85,7 +85,7 @@ export function startAlerts(): Stop {
     pushGateway.onReceive(receive),
     onFrame("alert.ended", ({ alertId }) => {
       unheard.delete(alertId);
-      removeAlerts((alert) => alert.alertId === alertId);
+      endAlert(alertId);
     }),
     onFrame("request.changed", ({ request }) =>
       useAlerts.setState(({ alerts }) => ({

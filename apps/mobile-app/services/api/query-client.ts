@@ -1,6 +1,7 @@
-import { isTransient } from "@nurse-call/api-client";
+import { isNotFound, isTransient } from "@nurse-call/api-client";
 import {
   focusManager,
+  QueryCache,
   QueryClient,
   type QueryKey,
 } from "@tanstack/react-query";
@@ -10,6 +11,12 @@ focusManager.setEventListener(() => undefined);
 focusManager.setFocused(true);
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // Last known data outlasts any other error. After a restore, a record can really be gone.
+    onError(error, query) {
+      if (isNotFound(error)) query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
     queries: {
       networkMode: "offlineFirst",

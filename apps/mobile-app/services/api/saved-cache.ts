@@ -9,6 +9,7 @@ import { z } from "zod";
 import { onViewChange } from "@/lib/app-state";
 import { stopAll, type Stop } from "@/lib/stop";
 import { stored } from "@/lib/storage/stored";
+import { onNewRun, useConnection } from "@/services/socket/useOnline";
 import { queryClient } from "./query-client";
 
 const SAVE_AFTER_MS = 1_000;
@@ -18,6 +19,7 @@ const saved = stored(
   "cache",
   z.object({
     appVersion: z.string(),
+    runId: z.string().nullish(),
     queries: z.custom<DehydratedState["queries"]>(Array.isArray),
   })
 );
@@ -49,6 +51,7 @@ function save(): void {
   });
   saved.write({
     appVersion,
+    runId: useConnection.getState().runId,
     queries: queries.map((query) => ({
       ...query,
       state: {
@@ -61,10 +64,20 @@ function save(): void {
   });
 }
 
+/** What is on a screen is fetched again. The directory stays too, since an offline raise needs its rooms. */
+function forgetUnwatched(): void {
+  queryClient.removeQueries({
+    fetchStatus: "idle",
+    predicate: (query) =>
+      query.getObserversCount() === 0 && query.queryKey[0] !== "directory",
+  });
+}
+
 /** Keeps the last known data on disk, for a cold start with no link. */
 export function startSavedCache(): Stop {
   queryClient.clear();
   const earlier = saved.read();
+  useConnection.setState({ runId: earlier?.runId ?? null });
   if (earlier?.appVersion === appVersion)
     hydrate(queryClient, { queries: earlier.queries });
 
@@ -81,6 +94,7 @@ export function startSavedCache(): Stop {
         timer ??= setTimeout(saveNow, SAVE_AFTER_MS);
       }
     }),
+    onNewRun(forgetUnwatched),
     onViewChange((inView) => {
       if (!inView && timer !== undefined) saveNow();
     }),

@@ -5,6 +5,7 @@ import { api, unwrap } from "@/services/api/api";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { noteOwnDuress } from "@/services/queue/duress-lane";
 import { onFrame } from "@/services/socket/socket";
+import { onNewRun } from "@/services/socket/useOnline";
 
 /** The latest word on each event, so that a slow answer cannot undo a frame that overtook it. */
 const latest = new Map<string, DuressEvent>();
@@ -62,6 +63,7 @@ export function startDuressCache(): Stop {
   return stopAll(
     onFrame("duress.changed", ({ duress }) => applyDuress(duress)),
     onFrame("alert", ({ duress }) => duress && applyDuress(duress)),
+    onNewRun(() => latest.clear()),
     () => latest.clear()
   );
 }

@@ -3,7 +3,7 @@ import { create } from "zustand";
 interface Duty {
   onShift: boolean;
   inVoiceCall: boolean;
-  /** On shift, and the server has been out of reach for too long. */
+  /** On shift, and the server has been out of reach for too long, or cannot take calls. */
   lostLink: "no" | "sounding" | "snoozed";
 }
 

@@ -2,15 +2,24 @@ import { t } from "i18next";
 import { pushGateway } from "@/lib/push/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { holdTone } from "@/services/alerts/sound";
-import { isOnline, onOnlineChange } from "@/services/socket/useOnline";
+import { isOnline, useConnection } from "@/services/socket/useOnline";
 import { useDuty } from "./duty.store";
 
-const SOUND_AFTER_MS = 30_000;
+type Cause = "link" | "server" | null;
+
+// A dead spot often passes. The server has made sure before it says that it is out of order.
+const SOUND_AFTER_MS = { link: 30_000, server: 0 };
 const SNOOZE_MS = 5 * 60_000;
 const NOTIFICATION_ID = "lost-link";
 
 let timer: ReturnType<typeof setTimeout> | undefined;
-let wasCutOff = false;
+let cause: Cause = null;
+
+export function lostLinkWording(takingCalls: boolean) {
+  return takingCalls
+    ? { title: t("phone.duty.notReceiving"), body: t("phone.duty.findWifi") }
+    : { title: t("phone.duty.outOfOrder"), body: t("phone.duty.checkRooms") };
+}
 
 function sound(): void {
   useDuty.setState({ lostLink: "sounding" });
@@ -18,8 +27,7 @@ function sound(): void {
   pushGateway.show({
     id: NOTIFICATION_ID,
     channel: "lost_link",
-    title: t("phone.duty.notReceiving"),
-    body: t("phone.duty.findWifi"),
+    ...lostLinkWording(useConnection.getState().takingCalls),
     action: { name: "snooze", subjectId: "" },
   });
 }
@@ -36,17 +44,23 @@ export function snoozeLostLink(): void {
   if (useDuty.getState().lostLink === "sounding") quieten("snoozed", SNOOZE_MS);
 }
 
-function follow(cutOff: boolean): void {
-  if (cutOff === wasCutOff) return;
-  wasCutOff = cutOff;
-  quieten("no", cutOff ? SOUND_AFTER_MS : undefined);
+function presentCause(): Cause {
+  if (!useDuty.getState().onShift) return null;
+  if (!useConnection.getState().takingCalls) return "server";
+  return isOnline() ? null : "link";
+}
+
+function follow(next: Cause): void {
+  if (next === cause) return;
+  cause = next;
+  quieten("no", next ? SOUND_AFTER_MS[next] : undefined);
 }
 
 /** A silent phone must mean a quiet ward, so one that cannot hear the server says so. */
 export function startLostLinkAlarm(): Stop {
-  const check = () => follow(useDuty.getState().onShift && !isOnline());
+  const check = () => follow(presentCause());
   check();
-  return stopAll(useDuty.subscribe(check), onOnlineChange(check), () =>
-    follow(false)
+  return stopAll(useDuty.subscribe(check), useConnection.subscribe(check), () =>
+    follow(null)
   );
 }

@@ -14,7 +14,7 @@ import { api, unwrap } from "@/services/api/api";
 import { serverNow } from "@/services/clock/clock";
 import { useSession } from "@/services/session/session.store";
 import { onFrame } from "@/services/socket/socket";
-import { isOnline } from "@/services/socket/useOnline";
+import { isOnline, onNewRun } from "@/services/socket/useOnline";
 import {
   EMPTY_LANE,
   savedLaneOf,
@@ -243,6 +243,13 @@ export function startDuressLane({ user }: Membership): Stop {
     lane.subscribe(({ pending, event }, before) => {
       if (pending === before.pending && event === before.event) return;
       saved.write(pending || event ? { pending, event } : null);
+    }),
+    onNewRun(() => {
+      finishedIds.clear();
+      // Whichever version the server has now is the true one.
+      lane.setState(({ event }) => ({
+        event: event && { ...event, version: 0 },
+      }));
     }),
     onFrame("duress.changed", ({ duress }) => noteOwnDuress(duress)),
     onFrame("ready", () => {

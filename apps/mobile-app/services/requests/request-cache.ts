@@ -4,6 +4,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient, refetch, refetched } from "@/services/api/query-client";
 import { onFrame, onStale } from "@/services/socket/socket";
+import { onNewRun } from "@/services/socket/useOnline";
 
 const SCOPES = ["mine", "site"] as const;
 type Scope = (typeof SCOPES)[number];
@@ -134,6 +135,7 @@ export function startRequestCache(): Stop {
     onFrame("alert", ({ request }) => request && applyCall(request, true)),
     // Whose rooms they are decides whose list they are in.
     onStale(() => refetched(["requests"]), "shifts"),
+    onNewRun(() => changes.clear()),
     () => changes.clear()
   );
 }

@@ -77,13 +77,21 @@ export function startSocket(): Stop {
         reopening = setTimeout(openLink, REOPEN_AFTER_MS);
       }
     }),
-    onFrame("ping", syncClock),
-    onFrame("ready", () => refetch()),
+    onFrame("ping", ({ takingCalls }) => {
+      syncClock();
+      useConnection.setState({ takingCalls });
+    }),
+    // It comes again on an open link when the server's clock has stepped.
+    onFrame("ready", ({ takingCalls, runId }) => {
+      syncClock();
+      useConnection.setState({ takingCalls, runId });
+      refetch();
+    }),
     onStale((topic) => refetched([topic])),
     () => {
       clearTimeout(reopening);
       link.close();
-      useConnection.setState({ serverSilent: false });
+      useConnection.setState({ serverSilent: false, takingCalls: true });
     }
   );
   openLink();

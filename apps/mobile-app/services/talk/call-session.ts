@@ -1,3 +1,4 @@
+import { isNotFound } from "@nurse-call/api-client";
 import type {
   CallSignal,
   HangUpReason,
@@ -94,7 +95,13 @@ export class CallSession {
   async catchUp(): Promise<void> {
     if (!this.record || this.isOver) return;
     this.keepAlive();
-    this.hear(await unwrap(callRoutes.$get({ param: { id: this.record.id } })));
+    const param = { id: this.record.id };
+    try {
+      this.hear(await unwrap(callRoutes.$get({ param })));
+    } catch (error) {
+      if (!isNotFound(error)) throw error;
+      this.end(null);
+    }
   }
 
   hear(call: VoiceCall): void {

@@ -68,7 +68,11 @@ test("an answered call stops ringing, shakes hands and holds on at each ping", a
   expect([...device.looping]).toEqual(["ring"]);
 
   await phone.currentCall().answer();
-  await phone.receive(signal("offer"), { type: "ping", serverTime: at(0) });
+  await phone.receive(signal("offer"), {
+    type: "ping",
+    takingCalls: true,
+    serverTime: at(0),
+  });
   await pass(24_000);
   expect([phone.view().phase, device.looping.size]).toEqual(["talking", 0]);
   expect(phone.link.sent).toEqual(

@@ -64,6 +64,10 @@ export const en = {
         title: "Not connected",
         body: "Your call was sent before the connection was lost. If nobody comes, use the call bell or call out.",
       },
+      outOfOrder: {
+        title: "Calls cannot be taken",
+        body: "This screen is out of order for now. Use the call bell, or call out for help.",
+      },
       sending: { title: "Sending your call", body: "This takes a moment." },
       unsent: {
         title: "Your call has not been sent",
@@ -132,6 +136,10 @@ export const en = {
     staleSince:
       "The connection was lost at {{time}}. Use your phone and check the rooms.",
     lastKnown: "Unfinished at that time: {{places}}",
+    outOfOrder: "Out of order. Calls cannot be taken.",
+    outOfOrderAdvice:
+      "The server cannot save, so phones will not ring either. Check the rooms, and tell your administrator.",
+    stillUnfinished: "Still unfinished: {{places}}",
     neverLive:
       "This board is out of order: the server cannot be reached. Use your phone and check the rooms.",
     soundOff: "Sound is off. Tap to turn it on.",

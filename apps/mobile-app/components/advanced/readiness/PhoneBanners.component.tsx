@@ -11,7 +11,8 @@ import { Pressable } from "@/components/ui/Pressable.component";
 import { useSpeaker } from "@/lib/tones/speaker";
 import { useTappedPath } from "@/services/alerts/notifications";
 import { useDuty } from "@/services/duty/duty.store";
-import { snoozeLostLink } from "@/services/duty/lost-link";
+import { lostLinkWording, snoozeLostLink } from "@/services/duty/lost-link";
+import { useConnection } from "@/services/socket/useOnline";
 
 /** It needs no handler: any tap on the page unlocks the speaker. */
 function SoundLockedStrip() {
@@ -33,14 +34,14 @@ function SoundLockedStrip() {
 function LostLinkBanner() {
   const { t } = useTranslation();
   const lostLink = useDuty((duty) => duty.lostLink);
+  const takingCalls = useConnection((connection) => connection.takingCalls);
   if (lostLink === "no") return null;
   return (
     <View className="w-full max-w-screen-sm self-center px-2 pt-2">
       <Banner
         tone="danger"
         icon={BellSlashIcon}
-        title={t("phone.duty.notReceiving")}
-        body={t("phone.duty.findWifi")}
+        {...lostLinkWording(takingCalls)}
       >
         {lostLink === "sounding" && (
           <Button

@@ -36,6 +36,7 @@ const LOOKS: Record<BedsideStatusName, [Icon, string]> = {
   offline: [WifiSlashIcon, BAD],
   offlineAfterCall: [WifiSlashIcon, BAD],
   unsent: [WifiSlashIcon, BAD],
+  outOfOrder: [WarningIcon, BAD],
   refused: [WarningIcon, BAD],
 };
 

@@ -15,7 +15,8 @@ import { formatClock } from "./wall-times";
 export function WallPage({ deviceKey }: { deviceKey: string }) {
   const { t } = useTranslation();
   const { wall, serverNow, connection, longLost } = useWall(deviceKey);
-  const sound = useWallSound(wall?.calls ?? [], longLost);
+  const outOfOrder = connection === "outOfOrder";
+  const sound = useWallSound(wall?.calls ?? [], longLost || outOfOrder);
   useWakeLock();
   const outdated = useNewRelease({
     live: connection === "live",
@@ -71,7 +72,7 @@ export function WallPage({ deviceKey }: { deviceKey: string }) {
           <UncoveredRooms wall={live} />
         </>
       ) : (
-        <StaleCover wall={wall} />
+        <StaleCover wall={wall} outOfOrder={outOfOrder} />
       )}
     </main>
   );

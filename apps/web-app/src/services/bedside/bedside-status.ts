@@ -23,6 +23,7 @@ export function bedsideStatus({
   const open = needs.filter(({ progress }) => progress !== "cancelled");
   const [line, ...otherLines] = linesOf(open);
   if (press === "unsent" || press === "refused") return press;
+  if (connection === "outOfOrder") return "outOfOrder";
   if (press === "sending") return connection === "lost" ? "unsent" : "sending";
   if (connection === "lost") return line ? "offlineAfterCall" : "offline";
   if (connection === "connecting") return "connecting";
