@@ -1,5 +1,4 @@
 import { sql } from "kysely";
-import { Client } from "../support/client";
 import { addNode } from "../support/second-node";
 import { dial } from "../support/talk";
 import { until } from "../support/until";
