@@ -41,7 +41,10 @@ function Rows<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN}
       initialScrollIndex={initialScrollIndex}
-      onScroll={() => onTopRow?.(list.current?.getFirstVisibleIndex() ?? 0)}
+      onScroll={() => {
+        // A browser's last scroll event can come after the list has gone.
+        if (list.current) onTopRow?.(list.current.getFirstVisibleIndex());
+      }}
       {...props}
     />
   );
