@@ -58,7 +58,7 @@ for (const [choice, sent] of [
     await holdDuress(ana);
     await tapLogOut(ana);
     await expect(question(ana)).toContainText("Not sent: your duress alert");
-    await expect(question(ana)).toContainText("Not sent: Room 6, Fall");
+    await expect(question(ana)).toContainText("Not sent: Room 6 · Fall");
     await expect(button(ana, choice)).toBeInViewport({ ratio: 1 });
     await expectAccessible(ana);
     await capture(ana, "log-out-unsent");

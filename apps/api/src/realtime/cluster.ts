@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import type { NodeChannel } from "../db/node-channel";
 import type { Db } from "../db/tables";
 import type { Clock } from "../lib/clock";
-import { faultsOfBestPhone } from "../rules/reach.rules";
 import type { ServerClock } from "../services/clock/server-clock";
 import type {
   Presence,
@@ -12,7 +11,7 @@ import type {
 } from "../services/engine/ports";
 import { NodeLink, type NodeMessage, type Report } from "./node-link";
 import { Peers, type Sighting } from "./peers";
-import type { Switchboard } from "./switchboard";
+import { faultsOfBestPhone, type Switchboard } from "./switchboard";
 
 const BEAT_EVERY_MS = 1000;
 const GATHER_MS = 10;

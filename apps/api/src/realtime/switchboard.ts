@@ -1,6 +1,5 @@
 import { CLOSE_UNAUTHORISED, type ReadinessFault } from "@nurse-call/models";
 import type { Clock } from "../lib/clock";
-import { faultsOfBestPhone } from "../rules/reach.rules";
 import { addTo } from "../rules/sets";
 import type { Caller } from "../services/engine/context";
 import {
@@ -23,6 +22,18 @@ function addressesOf(caller: Caller): string[] {
   return caller.roomId === null
     ? [caller.deviceId]
     : [caller.deviceId, address.bedside(caller.roomId)];
+}
+
+/** The phone most likely to be heard is one that can sound, and then the one with the fewest faults. */
+export function faultsOfBestPhone(
+  ofEachPhone: (readonly ReadinessFault[])[]
+): readonly ReadinessFault[] {
+  const [best = []] = ofEachPhone.toSorted(
+    (a, b) =>
+      Number(a.includes("sound")) - Number(b.includes("sound")) ||
+      a.length - b.length
+  );
+  return best;
 }
 
 type PresenceWatcher = (

@@ -41,7 +41,7 @@ export const shell = {
   unsent: {
     title: "Nobody has been told",
     duress: "Not sent: your duress alert",
-    request: "Not sent: {{place}}, {{reason}}",
+    request: "Not sent: {{name}}",
     body: "Get help directly now. Sent later, it goes out in your name after you have left.",
     stay: "Stay signed in",
     sendLater: "Log out, send later",

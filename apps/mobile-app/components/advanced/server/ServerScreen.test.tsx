@@ -85,7 +85,7 @@ test("with a Fall unsent, changing server first says that nobody has been told",
   fireEvent.press(
     screen.getByRole("button", { name: "Log out and use this server" })
   );
-  expect(await screen.findByText("Not sent: Room 4, Fall")).toBeOnTheScreen();
+  expect(await screen.findByText("Not sent: Room 4 · Fall")).toBeOnTheScreen();
   expect(switchServer).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole("button", { name: "Log out, do not send" }));
   await waitFor(() =>

@@ -10,7 +10,7 @@ import { Button } from "@/components/basic/Button.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
-import { placeOf } from "@/services/requests/call-wording";
+import { nameOfRaise } from "@/services/requests/call-wording";
 import {
   unsentHelp,
   useUnsentHelp,
@@ -90,12 +90,10 @@ function UnsentHelpSheet({
           key={idempotencyKey}
           tone="danger"
           title={t("shell.unsent.request", {
-            place: placeOf({
-              roomCode:
-                rooms.get(body.roomId ?? "")?.code ?? body.roomCode ?? null,
-              locationText: null,
-            }),
-            reason: t(`common.reason.${body.reasonIcon}`),
+            name: nameOfRaise(
+              rooms.get(body.roomId ?? "")?.code ?? body.roomCode ?? null,
+              body.reasonIcon
+            ),
           })}
         />
       ))}
