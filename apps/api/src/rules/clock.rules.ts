@@ -13,7 +13,7 @@ export interface ClockSteps {
 }
 
 /** What a running node leaves for the next start, in unstepped time. */
-export interface ClockMark {
+interface ClockMark {
   bootId: string;
   bootedAt: number;
   runningAt: number;

@@ -20,7 +20,7 @@ export const useAlerts = create<AlertsState>(() => ({
 /** On disk, since the server resends an open alert after every reconnect and restart. */
 export const closedAlertIds = stored("closed-alerts", z.array(z.string()));
 
-export function removeAlerts(matches: (alert: Alert) => boolean): void {
+function removeAlerts(matches: (alert: Alert) => boolean): void {
   const { alerts, notices } = useAlerts.getState();
   const without = (list: Alert[]) =>
     list.some(matches) ? list.filter((alert) => !matches(alert)) : list;
