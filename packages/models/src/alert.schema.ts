@@ -34,6 +34,10 @@ export const DURESS_ALERT_REASONS = [
   "undelivered",
   "declined",
   "responder_withdrew",
+  /** The raiser is somewhere else now. */
+  "moved",
+  /** This person's response was withdrawn because their phone was unreachable. */
+  "lapsed",
   "waiting",
   "reminder",
   "test",
@@ -68,6 +72,8 @@ export const NOTICE_REASONS = [
   "call_taken_over",
   /** room, by */
   "call_closed",
+  /** name, by. To a responder who may still be on the way. */
+  "duress_resolved",
   /** No values. */
   "notification_test",
 ] as const;

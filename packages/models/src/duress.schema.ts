@@ -11,6 +11,7 @@ import {
 export const DURESS_COUNTDOWN_SEC = 5;
 export const DURESS_CANCEL_WINDOW_SEC = 30;
 export const WHEREABOUTS_MINUTES = 15;
+export const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * 60_000;
 
 /** Where the location came from, so that responders know how far to trust it. */
 const locationKindSchema = z.enum([
@@ -45,6 +46,8 @@ export const duressSchema = z.object({
   holdUntil: instantSchema.nullable(),
   /** When others were first alerted. The 30 s for cancelling count from here. */
   alertedAt: instantSchema.nullable(),
+  /** When the button was pressed, if the press then waited on the phone. */
+  pressedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
   resolvedAt: instantSchema.nullable(),
   resolvedBy: z.string().nullable(),
@@ -55,6 +58,14 @@ export type DuressEvent = z.output<typeof duressSchema>;
 
 export function isUnfinishedDuress(event: Pick<DuressEvent, "state">): boolean {
   return event.state === "active" || event.state === "responding";
+}
+
+/** Since when the person has needed help. Every age on a screen counts from here. */
+export function duressBeganAt({
+  pressedAt,
+  createdAt,
+}: Pick<DuressEvent, "pressedAt" | "createdAt">): string {
+  return pressedAt ?? createdAt;
 }
 
 export const duressDetailSchema = duressSchema.extend({
@@ -69,6 +80,20 @@ const placeSchema = z.object({
 });
 export type DuressPlace = z.output<typeof placeSchema>;
 
+export const sightingSchema = z.object({
+  kind: locationKindSchema.extract(["checked_in", "attending_call"]),
+  roomId: idSchema,
+});
+export type Sighting = z.output<typeof sightingSchema>;
+
+/** A room that the person was known to be in, and since when. */
+export type TimedSighting = Sighting & { at: number };
+
+export function latestSighting(sightings: TimedSighting[]): Sighting | null {
+  const [latest] = [...sightings].sort((a, b) => b.at - a.at);
+  return latest ? { kind: latest.kind, roomId: latest.roomId } : null;
+}
+
 export const raiseDuressSchema = tappedSchema.extend(placeSchema.shape).extend({
   holdSec: z
     .number()
@@ -78,6 +103,8 @@ export const raiseDuressSchema = tappedSchema.extend(placeSchema.shape).extend({
       `The countdown is at most ${DURESS_COUNTDOWN_SEC} seconds.`
     )
     .nullish(),
+  /** From a phone that knows more than the server: where she last was, or null for no room. */
+  lastSeen: sightingSchema.nullish(),
 });
 export type RaiseDuress = z.output<typeof raiseDuressSchema>;
 
@@ -95,7 +122,9 @@ export const cancelDuressSchema = z.object({
 });
 
 /** "I'm in": null clears it. */
-export const setWhereaboutsSchema = z.object({ roomId: idSchema.nullable() });
+export const setWhereaboutsSchema = tappedSchema.extend({
+  roomId: idSchema.nullable(),
+});
 
 export const whereaboutsSchema = z.object({
   roomId: z.string().nullable(),

@@ -30,7 +30,7 @@ export function needsSomeone(
 }
 
 const wallDuressSchema = duressSchema
-  .pick({ id: true, state: true, createdAt: true })
+  .pick({ id: true, state: true, pressedAt: true, createdAt: true })
   .extend({ place: z.string().nullable() });
 export type WallDuress = z.output<typeof wallDuressSchema>;
 

@@ -84,6 +84,6 @@ export const duressController = {
       body: setWhereaboutsSchema,
       answer: whereaboutsSchema,
     },
-    ({ context, body }) => setWhereabouts(context, body.roomId)
+    ({ context, body }) => setWhereabouts(context, body)
   ),
 };

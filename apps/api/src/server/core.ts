@@ -4,15 +4,21 @@ import { nodeChannel } from "../db/node-channel";
 import type { Clock, MachineClock } from "../lib/clock";
 import { repeat } from "../lib/pacing";
 import { Cluster } from "../realtime/cluster";
-import { CoverageWatch } from "../realtime/coverage-watch";
 import { SilentDatabase } from "../realtime/node-link";
+import { PresenceWatch } from "../realtime/presence-watch";
 import { SocketServer } from "../realtime/socket-server";
 import { Switchboard } from "../realtime/switchboard";
 import type { DeadlineRecord } from "../rules/records";
 import { Scheduler } from "../scheduler/scheduler";
 import { ServerClock } from "../services/clock/server-clock";
-import { planFirstCoverageReviews } from "../services/coverage.service";
-import { allowTimeToReconnect } from "../services/delivery.service";
+import {
+  planFirstCoverageReviews,
+  reviewCoverageFor,
+} from "../services/coverage.service";
+import {
+  allowTimeToReconnect,
+  reviewDeliveryFor,
+} from "../services/delivery.service";
 import { Engine } from "../services/engine/engine";
 import type { Presence } from "../services/engine/ports";
 import { StoreHealth } from "../services/health.service";
@@ -54,7 +60,7 @@ export class Core {
   onFired?: (deadline: DeadlineRecord) => void;
   readonly #cluster?: Cluster;
   readonly #scheduler: Scheduler;
-  readonly #coverage: CoverageWatch;
+  readonly #presence: PresenceWatch;
   readonly #store: StoreHealth;
   readonly #clock: ServerClock;
   #stopChecks: (() => Promise<void>)[] = [];
@@ -89,9 +95,12 @@ export class Core {
       },
       onFired: (deadline) => this.onFired?.(deadline),
     });
-    this.#coverage = new CoverageWatch(this.engine);
+    this.#presence = new PresenceWatch(
+      (siteId, userIds) => this.#reviewPresence(siteId, userIds),
+      log
+    );
     switchboard.watchPresence((userId, siteId) =>
-      this.#coverage.note(userId, siteId)
+      this.#presence.note(userId, siteId)
     );
     store.onChange = () => this.sockets.pingAll();
     clock.onStep = () => {
@@ -116,7 +125,7 @@ export class Core {
   async idle(): Promise<void> {
     await this.#followClock();
     await this.sockets.idle();
-    await this.#coverage.flush();
+    await this.#presence.flush();
     await this.#scheduler.runDue();
     await this.#cluster?.idle();
   }
@@ -126,7 +135,7 @@ export class Core {
     await Promise.all(this.#stopChecks.map((stop) => stop()));
     await this.#markClock();
     await this.#scheduler.stop();
-    await this.#coverage.close();
+    await this.#presence.close();
     await this.#cluster?.idle();
     await this.sockets.close();
     await this.#cluster?.close();
@@ -158,6 +167,15 @@ export class Core {
   /** A store that takes no write is reported by its own check. */
   async #markClock(): Promise<void> {
     if (this.canTakeSockets) await this.#clock.mark().catch(() => undefined);
+  }
+
+  async #reviewPresence(siteId: string, userIds: string[]): Promise<void> {
+    // A node that is cut off cannot tell whether its phones have moved to the other.
+    if (this.canTakeSockets) {
+      await this.sockets.receipts.flush();
+      await reviewDeliveryFor(this.engine, siteId, userIds);
+    }
+    await reviewCoverageFor(this.engine, siteId, userIds);
   }
 
   async #resume(isAlone: boolean): Promise<void> {

@@ -1,5 +1,5 @@
 import { rerouteAfterStep } from "./clock/clock-step.service";
-import { sendNotificationTest } from "./delivery.service";
+import { forgetLostPhones, sendNotificationTest } from "./delivery.service";
 import { markFaulty } from "./device.service";
 import { changeDuress } from "./duress.lifecycle";
 import { expireNotice } from "./engine/alerting";
@@ -26,6 +26,7 @@ export const deadlineHandlers: Record<
       type: "checkResponders",
       unreachableSince: (userId) => tx.presence.unreachableSince(userId),
     }),
+  "delivery.review": (tx) => forgetLostPhones(tx),
   "voice.ring": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
   "voice.silence": (tx, id) => changeVoiceCall(tx, id, { type: "due" }),
   "shift.step": passShiftTime,

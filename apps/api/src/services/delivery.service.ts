@@ -7,12 +7,24 @@ import {
   soundingFor,
   type AlertHead,
 } from "../repositories/alert.repository";
-import { postponeDeadlines } from "../repositories/deadline.repository";
-import { duressVersion } from "../repositories/duress.repository";
+import {
+  postponeDeadlines,
+  saveDeadlines,
+} from "../repositories/deadline.repository";
+import {
+  duressVersion,
+  unfinishedDuress,
+} from "../repositories/duress.repository";
 import { unfinishedCalls } from "../repositories/nurse-call.repository";
+import { allSiteIds } from "../repositories/coverage.repository";
 import type { ReceiptRecord } from "../rules/records";
 import { groupBy, without } from "../rules/sets";
-import { changeDuress, presentDuress, requireDuress } from "./duress.lifecycle";
+import {
+  applyToDuress,
+  changeDuress,
+  presentDuress,
+  requireDuress,
+} from "./duress.lifecycle";
 import { CALL_POINT_SILENCE_MS } from "./device.service";
 import { alertFrame, notify, type AlertPayload } from "./engine/alerting";
 import { write, type Context, type Member } from "./engine/context";
@@ -114,8 +126,58 @@ export function releaseCallsOf(
   });
 }
 
+/** The unfinished work that counts on a phone which has no link, each with those phones. */
+async function workOnLostPhones(
+  { db, siteId, presence }: Scope,
+  isSuspect: (userId: string) => boolean
+) {
+  const withLost = <Work extends { routing: { receivedBy: string[] } }>(
+    records: Work[]
+  ) =>
+    records.flatMap((record) => {
+      const userIds = record.routing.receivedBy.filter(
+        (id) => isSuspect(id) && presence.unreachableSince(id) !== null
+      );
+      return userIds.length > 0 ? [{ record, userIds }] : [];
+    });
+  return {
+    events: withLost(await unfinishedDuress(db, siteId)),
+    calls: withLost(await unfinishedCalls(db, siteId)),
+  };
+}
+
+/** A phone has an alert only while its link lasts. It acknowledges again when it is back. */
+export async function forgetLostPhones(
+  tx: Tx,
+  isSuspect: (userId: string) => boolean = () => true
+): Promise<void> {
+  const { events, calls } = await workOnLostPhones(tx, isSuspect);
+  for (const { record, userIds } of events)
+    await applyToDuress(tx, record, { type: "phonesLost", userIds });
+  for (const { record, userIds } of calls)
+    await applyToCall(tx, record, { type: "phonesLost", userIds });
+}
+
+/** These people's phones came or went. Most often none of them had anything, and nothing is written. */
+export async function reviewDeliveryFor(
+  engine: Engine,
+  siteId: string,
+  userIds: readonly string[]
+): Promise<void> {
+  const scope = await engine.read(siteId);
+  const gone = new Set(
+    userIds.filter((id) => scope.presence.unreachableSince(id) !== null)
+  );
+  if (gone.size === 0) return;
+  const isGone = (id: string) => gone.has(id);
+  const { events, calls } = await workOnLostPhones(scope, isGone);
+  if (events.length + calls.length > 0)
+    await engine.transact(siteId, (tx) => forgetLostPhones(tx, isGone));
+}
+
 /** After a start, silence from a phone means only that it has not reconnected yet. */
 export async function allowTimeToReconnect(engine: Engine): Promise<void> {
+  const dueAt = engine.clock.now() + RECONNECT_GRACE_MS;
   await postponeDeadlines(
     engine.db,
     ["call_point.silence"],
@@ -124,7 +186,17 @@ export async function allowTimeToReconnect(engine: Engine): Promise<void> {
   await postponeDeadlines(
     engine.db,
     ["call.delivery", "duress.delivery", "voice.ring", "voice.silence"],
-    engine.clock.now() + RECONNECT_GRACE_MS
+    dueAt
+  );
+  // A phone that never comes back leaves no closing socket to tell of it.
+  await saveDeadlines(
+    engine.db,
+    (await allSiteIds(engine.db)).map((siteId) => ({
+      kind: "delivery.review",
+      subjectId: siteId,
+      siteId,
+      dueAt,
+    }))
   );
 }
 

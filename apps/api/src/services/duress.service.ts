@@ -1,7 +1,10 @@
 import {
-  WHEREABOUTS_MINUTES,
+  latestSighting,
+  WHEREABOUTS_MS,
   type DuressPlace,
   type RaiseDuress,
+  type Sighting,
+  type TimedSighting,
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import {
@@ -14,35 +17,33 @@ import {
   isPrivate,
   unraisedDuress,
   type DuressLocation,
+  type DuressRecord,
 } from "../rules/duress/duress-record";
 import type { DuressAction } from "../rules/duress/duress.rules";
-import {
-  chosenLocation,
-  likelyLocation,
-  type Sighting,
-} from "../rules/duress/location.rules";
+import { chosenLocation, likelyLocation } from "../rules/duress/location.rules";
 import { found, notFound } from "../rules/refusal";
+import { without } from "../rules/sets";
 import { alertRoundsOf, timelineOf } from "./audit.service";
 import {
   applyToDuress,
   presentDuress,
   requireDuress,
 } from "./duress.lifecycle";
+import { notify } from "./engine/alerting";
 import {
   isSupervisor,
   read,
   urgently,
+  wasDelayed,
   write,
   type Context,
 } from "./engine/context";
 import type { Scope, Tx } from "./engine/transaction";
 
-const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * 60_000;
-
 async function checkedIn(
   { db, now }: Scope,
   userId: string
-): Promise<Sighting | null> {
+): Promise<TimedSighting | null> {
   const { roomId = null, setAt = 0 } =
     (await findWhereabouts(db, userId)) ?? {};
   return roomId !== null && now < setAt + WHEREABOUTS_MS
@@ -50,23 +51,31 @@ async function checkedIn(
     : null;
 }
 
+async function lastSeenByServer(
+  tx: Tx,
+  userId: string
+): Promise<Sighting | null> {
+  const checkIn = await checkedIn(tx, userId);
+  const attending = (await roomsAttendedBy(tx.db, userId)).flatMap(
+    ({ roomId, heldSince }): TimedSighting[] =>
+      roomId === null ? [] : [{ kind: "attending_call", roomId, at: heldSince }]
+  );
+  return latestSighting(checkIn ? [checkIn, ...attending] : attending);
+}
+
 /** A room that we do not know never holds up a call for help. */
 async function locate(
   tx: Tx,
   userId: string,
-  place: DuressPlace
+  { lastSeen, ...place }: RaiseDuress
 ): Promise<DuressLocation> {
-  const chosen = chosenLocation(userId, place, tx.world);
-  if (chosen) return chosen;
-  const checkIn = await checkedIn(tx, userId);
-  const attending = (await roomsAttendedBy(tx.db, userId)).flatMap(
-    ({ roomId, heldSince }): Sighting[] =>
-      roomId === null ? [] : [{ kind: "attending_call", roomId, at: heldSince }]
-  );
-  return likelyLocation(
-    userId,
-    checkIn ? [checkIn, ...attending] : attending,
-    tx.world
+  return (
+    chosenLocation(userId, place, tx.world) ??
+    likelyLocation(
+      userId,
+      lastSeen === undefined ? await lastSeenByServer(tx, userId) : lastSeen,
+      tx.world
+    )
   );
 }
 
@@ -79,16 +88,17 @@ export function raiseDuress(
   input: RaiseDuress,
   isTest = false
 ) {
-  const { userId } = context.caller;
+  const { userId, sessionId } = context.caller;
+  const { tappedAt } = input;
   const holdSec = input.holdSec ?? 0;
   return write(
-    urgently(context, input.tappedAt),
+    urgently(context, tappedAt),
     async (tx) => {
       const location = await locate(tx, userId, input);
       const own = await unfinishedDuress(tx.db, tx.siteId, userId);
-      const current = own.find((event) => event.isTest === isTest);
-      // A self-test that was still sounding would give a real alarm away.
-      const selfTest = own.find((event) => event.isTest && !isTest);
+      const current = own.find((event) => !event.isTest && !isTest);
+      // One that was still sounding would give a real alarm away, or answer for another device.
+      const selfTest = own.find((event) => event.isTest);
       if (selfTest) await applyToDuress(tx, selfTest, { type: "due" });
       if (current)
         return (
@@ -101,13 +111,33 @@ export function raiseDuress(
           siteId: tx.siteId,
           raisedBy: userId,
           isTest,
+          pressedAt: wasDelayed(tappedAt, tx.now) ? tappedAt : null,
         },
         tx.now
       );
-      return (await applyToDuress(tx, event, { type: "raise", holdSec })).id;
+      return (
+        await applyToDuress(tx, event, { type: "raise", holdSec, sessionId })
+      ).id;
     },
     answerWithEvent
   );
+}
+
+/** Tells the other responders, who may still be running. */
+function standDown(
+  tx: Tx,
+  event: DuressRecord,
+  byUserId: string
+): Promise<void> {
+  const { directory } = tx.world;
+  return notify(tx, event.raisedBy, {
+    reason: "duress_resolved",
+    audience: without(event.responderIds, [byUserId]),
+    values: {
+      name: directory.person(event.raisedBy).displayName,
+      by: directory.person(byUserId).displayName,
+    },
+  });
 }
 
 function act(context: Context, id: string, actionIn: (tx: Tx) => DuressAction) {
@@ -118,7 +148,11 @@ function act(context: Context, id: string, actionIn: (tx: Tx) => DuressAction) {
       const event = await requireDuress(tx, id);
       if (isPrivate(event) && event.raisedBy !== caller.userId)
         throw notFound("duress alert");
-      await applyToDuress(tx, event, { ...actionIn(tx), actor: caller });
+      const after = await applyToDuress(tx, event, {
+        ...actionIn(tx),
+        actor: caller,
+      });
+      if (after.state === "resolved") await standDown(tx, after, caller.userId);
       return id;
     },
     answerWithEvent
@@ -188,14 +222,21 @@ export async function getWhereabouts(context: Context) {
 }
 
 /** Not audited: it would be a log of where staff go, and only a duress event needs it. */
-export function setWhereabouts(context: Context, roomId: string | null) {
+export function setWhereabouts(
+  context: Context,
+  { roomId, tappedAt }: { roomId: string | null; tappedAt?: number }
+) {
   const { userId } = context.caller;
   return write(
     context,
     async (tx) => {
       if (roomId !== null)
         found(tx.world.directory.get("rooms", roomId), "room");
-      await saveWhereabouts(tx.db, { userId, roomId, setAt: tx.now });
+      const isLate = wasDelayed(tappedAt, tx.now);
+      const setAt = isLate ? tappedAt : tx.now;
+      const known = await findWhereabouts(tx.db, userId);
+      if (!isLate || !known || known.setAt <= setAt)
+        await saveWhereabouts(tx.db, { userId, roomId, setAt });
       return userId;
     },
     answerWithWhereabouts

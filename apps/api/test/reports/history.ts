@@ -94,6 +94,7 @@ export async function storeHistory(ward, history) {
         id: item.id,
         raisedBy: item.id,
         isTest: item.selfTest,
+        pressedAt: null,
         roomId: null,
         locationText: "Hall",
         locationKind: "chosen",

@@ -7,6 +7,7 @@ import { createOperations } from "./004-operations.migration";
 import { createRoster } from "./005-roster.migration";
 import { addNeeds } from "./006-needs.migration";
 import { retireDeviceKeys } from "./007-device-keys.migration";
+import { addDuressPressTime } from "./008-duress-press.migration";
 import { createServerState } from "./009-server-state.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -21,5 +22,6 @@ export const migrations: Record<
   "005-roster": createRoster,
   "006-needs": addNeeds,
   "007-device-keys": retireDeviceKeys,
+  "008-duress-press": addDuressPressTime,
   "009-server-state": createServerState,
 };

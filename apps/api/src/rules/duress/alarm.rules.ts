@@ -16,7 +16,13 @@ function nearbyStaff(event: DuressRecord, { staffing }: World): string[] {
 
 /** Everyone for whom the event should be sounding now. */
 function audienceOf(event: DuressRecord, world: World): string[] {
-  const { beyondShift, callingAll, declined, reminded } = event.routing;
+  const {
+    beyondShift,
+    callingAll,
+    declined,
+    reminded,
+    lapsed = [],
+  } = event.routing;
   if (!isUnfinishedDuress(event) || event.alertedAt === null) return [];
   if (event.isTest) return [event.raisedBy];
 
@@ -28,9 +34,12 @@ function audienceOf(event: DuressRecord, world: World): string[] {
     event.responderIds,
     [event.raisedBy]
   );
-  return reminded.length === 0
-    ? called
-    : union(called, within(reminded, union(onShift, event.responderIds)));
+  if (reminded.length + lapsed.length === 0) return called;
+  return union(
+    called,
+    within(reminded, union(onShift, event.responderIds)),
+    lapsed.filter((id) => world.signedIn.has(id))
+  );
 }
 
 /** Brings the sounding up to date with the audience: newcomers are alerted and the rest stop. */
@@ -48,7 +57,12 @@ export function sound(
     routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
       draft.world.signedIn.has(id)
     );
-  if (told.length > 0) draft.rounds.push({ reason, audience: told });
+  if (told.length === 0) return;
+  draft.rounds.push({ reason, audience: told });
+  // Whichever round finds them, their news is that they no longer count as coming.
+  const lapsed = within(routing.lapsed ?? [], told);
+  if (lapsed.length > 0)
+    draft.rounds.push({ reason: "lapsed", audience: lapsed });
 }
 
 export function callBeyondShift(

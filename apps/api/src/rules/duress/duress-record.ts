@@ -16,6 +16,10 @@ interface DuressRouting {
   /** Told to check on an event that already has a responder. */
   reminded: string[];
   declined: string[];
+  /** Responders who were dropped for being unreachable, until they answer again. Absent in older rows. */
+  lapsed?: string[];
+  /** The sign-in that asked for a self-test. No other can pass it. */
+  testSessionId?: string;
   sounding: string[];
   receivedBy: string[];
   responses: { userId: string; sessionId: string; at: number }[];
@@ -35,6 +39,7 @@ export interface DuressRecord extends DuressLocation {
   responderIds: string[];
   isTest: boolean;
   holdUntil: number | null;
+  pressedAt: number | null;
   createdAt: number;
   alertedAt: number | null;
   /** The first response. */
@@ -47,7 +52,7 @@ export interface DuressRecord extends DuressLocation {
 }
 
 type DuressOrigin = DuressLocation &
-  Pick<DuressRecord, "id" | "siteId" | "raisedBy" | "isTest">;
+  Pick<DuressRecord, "id" | "siteId" | "raisedBy" | "isTest" | "pressedAt">;
 
 /** An event that nobody has been told of. The `raise` event starts it. */
 export function unraisedDuress(

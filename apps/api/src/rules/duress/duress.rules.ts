@@ -28,10 +28,10 @@ export type DuressAction =
 
 export type DuressChange =
   | (DuressAction & { actor: Actor })
-  | { type: "raise"; holdSec: number }
+  | { type: "raise"; holdSec: number; sessionId: string }
   | { type: "press"; holdSec: number; location: DuressLocation }
   | { type: "due" | "undelivered" | "rosterChanged" }
-  | { type: "received"; userIds: string[] }
+  | { type: "received" | "phonesLost"; userIds: string[] }
   | { type: "signedOut"; sessionId: string }
   | {
       type: "checkResponders";
@@ -64,11 +64,18 @@ function passTime(draft: DuressDraft): void {
   sound(draft, "reminder", routing.reminded);
 }
 
+/** Any answer shows that it was seen, but only on the device that was being tested. */
+function answerTest(draft: DuressDraft, { userId, sessionId }: Actor): void {
+  const { testSessionId = sessionId } = draft.record.routing;
+  if (testSessionId !== sessionId)
+    throw forbidden("Answer the test on the device that sent it.");
+  close(draft, "resolved", userId, null);
+}
+
 function act(draft: DuressDraft, action: DuressAction, actor: Actor): void {
   const { record: event } = draft;
   const isRaiser = actor.userId === event.raisedBy;
-  // Any answer to a self-test shows that it was seen.
-  if (event.isTest) return close(draft, "resolved", actor.userId, null);
+  if (event.isTest) return answerTest(draft, actor);
   switch (action.type) {
     case "respond":
       return respond(draft, actor);
@@ -97,6 +104,7 @@ function apply(draft: DuressDraft, change: DuressChange): void {
   if ("actor" in change) return act(draft, change, change.actor);
   switch (change.type) {
     case "raise":
+      if (event.isTest) routing.testSessionId = change.sessionId;
       return raise(draft, change.holdSec);
     case "press":
       return pressAgain(draft, change.holdSec, change.location);
@@ -111,6 +119,9 @@ function apply(draft: DuressDraft, change: DuressChange): void {
       if (within(change.userIds, routing.sounding).length > 0)
         routing.deliveryDueAt = null;
       return;
+    case "phonesLost":
+      routing.receivedBy = without(routing.receivedBy, change.userIds);
+      return widenIfSilent(draft, "waiting");
     case "signedOut": {
       const leaving = routing.responses.filter(
         ({ sessionId }) => sessionId === change.sessionId

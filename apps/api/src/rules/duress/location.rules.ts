@@ -3,6 +3,7 @@ import {
   type DuressPlace,
   type LocationKind,
   type Room,
+  type Sighting,
 } from "@nurse-call/models";
 import type { Directory } from "../directory";
 import type { World } from "../roster";
@@ -10,13 +11,6 @@ import { groupBy, union } from "../sets";
 import type { DuressLocation } from "./duress-record";
 
 const MOST_ROOMS_LISTED = 12;
-
-/** A room that the person was known to be in, and since when. */
-export interface Sighting {
-  kind: "checked_in" | "attending_call";
-  roomId: string;
-  at: number;
-}
 
 const SURENESS: Record<LocationKind, number> = {
   chosen: 4,
@@ -90,11 +84,10 @@ export function chosenLocation(
 /** The best guess at where someone is, when they had no time to say. */
 export function likelyLocation(
   userId: string,
-  sightings: Sighting[],
+  latest: Sighting | null,
   world: World
 ): DuressLocation {
   const { directory, staffing } = world;
-  const [latest] = sightings.toSorted((a, b) => b.at - a.at);
   const seenIn = directory.get("rooms", latest?.roomId);
   if (latest && seenIn) return inRoom(seenIn, latest.kind, directory);
 

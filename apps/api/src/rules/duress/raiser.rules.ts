@@ -1,7 +1,8 @@
 import { DURESS_CANCEL_WINDOW_SEC } from "@nurse-call/models";
 import { secondsFrom } from "../decision";
 import { conflict, invalid } from "../refusal";
-import { callForHelp, type DuressDraft } from "./alarm.rules";
+import { union } from "../sets";
+import { callForHelp, sound, type DuressDraft } from "./alarm.rules";
 import type { DuressLocation } from "./duress-record";
 import { isAsSure } from "./location.rules";
 
@@ -23,16 +24,18 @@ export function raise(draft: DuressDraft, holdSec: number): void {
 }
 
 export function relocate(draft: DuressDraft, location: DuressLocation): void {
-  if (
-    location.locationText === draft.record.locationText &&
-    location.locationKind === draft.record.locationKind
-  )
-    return;
-  Object.assign(draft.record, location);
+  const { record: event } = draft;
+  const hasMoved = location.locationText !== event.locationText;
+  if (!hasMoved && location.locationKind === event.locationKind) return;
+  Object.assign(event, location);
   draft.audit.push({
     action: "relocated",
     details: { locationText: location.locationText },
   });
+  if (!hasMoved) return;
+  // Someone who is running does not look at a silent phone.
+  event.routing.reminded = union(event.routing.reminded, event.responderIds);
+  sound(draft, "moved", event.responderIds);
 }
 
 export function pressAgain(
@@ -43,12 +46,13 @@ export function pressAgain(
   const { record: event, world } = draft;
   const { lastAlertedAt } = event.routing;
   draft.audit.push({ action: "pressed_again" });
-  if (isAsSure(location, event)) relocate(draft, location);
   if (lastAlertedAt === null) {
     if (holdSec === 0) callForHelp(draft, "raised");
   } else if (secondsFrom(lastAlertedAt, PRESS_AGAIN_AFTER_SEC) <= world.now) {
     callForHelp(draft, "pressed_again");
   }
+  // Last, so that the move is what the responders are told.
+  if (isAsSure(location, event)) relocate(draft, location);
 }
 
 export function close(

@@ -1,10 +1,24 @@
 import { secondsFrom, type Actor } from "../decision";
 import { forbidden } from "../refusal";
 import { union, without } from "../sets";
-import { callForHelp, widenIfSilent, type DuressDraft } from "./alarm.rules";
+import {
+  callForHelp,
+  sound,
+  widenIfSilent,
+  type DuressDraft,
+} from "./alarm.rules";
 
 const UNREACHABLE_LIMIT_SEC = 60;
 export const REMIND_EVERY_SEC = 600;
+
+/** Ends what was sounding for this person alone. */
+function noteAnswer(
+  { record: { routing } }: DuressDraft,
+  userId: string
+): void {
+  routing.reminded = without(routing.reminded, [userId]);
+  routing.lapsed &&= without(routing.lapsed, [userId]);
+}
 
 export function respond(
   draft: DuressDraft,
@@ -14,7 +28,7 @@ export function respond(
   const { routing } = event;
   if (userId === event.raisedBy)
     throw forbidden("You cannot respond to your own alert.");
-  routing.reminded = without(routing.reminded, [userId]);
+  noteAnswer(draft, userId);
   if (event.responderIds.includes(userId)) return;
 
   if (event.state === "active")
@@ -50,6 +64,8 @@ export function withdraw(
   );
   routing.reminded = without(routing.reminded, userIds);
   routing.declined = union(routing.declined, userIds);
+  if (why === "unreachable")
+    routing.lapsed = union(routing.lapsed ?? [], userIds);
   if (event.responderIds.length > 0) return;
 
   event.state = "active";
@@ -65,9 +81,11 @@ export function decline(draft: DuressDraft, userId: string): void {
     throw forbidden("This is your own alert. Cancel or resolve it.");
   if (event.responderIds.includes(userId))
     return withdraw(draft, [userId], "declined");
-  routing.reminded = without(routing.reminded, [userId]);
-  if (routing.declined.includes(userId)) return;
-  routing.declined = [...routing.declined, userId];
+  const isRepeat =
+    routing.declined.includes(userId) && !routing.lapsed?.includes(userId);
+  noteAnswer(draft, userId);
+  if (isRepeat) return;
+  routing.declined = union(routing.declined, [userId]);
   draft.audit.push({ action: "declined" });
   widenIfSilent(draft, "declined");
 }
@@ -90,9 +108,7 @@ export function checkResponders(
   const pending = limits.filter(({ dueAt }) => dueAt > world.now);
   routing.responderCheckDueAt =
     pending.length > 0 ? Math.min(...pending.map(({ dueAt }) => dueAt)) : null;
-  withdraw(
-    draft,
-    without(limits, pending).map(({ userId }) => userId),
-    "unreachable"
-  );
+  const lapsedIds = without(limits, pending).map(({ userId }) => userId);
+  withdraw(draft, lapsedIds, "unreachable");
+  sound(draft, "waiting", lapsedIds);
 }

@@ -56,6 +56,7 @@ export type CallEvent =
   | ({ type: "raise" } & Forerunner)
   | { type: "patientChanged"; formerLabel: string; stay: Stay }
   | { type: "received"; userIds: string[] }
+  | { type: "phonesLost"; userIds: string[] }
   | { type: "phoneLeft"; userId: string };
 
 function raise(draft: CallDraft, forerunner: Forerunner): void {
@@ -118,6 +119,17 @@ function receive(draft: CallDraft, userIds: string[]): void {
     within(userIds, routing.sounding)
   );
   if (within(userIds, routing.awaiting).length > 0) stopAwaiting(draft);
+}
+
+/** A dropped link may be back in a moment, so the call waits for delivery before it widens. */
+function forgetPhones(
+  { record: { routing } }: CallDraft,
+  userIds: string[]
+): void {
+  routing.receivedBy = without(
+    routing.receivedBy,
+    within(userIds, routing.sounding)
+  );
 }
 
 function losePhone(draft: CallDraft, userId: string): void {
@@ -197,6 +209,8 @@ function apply(draft: CallDraft, event: CallEvent): void {
       });
     case "received":
       return receive(draft, event.userIds);
+    case "phonesLost":
+      return forgetPhones(draft, event.userIds);
     case "phoneLeft":
       return losePhone(draft, event.userId);
     case "rosterChanged":

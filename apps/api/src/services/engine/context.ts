@@ -71,6 +71,14 @@ export function read({ engine, caller }: Context<Caller>): Promise<Scope> {
 
 const LATE_AFTER_MS = 5000;
 
+/** Whether an action waited on a phone for longer than sending takes. */
+export function wasDelayed(
+  tappedAt: number | undefined,
+  now: number
+): tappedAt is number {
+  return tappedAt !== undefined && now - tappedAt > LATE_AFTER_MS;
+}
+
 /**
  * A caller's write, made once for each idempotency key. `work` returns the id of the record that
  * it changed, and `answer` reads that record as it now stands. On a repeat only `answer` runs.
@@ -84,7 +92,7 @@ export async function write<Answer>(
   const lane = context.isUrgent ? "transact" : "transactRoutine";
   const recordId = await engine[lane](caller.siteId, async (tx) => {
     if (caller.kind === "member") tx.actorId = caller.userId;
-    if (tappedAt !== undefined && tx.now - tappedAt > LATE_AFTER_MS)
+    if (wasDelayed(tappedAt, tx.now))
       tx.actorDetails = { tappedAt: toIso(tappedAt) };
     if (!idempotency) return work(tx);
 

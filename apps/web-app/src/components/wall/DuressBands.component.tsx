@@ -1,4 +1,4 @@
-import type { WallDuress } from "@nurse-call/models";
+import { duressBeganAt, type WallDuress } from "@nurse-call/models";
 import { ShieldWarningIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
 import { formatAge } from "./wall-times";
@@ -47,7 +47,7 @@ export function DuressBands({
                 : "wall.duressResponding"
             )}
             {" · "}
-            {formatAge(event.createdAt, now)}
+            {formatAge(duressBeganAt(event), now)}
           </span>
         </p>
       ))}

@@ -1,18 +1,23 @@
 import { Mutex } from "async-mutex";
+import type { Logger } from "pino";
 import { addTo } from "../rules/sets";
-import { reviewCoverageFor } from "../services/coverage.service";
-import type { Engine } from "../services/engine/engine";
 
 const GATHER_MS = 1000;
 
 /** Gathers phones coming and going, so that a thousand reconnecting cost one review a second. */
-export class CoverageWatch {
+export class PresenceWatch {
   readonly #turn = new Mutex();
   #changed = new Map<string, string[]>();
   #timer?: NodeJS.Timeout;
   #isClosed = false;
 
-  constructor(private readonly engine: Engine) {}
+  constructor(
+    private readonly review: (
+      siteId: string,
+      userIds: string[]
+    ) => Promise<void>,
+    private readonly log: Logger
+  ) {}
 
   note(userId: string, siteId: string): void {
     if (this.#isClosed) return;
@@ -25,9 +30,9 @@ export class CoverageWatch {
       const changed = this.#takeChanged();
       for (const [siteId, userIds] of changed) {
         try {
-          await reviewCoverageFor(this.engine, siteId, userIds);
+          await this.review(siteId, userIds);
         } catch (error) {
-          this.engine.log.error({ err: error }, "Coverage was not reviewed");
+          this.log.error({ err: error }, "Presence was not reviewed");
           for (const userId of userIds) this.note(userId, siteId);
         }
       }
