@@ -1,51 +1,20 @@
+import {
+  button,
+  countdown,
+  duressButton,
+  expectSilence,
+  expectTone,
+  hold,
+  inspect,
+  ownScreen,
+  quietWard,
+  redScreen,
+  stopClockOf,
+} from "./support/duress";
 import { expect, test } from "./support/fixtures";
-import { capture, expectAccessible } from "./support/inspect";
+import { capture } from "./support/inspect";
 
-const button = (scope, name) =>
-  scope.getByRole("button", { name, exact: true });
-const duressButton = (page) => button(page.getByRole("navigation"), "Duress");
-const redScreen = (page) =>
-  page.getByRole("alertdialog", { name: "Duress alert" });
-const countdown = (page) =>
-  page.getByRole("dialog", { name: "Duress countdown" });
-const ownScreen = (page) =>
-  page.getByRole("dialog", { name: "Your duress alert" });
 const rowsOn = (page) => page.getByTestId("duress-row");
-
-const expectTone = (page) =>
-  expect(page.locator("html")).toHaveAttribute("data-tone", "duress");
-const expectSilence = (page) =>
-  expect(page.locator("html")).not.toHaveAttribute("data-tone", /./);
-
-async function inspect(page, name) {
-  await expectAccessible(page);
-  await capture(page, name);
-}
-
-/** A thumb that shakes, and slides right off the button, until the raiser's screen is up. */
-async function hold(page, target = duressButton(page)) {
-  const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  for (const [right, up] of [
-    [30, 10],
-    [-40, 0],
-    [20, 90],
-  ])
-    await page.mouse.move(x + width / 2 + right, y + height / 2 - up);
-  await expect(ownScreen(page)).toBeVisible();
-  await page.mouse.up();
-}
-
-/** Stops the phone's clock, so that no machine is too slow to act within its 5 s. */
-const stopClockOf = (page) => page.clock.setFixedTime(Date.now());
-
-/** No re-alert comes unless the test moves the clock. */
-async function quietWard(openWard, staff, options?) {
-  const ward = await openWard(staff, options);
-  await ward.configure({ duressRealertSec: 600 });
-  return ward;
-}
 
 async function timelineOf(person, event) {
   return (await person.get(`/duress/${event.id}`)).timeline;
@@ -164,6 +133,7 @@ test("the raiser learns who is coming and corrects the room, and the responder r
 
   await button(ana, "Change room").click();
   await ana.getByRole("radio", { name: "Room 12B, Ward A" }).click();
+  await button(ben, "Still responding").click();
   await expect(
     ben.getByText("Location changed to Ward A, room 12B")
   ).toBeVisible();

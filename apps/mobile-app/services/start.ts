@@ -11,6 +11,8 @@ import { startSavedCache } from "./api/saved-cache";
 import { restoreClock } from "./clock/clock";
 import { startDuressCache } from "./duress/duress-cache";
 import { startOwnDuress } from "./duress/own-duress";
+import { startSelfTest } from "./duress/self-test";
+import { startWhereabouts } from "./duress/whereabouts";
 import { startKeepAlive, startLeavingWatch } from "./duty/keep-alive";
 import { startLostLinkAlarm } from "./duty/lost-link";
 import { startShiftWatch } from "./duty/on-shift";
@@ -43,6 +45,8 @@ export function startServices(): void {
   duringSession(startDuressLane);
   duringSession(startDuressCache);
   duringSession(startOwnDuress);
+  duringSession(startWhereabouts);
+  duringSession(startSelfTest);
   duringSession(startQueue);
   duringSession(startSound);
   duringSession(startPushGateway);

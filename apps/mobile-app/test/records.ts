@@ -74,6 +74,7 @@ export function aDuress(
 ): DuressEvent {
   return {
     id: `duress-of-${raisedBy}`,
+    pressedAt: null,
     siteId: "site",
     version: 1,
     raisedBy,

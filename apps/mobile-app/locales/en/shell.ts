@@ -24,6 +24,8 @@ export const shell = {
     call_taken_over: "{{by}} took over your call in room {{room}}",
     call_closed: "{{by}} completed your call in room {{room}}",
     notification_test: "Test alert received",
+    duress_resolved:
+      "{{name}} no longer needs help. {{by}} resolved the duress alert",
   },
   dismissNotice: "Dismiss notice",
   settings: {

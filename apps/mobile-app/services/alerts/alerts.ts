@@ -1,6 +1,7 @@
 import type { Alert } from "@nurse-call/models";
 import { pushGateway } from "@/lib/push/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
+import { isTestRunningHere } from "@/services/duress/self-test";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import { useSession } from "@/services/session/session.store";
 import { onFrame, sendFrame } from "@/services/socket/socket";
@@ -55,6 +56,7 @@ function isAnswered({ request }: Alert): boolean {
 }
 
 function receive(alert: Alert): void {
+  if (alert.duress?.isTest && !isTestRunningHere(alert.duress)) return;
   if (!closedAlertIds.read()?.includes(alert.alertId) && !isAnswered(alert)) {
     useAlerts.setState(({ alerts, notices }) =>
       alert.kind === "notice"

@@ -31,6 +31,12 @@ function placeOf({ roomCode, wardName, locationText }: NurseCall): string {
     : t("common.room", { code: roomCode });
 }
 
+function duressTitleKey({ reason, duress }: Alert) {
+  if (reason === "moved" || reason === "lapsed")
+    return `duress.news.${reason}` as const;
+  return duress?.isTest ? "phone.push.duressTest" : "phone.push.duress";
+}
+
 function messageOf(alert: Alert): PushMessage {
   const { alertId: id, reason, request, duress } = alert;
   const { user, site } = useSession.getState();
@@ -52,9 +58,7 @@ function messageOf(alert: Alert): PushMessage {
     return {
       id,
       channel: "duress",
-      title: t(duress.isTest ? "phone.push.duressTest" : "phone.push.duress", {
-        name: duress.raisedByName,
-      }),
+      title: t(duressTitleKey(alert), { name: duress.raisedByName }),
       body: duress.locationText,
       action: canRespond
         ? { name: "respond", subjectId: duress.id }
@@ -129,15 +133,23 @@ export function prepareNotifications(): void {
 
 /** Keeps one notification for each open alert, so that it goes when someone else takes the call. */
 export function startNotifications(): Stop {
-  let posted = new Set<string>();
+  // A duress alert is posted again when its place changes.
+  let posted = new Map<string, string | undefined>();
   return stopAll(
     useAlerts.subscribe(({ alerts, notices }) => {
       const open = [...alerts, ...notices];
       const before = posted;
-      posted = new Set(open.map(({ alertId }) => alertId));
-      for (const id of before) if (!posted.has(id)) pushGateway.withdraw(id);
+      posted = new Map(
+        open.map(({ alertId, duress }) => [alertId, duress?.locationText])
+      );
+      for (const id of before.keys())
+        if (!posted.has(id)) pushGateway.withdraw(id);
       for (const alert of open) {
-        if (before.has(alert.alertId)) continue;
+        if (
+          before.has(alert.alertId) &&
+          before.get(alert.alertId) === alert.duress?.locationText
+        )
+          continue;
         pushGateway.show(messageOf(alert), {
           evenInView: alert.reason === "notification_test",
         });

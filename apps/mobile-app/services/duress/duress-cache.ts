@@ -6,6 +6,7 @@ import { queryClient, refetch } from "@/services/api/query-client";
 import { noteOwnDuress } from "@/services/queue/duress-lane";
 import { onFrame } from "@/services/socket/socket";
 import { onNewRun } from "@/services/socket/useOnline";
+import { noteTestResult } from "./self-test";
 
 /** The latest word on each event, so that a slow answer cannot undo a frame that overtook it. */
 const latest = new Map<string, DuressEvent>();
@@ -49,6 +50,7 @@ export function applyDuress(event: DuressEvent): void {
   if (withLatest(event) !== event) return;
   latest.set(event.id, event);
   noteOwnDuress(event);
+  noteTestResult(event);
   queryClient.setQueryData(
     duressListQuery.queryKey,
     (events) => events && withEvent(events, event)

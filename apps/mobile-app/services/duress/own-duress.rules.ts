@@ -14,6 +14,19 @@ export function countdownEnd(
   return ends.length > 0 ? Math.min(...ends) : 0;
 }
 
+/**
+ * The event that shows that her latest press arrived. One from before that press
+ * does not: it may have been resolved while the phone could not hear.
+ */
+export function confirmedEvent(
+  event: DuressEvent | null,
+  pending: Press | null
+): DuressEvent | null {
+  if (!event || !pending || pending.eventId) return event;
+  const { earlierEventId = event.id } = pending;
+  return earlierEventId === event.id ? null : event;
+}
+
 /** Until when the raiser may cancel with a reason, or 0 if they may not. */
 export function cancelWindowEnd(event: DuressEvent | null): number {
   return event?.state === "active" && event.alertedAt

@@ -7,6 +7,7 @@ import { useDuressLane } from "@/services/queue/duress-lane.store";
 import { useSession } from "@/services/session/session.store";
 import { onFrame } from "@/services/socket/socket";
 import { showToast } from "@/services/toast/toast";
+import { sightingToSend } from "./whereabouts";
 
 /** The raiser has put their screen away to use the rest of the app. */
 const useHidden = create(() => false);
@@ -21,7 +22,10 @@ export function hideOwnDuress(): void {
 
 export function callForHelp(when: "now" | "afterCountdown"): void {
   if (useSession.getState().status !== "signedIn") return;
-  sendDuress({ holdSec: when === "now" ? 0 : DURESS_COUNTDOWN_SEC });
+  sendDuress({
+    holdSec: when === "now" ? 0 : DURESS_COUNTDOWN_SEC,
+    lastSeen: sightingToSend(),
+  });
   showOwnDuress();
 }
 

@@ -1,4 +1,9 @@
-import { duressSchema, toIso, type QueuedAction } from "@nurse-call/models";
+import {
+  duressSchema,
+  sightingSchema,
+  toIso,
+  type QueuedAction,
+} from "@nurse-call/models";
 import { z } from "zod";
 import { create } from "zustand";
 import { stored } from "@/lib/storage/stored";
@@ -16,6 +21,10 @@ const pressSchema = z.object({
   /** When the countdown ends, on the server's clock. */
   holdEndsAt: z.number(),
   place: placeSchema,
+  /** Where she was at the press, when the server could not know. */
+  lastSeen: sightingSchema.nullish(),
+  /** Her event at the press, which says nothing of whether this press arrived. */
+  earlierEventId: z.string().nullish(),
   withdrawn: z.boolean(),
   /** Set once the server is known to have it. Only a new place or a cancel can then be left to send. */
   eventId: z.string().nullable(),
@@ -61,6 +70,7 @@ export function toRaisePost({
   tappedAt,
   holdEndsAt,
   place,
+  lastSeen,
 }: Press): QueuedAction {
   const holdMs = Math.min(
     holdEndsAt - tappedAt,
@@ -71,6 +81,7 @@ export function toRaisePost({
     path: "/duress",
     body: {
       ...place,
+      lastSeen,
       holdSec: Math.round(holdMs / 1_000),
       tappedAt: toIso(tappedAt),
     },

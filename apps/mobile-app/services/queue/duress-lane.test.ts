@@ -35,6 +35,31 @@ test("it is tried every 3 s under one key, past a stuck queue, also after a rest
   expect(new Set(network.to(RAISE).map(({ key }) => key)).size).toBe(1);
 });
 
+test("an unsent press and an event that 0.1.0 stored still open, and the press goes as it was", async () => {
+  const phone = await signedInPhone();
+  await phone.disconnect();
+  const pending = {
+    idempotencyKey: "5b0c7a52-6f0e-4b53-9d53-0d1c7c1f4a10",
+    tappedAt: Date.parse("2027-01-06T08:00:00.000Z"),
+    holdEndsAt: Date.parse("2027-01-06T08:00:00.000Z"),
+    place: { roomId: "room" },
+    withdrawn: false,
+    eventId: null,
+  };
+  const event = { ...mine, pressedAt: undefined };
+  device.files.set(
+    "document/duress.ana.json",
+    JSON.stringify({ pending, event })
+  );
+  const upgraded = await launch();
+  expect(upgraded.lane()).toMatchObject({ pending, event: mine });
+  const [{ key, body }] = network.to(RAISE);
+  expect([key, body]).toEqual([
+    pending.idempotencyKey,
+    { roomId: "room", holdSec: 0, tappedAt: "2027-01-06T08:00:00.000Z" },
+  ]);
+});
+
 test.each([
   [0, 5],
   [2_000, 3],

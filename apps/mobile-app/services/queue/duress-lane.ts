@@ -9,12 +9,14 @@ import {
   type DuressEvent,
   type Membership,
 } from "@nurse-call/models";
+import { t } from "i18next";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
 import { serverNow } from "@/services/clock/clock";
 import { useSession } from "@/services/session/session.store";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline, onNewRun } from "@/services/socket/useOnline";
+import { showToast } from "@/services/toast/toast";
 import {
   EMPTY_LANE,
   savedLaneOf,
@@ -177,9 +179,10 @@ function advance(): void {
 
 export function sendDuress({
   holdSec,
+  lastSeen,
   ...place
-}: Place & { holdSec?: number | null } = {}): void {
-  const { pending } = lane.getState();
+}: Place & Pick<Press, "lastSeen"> & { holdSec?: number | null } = {}): void {
+  const { pending, event } = lane.getState();
   const now = serverNow();
   const holdEndsAt = now + (holdSec ?? 0) * 1_000;
   const unsent =
@@ -192,6 +195,8 @@ export function sendDuress({
       tappedAt: unsent?.tappedAt ?? now,
       holdEndsAt: Math.min(holdEndsAt, unsent?.holdEndsAt ?? Infinity),
       place: unsent && !hasPlace(place) ? unsent.place : place,
+      lastSeen,
+      earlierEventId: event?.id ?? null,
       withdrawn: false,
       eventId: null,
     },
@@ -234,6 +239,14 @@ export function keepDuress(): void {
   lane.setState({ tooLate: false });
 }
 
+/** Her screen must not go without a word if the event ended while the phone was away. */
+async function catchUp(): Promise<void> {
+  const { event, pending } = lane.getState();
+  const now = await fetchOwnEvent();
+  if (event && !now && !pending && !lane.getState().pending)
+    showToast(t("duress.own.endedMeanwhile"));
+}
+
 export function startDuressLane({ user }: Membership): Stop {
   const saved = savedLaneOf(user.id);
   lane.setState({ ...EMPTY_LANE, ...saved.read() });
@@ -255,7 +268,7 @@ export function startDuressLane({ user }: Membership): Stop {
     onFrame("ready", () => {
       advance();
       // The next `ready` asks again.
-      fetchOwnEvent().catch(() => undefined);
+      catchUp().catch(() => undefined);
     }),
     () => {
       clearTimeout(retry);

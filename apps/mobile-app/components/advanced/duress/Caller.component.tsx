@@ -1,7 +1,7 @@
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
-import type { DuressEvent } from "@nurse-call/models";
+import { duressBeganAt, type DuressEvent } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "@/components/basic/Avatar.component";
@@ -71,7 +71,7 @@ export function Caller({
           <Elapsed
             {...type}
             testID="duress-elapsed"
-            since={event.createdAt}
+            since={duressBeganAt(event)}
             stopwatch
             variant="label"
           />

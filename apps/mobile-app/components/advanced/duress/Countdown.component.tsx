@@ -88,7 +88,9 @@ export function Countdown({
               {t("duress.countdown.title")}
             </Text>
             <Text colour="muted" maxFontSizeMultiplier={1.2}>
-              {t("duress.countdown.body", { count: seconds })}
+              {failing
+                ? t("duress.countdown.failing")
+                : t("duress.countdown.body", { count: seconds })}
             </Text>
           </View>
         </View>

@@ -54,7 +54,21 @@ function Pulse() {
   );
 }
 
-function Why({ alert: { reason } }: { alert: DuressAlert }) {
+function Why({ alert: { reason, duress } }: { alert: DuressAlert }) {
+  const { t } = useTranslation();
+  if (reason === "moved" || reason === "lapsed")
+    return (
+      <View className="rounded-card bg-onDuress p-3">
+        <Text
+          variant="heading"
+          colour="duress"
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+        >
+          {t(`duress.news.${reason}`, { name: duress.raisedByName })}
+        </Text>
+      </View>
+    );
   if (reason === "raised" || reason === "waiting" || reason === "test")
     return null;
   return (

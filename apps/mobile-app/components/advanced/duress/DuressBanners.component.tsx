@@ -5,9 +5,11 @@ import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { whoIsComing } from "@/services/duress/duress-wording";
 import { showOwnDuress, useOwnDuressView } from "@/services/duress/own-duress";
+import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useDuressLane } from "@/services/queue/duress-lane.store";
 import { useMember } from "@/services/session/session.store";
+import { useOnline } from "@/services/socket/useOnline";
 
 interface Reminder {
   id: string;
@@ -20,6 +22,7 @@ function useOwnReminder(): Reminder[] {
   const { t } = useTranslation();
   const view = useOwnDuressView();
   const { pending, event, failing } = useDuressLane();
+  const online = useOnline();
   if (pending?.withdrawn && failing)
     return [
       {
@@ -29,12 +32,28 @@ function useOwnReminder(): Reminder[] {
       },
     ];
   if (view !== "hidden") return [];
+  const sent = confirmedEvent(event, pending);
+  const own = { id: "own", open: showOwnDuress };
+  if (!sent)
+    return [
+      {
+        ...own,
+        title: t(failing ? "duress.own.notSent" : "duress.own.sending"),
+      },
+    ];
+  if (!online)
+    return [
+      {
+        ...own,
+        title: t("duress.own.outOfTouch"),
+        body: t("duress.own.outOfTouchBody"),
+      },
+    ];
   return [
     {
-      id: "own",
-      title: t(failing ? "duress.own.notSent" : "duress.own.banner"),
-      body: event ? whoIsComing(event, event.raisedBy) : undefined,
-      open: showOwnDuress,
+      ...own,
+      title: t("duress.own.banner"),
+      body: whoIsComing(sent, sent.raisedBy),
     },
   ];
 }
@@ -44,6 +63,7 @@ export function DuressBanners() {
   const { t } = useTranslation();
   const { user } = useMember();
   const pathname = usePathname();
+  const online = useOnline();
   const { data: events = [] } = useDuressEvents();
   const reminders: Reminder[] = [
     ...useOwnReminder(),
@@ -55,7 +75,9 @@ export function DuressBanners() {
       .map(({ id, raisedByName: name, locationText }) => ({
         id,
         title: t("duress.respondingTo", { name }),
-        body: locationText,
+        body: online
+          ? locationText
+          : `${locationText}. ${t("duress.responderOffline")}`,
         open: () => router.push(`/duress/${id}`),
       })),
   ];

@@ -1,6 +1,10 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
-import { isUnfinishedDuress, type DuressEvent } from "@nurse-call/models";
+import {
+  duressBeganAt,
+  isUnfinishedDuress,
+  type DuressEvent,
+} from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
@@ -9,6 +13,7 @@ import { View } from "react-native";
 import { AlertRounds } from "@/components/basic/AlertRounds.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
+import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Card, Section } from "@/components/basic/Card.component";
 import { ListRow } from "@/components/basic/ListRow.component";
@@ -24,16 +29,24 @@ import { showOwnDuress } from "@/services/duress/own-duress";
 import { useDecline, useRespond } from "@/services/duress/useDuressActions";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useMember } from "@/services/session/session.store";
+import { useOnline } from "@/services/socket/useOnline";
 import { Caller } from "./Caller.component";
 import { ResolveSheet } from "./ResolveSheet.component";
 
 function Summary({ event }: { event: DuressEvent }) {
   const { t } = useTranslation();
+  const { user } = useMember();
+  const online = useOnline();
   if (!event.resolvedAt)
     return (
-      <Card className="bg-duress">
-        <Caller event={event} />
-      </Card>
+      <>
+        <Card className="bg-duress">
+          <Caller event={event} />
+        </Card>
+        {!online && event.responderIds.includes(user.id) && (
+          <Banner tone="danger" title={t("duress.responderOffline")} />
+        )}
+      </>
     );
   return (
     <ListRow
@@ -46,7 +59,7 @@ function Summary({ event }: { event: DuressEvent }) {
         label={t("duress.detail.lasted", {
           state: t(`duress.state.${event.state}`),
           duration: formatDuration(
-            epochOf(event.resolvedAt) - epochOf(event.createdAt)
+            epochOf(event.resolvedAt) - epochOf(duressBeganAt(event))
           ),
         })}
       />
@@ -112,7 +125,7 @@ export function DuressDetailScreen() {
       title={t(event?.isTest ? "duress.test.title" : "duress.title")}
       subtitle={
         event &&
-        t("duress.detail.raised", { when: siteTime.when(event.createdAt) })
+        t("duress.detail.raised", { when: siteTime.when(duressBeganAt(event)) })
       }
       footer={
         event &&

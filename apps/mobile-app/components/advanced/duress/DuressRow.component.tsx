@@ -1,5 +1,5 @@
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning";
-import type { DuressEvent } from "@nurse-call/models";
+import { duressBeganAt, type DuressEvent } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,7 +31,11 @@ export function DuressRow({ event }: { event: DuressEvent }) {
         <Text variant="label" colour="onDuress" className="flex-1">
           {t("duress.row", { name: event.raisedByName })}
         </Text>
-        <Elapsed since={event.createdAt} variant="label" colour="onDuress" />
+        <Elapsed
+          since={duressBeganAt(event)}
+          variant="label"
+          colour="onDuress"
+        />
       </View>
       <Text variant="title" colour="onDuress" className="text-2xl">
         {event.locationText}

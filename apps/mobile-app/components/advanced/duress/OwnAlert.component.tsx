@@ -9,7 +9,10 @@ import { RoomPicker } from "@/components/basic/RoomPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { hideOwnDuress } from "@/services/duress/own-duress";
-import { cancelWindowEnd } from "@/services/duress/own-duress.rules";
+import {
+  cancelWindowEnd,
+  confirmedEvent,
+} from "@/services/duress/own-duress.rules";
 import { useSecondsLeft } from "@/services/duress/useSecondsLeft";
 import {
   amendDuress,
@@ -18,20 +21,27 @@ import {
 } from "@/services/queue/duress-lane";
 import { useDuressLane } from "@/services/queue/duress-lane.store";
 import { CancelSheet } from "./CancelSheet.component";
+import { OwnPlace } from "./OwnPlace.component";
 import { OwnStatus } from "./OwnStatus.component";
 import { ResolveSheet } from "./ResolveSheet.component";
 
 /** The raiser's screen. It is as calm as it is silent, since someone else may be looking at it. */
 export function OwnAlert() {
   const { t } = useTranslation();
-  const { event, pending, tooLate } = useDuressLane();
-  const [sheet, setSheet] = useState<"room" | "cancel" | "resolve" | null>(
-    null
-  );
+  const { event: known, pending, tooLate } = useDuressLane();
+  const event = confirmedEvent(known, pending);
+  const [sheet, setSheet] = useState<"room" | "cancel" | null>(null);
+  // By id, so that a question about one event is never answered for the next.
+  const [resolvingId, setResolvingId] = useState<string | null>(null);
   const seconds = useSecondsLeft(cancelWindowEnd(event));
   const closeSheet = () => {
     keepDuress();
     setSheet(null);
+    setResolvingId(null);
+  };
+  const askIfSafe = () => {
+    closeSheet();
+    setResolvingId(event?.id ?? null);
   };
 
   return (
@@ -52,7 +62,8 @@ export function OwnAlert() {
         className="flex-1"
         contentContainerClassName="gap-3 px-4 py-2"
       >
-        <OwnStatus onChangeRoom={() => setSheet("room")} />
+        <OwnStatus />
+        <OwnPlace onChange={() => setSheet("room")} />
       </ScrollView>
       <View className="flex-row flex-wrap gap-2 px-4 pb-4 pt-2">
         {seconds > 0 && (
@@ -70,7 +81,7 @@ export function OwnAlert() {
             icon={CheckCircleIcon}
             label={t("duress.own.safe")}
             className="grow"
-            onPress={() => setSheet("resolve")}
+            onPress={askIfSafe}
           />
         ) : (
           <Button
@@ -113,13 +124,18 @@ export function OwnAlert() {
           onPress={closeSheet}
         />
       </Sheet>
-      {event && seconds > 0 && (sheet === "cancel" || tooLate) && (
-        <CancelSheet eventId={event.id} onClose={closeSheet} />
+      {event && (sheet === "cancel" || tooLate) && (
+        <CancelSheet
+          event={event}
+          canCancel={seconds > 0}
+          onSafe={askIfSafe}
+          onClose={closeSheet}
+        />
       )}
       {event && (
         <ResolveSheet
           eventId={event.id}
-          open={sheet === "resolve"}
+          open={resolvingId === event.id}
           layer="top"
           onClose={closeSheet}
         />

@@ -1,23 +1,22 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
 import { HourglassIcon } from "phosphor-react-native/src/icons/Hourglass";
-import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
-import type { DuressEvent } from "@nurse-call/models";
+import { duressBeganAt, type DuressEvent } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
-import { Button } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
 import { Elapsed } from "@/components/basic/Elapsed.component";
 import { Icon, IconBadge } from "@/components/basic/Icon.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
-import { useRooms } from "@/services/directory/useDirectory";
 import { whoIsComing } from "@/services/duress/duress-wording";
+import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { useOnline } from "@/services/socket/useOnline";
 
 function Unsent({ failing }: { failing: boolean }) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ function Unsent({ failing }: { failing: boolean }) {
   return (
     <Card
       role="alert"
-      className={`items-center py-8 ${failing ? "bg-duress" : ""}`}
+      className={`items-center py-4 ${failing ? "bg-duress" : ""}`}
     >
       <Icon
         icon={failing ? WifiSlashIcon : PaperPlaneTiltIcon}
@@ -39,9 +38,46 @@ function Unsent({ failing }: { failing: boolean }) {
   );
 }
 
+function WhoKnows({ event }: { event: DuressEvent }) {
+  const { t } = useTranslation();
+  if (!useOnline())
+    return (
+      <Banner
+        tone="alarm"
+        icon={WifiSlashIcon}
+        title={t("duress.own.outOfTouch")}
+        body={t("duress.own.outOfTouchBody")}
+      />
+    );
+  if (event.responders.length > 0)
+    return (
+      <Card className="flex-row items-center bg-accent py-6">
+        <Icon
+          icon={PersonSimpleRunIcon}
+          size={40}
+          colour="onAccent"
+          weight="bold"
+        />
+        <Text variant="title" colour="onAccent" className="flex-1">
+          {whoIsComing(event, event.raisedBy)}
+        </Text>
+      </Card>
+    );
+  if (event.deliveredCount === 0)
+    return <Banner tone="alarm" title={t("duress.own.unreceived")} />;
+  return (
+    <>
+      <ListRow
+        icon={DeviceMobileIcon}
+        title={t("duress.own.phones", { count: event.deliveredCount })}
+      />
+      <ListRow icon={HourglassIcon} title={t("duress.own.waiting")} />
+    </>
+  );
+}
+
 function Sent({ event }: { event: DuressEvent }) {
   const { t } = useTranslation();
-  const coming = event.responders.length > 0;
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -56,77 +92,29 @@ function Sent({ event }: { event: DuressEvent }) {
           {t("duress.own.sent")}
         </Text>
         <Elapsed
-          since={event.createdAt}
+          since={duressBeganAt(event)}
           stopwatch
           variant="heading"
           maxFontSizeMultiplier={1.2}
         />
       </View>
-      {coming && (
-        <Card className="flex-row items-center bg-accent py-6">
-          <Icon
-            icon={PersonSimpleRunIcon}
-            size={40}
-            colour="onAccent"
-            weight="bold"
-          />
-          <Text variant="title" colour="onAccent" className="flex-1">
-            {whoIsComing(event, event.raisedBy)}
-          </Text>
-        </Card>
-      )}
-      {event.deliveredCount > 0 && (
-        <ListRow
-          icon={DeviceMobileIcon}
-          title={t("duress.own.phones", { count: event.deliveredCount })}
-        />
-      )}
-      {!coming &&
-        (event.deliveredCount > 0 ? (
-          <ListRow icon={HourglassIcon} title={t("duress.own.waiting")} />
-        ) : (
-          <Banner tone="alarm" title={t("duress.own.unreceived")} />
-        ))}
+      <WhoKnows event={event} />
     </>
   );
 }
 
-/** How far the call for help has got, and where it sends people. */
-export function OwnStatus({ onChangeRoom }: { onChangeRoom: () => void }) {
+/** How far her latest press has got. */
+export function OwnStatus() {
   const { t } = useTranslation();
   const { event, pending, failing } = useDuressLane();
-  const unsentRoom = useRooms().data?.find(
-    ({ id }) => id === pending?.place.roomId
-  );
-  const place = unsentRoom
-    ? t("common.room", { code: unsentRoom.code })
-    : (event?.locationText ?? t("duress.own.guessed"));
+  const sent = confirmedEvent(event, pending);
+  if (sent) return <Sent event={sent} />;
   return (
     <>
-      {event ? <Sent event={event} /> : <Unsent failing={failing} />}
+      <Unsent failing={failing} />
       {event && failing && (
-        <Banner tone="alarm" title={t("duress.own.notSent")} />
+        <Text className="text-center">{t("duress.own.earlierAlert")}</Text>
       )}
-      <Card>
-        <View className="flex-row items-center gap-3">
-          <IconBadge icon={MapPinIcon} />
-          <View className="flex-1">
-            <Text variant="caption" colour="muted">
-              {t(
-                event && !unsentRoom
-                  ? "duress.own.where"
-                  : "duress.own.whereUnsent"
-              )}
-            </Text>
-            <Text variant="heading">{place}</Text>
-          </View>
-        </View>
-        <Button
-          variant="secondary"
-          label={t("duress.own.changeRoom")}
-          onPress={onChangeRoom}
-        />
-      </Card>
     </>
   );
 }

@@ -5,28 +5,30 @@ import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { useSelfTest } from "@/services/duress/useSelfTest";
+import { sendSelfTest, useSelfTest } from "@/services/duress/self-test";
 
 export function SelfTest() {
   const { t } = useTranslation();
   const siteTime = useSiteTime();
-  const { event, busy, send } = useSelfTest();
+  const { status, event } = useSelfTest();
   return (
     <Section title={t("duress.test.title")}>
       <Button
         variant="secondary"
         icon={ShieldWarningIcon}
         label={t("duress.test.send")}
-        busy={busy}
-        onPress={send}
+        busy={status === "sent"}
+        onPress={() => void sendSelfTest()}
       />
-      {!event && (
+      {status === "none" && (
         <Text variant="caption" colour="muted" className="text-center">
           {t("duress.test.hint")}
         </Text>
       )}
-      {event?.state === "active" && <Banner title={t("duress.test.waiting")} />}
-      {event?.state === "resolved" && (
+      {(status === "sent" || status === "arrived") && (
+        <Banner title={t(`duress.test.${status}`)} />
+      )}
+      {status === "passed" && event && (
         <Banner
           tone="success"
           title={t("duress.test.passed", {
@@ -34,11 +36,11 @@ export function SelfTest() {
           })}
         />
       )}
-      {event?.state === "cancelled" && (
+      {(status === "lost" || status === "unanswered") && (
         <Banner
           tone="danger"
-          title={t("duress.test.failed")}
-          body={t("duress.test.failedBody")}
+          title={t(`duress.test.${status}`)}
+          body={t(`duress.test.${status}Body`)}
         />
       )}
     </Section>

@@ -9,10 +9,8 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useRoomGroups } from "@/services/directory/useRoomGroups";
-import {
-  useSetWhereabouts,
-  useWhereabouts,
-} from "@/services/duress/useWhereabouts";
+import { useWhereabouts } from "@/services/duress/useWhereabouts";
+import { checkIn } from "@/services/duress/whereabouts";
 
 export function Whereabouts() {
   const { t } = useTranslation();
@@ -21,13 +19,14 @@ export function Whereabouts() {
   // Being on Home, this also has the rooms on the phone before any countdown needs them.
   const rooms = useRoomGroups(true).data?.flatMap((group) => group.rooms);
   const whereabouts = useWhereabouts();
-  const save = useSetWhereabouts();
   if (rooms?.length === 0) return null;
 
   const room = rooms?.find(({ id }) => id === whereabouts?.roomId);
   const close = () => setChoosing(false);
-  const choose = (roomId: string | null) =>
-    save.mutate(roomId, { onSuccess: close });
+  const choose = (roomId: string | null) => {
+    checkIn(roomId);
+    close();
+  };
   const wording =
     room && whereabouts
       ? {

@@ -1,7 +1,7 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { Alert } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { IconButton } from "@/components/basic/Button.component";
 import { tones, type Tone } from "@/components/basic/tones";
@@ -15,6 +15,7 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   call_point_faulty: "danger",
   rooms_uncovered: "danger",
   notification_test: "neutral",
+  duress_resolved: "success",
 };
 
 function Notice({ alert }: { alert: Alert }) {
@@ -45,15 +46,10 @@ export function Notices() {
   const notices = useAlerts((state) => state.notices);
   if (notices.length === 0) return null;
   return (
-    <View className="max-h-[30%] w-full max-w-screen-sm self-center">
-      <ScrollView
-        className="grow-0"
-        contentContainerClassName="gap-2 px-2 pt-2"
-      >
-        {notices.map((alert) => (
-          <Notice key={alert.alertId} alert={alert} />
-        ))}
-      </ScrollView>
+    <View className="w-full max-w-screen-sm gap-2 self-center px-2 pt-2">
+      {notices.map((alert) => (
+        <Notice key={alert.alertId} alert={alert} />
+      ))}
     </View>
   );
 }

@@ -3,16 +3,13 @@ import { View } from "react-native";
 import { ToastHost } from "@/components/basic/Toast.component";
 import { Layer } from "@/components/ui/Layer.component";
 import { PortalHost, useHasPortal } from "@/components/ui/Portal.component";
-import {
-  contentOverlays,
-  fullScreenOverlays,
-  topBanners,
-} from "@/features/overlays";
+import { contentOverlays, fullScreenOverlays } from "@/features/overlays";
 import { useDuressAlerts } from "@/services/duress/useDuressAlerts";
 import { BottomBar } from "./BottomBar.component";
 import { Frame } from "./Frame.component";
 import { OfflineBanner } from "./OfflineBanner.component";
 import { Slots } from "./Slots.component";
+import { TopBanners } from "./TopBanners.component";
 
 /** While `covered`, neither a screen reader nor, through the browser's `inert`, the Tab key gets in. */
 function Coverable({
@@ -38,7 +35,7 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
       <Coverable covered={alarmed}>
         <Frame>
           <OfflineBanner />
-          <Slots components={topBanners} />
+          <TopBanners />
           <View role="main" className="flex-1 overflow-hidden">
             <Coverable covered={covered}>{children}</Coverable>
             <PortalHost layer="screen" />
