@@ -86,10 +86,10 @@ export const duress = {
   },
   news: {
     moved: "{{name}} has moved. Go to the new place",
-    lapsed: "Your phone lost its connection, so {{name}} no longer expects you",
+    lapsed:
+      "You lost connection. Tap Responding to tell {{name}} you are still coming",
   },
-  responderOffline:
-    "No connection. The place may have changed, and after 60 s you no longer count as responding.",
+  responderOffline: "Offline. The place may have changed. Keep going",
   row: "Duress: {{name}}",
   needsHelp: "{{name}} needs help",
   nobodyComing: "Nobody is responding yet",

@@ -40,12 +40,12 @@ function Summary({ event }: { event: DuressEvent }) {
   if (!event.resolvedAt)
     return (
       <>
-        <Card className="bg-duress">
-          <Caller event={event} />
-        </Card>
         {!online && event.responderIds.includes(user.id) && (
           <Banner tone="danger" title={t("duress.responderOffline")} />
         )}
+        <Card className="bg-duress">
+          <Caller event={event} />
+        </Card>
       </>
     );
   return (
