@@ -5,7 +5,6 @@ import {
   expectSilence,
   expectTone,
   hold,
-  inspect,
   ownScreen,
   quietWard,
   redScreen,
@@ -13,7 +12,7 @@ import {
 } from "./support/duress";
 import { startFaultProxy } from "./support/fault-proxy";
 import { expect, test } from "./support/fixtures";
-import { capture } from "./support/inspect";
+import { capture, inspect } from "./support/inspect";
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 const NOT_SENT = "Not sent – retrying. Seek help directly";

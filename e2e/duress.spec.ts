@@ -5,14 +5,13 @@ import {
   expectSilence,
   expectTone,
   hold,
-  inspect,
   ownScreen,
   quietWard,
   redScreen,
   stopClockOf,
 } from "./support/duress";
 import { expect, test } from "./support/fixtures";
-import { capture } from "./support/inspect";
+import { capture, inspect } from "./support/inspect";
 
 const rowsOn = (page) => page.getByTestId("duress-row");
 

@@ -1,5 +1,4 @@
 import { expect } from "./fixtures";
-import { capture, expectAccessible } from "./inspect";
 
 export const button = (scope, name) =>
   scope.getByRole("button", { name, exact: true });
@@ -16,11 +15,6 @@ export const expectTone = (page) =>
   expect(page.locator("html")).toHaveAttribute("data-tone", "duress");
 export const expectSilence = (page) =>
   expect(page.locator("html")).not.toHaveAttribute("data-tone", /./);
-
-export async function inspect(page, name) {
-  await expectAccessible(page);
-  await capture(page, name);
-}
 
 /** A thumb that shakes, and slides right off the button, until the raiser's screen is up. */
 export async function hold(page, target = duressButton(page)) {
