@@ -284,6 +284,7 @@ test("someone with no known room is asked for it, and the cancel sheet says that
   const event = await ward.people.ana.post("/duress", {});
   await expect(ownScreen(ana)).toContainText("They do not know where you are");
   await expect(ownScreen(ana)).not.toContainText("Location unknown");
+  await expectWhole(button(ana, "Choose your room"));
   await capture(ana, "duress-nowhere");
   await button(ana, "Choose your room").click();
   await ana.getByRole("radio", { name: "Room 4, Ward A" }).click();

@@ -17,6 +17,7 @@ import {
 } from "../repositories/duress.repository";
 import { unfinishedCalls } from "../repositories/nurse-call.repository";
 import { allSiteIds } from "../repositories/coverage.repository";
+import { canBeReached } from "../rules/reach.rules";
 import type { ReceiptRecord } from "../rules/records";
 import { groupBy, without } from "../rules/sets";
 import {
@@ -126,7 +127,7 @@ export function releaseCallsOf(
   });
 }
 
-/** The unfinished work that counts on a phone which has no link, each with those phones. */
+/** The unfinished work that counts on a phone which cannot be reached, each with those phones. */
 async function workOnLostPhones(
   { db, siteId, presence }: Scope,
   isSuspect: (userId: string) => boolean
@@ -136,7 +137,7 @@ async function workOnLostPhones(
   ) =>
     records.flatMap((record) => {
       const userIds = record.routing.receivedBy.filter(
-        (id) => isSuspect(id) && presence.unreachableSince(id) !== null
+        (id) => isSuspect(id) && !canBeReached(presence, id)
       );
       return userIds.length > 0 ? [{ record, userIds }] : [];
     });
@@ -146,7 +147,7 @@ async function workOnLostPhones(
   };
 }
 
-/** A phone has an alert only while its link lasts. It acknowledges again when it is back. */
+/** A phone has an alert only while it is linked and can sound. It acknowledges again when it is back. */
 export async function forgetLostPhones(
   tx: Tx,
   isSuspect: (userId: string) => boolean = () => true
@@ -166,7 +167,7 @@ export async function reviewDeliveryFor(
 ): Promise<void> {
   const scope = await engine.read(siteId);
   const gone = new Set(
-    userIds.filter((id) => scope.presence.unreachableSince(id) !== null)
+    userIds.filter((id) => !canBeReached(scope.presence, id))
   );
   if (gone.size === 0) return;
   const isGone = (id: string) => gone.has(id);

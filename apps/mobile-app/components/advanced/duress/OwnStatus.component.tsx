@@ -1,6 +1,5 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
-import { HourglassIcon } from "phosphor-react-native/src/icons/Hourglass";
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
@@ -66,13 +65,11 @@ function WhoKnows({ event }: { event: DuressEvent }) {
   if (event.deliveredCount === 0)
     return <Banner tone="alarm" title={t("duress.own.unreceived")} />;
   return (
-    <>
-      <ListRow
-        icon={DeviceMobileIcon}
-        title={t("duress.own.phones", { count: event.deliveredCount })}
-      />
-      <ListRow icon={HourglassIcon} title={t("duress.own.waiting")} />
-    </>
+    <ListRow
+      icon={DeviceMobileIcon}
+      title={t("duress.own.phones", { count: event.deliveredCount })}
+      subtitle={t("duress.own.waiting")}
+    />
   );
 }
 

@@ -13,15 +13,8 @@ export function SelfTest() {
   const { status, event } = useSelfTest();
   return (
     <Section title={t("duress.test.title")}>
-      <Button
-        variant="secondary"
-        icon={ShieldWarningIcon}
-        label={t("duress.test.send")}
-        busy={status === "sent"}
-        onPress={() => void sendSelfTest()}
-      />
       {status === "none" && (
-        <Text variant="caption" colour="muted" className="text-center">
+        <Text variant="caption" colour="muted">
           {t("duress.test.hint")}
         </Text>
       )}
@@ -43,6 +36,13 @@ export function SelfTest() {
           body={t(`duress.test.${status}Body`)}
         />
       )}
+      <Button
+        variant="secondary"
+        icon={ShieldWarningIcon}
+        label={t("duress.test.send")}
+        busy={status === "sent"}
+        onPress={() => void sendSelfTest()}
+      />
     </Section>
   );
 }
