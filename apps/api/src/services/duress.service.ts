@@ -33,6 +33,7 @@ import { notify } from "./engine/alerting";
 import {
   isSupervisor,
   read,
+  timeOfTap,
   urgently,
   wasDelayed,
   write,
@@ -89,10 +90,10 @@ export function raiseDuress(
   isTest = false
 ) {
   const { userId, sessionId } = context.caller;
-  const { tappedAt } = input;
+  const tappedAt = timeOfTap(context, input.tappedAt);
   const holdSec = input.holdSec ?? 0;
   return write(
-    urgently(context, tappedAt),
+    urgently(context, input.tappedAt),
     async (tx) => {
       const location = await locate(tx, userId, input);
       const own = await unfinishedDuress(tx.db, tx.siteId, userId);
@@ -224,8 +225,10 @@ export async function getWhereabouts(context: Context) {
 /** Not audited: it would be a log of where staff go, and only a duress event needs it. */
 export function setWhereabouts(
   context: Context,
-  { roomId, tappedAt }: { roomId: string | null; tappedAt?: number }
+  input: { roomId: string | null; tappedAt?: number }
 ) {
+  const { roomId } = input;
+  const tappedAt = timeOfTap(context, input.tappedAt);
   const { userId } = context.caller;
   return write(
     context,
