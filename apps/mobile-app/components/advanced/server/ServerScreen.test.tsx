@@ -38,6 +38,7 @@ function openLink(address: string, status: "signedIn" | "signedOut") {
 }
 
 beforeEach(() => jest.mocked(switchServer).mockReset());
+afterAll(() => queryClient.clear());
 
 test("a server link shows its address and does nothing until the person agrees", async () => {
   openLink("https://other.test/app/", "signedOut");
