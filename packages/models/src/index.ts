@@ -6,6 +6,7 @@ export * from "./common.schema";
 export * from "./directory.schema";
 export * from "./duress.schema";
 export * from "./nurse-call.schema";
+export * from "./nurse-call-policy";
 export * from "./occupant.schema";
 export * from "./shift-assignment.schema";
 export * from "./site.schema";

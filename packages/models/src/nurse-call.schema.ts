@@ -72,13 +72,6 @@ export function isWaiting(call: { state: CallState }): boolean {
   return call.state === "open" || call.state === "forwarded";
 }
 
-export function interruptsBreaks(call: {
-  priority: Priority;
-  escalationLevel: number;
-}): boolean {
-  return call.priority === "emergency" || call.escalationLevel >= 3;
-}
-
 export function outranks(priority: Priority, other: Priority): boolean {
   return PRIORITIES.indexOf(priority) < PRIORITIES.indexOf(other);
 }

@@ -1,18 +1,23 @@
-import { interruptsBreaks, isWaiting } from "@nurse-call/models";
+import {
+  interruptsBreaks,
+  isWaiting,
+  policyOf,
+  type Circle,
+} from "@nurse-call/models";
 import type { World } from "../roster";
 import { union, without } from "../sets";
 import type { Breaks } from "../staffing";
-import type { CallRecord, Circle } from "./call-record";
+import type { CallRecord } from "./call-record";
 
 function breaksFor(call: CallRecord): Breaks {
   return interruptsBreaks(call) ? "throughBreaks" : "skipBreaks";
 }
 
-export function membersOf(
+function membersOfOne(
   circle: Circle,
   call: CallRecord,
   world: World,
-  breaks = breaksFor(call)
+  breaks: Breaks
 ): string[] {
   const { staffing } = world;
   switch (circle) {
@@ -31,6 +36,25 @@ export function membersOf(
     case "signedIn":
       return [...world.signedIn];
   }
+}
+
+export function membersOf(
+  circles: readonly Circle[],
+  call: CallRecord,
+  world: World,
+  breaks = breaksFor(call)
+): string[] {
+  return union(
+    ...circles.map((circle) => membersOfOne(circle, call, world, breaks))
+  );
+}
+
+/** Who is told can change with somebody who does not hold its room. */
+export function reachesBeyondRoom(call: CallRecord): boolean {
+  return (
+    call.state === "forwarded" ||
+    call.routing.circles.some((circle) => circle !== "holders")
+  );
 }
 
 /** The person or the role's holders that a call is forwarded to, while they are on shift. */
@@ -54,11 +78,9 @@ export function audienceOf(
   breaks = breaksFor(call)
 ): string[] {
   const { circles, declined, passedOn, holder } = call.routing;
-  const members = circles.map((circle) =>
-    membersOf(circle, call, world, breaks)
-  );
+  const members = membersOf(circles, call, world, breaks);
   const called = without(
-    union(forwardTargets(call, world, breaks), ...members),
+    union(forwardTargets(call, world, breaks), members),
     declined,
     passedOn
   );
@@ -80,7 +102,7 @@ export function helpersAmong(userIds: string[], call: CallRecord): string[] {
 /** Everyone whose own list has the call. */
 export function listedFor(call: CallRecord, world: World): string[] {
   const { everAlerted, passedOn } = call.routing;
-  const holders = membersOf("holders", call, world, "throughBreaks");
+  const first = membersOf(policyOf(call).first, call, world, "throughBreaks");
   const ownIds = [call.assigneeId, call.raisedBy].filter((id) => id !== null);
-  return without(union(holders, everAlerted, ownIds), passedOn);
+  return without(union(first, everAlerted, ownIds), passedOn);
 }

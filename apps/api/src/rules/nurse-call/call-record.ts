@@ -1,14 +1,11 @@
 import type {
   CallState,
+  Circle,
   Priority,
   ReasonIcon,
   RiskFlag,
 } from "@nurse-call/models";
 import type { Deadlines, Draft } from "../decision";
-
-/** `named` is the people that the call was forwarded to or held by. */
-export type Circle =
-  "named" | "holders" | "leads" | "ward" | "shift" | "signedIn";
 
 /** Who is being told about a call, and why. */
 export interface CallRouting {

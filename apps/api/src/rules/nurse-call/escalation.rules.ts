@@ -1,8 +1,8 @@
-import { isWaiting } from "@nurse-call/models";
+import { isWaiting, levelsClimbed, policyOf } from "@nurse-call/models";
 import { secondsFrom } from "../decision";
 import { union, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
-import type { CallDraft, CallRecord, Circle } from "./call-record";
+import type { CallDraft, CallRecord } from "./call-record";
 import {
   addCircles,
   findSomebody,
@@ -18,15 +18,15 @@ export function afterOnePeriod({ record: call, world }: CallDraft): number {
 function riseTo(draft: CallDraft, level: number): "everyone" {
   const { record: call, world } = draft;
   call.escalationLevel = level;
-  addCircles(draft, [...call.routing.earlierCircles, "named", "holders"]);
-  if (level >= 2) addCircles(draft, ["leads"]);
-  if (
-    level >= 3 ||
-    (level === 2 &&
-      world.staffing.leads(call.wardId, "skipBreaks").length === 0)
-  ) {
-    addCircles(draft, ["shift"]);
-  }
+  const climbed = levelsClimbed(call);
+  addCircles(draft, [
+    ...call.routing.earlierCircles,
+    "named",
+    ...climbed.flatMap(({ adds }) => adds),
+  ]);
+  const { adds = [], withNone } = climbed.at(-1) ?? {};
+  if (withNone && membersOf(adds, call, world, "skipBreaks").length === 0)
+    addCircles(draft, withNone);
   Object.assign(call.routing, {
     earlierCircles: [],
     declined: [],
@@ -57,14 +57,12 @@ export function carryOn(draft: CallDraft, cleared: CallRecord): void {
 function repeatAtTop(draft: CallDraft): string[] | "everyone" {
   const { record: call, world } = draft;
   const { routing } = call;
-  const circles: Circle[] = ["holders", "leads"];
-  if (call.escalationLevel >= 3)
-    circles.push(call.priority === "emergency" ? "shift" : "ward");
+  const circles = levelsClimbed(call).at(-1)?.repeats ?? [];
   addCircles(draft, circles);
 
   const nearest = union(
     forwardTargets(call, world),
-    ...circles.map((circle) => membersOf(circle, call, world))
+    membersOf(circles, call, world)
   );
   const unmuted =
     nearest.length > 0 ? nearest : union(routing.declined, routing.passedOn);
@@ -121,7 +119,7 @@ export function remindHolder(draft: CallDraft): void {
   tell(draft, "reminder", { again: call.assigneeId ? [call.assigneeId] : [] });
 }
 
-/** First the leads, then one more circle each period. */
+/** One more circle each period. */
 export function goOverdue(draft: CallDraft): void {
   const { record: call } = draft;
   const wasOverdue = call.overdue;
@@ -132,10 +130,11 @@ export function goOverdue(draft: CallDraft): void {
   call.routing.passedOn = [];
   draft.audit.push({ action: "overdue" });
 
-  if (!wasOverdue) addCircles(draft, ["leads"]);
+  const nearest = policyOf(call).overdue.slice(0, 1);
+  if (!wasOverdue) addCircles(draft, nearest);
   const others = without(call.routing.sounding, aboutIds);
-  const leads = without(membersOf("leads", call, draft.world), aboutIds);
-  if (!wasOverdue && leads.length > 0) {
+  const helpers = without(membersOf(nearest, call, draft.world), aboutIds);
+  if (!wasOverdue && helpers.length > 0) {
     return tell(draft, "overdue", { again: others, aboutIds, confirm: true });
   }
   // Whoever declined earlier is back in the audience, and must not pass for someone new.

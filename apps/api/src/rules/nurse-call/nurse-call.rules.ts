@@ -8,7 +8,11 @@ import type { Stay } from "../occupant.rules";
 import { conflict } from "../refusal";
 import type { World } from "../roster";
 import { union, within, without } from "../sets";
-import { audienceOf, forwardTargets } from "./audience.rules";
+import {
+  audienceOf,
+  forwardTargets,
+  reachesBeyondRoom,
+} from "./audience.rules";
 import { clearAtBedside, pressAgain } from "./bedside.rules";
 import type { CallDraft, CallRecord } from "./call-record";
 import {
@@ -244,10 +248,7 @@ export function decideCall(
   apply(draft, event);
   tell(draft, "waiting");
   watchUnreceived(draft);
-  const { state, routing } = draft.record;
-  draft.record.reachesBeyondRoom =
-    state === "forwarded" ||
-    routing.circles.some((circle) => circle !== "holders");
+  draft.record.reachesBeyondRoom = reachesBeyondRoom(draft.record);
   return draft;
 }
 

@@ -1,11 +1,13 @@
-import { isWaiting, type CallAlertReason } from "@nurse-call/models";
+import {
+  isWaiting,
+  policyOf,
+  type Circle,
+  type CallAlertReason,
+} from "@nurse-call/models";
 import { secondsFrom } from "../decision";
 import { union, within, without } from "../sets";
 import { audienceOf, helpersAmong } from "./audience.rules";
-import type { CallDraft, Circle } from "./call-record";
-
-const WIDENING: Circle[] = ["holders", "leads", "ward", "shift", "signedIn"];
-const NOBODY_ROSTERED: Circle[] = ["holders", "leads", "shift", "signedIn"];
+import type { CallDraft } from "./call-record";
 
 interface Telling {
   /** Who hears it afresh although it is already sounding for them. */
@@ -88,11 +90,12 @@ export function watchUnreceived(draft: CallDraft): void {
     awaitDelivery(draft, routing.sounding);
 }
 
-/** Falls back from the holders to the leads and beyond, until somebody not on a break would hear. */
+/** Falls back, circle by circle, until somebody not on a break would hear. */
 export function findSomebody(draft: CallDraft): void {
-  for (const circle of NOBODY_ROSTERED) {
+  const { first, withNobody } = policyOf(draft.record);
+  for (const circles of [first, ...withNobody.map((circle) => [circle])]) {
     if (audienceOf(draft.record, draft.world, "skipBreaks").length > 0) return;
-    addCircles(draft, [circle]);
+    addCircles(draft, circles);
   }
 }
 
@@ -112,7 +115,10 @@ export function widen(
   why: WideningReason,
   telling: Telling
 ): void {
-  const circles = isWaiting(draft.record) ? WIDENING : WIDENING.slice(1);
+  const { first, widening, overdue } = policyOf(draft.record);
+  const further = why === "overdue" ? overdue : widening;
+  // A forward has set the first circles aside.
+  const circles = isWaiting(draft.record) ? [...first, ...further] : further;
   draft.record.routing.deliveryDueAt = null;
   const wasExhausted = draft.record.routing.circles.includes("signedIn");
   const circle = circles.find((next) => {
