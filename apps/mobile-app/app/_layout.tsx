@@ -10,7 +10,7 @@ import { ScreenChanges } from "@/components/ui/Layer.component";
 import { fonts } from "@/lib/theme/fonts";
 import { usePalette } from "@/lib/theme/usePalette";
 import { queryClient } from "@/services/api/query-client";
-import { useSession } from "@/services/session/session.store";
+import { useSession } from "@/services/accounts/session.store";
 
 export { Crashed as ErrorBoundary } from "@/components/advanced/shell/Crashed.component";
 

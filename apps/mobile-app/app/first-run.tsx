@@ -1,1 +1,1 @@
-export { FirstRunScreen as default } from "@/components/advanced/joining/FirstRunScreen.component";
+export { FirstRunScreen as default } from "@/components/advanced/accounts/FirstRunScreen.component";

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from "@/components/advanced/joining/JoinScreen.component";
+export { JoinScreen as default } from "@/components/advanced/accounts/JoinScreen.component";

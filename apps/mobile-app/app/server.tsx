@@ -1,1 +1,1 @@
-export { ServerScreen as default } from "@/components/advanced/server/ServerScreen.component";
+export { ServerScreen as default } from "@/components/advanced/accounts/ServerScreen.component";

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from "@/components/advanced/sign-in/SignInScreen.component";
+export { SignInScreen as default } from "@/components/advanced/accounts/SignInScreen.component";

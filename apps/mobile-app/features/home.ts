@@ -18,23 +18,23 @@ import { Whereabouts } from "@/components/advanced/duress/Whereabouts.component"
 import {
   ReadinessWarnings,
   StayOpenNote,
-} from "@/components/advanced/readiness/ReadinessCard.component";
-import { QueuedRaisesOnHome } from "@/components/advanced/requests/QueuedRaises.component";
-import { SetupChecklist } from "@/components/advanced/setup/SetupChecklist.component";
+} from "@/components/advanced/alerting/ReadinessCard.component";
+import { QueuedRaisesOnHome } from "@/components/advanced/nurse-call/QueuedRaises.component";
+import { SetupChecklist } from "@/components/advanced/directory/SetupChecklist.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import {
   useOpenCount,
   useSiteOpenCount,
-} from "@/services/requests/useOpenCount";
+} from "@/services/nurse-call/useOpenCount";
 import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
 import {
   useMissedCallCount,
   useUnplayedCount,
   useUnreadMessageCount,
-} from "@/services/talk/useTalk";
+} from "@/services/voice/useVoiceCalls";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
-import { UncoveredRooms } from "@/components/advanced/room-coverage/UncoveredRooms.component";
+import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
 
 export interface HomeTile {
   label: ParseKeys;

@@ -2,13 +2,13 @@ import type { ComponentType } from "react";
 import {
   CallBanner,
   CallOverlay,
-} from "@/components/advanced/calls/CallOverlay.component";
+} from "@/components/advanced/voice/VoiceCallOverlay.component";
 import { DuressAlerts } from "@/components/advanced/duress/DuressAlerts.component";
 import { DuressBanners } from "@/components/advanced/duress/DuressBanners.component";
 import { DuressButton } from "@/components/advanced/duress/DuressButton.component";
 import { OwnDuress } from "@/components/advanced/duress/OwnDuress.component";
-import { PhoneBanners } from "@/components/advanced/readiness/PhoneBanners.component";
-import { RequestAlerts } from "@/components/advanced/requests/RequestAlerts.component";
+import { PhoneBanners } from "@/components/advanced/alerting/PhoneBanners.component";
+import { RequestAlerts } from "@/components/advanced/nurse-call/RequestAlerts.component";
 import { Notices } from "@/components/advanced/shell/Notices.component";
 
 /** Mounted once for a signed-in member, lowest first. They leave the bottom bar in reach. */

@@ -1,31 +1,34 @@
 import { keeper } from "@/lib/duty/keeper";
 import { startPushGateway } from "@/lib/push/push-gateway";
 import { prepareSpeaker } from "@/lib/tones/speaker";
-import { startAlerts } from "./alerts/alerts";
+import { startAlerts } from "@/services/alerting/alerts";
 import {
   prepareNotifications,
   startNotifications,
-} from "./alerts/notifications";
-import { startSound } from "./alerts/sound";
+} from "@/services/alerting/notifications";
+import { startSound } from "@/services/alerting/sound";
 import { startSavedCache } from "./api/saved-cache";
 import { restoreClock } from "./clock/clock";
 import { startDuressCache } from "./duress/duress-cache";
 import { startOwnDuress } from "./duress/own-duress";
 import { startSelfTest } from "./duress/self-test";
 import { startWhereabouts } from "./duress/whereabouts";
-import { startKeepAlive, startLeavingWatch } from "./duty/keep-alive";
-import { startLostLinkAlarm } from "./duty/lost-link";
-import { startShiftWatch } from "./duty/on-shift";
-import { startDuressLane } from "./queue/duress-lane";
+import {
+  startKeepAlive,
+  startLeavingWatch,
+} from "@/services/alerting/keep-alive";
+import { startLostLinkAlarm } from "@/services/alerting/lost-link";
+import { startShiftWatch } from "@/services/alerting/on-shift";
+import { startDuressLane } from "@/services/duress/duress-lane";
 import { startQueue } from "./queue/queue";
-import { startNotificationTest } from "./readiness/notification-test";
-import { startReadiness } from "./readiness/readiness";
-import { startRequestCache } from "./requests/request-cache";
-import { duringSession, restoreSession } from "./session/session";
+import { startNotificationTest } from "@/services/alerting/notification-test";
+import { startReadiness } from "@/services/alerting/readiness";
+import { startRequestCache } from "@/services/nurse-call/request-cache";
+import { duringSession, restoreSession } from "@/services/accounts/session";
 import { startSocket, watchNetwork } from "./socket/socket";
 import { forgetSavedFiles } from "@/lib/files/files";
-import { startCalls } from "./talk/calls";
-import { startInbox } from "./talk/inbox";
+import { startCalls } from "@/services/voice/voice-calls";
+import { startInbox } from "@/services/voice/inbox";
 
 let started = false;
 

@@ -30,7 +30,7 @@ test("leaving the app tells the server and warns the nurse, and coming back reco
 
 test("during a voice call the app keeps running, so alerts arrive until it ends", async () => {
   const phone = await signedInPhone({ shiftHours: 8 });
-  const { setInVoiceCall } = require("@/services/duty/duty.store");
+  const { setInVoiceCall } = require("@/services/alerting/duty.store");
   setInVoiceCall(true);
   await phone.goTo("background");
   await phone.receive(urgent);

@@ -1,4 +1,4 @@
-import type { CallTransport } from "@/lib/talk/call-transport.types";
+import type { CallTransport } from "@/lib/voice/call-transport.types";
 
 /** Every line that has been opened, for a test to look at or to cut. */
 export const lines = [];

@@ -56,7 +56,7 @@ jest.mock("@/lib/tones/tones", () => ({
   toneFiles: new Proxy({}, { get: (_files, tone) => tone }),
 }));
 
-jest.mock("@/lib/talk/call-transport", () => require("./loopback-transport"));
+jest.mock("../lib/voice/call-transport", () => require("./loopback-transport"));
 
 jest.mock("expo-audio", () => ({
   getRecordingPermissionsAsync: async () => mockDevice.microphone,

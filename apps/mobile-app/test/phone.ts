@@ -124,15 +124,15 @@ export async function launch() {
   const { useToasts } = require("@/services/toast/toast");
   return {
     link,
-    ...(require("@/services/session/session") as typeof import("@/services/session/session")),
-    ...(require("@/services/session/session.store") as typeof import("@/services/session/session.store")),
+    ...(require("@/services/accounts/session") as typeof import("@/services/accounts/session")),
+    ...(require("@/services/accounts/session.store") as typeof import("@/services/accounts/session.store")),
     ...(require("@/services/api/query-client") as typeof import("@/services/api/query-client")),
-    ...(require("@/services/requests/request-cache") as typeof import("@/services/requests/request-cache")),
+    ...(require("@/services/nurse-call/request-cache") as typeof import("@/services/nurse-call/request-cache")),
     ...(require("@/services/queue/queue") as typeof import("@/services/queue/queue")),
-    ...(require("@/services/queue/duress-lane") as typeof import("@/services/queue/duress-lane")),
-    ...(require("@/services/alerts/alerts.store") as typeof import("@/services/alerts/alerts.store")),
+    ...(require("@/services/duress/duress-lane") as typeof import("@/services/duress/duress-lane")),
+    ...(require("@/services/alerting/alerts.store") as typeof import("@/services/alerting/alerts.store")),
     lane: () =>
-      require("@/services/queue/duress-lane.store").useDuressLane.getState(),
+      require("@/services/duress/duress-lane.store").useDuressLane.getState(),
     queued: () =>
       require("@/services/queue/queue.store")
         .useQueue.getState()

@@ -23,7 +23,7 @@ test("the service runs for the shift, with the microphone only during a voice ca
   jest
     .spyOn(require("react-native").PermissionsAndroid, "check")
     .mockResolvedValue(true);
-  require("@/services/duty/duty.store").setInVoiceCall(true);
+  require("@/services/alerting/duty.store").setInVoiceCall(true);
   await pass(0);
   expect(device.service.foregroundServiceTypes).toEqual([
     SPECIAL_USE,
@@ -131,7 +131,7 @@ test("a tap opens the call, and Accept and Responding work from the lock screen"
   await phone.receive(urgent, anAlert("duress", { duress: aDuress("ben") }));
   await device.press("urgent");
   expect(
-    require("@/services/alerts/notifications").useTappedPath.getState().path
+    require("@/services/alerting/notifications").useTappedPath.getState().path
   ).toBe("/requests/a");
 
   await device.press("urgent", "accept");
@@ -164,7 +164,7 @@ test("a muted channel and battery optimisation are faults, each one tap from its
     sound: null,
   });
   await signedInPhone();
-  const { fixFault, useReadiness } = require("@/services/readiness/readiness");
+  const { fixFault, useReadiness } = require("@/services/alerting/readiness");
   expect(useReadiness.getState().faults).toEqual([
     "sound",
     "battery_optimisation",

@@ -4,7 +4,7 @@ import { secretSchema } from "./auth.schema";
 import { idSchema, instantSchema } from "./common.schema";
 import { duressSchema } from "./duress.schema";
 import { nurseCallSchema } from "./nurse-call.schema";
-import { talkClientFrames, talkServerFrames } from "./talk-socket.schema";
+import { talkClientFrames, talkServerFrames } from "./voice-socket.schema";
 
 export const PING_EVERY_MS = 10_000;
 export const SILENCE_LIMIT_MS = 30_000;

@@ -1,6 +1,6 @@
 import { newSiteSchema } from "@nurse-call/models";
 import { Command } from "commander";
-import { createSite } from "../services/site.service";
+import { createSite } from "../services/directory/site.service";
 import { checkedBy, chosenDatabase, dataOption } from "./options";
 import { chooseAdminPassword } from "./password";
 import { withEngine } from "./with-engine";

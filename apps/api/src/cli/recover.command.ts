@@ -1,6 +1,6 @@
 import { Command } from "commander";
 import { requireStoreIn } from "../db/data-folder";
-import { recoverAdministrator } from "../services/recovery.service";
+import { recoverAdministrator } from "../services/accounts/recovery.service";
 import { chosenDatabase, dataOption } from "./options";
 import { chooseAdminPassword } from "./password";
 import { withEngine } from "./with-engine";

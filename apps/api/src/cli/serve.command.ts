@@ -3,7 +3,7 @@ import proxyAddress from "proxy-addr";
 import { z } from "zod";
 import { iceServersFrom } from "../lib/ice-servers";
 import { originOf } from "../server/listener";
-import { offerFirstRun } from "../services/auth.service";
+import { offerFirstRun } from "../services/accounts/auth.service";
 import { stepsToTrust } from "./lan";
 import { checkedBy, chosenDatabase, dataOption, portOption } from "./options";
 import { serveUntilStopped } from "./run-server";

@@ -9,7 +9,7 @@ import { systemClock } from "../lib/clock";
 import { createLogger } from "../lib/log";
 import { Switchboard } from "../realtime/switchboard";
 import { Engine } from "../services/engine/engine";
-import { retarget } from "../services/retarget.service";
+import { retarget } from "../services/alerting/retarget.service";
 
 /** An older server that is still running must not have its tables changed under it. */
 async function migrateUnlessServed(database: Database): Promise<void> {

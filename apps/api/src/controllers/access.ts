@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from "hono";
 import { forbidden, notSignedIn } from "../rules/refusal";
 import { isSupervisor, type Caller } from "../services/engine/context";
-import { identify } from "../services/session.service";
+import { identify } from "../services/accounts/session.service";
 import { bearerOf, type AppEnv } from "./http";
 
 /** Who each guard lets in, in words, for the API's description. */

@@ -1,5 +1,5 @@
 import { auditEventSchema, auditQuerySchema, listOf } from "@nurse-call/models";
-import { listAudit } from "../services/audit.service";
+import { listAudit } from "../services/reports/audit.service";
 import { endpoint } from "./endpoint";
 
 export const auditController = {

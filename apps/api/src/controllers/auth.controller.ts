@@ -16,8 +16,8 @@ import {
   join,
   logIn,
   needsSetup,
-} from "../services/auth.service";
-import { logOut } from "../services/sign-out.service";
+} from "../services/accounts/auth.service";
+import { logOut } from "../services/accounts/sign-out.service";
 import { endpoint, openEndpoint } from "./endpoint";
 import { bearerOf } from "./http";
 

@@ -20,7 +20,7 @@ import {
   bedsideStatus,
   clearCallPoint,
   pressCallPoint,
-} from "../services/bedside.service";
+} from "../services/nurse-call/bedside.service";
 import {
   changeDevice,
   createDevice,
@@ -29,7 +29,7 @@ import {
   listDevices,
   offerPairing,
   pair,
-} from "../services/device.service";
+} from "../services/devices/device.service";
 import { deviceEndpoint, endpoint, openEndpoint, whole } from "./endpoint";
 
 function manage(kind: Device["kind"], name: string) {

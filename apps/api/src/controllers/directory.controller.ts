@@ -22,14 +22,14 @@ import {
   wardChangeSchema,
   wardSchema,
 } from "@nurse-call/models";
-import * as directory from "../services/directory.service";
-import { changeSite, getSite } from "../services/site.service";
+import * as directory from "../services/directory/directory.service";
+import { changeSite, getSite } from "../services/directory/site.service";
 import {
   changeUser,
   createUser,
   inviteUser,
   listUsers,
-} from "../services/user.service";
+} from "../services/accounts/user.service";
 import { endpoint, whole } from "./endpoint";
 
 export const siteController = {

@@ -17,7 +17,7 @@ import {
   raiseDuress,
   relocateDuress,
   setWhereabouts,
-} from "../services/duress.service";
+} from "../services/duress/duress.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = duressSchema;

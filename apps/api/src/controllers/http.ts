@@ -3,8 +3,8 @@ import type { DemoAccount, IceServer } from "@nurse-call/models";
 import type { Context } from "hono";
 import type { Caller } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
-import type { ReportLanes } from "../services/report/report-jobs";
-import type { SignInThrottle } from "../services/sign-in-throttle";
+import type { ReportLanes } from "../services/reports/report-jobs";
+import type { SignInThrottle } from "../services/accounts/sign-in-throttle";
 
 /** What the server gives every request. */
 export interface AppServices {

@@ -12,12 +12,12 @@ import {
   editMessage,
   listMessages,
   sendMessage,
-} from "../services/message.service";
+} from "../services/messages/message.service";
 import {
   describeThread,
   listThreads,
   readThread,
-} from "../services/thread.service";
+} from "../services/messages/thread.service";
 import { endpoint } from "./endpoint";
 
 export const messageController = {

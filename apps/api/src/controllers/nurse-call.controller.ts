@@ -14,7 +14,7 @@ import {
   describeCall,
   listCalls,
   raiseCall,
-} from "../services/nurse-call.service";
+} from "../services/nurse-call/nurse-call.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = nurseCallSchema;

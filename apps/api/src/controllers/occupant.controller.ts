@@ -11,7 +11,7 @@ import {
   discharge,
   listOccupants,
   undoDischarge,
-} from "../services/occupant.service";
+} from "../services/nurse-call/occupant.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = occupantDetailSchema;

@@ -17,7 +17,7 @@ import {
   listReportRecords,
   readReport,
   type ReportContext,
-} from "../services/report/report.service";
+} from "../services/reports/report.service";
 import { endpoint } from "./endpoint";
 import type { Http } from "./http";
 

@@ -16,7 +16,7 @@ import {
 import {
   describeCoverage,
   listUncovered,
-} from "../services/coverage-view.service";
+} from "../services/shifts/coverage-view.service";
 import { importRoster } from "../services/roster/roster-import.service";
 import {
   copyRoster,

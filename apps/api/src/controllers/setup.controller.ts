@@ -12,8 +12,8 @@ import {
   createRooms,
   inviteThoseNotJoined,
   setupProgress,
-} from "../services/setup.service";
-import { importStaff } from "../services/staff-import.service";
+} from "../services/directory/setup.service";
+import { importStaff } from "../services/accounts/staff-import.service";
 import { endpoint, whole } from "./endpoint";
 import { readImportFile } from "./import-file";
 

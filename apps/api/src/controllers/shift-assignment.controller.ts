@@ -12,7 +12,7 @@ import {
   changeShift,
   listShifts,
   startShift,
-} from "../services/shift-assignment.service";
+} from "../services/shifts/shift-assignment.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = shiftAssignmentSchema;

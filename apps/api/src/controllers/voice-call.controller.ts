@@ -12,13 +12,13 @@ import {
   countUnread,
   listContacts,
   seeMissedCalls,
-} from "../services/contact.service";
+} from "../services/voice/contact.service";
 import {
   actOnVoiceCall,
   describeVoiceCall,
   listVoiceCalls,
   placeCall,
-} from "../services/voice-call.service";
+} from "../services/voice/voice-call.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = voiceCallSchema;

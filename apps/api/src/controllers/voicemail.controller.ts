@@ -12,7 +12,7 @@ import {
   listVoicemail,
   markPlayed,
   voicemailAudio,
-} from "../services/voicemail.service";
+} from "../services/voice/voicemail.service";
 import { endpoint } from "./endpoint";
 import type { Http } from "./http";
 import { limitBody } from "./request-body";

@@ -1,5 +1,5 @@
 import { wallSchema } from "@nurse-call/models";
-import { describeWall } from "../services/wall.service";
+import { describeWall } from "../services/devices/wall.service";
 import { deviceEndpoint } from "./endpoint";
 
 export const wallController = {

@@ -1,13 +1,13 @@
 import type { Generated, Kysely } from "kysely";
-import type { ServerState } from "../rules/clock.rules";
+import type { ServerState } from "../rules/operations/clock.rules";
 import type {
   DirectoryKind,
   DirectoryRecords,
   SiteRecord,
-} from "../rules/directory";
+} from "../rules/engine/directory";
 import type { DuressRecord } from "../rules/duress/duress-record";
-import type { CallRecord } from "../rules/nurse-call/call-record";
-import type { OccupantRecord } from "../rules/occupant.rules";
+import type { CallRecord } from "../rules/nurse-call/nurse-call-record";
+import type { OccupantRecord } from "../rules/nurse-call/occupant.rules";
 import type {
   AlertRecord,
   AuditRecord,
@@ -18,8 +18,8 @@ import type {
   ReceiptRecord,
   SessionRecord,
   WhereaboutsRecord,
-} from "../rules/records";
-import type { ShiftRecord } from "../rules/shift.rules";
+} from "../rules/engine/records";
+import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
 import type {
   CallLogRecord,
   MessageRecord,
@@ -27,10 +27,10 @@ import type {
   ThreadRecord,
   VoiceCallRecord,
   VoicemailRecord,
-} from "../rules/talk/talk-records";
+} from "../rules/voice/voice-records";
 import type { Row } from "./row";
-import type { LapseRecord } from "../rules/coverage.rules";
-import type { RosterBatch } from "../rules/posting.rules";
+import type { LapseRecord } from "../rules/shifts/coverage.rules";
+import type { RosterBatch } from "../rules/roster/roster-entry.rules";
 
 type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { NodeChannel } from "../db/node-channel";
 import type { Db } from "../db/tables";
 import type { Clock } from "../lib/clock";
-import type { ServerClock } from "../services/clock/server-clock";
+import type { ServerClock } from "../services/operations/server-clock";
 import type {
   Presence,
   Publication,

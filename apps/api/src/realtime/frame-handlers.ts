@@ -1,8 +1,11 @@
 import type { ClientFrame } from "@nurse-call/models";
-import { releaseCallsOf } from "../services/delivery.service";
+import { releaseCallsOf } from "../services/alerting/delivery.service";
 import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
-import { keepCallAlive, relaySignal } from "../services/voice-call.service";
+import {
+  keepCallAlive,
+  relaySignal,
+} from "../services/voice/voice-call.service";
 import type { Connection } from "./connection";
 import type { ReceiptBatcher } from "./receipt-batcher";
 import type { Switchboard } from "./switchboard";

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { AlertRecord, ReceiptRecord } from "../rules/records";
+import type { AlertRecord, ReceiptRecord } from "../rules/engine/records";
 import { inBatches, recordStore, rowDecoder } from "./record-store";
 
 export const alertStore = recordStore<AlertRecord>("alerts", {

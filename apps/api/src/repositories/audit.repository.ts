@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { AuditRecord } from "../rules/records";
+import type { AuditRecord } from "../rules/engine/records";
 import { inBatches, rowDecoder, toRow } from "./record-store";
 
 export type StoredAuditRecord = AuditRecord & { id: number };

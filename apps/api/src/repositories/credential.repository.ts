@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { CodeRecord } from "../rules/records";
+import type { CodeRecord } from "../rules/engine/records";
 
 export async function findPasswordHash(
   db: Db,

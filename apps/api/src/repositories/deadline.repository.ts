@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { DeadlineRecord } from "../rules/records";
+import type { DeadlineRecord } from "../rules/engine/records";
 import { groupBy } from "../rules/sets";
 import { inBatches } from "./record-store";
 

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { DeviceRecord } from "../rules/records";
+import type { DeviceRecord } from "../rules/engine/records";
 import { recordStore } from "./record-store";
 
 export const deviceStore = recordStore<DeviceRecord>("devices", {

@@ -7,7 +7,7 @@ import type {
   DirectoryRecords,
   SiteRecord,
   UserRecord,
-} from "../rules/directory";
+} from "../rules/engine/directory";
 import {
   recordStore,
   rowDecoder,

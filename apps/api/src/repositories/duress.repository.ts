@@ -1,6 +1,6 @@
 import type { Db } from "../db/tables";
 import type { DuressRecord } from "../rules/duress/duress-record";
-import type { WhereaboutsRecord } from "../rules/records";
+import type { WhereaboutsRecord } from "../rules/engine/records";
 import { recordStore } from "./record-store";
 
 export const duressStore = recordStore<DuressRecord>("duressEvents", {

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { IdempotencyRecord } from "../rules/records";
+import type { IdempotencyRecord } from "../rules/engine/records";
 
 export function findIdempotencyKey(
   db: Db,

@@ -4,7 +4,7 @@ import type {
   MessageRecord,
   ReadMarkRecord,
   ThreadRecord,
-} from "../rules/talk/talk-records";
+} from "../rules/voice/voice-records";
 import { recordStore } from "./record-store";
 
 export const messageStore = recordStore<MessageRecord>("messages", {});

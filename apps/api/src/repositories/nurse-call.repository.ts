@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { CallRecord } from "../rules/nurse-call/call-record";
+import type { CallRecord } from "../rules/nurse-call/nurse-call-record";
 import { recordStore } from "./record-store";
 
 export const callStore = recordStore<CallRecord>("nurseCalls", {

@@ -1,5 +1,8 @@
 import type { Db } from "../db/tables";
-import { firstOccupant, type OccupantRecord } from "../rules/occupant.rules";
+import {
+  firstOccupant,
+  type OccupantRecord,
+} from "../rules/nurse-call/occupant.rules";
 import { rowDecoder, toRow } from "./record-store";
 
 const fromRow = rowDecoder<OccupantRecord>({

@@ -1,7 +1,7 @@
 import { MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
-import type { Held, RosterBatch } from "../rules/posting.rules";
-import type { ShiftRecord } from "../rules/shift.rules";
+import type { Held, RosterBatch } from "../rules/roster/roster-entry.rules";
+import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
 import { rowDecoder, toRow } from "./record-store";
 import { shiftStore } from "./shift-assignment.repository";
 

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { ServerState } from "../rules/clock.rules";
+import type { ServerState } from "../rules/operations/clock.rules";
 
 export function readServerState(db: Db): Promise<ServerState> {
   return db.selectFrom("serverState").selectAll().executeTakeFirstOrThrow();

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { SessionRecord } from "../rules/records";
+import type { SessionRecord } from "../rules/engine/records";
 import { recordStore } from "./record-store";
 
 export const sessionStore = recordStore<SessionRecord>("sessions", {});

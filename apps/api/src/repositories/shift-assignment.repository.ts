@@ -1,6 +1,6 @@
 import type { Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
-import type { ShiftRecord } from "../rules/shift.rules";
+import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
 import { recordStore } from "./record-store";
 
 export const shiftStore = recordStore<ShiftRecord>("shiftAssignments", {

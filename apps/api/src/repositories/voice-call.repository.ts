@@ -2,7 +2,7 @@ import type { Db } from "../db/tables";
 import type {
   CallLogRecord,
   VoiceCallRecord,
-} from "../rules/talk/talk-records";
+} from "../rules/voice/voice-records";
 import { recordStore, toRow } from "./record-store";
 
 export const voiceCallStore = recordStore<VoiceCallRecord>("voiceCalls", {

@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { VoicemailRecord } from "../rules/talk/talk-records";
+import type { VoicemailRecord } from "../rules/voice/voice-records";
 import { recordStore } from "./record-store";
 
 export const voicemailStore = recordStore<VoicemailRecord>("voicemails", {

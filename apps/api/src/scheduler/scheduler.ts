@@ -1,13 +1,13 @@
 import { Mutex } from "async-mutex";
 import { setImmediate as yieldToSockets } from "node:timers/promises";
 import type { Cancel } from "../lib/clock";
-import type { DeadlineRecord } from "../rules/records";
+import type { DeadlineRecord } from "../rules/engine/records";
 import { groupBy } from "../rules/sets";
 import {
   deadlineKey,
   fireDeadlines,
   nextDeadlines,
-} from "../services/deadline.service";
+} from "../services/deadlines/deadline.service";
 import type { Engine } from "../services/engine/engine";
 
 // Few enough that one transaction never keeps a call for help waiting.

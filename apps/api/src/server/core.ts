@@ -8,22 +8,22 @@ import { SilentDatabase } from "../realtime/node-link";
 import { PresenceWatch } from "../realtime/presence-watch";
 import { SocketServer } from "../realtime/socket-server";
 import { Switchboard } from "../realtime/switchboard";
-import type { DeadlineRecord } from "../rules/records";
+import type { DeadlineRecord } from "../rules/engine/records";
 import { Scheduler } from "../scheduler/scheduler";
-import { ServerClock } from "../services/clock/server-clock";
+import { ServerClock } from "../services/operations/server-clock";
 import {
   planFirstCoverageReviews,
   reviewCoverageFor,
-} from "../services/coverage.service";
+} from "../services/shifts/coverage.service";
 import {
   allowTimeToReconnect,
   reviewDeliveryFor,
-} from "../services/delivery.service";
+} from "../services/alerting/delivery.service";
 import { Engine } from "../services/engine/engine";
 import type { Presence } from "../services/engine/ports";
-import { StoreHealth } from "../services/health.service";
-import { retarget } from "../services/retarget.service";
-import { beginRun } from "../services/run.service";
+import { StoreHealth } from "../services/operations/health.service";
+import { retarget } from "../services/alerting/retarget.service";
+import { beginRun } from "../services/operations/run.service";
 import type { HealthState } from "./operations";
 
 const CHECK_CLOCK_EVERY_MS = 1000;

@@ -5,7 +5,7 @@ import {
   Histogram,
   Registry,
 } from "prom-client";
-import type { DeadlineRecord } from "../rules/records";
+import type { DeadlineRecord } from "../rules/engine/records";
 
 const SECONDS = [0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10, 30, 60];
 /** These deadlines are cleared by an acknowledgement, so one that fires is an alert that nobody got. */

@@ -9,7 +9,7 @@ import type {
   JobOutput,
   ReportJob,
   ReportLane,
-} from "../services/report/report-jobs";
+} from "../services/reports/report-jobs";
 
 export type Order = { job: ReportJob; input: unknown } | "close";
 export type Answer = { output: unknown } | { failure: Error };

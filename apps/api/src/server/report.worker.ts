@@ -1,6 +1,6 @@
 import { parentPort, workerData } from "node:worker_threads";
 import { openDatabase, type DatabaseLocation } from "../db/database";
-import { reportJobs } from "../services/report/report-jobs";
+import { reportJobs } from "../services/reports/report-jobs";
 import type { Answer, Order } from "./report-thread";
 
 // A connection that fails while idle is replaced, and one that fails in use fails its job.

@@ -7,8 +7,11 @@ import { openDatabase, type DatabaseLocation } from "../db/database";
 import { migrate } from "../db/migrate";
 import { systemClock, type Clock, type MachineClock } from "../lib/clock";
 import type { Engine } from "../services/engine/engine";
-import { prune, pruneHeartbeatKeys } from "../services/pruning.service";
-import { SignInThrottle } from "../services/sign-in-throttle";
+import {
+  prune,
+  pruneHeartbeatKeys,
+} from "../services/operations/pruning.service";
+import { SignInThrottle } from "../services/accounts/sign-in-throttle";
 import { createApp } from "./app";
 import { Core } from "./core";
 import { keepHouse } from "./housekeeping";

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { StoreHealth } from "../../src/services/health.service";
+import { StoreHealth } from "../../src/services/operations/health.service";
 import { fillDisk } from "../support/full-disk";
 import { Phone } from "../support/phone";
 import { until } from "../support/until";

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { createLogger } from "../../src/lib/log";
 import { apiRoutes } from "../../src/routes";
-import { prune } from "../../src/services/pruning.service";
+import { prune } from "../../src/services/operations/pruning.service";
 import { openWard } from "../support/ward";
 
 const TOKEN = "a-token-for-prometheus";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import * as bedsideRules from "../../src/rules/nurse-call/bedside.rules";
-import { Staffing } from "../../src/rules/staffing";
+import { Staffing } from "../../src/rules/engine/staffing";
 import { Tx } from "../../src/services/engine/transaction";
 import { openWard } from "../support/ward";
 import { Invariants } from "./invariants";

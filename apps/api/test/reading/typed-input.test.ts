@@ -1,8 +1,5 @@
 import { formatRoomRange, parseRoomRange, readTime } from "@nurse-call/models";
-import {
-  provenOrder,
-  readDate,
-} from "../../src/rules/roster-import/typed-dates";
+import { provenOrder, readDate } from "../../src/rules/roster/typed-dates";
 
 describe("a range of rooms", () => {
   test.each([

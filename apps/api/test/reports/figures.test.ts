@@ -1,5 +1,5 @@
 import { PRIORITIES } from "@nurse-call/models";
-import { chartPeriods } from "../../src/rules/report.rules";
+import { chartPeriods } from "../../src/rules/reports/report.rules";
 import { openWard } from "../support/ward";
 import { randomHistory, storeHistory } from "./history";
 

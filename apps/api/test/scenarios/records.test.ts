@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
-import { deadlineHandlers } from "../../src/services/deadline-handlers";
+import { deadlineHandlers } from "../../src/services/deadlines/deadline-handlers";
 import { openWard } from "../support/ward";
 
 const RAISE = { roomCode: "3", priority: "urgent", reasonIcon: "pain" };

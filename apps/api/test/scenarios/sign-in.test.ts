@@ -1,6 +1,6 @@
 import { CLOSE_UNAUTHORISED } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
-import { SignInThrottle } from "../../src/services/sign-in-throttle";
+import { SignInThrottle } from "../../src/services/accounts/sign-in-throttle";
 import { openWard } from "../support/ward";
 
 const action = (path, body?) => ({ idempotencyKey: randomUUID(), path, body });

@@ -6,7 +6,7 @@ import {
   type RunningServer,
   type ServerOptions,
 } from "../../src/server/server";
-import { createSite } from "../../src/services/site.service";
+import { createSite } from "../../src/services/directory/site.service";
 import { Client, forgetConnections } from "./client";
 import { PASSWORD, Person } from "./person";
 import { subjectOf } from "./phone";

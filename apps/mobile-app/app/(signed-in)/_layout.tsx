@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { Crashed } from "@/components/advanced/shell/Crashed.component";
 import { SignedInFrame } from "@/components/advanced/shell/SignedInFrame.component";
 import { usePalette } from "@/lib/theme/usePalette";
-import { useSession } from "@/services/session/session.store";
+import { useSession } from "@/services/accounts/session.store";
 
 // A screen opened by its link still has Home behind it.
 export const unstable_settings = { anchor: "index" };

@@ -1,1 +1,1 @@
-export { AssignmentsScreen as default } from "@/components/advanced/assignments/AssignmentsScreen.component";
+export { AssignmentsScreen as default } from "@/components/advanced/roster/AssignmentsScreen.component";

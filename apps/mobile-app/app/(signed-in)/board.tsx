@@ -1,1 +1,1 @@
-export { BoardScreen as default } from "@/components/advanced/board/BoardScreen.component";
+export { BoardScreen as default } from "@/components/advanced/nurse-call/board/BoardScreen.component";

@@ -1,1 +1,1 @@
-export { CallsScreen as default } from "@/components/advanced/calls/CallsScreen.component";
+export { CallsScreen as default } from "@/components/advanced/voice/VoiceCallsScreen.component";

@@ -1,1 +1,1 @@
-export { ChangeServerScreen as default } from "@/components/advanced/server/ChangeServerScreen.component";
+export { ChangeServerScreen as default } from "@/components/advanced/accounts/ChangeServerScreen.component";

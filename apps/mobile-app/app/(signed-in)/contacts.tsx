@@ -1,1 +1,1 @@
-export { ContactsScreen as default } from "@/components/advanced/calls/ContactsScreen.component";
+export { ContactsScreen as default } from "@/components/advanced/voice/ContactsScreen.component";

@@ -1,1 +1,1 @@
-export { CoverageScreen as default } from "@/components/advanced/room-coverage/CoverageScreen.component";
+export { CoverageScreen as default } from "@/components/advanced/shifts/coverage/CoverageScreen.component";

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "@/components/advanced/home/HomeScreen.component";
+export { HomeScreen as default } from "@/components/advanced/shell/HomeScreen.component";

@@ -1,1 +1,1 @@
-export { RaiseScreen as default } from "@/components/advanced/raise/RaiseScreen.component";
+export { RaiseScreen as default } from "@/components/advanced/nurse-call/RaiseScreen.component";

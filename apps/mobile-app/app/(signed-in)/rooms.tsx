@@ -1,1 +1,1 @@
-export { RoomsScreen as default } from "@/components/advanced/rooms/RoomsScreen.component";
+export { RoomsScreen as default } from "@/components/advanced/nurse-call/patients/RoomsScreen.component";

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/components/advanced/settings/SettingsScreen.component";
+export { SettingsScreen as default } from "@/components/advanced/accounts/SettingsScreen.component";

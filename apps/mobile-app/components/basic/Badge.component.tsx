@@ -2,7 +2,7 @@ import type { Colour } from "@nurse-call/config";
 import type { Priority } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { priorityLooks } from "@/lib/theme/call-looks";
+import { priorityLooks } from "@/lib/theme/nurse-call-looks";
 import { Icon, type Glyph } from "./Icon.component";
 import { Text } from "./Text.component";
 import { tones, type Tone } from "./tones";

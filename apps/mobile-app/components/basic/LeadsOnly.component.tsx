@@ -2,7 +2,7 @@ import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isLeadOrAdmin } from "@/lib/access";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { EmptyState } from "./EmptyState.component";
 import { Screen } from "./Screen.component";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useUsers } from "@/services/directory/useDirectory";
-import { useOnShift } from "@/services/directory/useOnShift";
+import { useOnShift } from "@/services/shifts/useOnShift";
 import { Avatar } from "./Avatar.component";
 import { ListRow } from "./ListRow.component";
 import { matchesSearch } from "./picking";

@@ -5,7 +5,7 @@ import { api, unwrap } from "@/services/api/api";
 import {
   isRaisingDuress,
   useDuressLane,
-} from "@/services/queue/duress-lane.store";
+} from "@/services/duress/duress-lane.store";
 import { onFrame } from "@/services/socket/socket";
 import { notifier } from "./notifier";
 import {

@@ -1,6 +1,6 @@
 import { siteDate } from "@nurse-call/models";
 import { serverNow } from "@/services/clock/clock";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { epochOf, formatInZone, type Instant } from "./format";
 
 /** Formats times as the site's clocks read them, wherever the device thinks it is. */

@@ -1,5 +1,5 @@
 import { createApiClient } from "@nurse-call/api-client";
-import { useSession } from "@/services/session/session.store";
+import { useSession } from "@/services/accounts/session.store";
 import { serverUrl } from "./server-address";
 
 export { ApiError, UnreachableError, unwrap } from "@nurse-call/api-client";

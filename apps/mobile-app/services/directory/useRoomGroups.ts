@@ -1,7 +1,7 @@
 import type { Room } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { useRooms, useWards } from "./useDirectory";
-import { useOwnRoomIds } from "./useOnShift";
+import { useOwnRoomIds } from "@/services/shifts/useOnShift";
 
 export interface WardRoom extends Room {
   wardName: string;

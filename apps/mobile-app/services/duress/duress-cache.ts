@@ -3,7 +3,7 @@ import { queryOptions } from "@tanstack/react-query";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient, refetch } from "@/services/api/query-client";
-import { noteOwnDuress } from "@/services/queue/duress-lane";
+import { noteOwnDuress } from "./duress-lane";
 import { onFrame } from "@/services/socket/socket";
 import { onNewRun } from "@/services/socket/useOnline";
 import { noteTestResult } from "./self-test";

@@ -1,6 +1,6 @@
 import type { Alert, DuressEvent } from "@nurse-call/models";
 import { useShallow } from "zustand/react/shallow";
-import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
+import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
 import { useOwnDuressView } from "./own-duress";
 
 export type DuressAlert = Alert & { duress: DuressEvent };

@@ -16,14 +16,14 @@ import { stored } from "@/lib/storage/stored";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
-import { amendDuress } from "@/services/queue/duress-lane";
-import { isRaisingDuress } from "@/services/queue/duress-lane.store";
+import { amendDuress } from "./duress-lane";
+import { isRaisingDuress } from "./duress-lane.store";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import {
   findCachedCall,
   requestListQuery,
-} from "@/services/requests/request-cache";
-import { useSession } from "@/services/session/session.store";
+} from "@/services/nurse-call/request-cache";
+import { useSession } from "@/services/accounts/session.store";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
 

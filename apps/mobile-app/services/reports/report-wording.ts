@@ -13,7 +13,7 @@ import { timelineValues as duressValues } from "@/services/duress/duress-wording
 import {
   placeOf,
   timelineValues as callValues,
-} from "@/services/requests/call-wording";
+} from "@/services/nurse-call/wording";
 
 type FigureName =
   | "completed"

@@ -13,8 +13,8 @@ import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useNow } from "@/services/clock/useNow";
-import { myShiftsQuery } from "@/services/duty/on-shift";
-import { applyCall } from "@/services/requests/request-cache";
+import { myShiftsQuery } from "@/services/alerting/on-shift";
+import { applyCall } from "@/services/nurse-call/request-cache";
 import { extendedEnd, sortOwnShifts } from "./shift-choice.rules";
 
 const shifts = api["shift-assignments"];

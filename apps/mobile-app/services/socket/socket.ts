@@ -5,7 +5,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { api } from "@/services/api/api";
 import { queryClient, refetch, refetched } from "@/services/api/query-client";
 import { setClockOffset } from "@/services/clock/clock";
-import { useSession } from "@/services/session/session.store";
+import { useSession } from "@/services/accounts/session.store";
 import { link } from "./link";
 import { onOnlineChange, useConnection } from "./useOnline";
 

@@ -1,6 +1,6 @@
 import { isUnfinishedDuress, type DuressAlertReason } from "@nurse-call/models";
-import { secondsFrom, type Draft } from "../decision";
-import type { World } from "../roster";
+import { secondsFrom, type Draft } from "../engine/decision";
+import type { World } from "../engine/roster";
 import { union, within, without } from "../sets";
 import type { DuressRecord } from "./duress-record";
 

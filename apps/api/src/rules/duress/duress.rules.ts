@@ -1,7 +1,7 @@
 import { isUnfinishedDuress } from "@nurse-call/models";
-import { secondsFrom, type Actor, type Decision } from "../decision";
+import { secondsFrom, type Actor, type Decision } from "../engine/decision";
 import { conflict, forbidden } from "../refusal";
-import type { World } from "../roster";
+import type { World } from "../engine/roster";
 import { union, within, without } from "../sets";
 import {
   callBeyondShift,

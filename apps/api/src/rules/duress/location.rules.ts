@@ -5,8 +5,8 @@ import {
   type Room,
   type Sighting,
 } from "@nurse-call/models";
-import type { Directory } from "../directory";
-import type { World } from "../roster";
+import type { Directory } from "../engine/directory";
+import type { World } from "../engine/roster";
 import { groupBy, union } from "../sets";
 import type { DuressLocation } from "./duress-record";
 

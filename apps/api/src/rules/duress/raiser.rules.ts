@@ -1,5 +1,5 @@
 import { DURESS_CANCEL_WINDOW_SEC } from "@nurse-call/models";
-import { secondsFrom } from "../decision";
+import { secondsFrom } from "../engine/decision";
 import { conflict, invalid } from "../refusal";
 import { union } from "../sets";
 import { callForHelp, sound, type DuressDraft } from "./alarm.rules";

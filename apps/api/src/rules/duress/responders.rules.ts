@@ -1,4 +1,4 @@
-import { secondsFrom, type Actor } from "../decision";
+import { secondsFrom, type Actor } from "../engine/decision";
 import { forbidden } from "../refusal";
 import { union, without } from "../sets";
 import {

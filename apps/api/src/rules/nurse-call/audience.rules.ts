@@ -4,10 +4,10 @@ import {
   policyOf,
   type Circle,
 } from "@nurse-call/models";
-import type { World } from "../roster";
+import type { World } from "../engine/roster";
 import { union, without } from "../sets";
-import type { Breaks } from "../staffing";
-import type { CallRecord } from "./call-record";
+import type { Breaks } from "../engine/staffing";
+import type { CallRecord } from "./nurse-call-record";
 
 function breaksFor(call: CallRecord): Breaks {
   return interruptsBreaks(call) ? "throughBreaks" : "skipBreaks";

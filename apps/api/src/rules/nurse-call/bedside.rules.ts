@@ -4,12 +4,12 @@ import {
   outranks,
   type CompleteCall,
 } from "@nurse-call/models";
-import { secondsFrom } from "../decision";
-import { stayIdOf } from "../occupant.rules";
-import type { CallDraft, CallOrigin, CallRecord } from "./call-record";
+import { secondsFrom } from "../engine/decision";
+import { stayIdOf } from "./occupant.rules";
+import type { CallDraft, CallOrigin, CallRecord } from "./nurse-call-record";
 import { nudgeHolder } from "./escalation.rules";
 import { finish } from "./holding.rules";
-import { tell } from "./paging.rules";
+import { tell } from "./alerting.rules";
 
 export const CARRY_ON_WITHIN_MS = 5 * 60_000;
 

@@ -1,15 +1,15 @@
 import { isWaiting, levelsClimbed, policyOf } from "@nurse-call/models";
-import { secondsFrom } from "../decision";
+import { secondsFrom } from "../engine/decision";
 import { union, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
-import type { CallDraft, CallRecord } from "./call-record";
+import type { CallDraft, CallRecord } from "./nurse-call-record";
 import {
   addCircles,
   findSomebody,
   newHelpers,
   tell,
   widen,
-} from "./paging.rules";
+} from "./alerting.rules";
 
 export function afterOnePeriod({ record: call, world }: CallDraft): number {
   return secondsFrom(world.now, world.settings.escalateAfterSec[call.priority]);

@@ -1,6 +1,6 @@
-import type { Round } from "../decision";
-import type { World } from "../roster";
-import type { CallRecord } from "./call-record";
+import type { Round } from "../engine/decision";
+import type { World } from "../engine/roster";
+import type { CallRecord } from "./nurse-call-record";
 
 /** Tells a nurse that somebody else has taken a call off her, so that she does not walk to it. */
 export function formerHolderNotice(

@@ -4,13 +4,13 @@ import {
   type CallState,
   type ForwardCall,
 } from "@nurse-call/models";
-import { secondsFrom, type Actor } from "../decision";
+import { secondsFrom, type Actor } from "../engine/decision";
 import { conflict, forbidden, invalid } from "../refusal";
 import { union, without } from "../sets";
 import { forwardTargets } from "./audience.rules";
-import type { CallDraft } from "./call-record";
+import type { CallDraft } from "./nurse-call-record";
 import { afterOnePeriod } from "./escalation.rules";
-import { findSomebody, stopAwaiting, tell } from "./paging.rules";
+import { findSomebody, stopAwaiting, tell } from "./alerting.rules";
 
 /** Makes legal moves only, and returns them for the audit log. */
 function move({ record: call }: CallDraft, ...moves: CallState[]): CallState[] {

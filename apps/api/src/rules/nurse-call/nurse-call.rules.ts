@@ -3,10 +3,10 @@ import {
   type ForwardCall,
   type NurseCallDetail,
 } from "@nurse-call/models";
-import type { Actor, Decision } from "../decision";
-import type { Stay } from "../occupant.rules";
+import type { Actor, Decision } from "../engine/decision";
+import type { Stay } from "./occupant.rules";
 import { conflict } from "../refusal";
-import type { World } from "../roster";
+import type { World } from "../engine/roster";
 import { union, within, without } from "../sets";
 import {
   audienceOf,
@@ -14,7 +14,7 @@ import {
   reachesBeyondRoom,
 } from "./audience.rules";
 import { clearAtBedside, pressAgain } from "./bedside.rules";
-import type { CallDraft, CallRecord } from "./call-record";
+import type { CallDraft, CallRecord } from "./nurse-call-record";
 import {
   afterOnePeriod,
   carryOn,
@@ -38,7 +38,7 @@ import {
   tell,
   watchUnreceived,
   widen,
-} from "./paging.rules";
+} from "./alerting.rules";
 import { followPatient } from "./patient.rules";
 
 export type CallAction =

@@ -1,7 +1,7 @@
 import { mayBeSomeoneElse } from "@nurse-call/models";
-import { maySeePatients, stayIdOf, type Stay } from "../occupant.rules";
-import type { World } from "../roster";
-import type { CallDraft, CallRecord } from "./call-record";
+import { maySeePatients, stayIdOf, type Stay } from "./occupant.rules";
+import type { World } from "../engine/roster";
+import type { CallDraft, CallRecord } from "./nurse-call-record";
 
 /** A name that its raiser gave, and that was not the room's, stays. */
 export function followPatient(

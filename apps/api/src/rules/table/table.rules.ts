@@ -1,4 +1,4 @@
-import { foldText } from "../fold-text";
+import { foldText } from "./fold-text";
 import { invalid } from "../refusal";
 
 const HEADER_WITHIN_ROWS = 50;

@@ -6,8 +6,8 @@ import {
   soundingAbout,
   type AlertHead,
 } from "../../repositories/alert.repository";
-import type { Round } from "../../rules/decision";
-import type { AlertRecord } from "../../rules/records";
+import type { Round } from "../../rules/engine/decision";
+import type { AlertRecord } from "../../rules/engine/records";
 import { union, within, without } from "../../rules/sets";
 import type { Tx } from "./transaction";
 

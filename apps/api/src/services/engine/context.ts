@@ -3,7 +3,7 @@ import {
   findIdempotencyKey,
   insertIdempotencyKey,
 } from "../../repositories/idempotency.repository";
-import type { Actor } from "../../rules/decision";
+import type { Actor } from "../../rules/engine/decision";
 import { conflict } from "../../rules/refusal";
 import type { Engine } from "./engine";
 import type { Scope, Tx } from "./transaction";

@@ -2,8 +2,8 @@ import type { Db } from "../../db/tables";
 import { loadDirectory } from "../../repositories/directory.repository";
 import { signedInUserIds } from "../../repositories/session.repository";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
-import { Directory } from "../../rules/directory";
-import { Roster } from "../../rules/roster";
+import { Directory } from "../../rules/engine/directory";
+import { Roster } from "../../rules/engine/roster";
 
 const HOUR_MS = 3_600_000;
 const RELOAD_AFTER_MS = 6 * HOUR_MS;

@@ -8,12 +8,12 @@ import {
   deadlineKey,
   type DeadlineChange,
 } from "../../repositories/deadline.repository";
-import type { AuditDetails, Deadlines } from "../../rules/decision";
-import type { Directory } from "../../rules/directory";
-import type { AuditRecord } from "../../rules/records";
-import type { Roster, World } from "../../rules/roster";
+import type { AuditDetails, Deadlines } from "../../rules/engine/decision";
+import type { Directory } from "../../rules/engine/directory";
+import type { AuditRecord } from "../../rules/engine/records";
+import type { Roster, World } from "../../rules/engine/roster";
 import { union } from "../../rules/sets";
-import type { ShiftRecord } from "../../rules/shift.rules";
+import type { ShiftRecord } from "../../rules/shifts/shift-assignment.rules";
 import type { Presence, Publication } from "./ports";
 import { isWithinReach, type LoadedRoster } from "./roster-cache";
 

@@ -8,18 +8,18 @@ import {
 } from "@nurse-call/models";
 import type { z } from "zod";
 import { mapInSlices } from "../../lib/pacing";
-import type { Directory } from "../../rules/directory";
+import type { Directory } from "../../rules/engine/directory";
 import { invalid } from "../../rules/refusal";
 import {
   ROSTER_COLUMNS,
   rosterRowReader,
   type RosterLine,
-} from "../../rules/roster-import/roster-rows.rules";
-import { provenOrder, readDate } from "../../rules/roster-import/typed-dates";
+} from "../../rules/roster/roster-rows.rules";
+import { provenOrder, readDate } from "../../rules/roster/typed-dates";
 import { union } from "../../rules/sets";
 import { read, type Context } from "../engine/context";
 import { readTable } from "../table/table.service";
-import { judgePostings, rosterAll, type Judged } from "./posting.service";
+import { judgePostings, rosterAll, type Judged } from "./roster-entry.service";
 
 const WHY_SKIPPED = {
   added: "",

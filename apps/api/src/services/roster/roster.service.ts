@@ -20,16 +20,20 @@ import {
   daysLater,
   isOnRoster,
   plannedPeriod,
-} from "../../rules/posting.rules";
+} from "../../rules/roster/roster-entry.rules";
 import { conflict, found, invalid } from "../../rules/refusal";
 import { union, without } from "../../rules/sets";
-import type { ShiftRecord } from "../../rules/shift.rules";
+import type { ShiftRecord } from "../../rules/shifts/shift-assignment.rules";
 import { notify } from "../engine/alerting";
 import { read, write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
-import { tellOfRosterChange } from "../shift-assignment.service";
-import { applyToShift, presentShift, requireShift } from "../shift.lifecycle";
-import { judgePostings, rosterAll } from "./posting.service";
+import { tellOfRosterChange } from "../shifts/shift-assignment.service";
+import {
+  applyToShift,
+  presentShift,
+  requireShift,
+} from "../shifts/shift-assignment.lifecycle";
+import { judgePostings, rosterAll } from "./roster-entry.service";
 
 async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
   const { db, siteId } = scope;

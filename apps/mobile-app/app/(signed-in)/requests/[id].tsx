@@ -1,1 +1,1 @@
-export { RequestDetailScreen as default } from "@/components/advanced/requests/RequestDetailScreen.component";
+export { RequestDetailScreen as default } from "@/components/advanced/nurse-call/RequestDetailScreen.component";

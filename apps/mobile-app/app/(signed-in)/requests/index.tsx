@@ -1,1 +1,1 @@
-export { RequestsScreen as default } from "@/components/advanced/requests/RequestsScreen.component";
+export { RequestsScreen as default } from "@/components/advanced/nurse-call/RequestsScreen.component";

@@ -1,1 +1,1 @@
-export { AdminsOnly as default } from "@/components/advanced/setup/AdminsOnly.component";
+export { AdminsOnly as default } from "@/components/advanced/directory/AdminsOnly.component";

@@ -1,1 +1,1 @@
-export { CallPointsScreen as default } from "@/components/advanced/setup/DevicesScreen.component";
+export { CallPointsScreen as default } from "@/components/advanced/devices/DevicesScreen.component";

@@ -1,1 +1,1 @@
-export { SetupScreen as default } from "@/components/advanced/setup/SetupScreen.component";
+export { SetupScreen as default } from "@/components/advanced/directory/SetupScreen.component";

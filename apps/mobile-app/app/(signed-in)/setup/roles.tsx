@@ -1,1 +1,1 @@
-export { RolesScreen as default } from "@/components/advanced/setup/RolesScreen.component";
+export { RolesScreen as default } from "@/components/advanced/directory/RolesScreen.component";

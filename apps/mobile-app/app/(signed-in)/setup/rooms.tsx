@@ -1,1 +1,1 @@
-export { RoomSetupScreen as default } from "@/components/advanced/setup/RoomSetupScreen.component";
+export { RoomSetupScreen as default } from "@/components/advanced/directory/RoomSetupScreen.component";

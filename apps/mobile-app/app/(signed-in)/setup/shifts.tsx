@@ -1,1 +1,1 @@
-export { ShiftPatternsScreen as default } from "@/components/advanced/setup/ShiftPatternsScreen.component";
+export { ShiftPatternsScreen as default } from "@/components/advanced/directory/ShiftPatternsScreen.component";

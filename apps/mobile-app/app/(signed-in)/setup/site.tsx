@@ -1,1 +1,1 @@
-export { SiteScreen as default } from "@/components/advanced/setup/SiteScreen.component";
+export { SiteScreen as default } from "@/components/advanced/directory/SiteScreen.component";

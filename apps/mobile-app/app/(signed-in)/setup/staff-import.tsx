@@ -1,1 +1,1 @@
-export { StaffImportScreen as default } from "@/components/advanced/setup/StaffImportScreen.component";
+export { StaffImportScreen as default } from "@/components/advanced/accounts/staff/StaffImportScreen.component";

@@ -1,1 +1,1 @@
-export { StaffScreen as default } from "@/components/advanced/setup/StaffScreen.component";
+export { StaffScreen as default } from "@/components/advanced/accounts/staff/StaffScreen.component";

@@ -1,1 +1,1 @@
-export { WallBoardsScreen as default } from "@/components/advanced/setup/DevicesScreen.component";
+export { WallBoardsScreen as default } from "@/components/advanced/devices/DevicesScreen.component";

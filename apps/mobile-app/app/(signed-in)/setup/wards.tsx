@@ -1,1 +1,1 @@
-export { WardsScreen as default } from "@/components/advanced/setup/WardsScreen.component";
+export { WardsScreen as default } from "@/components/advanced/directory/WardsScreen.component";

@@ -1,1 +1,1 @@
-export { RecordScreen as default } from "@/components/advanced/voicemail/RecordScreen.component";
+export { RecordScreen as default } from "@/components/advanced/voice/RecordScreen.component";

@@ -1,1 +1,1 @@
-export { VoicemailScreen as default } from "@/components/advanced/voicemail/VoicemailScreen.component";
+export { VoicemailScreen as default } from "@/components/advanced/voice/VoicemailScreen.component";

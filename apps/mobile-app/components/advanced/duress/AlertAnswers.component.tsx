@@ -11,7 +11,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable.component";
 import { describeError } from "@/lib/errors";
 import { usePalette } from "@/lib/theme/usePalette";
 import { useDecline, useRespond } from "@/services/duress/useDuressActions";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 
 interface AlertAnswersProps {
   event: DuressEvent;

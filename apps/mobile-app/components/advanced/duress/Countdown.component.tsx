@@ -14,8 +14,8 @@ import { SpringPressable } from "@/components/ui/SpringPressable.component";
 import { serverNow } from "@/services/clock/clock";
 import { useRoomGroups } from "@/services/directory/useRoomGroups";
 import { callForHelp } from "@/services/duress/own-duress";
-import { amendDuress, withdrawDuress } from "@/services/queue/duress-lane";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { amendDuress, withdrawDuress } from "@/services/duress/duress-lane";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
 import { Ring, steadilyTo } from "./Ring.component";
 import { useKnocking } from "./useKnocking";
 

@@ -27,9 +27,9 @@ import {
   useDuressAlerts,
   type DuressAlert,
 } from "@/services/duress/useDuressAlerts";
-import { isRaisingDuress } from "@/services/queue/duress-lane.store";
+import { isRaisingDuress } from "@/services/duress/duress-lane.store";
 import { AlertAnswers } from "./AlertAnswers.component";
-import { Caller } from "./Caller.component";
+import { Caller } from "./Raiser.component";
 import { DuressButton } from "./DuressButton.component";
 
 /** Under one pulse a second, far below what could set off a seizure. */

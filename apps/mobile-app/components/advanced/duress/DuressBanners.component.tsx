@@ -7,8 +7,8 @@ import { whoIsComing } from "@/services/duress/duress-wording";
 import { showOwnDuress, useOwnDuressView } from "@/services/duress/own-duress";
 import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
-import { useMember } from "@/services/session/session.store";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
+import { useMember } from "@/services/accounts/session.store";
 import { useOnline } from "@/services/socket/useOnline";
 
 interface Reminder {

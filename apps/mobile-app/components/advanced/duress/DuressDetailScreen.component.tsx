@@ -28,9 +28,9 @@ import { timelineValues } from "@/services/duress/duress-wording";
 import { showOwnDuress } from "@/services/duress/own-duress";
 import { useDecline, useRespond } from "@/services/duress/useDuressActions";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { useOnline } from "@/services/socket/useOnline";
-import { Caller } from "./Caller.component";
+import { Caller } from "./Raiser.component";
 import { ResolveSheet } from "./ResolveSheet.component";
 
 function Summary({ event }: { event: DuressEvent }) {

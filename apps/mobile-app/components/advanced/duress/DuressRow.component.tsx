@@ -10,7 +10,7 @@ import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import { whoIsComing } from "@/services/duress/duress-wording";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 
 export function DuressRow({ event }: { event: DuressEvent }) {
   const { t } = useTranslation();

@@ -18,8 +18,8 @@ import {
   amendDuress,
   keepDuress,
   withdrawDuress,
-} from "@/services/queue/duress-lane";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
+} from "@/services/duress/duress-lane";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
 import { CancelSheet } from "./CancelSheet.component";
 import { OwnPlace } from "./OwnPlace.component";
 import { OwnStatus } from "./OwnStatus.component";

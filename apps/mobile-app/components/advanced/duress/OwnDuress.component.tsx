@@ -7,7 +7,7 @@ import { catchBack } from "@/lib/back/catch-back";
 import { hideOwnDuress, useOwnDuressView } from "@/services/duress/own-duress";
 import { countdownEnd } from "@/services/duress/own-duress.rules";
 import { useSecondsLeft } from "@/services/duress/useSecondsLeft";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
 import { Countdown } from "./Countdown.component";
 import { OwnAlert } from "./OwnAlert.component";
 

@@ -9,8 +9,8 @@ import { Text } from "@/components/basic/Text.component";
 import { useRooms } from "@/services/directory/useDirectory";
 import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { lastSighting } from "@/services/duress/whereabouts";
-import { useDuty } from "@/services/duty/duty.store";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { useDuty } from "@/services/alerting/duty.store";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
 
 interface Wording {
   caption?: string;

@@ -14,7 +14,7 @@ import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
 import { whoIsComing } from "@/services/duress/duress-wording";
 import { confirmedEvent } from "@/services/duress/own-duress.rules";
-import { useDuressLane } from "@/services/queue/duress-lane.store";
+import { useDuressLane } from "@/services/duress/duress-lane.store";
 import { useOnline } from "@/services/socket/useOnline";
 
 function Unsent({ failing }: { failing: boolean }) {

@@ -36,7 +36,7 @@ beforeEach(async () => {
   const { QueryClientProvider } = require("@tanstack/react-query");
   const {
     RequestsScreen,
-  } = require("@/components/advanced/requests/RequestsScreen.component");
+  } = require("@/components/advanced/nurse-call/RequestsScreen.component");
   const { PortalHost } = require("@/components/ui/Portal.component");
   const { DuressAlerts } = require("./DuressAlerts.component");
   const { DuressButton } = require("./DuressButton.component");

@@ -7,7 +7,7 @@ import { Text } from "@/components/basic/Text.component";
 import { epochOf } from "@/lib/time/format";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useNow } from "@/services/clock/useNow";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 
 interface EditProps {
   message: Message;

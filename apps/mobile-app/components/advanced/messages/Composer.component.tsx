@@ -17,7 +17,7 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError, TextField } from "@/components/basic/TextField.component";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
-import { useComposer, type Recipients } from "@/services/talk/useComposer";
+import { useComposer, type Recipients } from "@/services/messages/useComposer";
 
 const COUNT_FROM = 400;
 

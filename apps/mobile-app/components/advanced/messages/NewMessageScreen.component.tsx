@@ -5,7 +5,7 @@ import { PersonPicker } from "@/components/basic/PersonPicker.component";
 import { toggled } from "@/components/basic/picking";
 import { Screen } from "@/components/basic/Screen.component";
 import { useUsers } from "@/services/directory/useDirectory";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { Composer } from "./Composer.component";
 
 export function NewMessageScreen() {

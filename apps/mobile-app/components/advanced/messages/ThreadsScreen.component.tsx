@@ -5,7 +5,7 @@ import type { Thread } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PagedList } from "@/components/advanced/calls/PagedList.component";
+import { PagedList } from "@/components/basic/PaginatedList.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
@@ -13,8 +13,8 @@ import { ListRow } from "@/components/basic/ListRow.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { useMember } from "@/services/session/session.store";
-import { useThreads } from "@/services/talk/useTalk";
+import { useMember } from "@/services/accounts/session.store";
+import { useThreads } from "@/services/voice/useVoiceCalls";
 import { titleOf } from "./thread-title";
 
 function ThreadRow({ thread }: { thread: Thread }) {

@@ -26,7 +26,7 @@ import {
   useAddCorrection,
   useRecordTimeline,
 } from "@/services/reports/useReport";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import {
   RecordBadges,
   recordTimes,

@@ -7,7 +7,7 @@ import { Card, Section } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
 import { usePalette } from "@/lib/theme/usePalette";
 import { formatInZone } from "@/lib/time/format";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 
 const HEIGHT = 132;
 const LABEL_WIDTH = 72;

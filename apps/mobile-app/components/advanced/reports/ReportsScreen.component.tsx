@@ -30,7 +30,7 @@ import {
   useReport,
   useReportRecords,
 } from "@/services/reports/useReport";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { RecordRow } from "./RecordRow.component";
 import { RecordSheet } from "./RecordSheet.component";
 import { ReportChart } from "./ReportChart.component";

@@ -6,7 +6,7 @@ import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RoomsField } from "@/components/advanced/assignments/RoomsField.component";
+import { RoomsField } from "./RoomsField.component";
 import { ShiftSummary } from "@/components/advanced/shifts/ShiftSummary.component";
 import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";

@@ -15,7 +15,7 @@ import { Text } from "@/components/basic/Text.component";
 import { SearchField } from "@/components/basic/TextField.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
-import { useOnShift } from "@/services/directory/useOnShift";
+import { useOnShift } from "@/services/shifts/useOnShift";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomsById, useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";

@@ -15,7 +15,7 @@ import { EmptyState } from "@/components/basic/EmptyState.component";
 import { Text } from "@/components/basic/Text.component";
 import { useTextScale } from "@/lib/theme/display";
 import { dayLabel, slotsOn } from "@/services/roster/roster-layout.rules";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
 import { AddPeopleSheet } from "./AddPeopleSheet.component";

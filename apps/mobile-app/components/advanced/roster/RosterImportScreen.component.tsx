@@ -11,7 +11,7 @@ import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 
 // The server reads these titles, so they are not translated.
 const HEADER = ["Date", "Person", "Assignment", "Shift", "Start", "End"];

@@ -25,7 +25,7 @@ import {
   spanLabel,
 } from "@/services/roster/roster-layout.rules";
 import { useRoster } from "@/services/roster/useRoster";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { allLoaded } from "@/services/shifts/all-loaded";
 import { CopySheet } from "./CopySheet.component";
 import { RosterBody } from "./RosterBody.component";

@@ -15,7 +15,7 @@ import { FormSheet } from "@/components/basic/FormSheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { shiftApi } from "@/services/shifts/useShiftActions";
 
 const timesSchema = z.object({

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Chip } from "@/components/basic/Chip.component";
 import { useWards } from "@/services/directory/useDirectory";
-import { useOwnShifts } from "@/services/directory/useOnShift";
+import { useOwnShifts } from "@/services/shifts/useOnShift";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
 
 const WHOLE_SITE_UP_TO_WARDS = 4;

@@ -8,7 +8,7 @@ import { Icon, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { bottomBarControls } from "@/features/overlays";
-import { useOpenCount } from "@/services/requests/useOpenCount";
+import { useOpenCount } from "@/services/nurse-call/useOpenCount";
 import { Slots } from "./Slots.component";
 
 interface BarLinkProps {

@@ -6,9 +6,9 @@ import { Banner } from "@/components/basic/Banner.component";
 import { IconButton } from "@/components/basic/Button.component";
 import { tones, type Tone } from "@/components/basic/tones";
 import { noticeActions } from "@/features/notices";
-import { closeAlert, useAlerts } from "@/services/alerts/alerts.store";
-import { noticeText } from "@/services/alerts/notice-text";
-import { useMember } from "@/services/session/session.store";
+import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
+import { noticeText } from "@/services/alerting/notice-text";
+import { useMember } from "@/services/accounts/session.store";
 
 const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   shift_ended: "danger",

@@ -9,8 +9,8 @@ import { Text } from "@/components/basic/Text.component";
 import { SearchField } from "@/components/basic/TextField.component";
 import { Tick } from "@/components/basic/Tick.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { useOnShift } from "@/services/directory/useOnShift";
-import { useMember } from "@/services/session/session.store";
+import { useOnShift } from "@/services/shifts/useOnShift";
+import { useMember } from "@/services/accounts/session.store";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 

@@ -8,8 +8,8 @@ import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { PersonPicker } from "@/components/basic/PersonPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
-import { useOnShift } from "@/services/directory/useOnShift";
-import { useHeldCalls } from "@/services/shifts/useHeldCalls";
+import { useOnShift } from "@/services/shifts/useOnShift";
+import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { closeAlert } from "@/services/alerts/alerts.store";
+import { closeAlert } from "@/services/alerting/alerts.store";
 import { serverNow } from "@/services/clock/clock";
 import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
 import {

@@ -12,10 +12,10 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { Tick } from "@/components/basic/Tick.component";
-import { useOnShift } from "@/services/directory/useOnShift";
-import { placeOf } from "@/services/requests/call-wording";
-import { useMember } from "@/services/session/session.store";
-import { useHeldCalls } from "@/services/shifts/useHeldCalls";
+import { useOnShift } from "@/services/shifts/useOnShift";
+import { placeOf } from "@/services/nurse-call/wording";
+import { useMember } from "@/services/accounts/session.store";
+import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 import {
   handOver,

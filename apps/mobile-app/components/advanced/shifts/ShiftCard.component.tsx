@@ -18,9 +18,9 @@ import {
   type SpringPressableProps,
 } from "@/components/ui/SpringPressable.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
-import { useOnShift } from "@/services/directory/useOnShift";
-import { useMember } from "@/services/session/session.store";
-import { useHeldCalls } from "@/services/shifts/useHeldCalls";
+import { useOnShift } from "@/services/shifts/useOnShift";
+import { useMember } from "@/services/accounts/session.store";
+import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import {
   confirmShifts,
   shiftApi,

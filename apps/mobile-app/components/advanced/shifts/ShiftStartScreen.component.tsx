@@ -2,7 +2,7 @@ import type { ShiftAssignment } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ReadinessCard } from "@/components/advanced/readiness/ReadinessCard.component";
+import { ReadinessCard } from "@/components/advanced/alerting/ReadinessCard.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Card, Section } from "@/components/basic/Card.component";
@@ -14,7 +14,7 @@ import { useSiteTime } from "@/lib/time/useSiteTime";
 import { refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
-import { useMember } from "@/services/session/session.store";
+import { useMember } from "@/services/accounts/session.store";
 import { allLoaded } from "@/services/shifts/all-loaded";
 import { shiftChoices } from "@/services/shifts/shift-choice.rules";
 import {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWakeLock } from "../../lib/useWakeLock";
 import { useBedside } from "../../services/bedside/useBedside";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
-import { CallButtons } from "./CallButtons.component";
+import { CallButtons } from "./NurseCallButtons.component";
 import { CancelButton } from "./CancelButton.component";
 import { StatusPanel } from "./StatusPanel.component";
 

@@ -5,7 +5,7 @@ import { useNewRelease } from "../../services/device/useNewRelease";
 import { useWall } from "../../services/wall/useWall";
 import { useWallSound } from "../../services/wall/useWallSound";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
-import { CallGrid } from "./CallGrid.component";
+import { CallGrid } from "./NurseCallGrid.component";
 import { DuressBands } from "./DuressBands.component";
 import { PILL, SoundControl } from "./SoundControl.component";
 import { StaleCover } from "./StaleCover.component";

@@ -1,0 +1,29 @@
+import { compareNaturally, type Room, type Wall } from "@nurse-call/models";
+import type { Directory } from "../engine/directory";
+import type { DuressLocation } from "../duress/duress-record";
+import { describeRooms } from "../duress/location.rules";
+import { groupBy } from "../sets";
+
+/** What the raiser typed stays off the wall, since it may name someone. */
+export function publicPlaceOf(
+  location: DuressLocation,
+  directory: Directory
+): string | null {
+  const room = directory.get("rooms", location.roomId);
+  if (room) return describeRooms([room], directory);
+  return location.locationKind === "assigned_area"
+    ? location.locationText
+    : null;
+}
+
+export function roomCodesByWard(
+  rooms: Room[],
+  directory: Directory
+): Wall["uncovered"] {
+  return [...groupBy(rooms, (room) => room.wardId)]
+    .map(([wardId, wardRooms]) => ({
+      wardName: directory.get("wards", wardId)?.name ?? "",
+      roomCodes: wardRooms.map((room) => room.code).sort(compareNaturally),
+    }))
+    .sort((a, b) => compareNaturally(a.wardName, b.wardName));
+}

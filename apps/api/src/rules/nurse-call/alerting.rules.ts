@@ -1,0 +1,136 @@
+import {
+  isWaiting,
+  policyOf,
+  type Circle,
+  type CallAlertReason,
+} from "@nurse-call/models";
+import { secondsFrom } from "../engine/decision";
+import { union, within, without } from "../sets";
+import { audienceOf, helpersAmong } from "./audience.rules";
+import type { CallDraft } from "./nurse-call-record";
+
+interface Telling {
+  /** Who hears it afresh although it is already sounding for them. */
+  again?: readonly string[] | "everyone";
+  aboutIds?: string[];
+  /** Widen unless one of those told acknowledges in time. */
+  confirm?: boolean;
+}
+
+export function addCircles(
+  { record: { routing } }: CallDraft,
+  circles: Circle[]
+): void {
+  routing.circles = union(routing.circles, circles);
+  // At the last resort, whoever forwarded it may be the only one in the building.
+  if (circles.includes("signedIn")) routing.passedOn = [];
+}
+
+function awaitDelivery(
+  { record: call, world }: CallDraft,
+  userIds: string[]
+): void {
+  const { routing } = call;
+  const dueAt = secondsFrom(
+    world.now,
+    world.settings.deliverWithinSec[call.priority]
+  );
+  routing.awaiting = union(routing.awaiting, helpersAmong(userIds, call));
+  // With every circle in play there is nobody left to widen to.
+  const canWiden =
+    routing.awaiting.length > 0 && !routing.circles.includes("signedIn");
+  routing.deliveryDueAt = canWiden
+    ? Math.min(routing.deliveryDueAt ?? Infinity, dueAt)
+    : null;
+}
+
+export function stopAwaiting({ record: { routing } }: CallDraft): void {
+  routing.awaiting = [];
+  routing.deliveryDueAt = null;
+}
+
+/** Brings the sounding up to date with the audience: newcomers are alerted and the rest stop. */
+export function tell(
+  draft: CallDraft,
+  reason: CallAlertReason,
+  telling: Telling = {}
+): void {
+  const { record: call, world } = draft;
+  const { routing } = call;
+  const { again = [], aboutIds, confirm = false } = telling;
+  const audience = audienceOf(call, world);
+  const told =
+    again === "everyone"
+      ? audience
+      : without(audience, without(routing.sounding, again));
+
+  routing.sounding = audience;
+  routing.awaiting = within(routing.awaiting, audience);
+  if (routing.awaiting.length === 0) stopAwaiting(draft);
+  if (isWaiting(call))
+    routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
+      world.signedIn.has(id)
+    );
+  if (told.length === 0) return;
+
+  routing.everAlerted = union(routing.everAlerted, told);
+  draft.rounds.push({ reason, audience: told, aboutIds });
+  if (confirm || routing.deliveryDueAt !== null) awaitDelivery(draft, told);
+}
+
+export function hasReachedHelper({ record: call }: CallDraft): boolean {
+  const { receivedBy, sounding } = call.routing;
+  return helpersAmong(within(receivedBy, sounding), call).length > 0;
+}
+
+/** A call for help that no helper's phone has is always on its way to the next circle. */
+export function watchUnreceived(draft: CallDraft): void {
+  const { routing } = draft.record;
+  if (routing.deliveryDueAt === null && !hasReachedHelper(draft))
+    awaitDelivery(draft, routing.sounding);
+}
+
+/** Falls back, circle by circle, until somebody not on a break would hear. */
+export function findSomebody(draft: CallDraft): void {
+  const { first, withNobody } = policyOf(draft.record);
+  for (const circles of [first, ...withNobody.map((circle) => [circle])]) {
+    if (audienceOf(draft.record, draft.world, "skipBreaks").length > 0) return;
+    addCircles(draft, circles);
+  }
+}
+
+/** Those who would hear the call now and are not hearing it yet. */
+export function newHelpers({ record: call, world }: CallDraft): string[] {
+  return helpersAmong(
+    without(audienceOf(call, world), call.routing.sounding),
+    call
+  );
+}
+
+type WideningReason = "undelivered" | "declined" | "help_needed" | "overdue";
+
+/** Adds the next circle that holds someone new. With none, whoever turns up next is told. */
+export function widen(
+  draft: CallDraft,
+  why: WideningReason,
+  telling: Telling
+): void {
+  const { first, widening, overdue } = policyOf(draft.record);
+  const further = why === "overdue" ? overdue : widening;
+  // A forward has set the first circles aside.
+  const circles = isWaiting(draft.record) ? [...first, ...further] : further;
+  draft.record.routing.deliveryDueAt = null;
+  const wasExhausted = draft.record.routing.circles.includes("signedIn");
+  const circle = circles.find((next) => {
+    addCircles(draft, [next]);
+    return newHelpers(draft).length > 0;
+  });
+  if (circle) draft.audit.push({ action: "widened", details: { circle, why } });
+  else if (!wasExhausted)
+    draft.audit.push({ action: "nobody_left", details: { why } });
+  tell(draft, why, { ...telling, confirm: true });
+}
+
+export function hasHelpers({ record: call }: CallDraft): boolean {
+  return helpersAmong(call.routing.sounding, call).length > 0;
+}

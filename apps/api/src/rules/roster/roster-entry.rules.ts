@@ -1,0 +1,93 @@
+import {
+  addSiteDays,
+  shiftAround,
+  siteClock,
+  siteDate,
+  siteInstant,
+  type Period,
+} from "@nurse-call/models";
+import type { Directory } from "../engine/directory";
+import type { ShiftRecord } from "../shifts/shift-assignment.rules";
+
+const DAY_MS = 86_400_000;
+
+/** A line of a roster that is not yet a ShiftAssignment. */
+export interface Posting extends Period {
+  userId: string;
+  assignmentId: string;
+  shiftId: string | null;
+}
+
+export interface Held extends Omit<Posting, "shiftId"> {
+  active: boolean;
+}
+
+/** Part of an import or a copy that has been accepted and is waiting its turn. */
+export interface RosterBatch {
+  jobId: string;
+  position: number;
+  actorId: string;
+  postings: Posting[];
+  /** On the last batch: everyone that the job affects. */
+  tellIds: string[];
+  createdAt: number;
+}
+
+export type Fate = "added" | "unchanged" | "past" | "other_times" | "ended";
+
+export function postKey({ userId, assignmentId }: Held | Posting): string {
+  return `${userId} ${assignmentId}`;
+}
+
+/** What becomes of a posting, given the same person's records on the same assignment. */
+export function fateOf(
+  posting: Posting,
+  held: readonly Held[],
+  now: number
+): Fate {
+  const { endsAt } = posting;
+  if (endsAt <= now) return "past";
+  const startsAt = Math.max(posting.startsAt, now);
+  // A double shift overlaps by its handover, which is not a clash.
+  const sharesMost = (other: Held) =>
+    2 * (Math.min(other.endsAt, endsAt) - Math.max(other.startsAt, startsAt)) >
+    Math.min(endsAt - startsAt, other.endsAt - other.startsAt);
+
+  const standing = held.filter((other) => other.active && sharesMost(other));
+  if (standing.some((one) => one.startsAt <= startsAt && one.endsAt >= endsAt))
+    return "unchanged";
+  if (standing.length > 0) return "other_times";
+  const hasLeft = held.some(
+    (other) =>
+      !other.active && other.endsAt <= now && other.endsAt >= posting.startsAt
+  );
+  return hasLeft ? "ended" : "added";
+}
+
+/** One that was taken off the roster before anyone worked it is no part of it. */
+export function isOnRoster(shift: ShiftRecord): boolean {
+  return shift.active || shift.sessionId !== null;
+}
+
+/** Someone who came late, left early or stayed on still worked the ordinary shift. */
+export function plannedPeriod(
+  shift: ShiftRecord,
+  directory: Directory
+): Period {
+  const pattern = directory.get("shifts", shift.shiftId);
+  const followsEvents =
+    shift.sessionId !== null || shift.startsAt <= shift.createdAt;
+  return pattern && followsEvents
+    ? shiftAround(pattern, shift.startsAt, directory.site.timeZone)
+    : shift;
+}
+
+export function daysBetween(from: string, to: string): number {
+  return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+}
+
+/** The same reading of the site's clocks, some days on. */
+export function daysLater(at: number, days: number, timeZone: string): number {
+  const date = addSiteDays(siteDate(at, timeZone), days);
+  return siteInstant(date, siteClock(at, timeZone), timeZone);
+}

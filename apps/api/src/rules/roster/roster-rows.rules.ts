@@ -1,0 +1,162 @@
+import {
+  readTime,
+  shiftOn,
+  type DateOrder,
+  type Period,
+  type RowNote,
+} from "@nurse-call/models";
+import type { Directory } from "../engine/directory";
+import { foldText } from "../table/fold-text";
+import type { Posting } from "./roster-entry.rules";
+import { addTo } from "../sets";
+import type { TableRow } from "../table/table.rules";
+import { readDate } from "./typed-dates";
+
+export const ROSTER_COLUMNS = {
+  date: { titles: ["Date", "Shift date", "Start date", "Day"], required: true },
+  person: {
+    titles: ["Person", "Name", "Staff", "Staff name", "Employee", "Username"],
+    required: true,
+  },
+  assignment: { titles: ["Assignment", "Allocation"], required: true },
+  shift: { titles: ["Shift", "Shift name"] },
+  start: { titles: ["Start", "Start time", "Starts", "From"] },
+  end: { titles: ["End", "End time", "Ends", "Finish", "Until", "To"] },
+};
+
+type RosterRow = TableRow<keyof typeof ROSTER_COLUMNS>;
+
+export interface RosterLine extends Posting {
+  row: number;
+}
+
+interface RowProblem extends RowNote {
+  needsDateOrder?: boolean;
+}
+
+type Fault = Omit<RowProblem, "row">;
+
+const isFault = (value: unknown): value is Fault =>
+  typeof value === "object" && value !== null && "message" in value;
+
+function quoted(text: string): string {
+  return `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
+}
+
+// A roster says the same few things thousands of times.
+function remembered<Value>(work: (text: string) => Value) {
+  const known = new Map<string, Value>();
+  return (text: string) => {
+    const value = known.get(text) ?? work(text);
+    known.set(text, value);
+    return value;
+  };
+}
+
+function finder<Item extends { active: boolean }>(
+  what: string,
+  items: Item[],
+  namesOf: (item: Item) => string[],
+  ifSeveral = "Rename one of them."
+) {
+  const byName = new Map<string, Item[]>();
+  for (const item of items)
+    for (const name of new Set(namesOf(item).map(foldText)))
+      addTo(byName, name, item);
+
+  return remembered((text): Item | Fault => {
+    if (text === "") return { message: `The ${what} is missing.` };
+    const matches = byName.get(foldText(text)) ?? [];
+    const [match, rival] = matches.filter((item) => item.active);
+    if (rival)
+      return {
+        message: `More than one ${what} is called ${quoted(text)}. ${ifSeveral}`,
+      };
+    if (match) return match;
+    return matches.length > 0
+      ? { message: `The ${what} ${quoted(text)} has been deactivated.` }
+      : { message: `There is no ${what} called ${quoted(text)}.` };
+  });
+}
+
+function dateIn(text: string, order: DateOrder | undefined): string | Fault {
+  if (text === "") return { message: "The date is missing." };
+  const readings = readDate(text);
+  const { day_first: dayFirst, month_first: monthFirst } = readings;
+  if (!order && dayFirst && monthFirst && dayFirst !== monthFirst)
+    return {
+      needsDateOrder: true,
+      message: `The date ${quoted(text)} could be ${dayFirst} or ${monthFirst}. Say whether the day or the month comes first, or write it year first.`,
+    };
+  return (
+    (order ? readings[order] : (dayFirst ?? monthFirst)) ?? {
+      message: `${quoted(text)} is not a date${dayFirst || monthFirst ? " in the order chosen" : ""}. Write it like 2027-01-31.`,
+    }
+  );
+}
+
+function timeIn(what: string, text: string, usual?: string): string | Fault {
+  if (text === "")
+    return usual ?? { message: `Give a shift, or the ${what} time.` };
+  return (
+    readTime(text) ?? {
+      message: `The ${what} ${quoted(text)} is not a time. Write it like 07:30.`,
+    }
+  );
+}
+
+/** Makes the function that reads one row of a roster file. */
+export function rosterRowReader(
+  directory: Directory,
+  order: DateOrder | undefined
+): (row: RosterRow) => RosterLine | RowProblem {
+  const findPerson = finder(
+    "person",
+    directory.all("users"),
+    (user) => [user.displayName, user.username],
+    "Use their username."
+  );
+  const findAssignment = finder(
+    "assignment",
+    directory.all("assignments"),
+    ({ label }) => [label]
+  );
+  const patterns = directory.all("shifts");
+  const findShift = finder("shift", patterns, ({ name }) => [name]);
+  const findDate = remembered((text) => dateIn(text, order));
+  const periodOf = remembered((key): Period => {
+    const [date = "", startTime = "", endTime = ""] = key.split(" ");
+    return shiftOn({ startTime, endTime }, date, directory.site.timeZone);
+  });
+
+  const read = ({ cells }: RosterRow): Posting | Fault => {
+    const date = findDate(cells.date);
+    if (isFault(date)) return date;
+    const person = findPerson(cells.person);
+    if (isFault(person)) return person;
+    const assignment = findAssignment(cells.assignment);
+    if (isFault(assignment)) return assignment;
+    const named = cells.shift === "" ? undefined : findShift(cells.shift);
+    if (isFault(named)) return named;
+    const start = timeIn("start", cells.start, named?.startTime);
+    if (isFault(start)) return start;
+    const end = timeIn("end", cells.end, named?.endTime);
+    if (isFault(end)) return end;
+
+    const period = periodOf(`${date} ${start} ${end}`);
+    if (period.endsAt <= period.startsAt)
+      return { message: `The clocks skip ${start} on ${date}.` };
+    const pattern =
+      named ??
+      patterns.find(
+        (one) => one.active && one.startTime === start && one.endTime === end
+      );
+    return {
+      ...period,
+      userId: person.id,
+      assignmentId: assignment.id,
+      shiftId: pattern?.id ?? null,
+    };
+  };
+  return (row) => ({ ...read(row), row: row.row });
+}

@@ -1,0 +1,235 @@
+import {
+  MAX_SHIFT_DAYS,
+  SHIFT_WARNING_MINUTES,
+  toIso,
+  type AdjustShift,
+  type NoticeReason,
+  type Period,
+} from "@nurse-call/models";
+import type { Deadlines, Decision, Draft } from "../engine/decision";
+import { conflict, invalid } from "../refusal";
+import type { World } from "../engine/roster";
+
+const MINUTE_MS = 60_000;
+const WARNING_MS = SHIFT_WARNING_MINUTES * MINUTE_MS;
+const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 24 * 60 * MINUTE_MS;
+// Extending fills the gap in the record, so it is for someone who has just run over.
+const EXTEND_GRACE_MS = 120 * MINUTE_MS;
+
+type Phase = "upcoming" | "running" | "ending" | "over";
+
+/** A ShiftAssignment: one person holding one assignment for a time. */
+export interface ShiftRecord extends Period {
+  id: string;
+  siteId: string;
+  userId: string;
+  assignmentId: string;
+  shiftId: string | null;
+  label: string;
+  roomIds: string[];
+  roleIds: string[];
+  wardId: string | null;
+  active: boolean;
+  /** The sign-in that last started or confirmed it. Logging that one out ends it. */
+  sessionId: string | null;
+  breakEndsAt: number | null;
+  coverUserId: string | null;
+  /** The last phase that was acted on. */
+  phase: Phase;
+  createdAt: number;
+}
+
+export type ShiftEvent =
+  | { type: "create" }
+  | { type: "confirm"; period: Period; sessionId: string | null }
+  | { type: "adjust"; changes: AdjustShift }
+  | { type: "extend"; endsAt: number }
+  | { type: "break"; minutes: number; coverUserId: string | null }
+  | { type: "resume" }
+  | {
+      type: "end";
+      why: "ended" | "changed_rooms" | "signed_out" | "deactivated";
+    }
+  | { type: "due" };
+
+type ShiftDraft = Draft<ShiftRecord>;
+
+export function phaseAt(shift: ShiftRecord, now: number): Phase {
+  if (!shift.active || now >= shift.endsAt) return "over";
+  if (now < shift.startsAt) return "upcoming";
+  return now >= shift.endsAt - WARNING_MS ? "ending" : "running";
+}
+
+export function shiftDeadlines(shift: ShiftRecord): Deadlines {
+  const phaseEndsAt = {
+    upcoming: shift.startsAt,
+    running: shift.endsAt - WARNING_MS,
+    ending: shift.endsAt,
+    over: null,
+  }[shift.phase];
+  return {
+    "shift.step":
+      phaseEndsAt && Math.min(phaseEndsAt, shift.breakEndsAt ?? Infinity),
+  };
+}
+
+function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
+  if (endsAt <= startsAt)
+    throw invalid("endsAt", "A shift must end after it starts.");
+  if (endsAt <= now)
+    throw invalid("endsAt", "That end time has already passed.");
+  if (endsAt - startsAt > LONGEST_SHIFT_MS) {
+    throw invalid(
+      "endsAt",
+      `A shift can be at most ${MAX_SHIFT_DAYS} days long.`
+    );
+  }
+}
+
+function notify(
+  draft: ShiftDraft,
+  reason: NoticeReason,
+  to: string,
+  values: Record<string, string> = {}
+): void {
+  const { label, endsAt } = draft.record;
+  draft.rounds.push({
+    reason,
+    audience: [to],
+    values: { label, endsAt: toIso(endsAt), ...values },
+  });
+}
+
+function endBreak(draft: ShiftDraft): void {
+  if (draft.record.breakEndsAt === null) return;
+  Object.assign(draft.record, { breakEndsAt: null, coverUserId: null });
+  draft.audit.push({ action: "break_ended" });
+}
+
+function takeBreak(
+  draft: ShiftDraft,
+  minutes: number,
+  coverUserId: string | null
+): void {
+  const { record: shift, world } = draft;
+  if (world.now < shift.startsAt)
+    throw conflict("not_started", "This shift has not started yet.");
+  const breakEndsAt = world.now + minutes * MINUTE_MS;
+  if (coverUserId !== null) {
+    const name = world.directory.nameOf(coverUserId) ?? "That person";
+    if (coverUserId === shift.userId)
+      throw invalid("coverUserId", "Choose someone else to cover.");
+    if (!world.staffing.isOnShift(coverUserId))
+      throw conflict("not_on_shift", `${name} is not on shift.`);
+    if (world.staffing.isOnBreak(coverUserId))
+      throw conflict("on_break", `${name} is on a break.`);
+    notify(draft, "covering", coverUserId, {
+      name: world.directory.person(shift.userId).displayName,
+      endsAt: toIso(breakEndsAt),
+    });
+  }
+  Object.assign(shift, { breakEndsAt, coverUserId });
+  draft.audit.push({
+    action: "break_started",
+    details: { minutes, coverUserId },
+  });
+}
+
+function passTime(draft: ShiftDraft): void {
+  const { record: shift, world } = draft;
+  const phase = phaseAt(shift, world.now);
+  if (shift.breakEndsAt !== null && shift.breakEndsAt <= world.now) {
+    endBreak(draft);
+    if (phase !== "over") notify(draft, "break_over", shift.userId);
+  }
+  if (phase === shift.phase) return;
+  if (shift.phase === "upcoming") draft.audit.push({ action: "started" });
+  if (phase === "ending") notify(draft, "shift_ending", shift.userId);
+  if (phase === "over") {
+    draft.audit.push({ action: "ended", details: { why: "time" } });
+    // Alerts have not stopped for someone who still holds another assignment.
+    if (!world.staffing.isOnShift(shift.userId))
+      notify(draft, "shift_ended", shift.userId);
+  }
+}
+
+function reshape(
+  draft: ShiftDraft,
+  action: string,
+  changes: Partial<ShiftRecord> = {}
+): void {
+  const shift = Object.assign(draft.record, changes);
+  checkPeriod(shift, draft.world.now);
+  const { userId, label, roomIds, roleIds } = shift;
+  draft.audit.push({
+    action,
+    details: {
+      userId,
+      label,
+      roomIds,
+      roleIds,
+      startsAt: toIso(shift.startsAt),
+      endsAt: toIso(shift.endsAt),
+    },
+  });
+}
+
+function apply(draft: ShiftDraft, event: ShiftEvent): void {
+  const { record: shift, world } = draft;
+  const isOver = phaseAt(shift, world.now) === "over";
+  const canStillExtend =
+    shift.active && world.now - shift.endsAt <= EXTEND_GRACE_MS;
+
+  if (event.type === "due") return passTime(draft);
+  if (event.type === "create") return reshape(draft, "created");
+  if (isOver && event.type === "end") return;
+  if (isOver && !(event.type === "extend" && canStillExtend)) {
+    throw conflict("shift_over", "This shift has ended. Start a new one.");
+  }
+
+  switch (event.type) {
+    case "confirm":
+      return reshape(draft, "confirmed", {
+        startsAt: Math.min(
+          shift.startsAt,
+          Math.max(event.period.startsAt, world.now)
+        ),
+        endsAt: Math.max(shift.endsAt, event.period.endsAt),
+        sessionId: event.sessionId ?? shift.sessionId,
+      });
+    case "adjust":
+      return reshape(draft, "adjusted", {
+        ...event.changes,
+        label: event.changes.label ?? shift.label,
+      });
+    case "extend":
+      if (event.endsAt <= shift.endsAt)
+        throw invalid("endsAt", "Choose a time after the shift's present end.");
+      return reshape(draft, "extended", { endsAt: event.endsAt });
+    case "break":
+      return takeBreak(draft, event.minutes, event.coverUserId);
+    case "resume":
+      return endBreak(draft);
+    case "end":
+      shift.active = false;
+      if (shift.startsAt <= world.now) shift.endsAt = world.now;
+      draft.audit.push({ action: "ended", details: { why: event.why } });
+  }
+}
+
+export function decideShift(
+  shift: ShiftRecord,
+  event: ShiftEvent,
+  world: World
+): Decision<ShiftRecord> {
+  const draft: ShiftDraft = {
+    record: { ...shift },
+    audit: [],
+    rounds: [],
+    world,
+  };
+  apply(draft, event);
+  draft.record.phase = phaseAt(draft.record, world.now);
+  if (draft.record.phase === "over") endBreak(draft);
+  return draft;
+}

@@ -1,0 +1,51 @@
+import {
+  compareCalls,
+  needsSomeone,
+  type wallSchema,
+} from "@nurse-call/models";
+import type { z } from "zod";
+import { unfinishedDuress } from "../../repositories/duress.repository";
+import { unfinishedCalls } from "../../repositories/nurse-call.repository";
+import { uncoveredRooms } from "../../rules/shifts/coverage.rules";
+import { isPrivate } from "../../rules/duress/duress-record";
+import { publicPlaceOf, roomCodesByWard } from "../../rules/devices/wall.rules";
+import { read, type Context, type KeyHolder } from "../engine/context";
+import { presentCall } from "../nurse-call/nurse-call.lifecycle";
+
+export async function describeWall(
+  context: Context<KeyHolder>
+): Promise<z.input<typeof wallSchema>> {
+  const scope = await read(context);
+  const { db, siteId, world } = scope;
+  const { directory } = world;
+  const ward = directory.get("wards", context.caller.wardId);
+  // A call from an unknown place could be from any ward, so every board shows it.
+  const belongs = ({ wardId }: { wardId: string | null }) =>
+    !ward || wardId === null || wardId === ward.id;
+
+  const calls = (await unfinishedCalls(db, siteId))
+    .filter(belongs)
+    .sort(
+      (a, b) =>
+        Number(needsSomeone(b)) - Number(needsSomeone(a)) || compareCalls(a, b)
+    );
+  const duress = (await unfinishedDuress(db, siteId)).filter(
+    (event) => !isPrivate(event)
+  );
+
+  return {
+    title: ward?.name ?? directory.site.name,
+    wholeSite: !ward,
+    timeZone: directory.site.timeZone,
+    serverTime: world.now,
+    calls: calls.map((call) => presentCall(call, world)),
+    duress: duress.map((event) => ({
+      ...event,
+      place: publicPlaceOf(event, directory),
+    })),
+    uncovered: roomCodesByWard(
+      uncoveredRooms(scope).filter(belongs),
+      directory
+    ),
+  };
+}

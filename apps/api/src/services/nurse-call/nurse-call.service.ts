@@ -1,0 +1,258 @@
+import {
+  compareCalls,
+  type CompleteCall,
+  type RaiseCall,
+  type Room,
+} from "@nurse-call/models";
+import { randomUUID } from "node:crypto";
+import {
+  callsInRoomBetween,
+  unfinishedCalls,
+} from "../../repositories/nurse-call.repository";
+import { occupantOf } from "../../repositories/occupant.repository";
+import { listedFor } from "../../rules/nurse-call/audience.rules";
+import { hasUnseenPress } from "../../rules/nurse-call/bedside.rules";
+import {
+  unroutedCall,
+  type CallOrigin,
+  type CallRecord,
+} from "../../rules/nurse-call/nurse-call-record";
+import { formerHolderNotice } from "../../rules/nurse-call/holder-notice.rules";
+import {
+  foresee,
+  type CallAction,
+  type Forerunner,
+} from "../../rules/nurse-call/nurse-call.rules";
+import {
+  isSamePatient,
+  maySeePatientOf,
+} from "../../rules/nurse-call/patient.rules";
+import { stayAt } from "../../rules/nurse-call/occupant.rules";
+import { conflict, forbidden, found, invalid } from "../../rules/refusal";
+import type { World } from "../../rules/engine/roster";
+import { alertRoundsOf, timelineOf } from "../reports/audit.service";
+import { notify } from "../engine/alerting";
+import {
+  isSupervisor,
+  read,
+  timeOfTap,
+  urgently,
+  write,
+  type Context,
+  type Member,
+} from "../engine/context";
+import type { Scope, Tx } from "../engine/transaction";
+import {
+  applyToCall,
+  presentCall,
+  presentCallTo,
+  requireCall,
+} from "./nurse-call.lifecycle";
+
+const PRIOR_CALLS_MS = 24 * 3_600_000;
+
+export type Place = Pick<CallOrigin, "roomId" | "wardId" | "locationText">;
+type Patient = Pick<CallOrigin, "stayId" | "patientLabel" | "riskFlags">;
+
+/** Whose call one from this place would have been, at that time. */
+export async function patientIn(
+  { db, siteId, now }: Scope,
+  { roomId }: Pick<Place, "roomId">,
+  at = now
+): Promise<Patient> {
+  return roomId === null
+    ? { stayId: null, patientLabel: "", riskFlags: [] }
+    : stayAt(await occupantOf(db, siteId, roomId), at);
+}
+
+/** The one way in for a call, whoever or whatever raised it. */
+export async function openCall(
+  tx: Tx,
+  intake: Omit<CallOrigin, "id" | "siteId">,
+  forerunner: Forerunner = {}
+): Promise<string> {
+  const call = unroutedCall(
+    { ...intake, id: randomUUID(), siteId: tx.siteId },
+    forerunner.pressMissedOn?.pressedAgainAt ?? tx.now
+  );
+  return (await applyToCall(tx, call, { type: "raise", ...forerunner })).id;
+}
+
+/** The room that a member means by a typed code, if there is one. It asks when there are several. */
+export function roomTypedBy(
+  userId: string,
+  code: string,
+  world: World
+): Room | undefined {
+  const rooms = world.directory.resolveRoomCode(
+    code,
+    world.staffing.wardsOf(userId)
+  );
+  if (rooms.length > 1) {
+    throw conflict(
+      "ambiguous_room",
+      `More than one ward has a room ${code}. Choose which one.`,
+      { roomIds: rooms.map(({ id }) => id) }
+    );
+  }
+  return rooms[0];
+}
+
+function roomToRaiseIn(
+  userId: string,
+  { roomId, roomCode }: RaiseCall,
+  world: World
+): Room {
+  if (roomId) {
+    const room = found(world.directory.get("rooms", roomId), "room");
+    if (!room.active)
+      throw invalid("roomId", `Room ${room.code} is not in use.`);
+    return room;
+  }
+  const room = roomTypedBy(userId, roomCode ?? "", world);
+  if (!room)
+    throw invalid("roomCode", `There is no room ${roomCode}.`, "unknown_room");
+  return room;
+}
+
+function answerWithCall({ caller }: Context) {
+  return async (scope: Scope, id: string) =>
+    presentCallTo(caller.userId, await requireCall(scope, id), scope.world);
+}
+
+export function raiseCall(context: Context, input: RaiseCall) {
+  const { userId } = context.caller;
+  return write(
+    urgently(context, input.tappedAt),
+    async (tx) => {
+      const room = roomToRaiseIn(userId, input, tx.world);
+      const { priority, reasonIcon, note = null } = input;
+      const place = {
+        roomId: room.id,
+        wardId: room.wardId,
+        locationText: null,
+      };
+      const patient = await patientIn(
+        tx,
+        place,
+        timeOfTap(context, input.tappedAt)
+      );
+      return openCall(tx, {
+        ...place,
+        ...patient,
+        patientLabel: input.patientLabel ?? patient.patientLabel,
+        priority,
+        reasonIcon,
+        note,
+        raisedBy: userId,
+        callPointId: null,
+      });
+    },
+    answerWithCall(context)
+  );
+}
+
+async function act(tx: Tx, actor: Member, id: string, action: CallAction) {
+  const before = await requireCall(tx, id);
+  const after = await applyToCall(tx, before, { ...action, actor });
+  const notice = formerHolderNotice(before, after, actor.userId, tx.world);
+  // Its own subject, since the call's would end it with the call's alerts.
+  if (notice) await notify(tx, `holder:${id}`, notice);
+  return after;
+}
+
+export function actOnCall(
+  context: Context,
+  id: string,
+  action: Exclude<CallAction, { type: "complete" }>,
+  tappedAt?: number
+) {
+  return write(
+    urgently(context, tappedAt),
+    async (tx) => {
+      if (action.type === "forward") {
+        const { toUserId, toRoleId } = action.target;
+        found(
+          tx.world.directory.get("users", toUserId) ??
+            tx.world.directory.get("roles", toRoleId),
+          "person or role"
+        );
+      }
+      await act(tx, context.caller, id, action);
+      return id;
+    },
+    answerWithCall(context)
+  );
+}
+
+export function completeCall(
+  context: Context,
+  id: string,
+  { outcomeCode, ...seen }: CompleteCall
+) {
+  return write(
+    urgently(context, seen.tappedAt),
+    async (tx) => {
+      const action = { type: "complete", outcomeCode } as const;
+      const call = await act(tx, context.caller, id, action);
+      const tappedAt = timeOfTap(context, seen.tappedAt);
+      if (hasUnseenPress(call, { ...seen, tappedAt })) {
+        // The patient raised it, not whoever completed the last.
+        tx.actorId = null;
+        await openCall(tx, call, { pressMissedOn: call });
+      }
+      return id;
+    },
+    answerWithCall(context)
+  );
+}
+
+export async function listCalls(context: Context, which: "mine" | "site") {
+  const { caller } = context;
+  if (which === "site" && !isSupervisor(caller))
+    throw forbidden(
+      "Only leads and administrators see the whole site's calls."
+    );
+  const { db, siteId, world } = await read(context);
+  const calls = await unfinishedCalls(db, siteId);
+  const shown =
+    which === "site"
+      ? calls
+      : calls.filter((call) => listedFor(call, world).includes(caller.userId));
+  return shown
+    .sort(compareCalls)
+    .map((call) => presentCallTo(caller.userId, call, world));
+}
+
+async function priorCallsOf(
+  scope: Scope,
+  call: CallRecord
+): Promise<CallRecord[]> {
+  if (call.roomId === null) return [];
+  const calls = await callsInRoomBetween(
+    scope.db,
+    call.roomId,
+    call.createdAt - PRIOR_CALLS_MS,
+    call.createdAt
+  );
+  const { patientLabel } = await patientIn(scope, call, call.createdAt);
+  return calls.filter(
+    (other) => other.id !== call.id && isSamePatient(call, other, patientLabel)
+  );
+}
+
+export async function describeCall(context: Context, id: string) {
+  const scope = await read(context);
+  const call = await requireCall(scope, id);
+  const { userId } = context.caller;
+  const priorCalls = maySeePatientOf(call, userId, scope.world)
+    ? await priorCallsOf(scope, call)
+    : [];
+  return {
+    ...presentCallTo(userId, call, scope.world),
+    timeline: await timelineOf(scope, id),
+    alerts: await alertRoundsOf(scope, id),
+    priorCalls: priorCalls.map((prior) => presentCall(prior, scope.world)),
+    next: foresee(call, scope.world),
+  };
+}

@@ -1,0 +1,119 @@
+import type { voiceCallSchema } from "@nurse-call/models";
+import { isDeepStrictEqual } from "node:util";
+import type { z } from "zod";
+import {
+  insertCallLog,
+  liveVoiceCalls,
+  markCallMissed,
+  voiceCallStore,
+} from "../../repositories/voice-call.repository";
+import { found } from "../../rules/refusal";
+import type { World } from "../../rules/engine/roster";
+import { without } from "../../rules/sets";
+import {
+  decideVoiceCall,
+  occupies,
+  otherHoldersOf,
+  voiceCallDeadlines,
+  type CallChange,
+} from "../../rules/voice/ringing.rules";
+import type { VoiceCallRecord } from "../../rules/voice/voice-records";
+import type { Scope, Tx } from "../engine/transaction";
+
+export function presentVoiceCall(
+  call: VoiceCallRecord,
+  { directory }: World
+): z.input<typeof voiceCallSchema> {
+  const { ringingId, answeredBy, routing } = call;
+  const { later, earlier } = otherHoldersOf(call);
+  const [firstHolderId] = routing.holderIds;
+  return {
+    ...call,
+    callerName: directory.person(call.callerId).displayName,
+    answeredByName: directory.nameOf(answeredBy),
+    ringing:
+      ringingId === null || routing.ringEndsAt === null
+        ? null
+        : { ...directory.person(ringingId), until: routing.ringEndsAt },
+    wasMissed: without(routing.triedIds, [ringingId, answeredBy]).length > 0,
+    hasOtherHolder: later.length + earlier.length > 0,
+    voicemailTo: firstHolderId ? directory.person(firstHolderId) : null,
+  };
+}
+
+/** Those who have the call among their recent calls. */
+export function peopleOf(call: VoiceCallRecord): string[] {
+  return call.version === 0 ? [] : [call.callerId, ...call.routing.triedIds];
+}
+
+async function store(
+  { db }: Tx,
+  before: VoiceCallRecord,
+  after: VoiceCallRecord
+): Promise<void> {
+  await (before.version === 0
+    ? voiceCallStore.insert(db, after)
+    : voiceCallStore.update(db, before, after));
+  await insertCallLog(
+    db,
+    without(peopleOf(after), peopleOf(before)).map((userId) => ({
+      userId,
+      callId: after.id,
+      isUnseenMiss: false,
+    }))
+  );
+  if (before.state === "ringing" && after.state !== "answered" && after.endedAt)
+    await markCallMissed(db, after);
+}
+
+function announce(tx: Tx, before: VoiceCallRecord, after: VoiceCallRecord) {
+  const call = presentVoiceCall(after, tx.world);
+  const { ringingId } = after;
+  const rung =
+    ringingId === null || ringingId === before.ringingId ? [] : [ringingId];
+  tx.publish(without(peopleOf(after), rung), { type: "call.changed", call });
+  tx.publish(rung, { type: "call.incoming", call });
+}
+
+/** Applies a decision: the record, the recent calls, the audit log, the deadlines and the frames. */
+export async function applyToVoiceCall(
+  tx: Tx,
+  before: VoiceCallRecord,
+  change: CallChange
+): Promise<void> {
+  const others = (await liveVoiceCalls(tx.db, tx.siteId)).filter(
+    ({ id }) => id !== before.id
+  );
+  const { call, audit } = decideVoiceCall(before, change, {
+    ...tx.world,
+    isBusy: (userId) => others.some((other) => occupies(other, userId)),
+    unreachableSince: (userId) => tx.presence.unreachableSince(userId),
+  });
+  if (isDeepStrictEqual(call, before)) return;
+
+  const after = { ...call, version: before.version + 1 };
+  await store(tx, before, after);
+  tx.moveDeadlines(
+    after.id,
+    voiceCallDeadlines(before),
+    voiceCallDeadlines(after)
+  );
+  for (const { action, details } of audit)
+    tx.audit("voice_call", after.id, action, details);
+  if (audit.length > 0) announce(tx, before, after);
+}
+
+export async function requireVoiceCall(
+  { db, siteId }: Pick<Scope, "db" | "siteId">,
+  id: string
+): Promise<VoiceCallRecord> {
+  return found(await voiceCallStore.find(db, siteId, id), "call");
+}
+
+export async function changeVoiceCall(
+  tx: Tx,
+  id: string,
+  change: CallChange
+): Promise<void> {
+  await applyToVoiceCall(tx, await requireVoiceCall(tx, id), change);
+}

@@ -1,0 +1,167 @@
+import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
+import { ArrowFatLinesUpIcon } from "phosphor-react-native/src/icons/ArrowFatLinesUp";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/basic/Button.component";
+import { Section } from "@/components/basic/Card.component";
+import { IconChoice } from "@/components/basic/IconChoice.component";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { goBack, Screen } from "@/components/basic/Screen.component";
+import { queueAccept } from "@/services/queue/queue";
+import {
+  actionsFor,
+  type CallActions,
+} from "@/services/nurse-call/actions.rules";
+import { placeOf } from "@/services/nurse-call/wording";
+import {
+  findCachedCall,
+  requestDetailQuery,
+} from "@/services/nurse-call/request-cache";
+import {
+  useCallSignal,
+  useQueuedSteps,
+} from "@/services/nurse-call/useNurseCallActions";
+import { useRoomCalls } from "@/services/nurse-call/useRoomCalls";
+import { useMember } from "@/services/accounts/session.store";
+import { CallContext } from "./NurseCallContext.component";
+import { CallHistory } from "./NurseCallHistory.component";
+import { CallStanding } from "./NurseCallStanding.component";
+import { ForwardSheet } from "./ForwardSheet.component";
+import { Need } from "./Need.component";
+import { OutcomeSheet } from "./OutcomeSheet.component";
+import { RoomCard } from "./RoomCard.component";
+
+const actionIcons = {
+  accept: CheckIcon,
+  takeOver: CheckIcon,
+  complete: CheckCircleIcon,
+  forward: ArrowBendUpRightIcon,
+  escalate: ArrowFatLinesUpIcon,
+  decline: ProhibitIcon,
+  keep: ClockCountdownIcon,
+};
+
+interface CallScreenProps {
+  call: NurseCall;
+  /** Missing while only the list's copy of the call is at hand. */
+  detail: NurseCallDetail | undefined;
+  children: ReactNode;
+}
+
+function CallScreen({ call, detail, children }: CallScreenProps) {
+  const { t } = useTranslation();
+  const { user } = useMember();
+  const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
+  const queuedSteps = useQueuedSteps();
+  const queued = queuedSteps.get(call.id);
+  const inRoom = useRoomCalls(call);
+  const signal = useCallSignal([call.id]);
+  const alerted =
+    detail?.alerts.some(({ audience }) =>
+      audience.some(({ id }) => id === user.id)
+    ) ?? false;
+  const { main, others } = actionsFor(call, { user, alerted, queued });
+  const alsoTaken = main === "accept" ? inRoom.free : [];
+
+  const act = (
+    action: NonNullable<CallActions["main"]> | CallActions["others"][number]
+  ) => {
+    if (action === "complete" || action === "forward") setSheet(action);
+    else if (action === "accept" || action === "takeOver")
+      for (const { id } of [call, ...alsoTaken]) void queueAccept(id);
+    else if (!signal.isPending)
+      signal.mutate(action, {
+        onSuccess: action === "decline" ? goBack : undefined,
+      });
+  };
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <Screen
+      title={placeOf(call)}
+      subtitle={call.wardName ?? undefined}
+      footer={
+        main && (
+          <>
+            {alsoTaken.length > 0 && (
+              <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+                {[call, ...alsoTaken].map((taken) => (
+                  <Need key={taken.id} call={taken} />
+                ))}
+              </View>
+            )}
+            <Button
+              subject={[main, ...alsoTaken.map(({ id }) => id)].join()}
+              size="critical"
+              icon={actionIcons[main]}
+              label={t(
+                `requests.action.${alsoTaken.length > 0 ? "acceptAll" : main}`
+              )}
+              onPress={() => act(main)}
+            />
+          </>
+        )
+      }
+    >
+      <CallContext call={call} />
+      <CallStanding call={call} next={detail?.next} queued={queued} />
+      {others.length > 0 && (
+        <IconChoice
+          label={t("requests.action.more")}
+          columns={others.length}
+          choices={others.map((value) => ({
+            value,
+            label: t(`requests.action.${value}`),
+            icon: actionIcons[value],
+          }))}
+          onChoose={act}
+        />
+      )}
+      {inRoom.all.length > 0 && (
+        <Section title={t("requests.detail.alsoHere")}>
+          <RoomCard calls={inRoom.all} queuedSteps={queuedSteps} />
+        </Section>
+      )}
+      {children}
+      {sheet === "complete" && main === "complete" && (
+        <OutcomeSheet
+          call={call}
+          alsoHeld={inRoom.held}
+          onClose={closeSheet}
+          onChosen={goBack}
+        />
+      )}
+      {sheet === "forward" && others.includes("forward") && (
+        <ForwardSheet call={call} onClose={closeSheet} onForwarded={goBack} />
+      )}
+    </Screen>
+  );
+}
+
+export function RequestDetailScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(requestDetailQuery(id));
+  const call = query.data ?? findCachedCall(id);
+  const history = (
+    <QueryState query={query}>
+      {(detail) => <CallHistory detail={detail} />}
+    </QueryState>
+  );
+
+  if (!call)
+    return <Screen title={t("requests.detailTitle")}>{history}</Screen>;
+  return (
+    <CallScreen call={call} detail={query.data}>
+      {history}
+    </CallScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Slots } from "./Slots.component";
+import { CountBadge } from "@/components/basic/Badge.component";
+import { Grid } from "@/components/basic/Grid.component";
+import { IconBadge } from "@/components/basic/Icon.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { Text } from "@/components/basic/Text.component";
+import { SpringPressable } from "@/components/ui/SpringPressable.component";
+import {
+  homeCards,
+  homeFooterCards,
+  homeTiles,
+  type HomeTile,
+} from "@/features/home";
+import { useMember } from "@/services/accounts/session.store";
+
+const useNoBadge = () => 0;
+
+function Tile({
+  label: labelKey,
+  icon,
+  href,
+  useBadge = useNoBadge,
+}: HomeTile) {
+  const { t } = useTranslation();
+  const count = useBadge();
+  const label = t(labelKey);
+  return (
+    <SpringPressable
+      aria-label={count > 0 ? t("shell.withBadge", { label, count }) : label}
+      subject={label}
+      onPress={() => router.push(href)}
+      className="grow"
+      surfaceClassName="items-center gap-2 rounded-sheet bg-card px-0.5 py-3.5"
+    >
+      <IconBadge icon={icon} size={60} />
+      <Text variant="label" className="max-w-full text-center text-[0.9375rem]">
+        {label}
+      </Text>
+      <CountBadge count={count} className="absolute right-3 top-3" />
+    </SpringPressable>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { user, site } = useMember();
+  const tiles = homeTiles.filter((tile) => tile.visibleTo?.(user) ?? true);
+  return (
+    <Screen title={user.displayName} subtitle={site.name} back={false}>
+      <Slots components={homeCards} />
+      <Grid
+        minCellWidth={112}
+        maxColumns={4}
+        role="group"
+        aria-label={t("shell.home")}
+      >
+        {tiles.map((tile) => (
+          <Tile key={tile.label} {...tile} />
+        ))}
+      </Grid>
+      <Slots components={homeFooterCards} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import type { ComponentProps } from "react";
+import { Icon } from "@/components/basic/Icon.component";
+import { ListRow } from "@/components/basic/ListRow.component";
+import type { CallView } from "@/services/voice/voice-call.store";
+import { dial } from "@/services/voice/voice-calls";
+import { useCanTalk } from "@/services/voice/microphone.store";
+
+type DialRowProps = Omit<ComponentProps<typeof ListRow>, "title"> & {
+  other: CallView["other"];
+};
+
+/** A row that starts a call when it is tapped. */
+export function DialRow({ other, ...row }: DialRowProps) {
+  return (
+    <ListRow
+      title={other.name}
+      trailing={<Icon icon={PhoneIcon} colour="accentText" weight="fill" />}
+      disabled={!useCanTalk()}
+      onPress={() => dial(other)}
+      {...row}
+    />
+  );
+}

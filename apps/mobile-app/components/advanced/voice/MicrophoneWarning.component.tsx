@@ -1,0 +1,69 @@
+import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
+import { router, usePathname } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Text } from "@/components/basic/Text.component";
+import { toastError } from "@/lib/errors";
+import { microphone } from "@/lib/voice/microphone";
+import {
+  askForMicrophone,
+  useCanTalk,
+  useMicrophone,
+} from "@/services/voice/microphone.store";
+
+/** A page cannot open the browser's settings, so there the link leads to the steps in our own. */
+function Remedy() {
+  const { t } = useTranslation();
+  const { openSettings } = microphone;
+  const inSettings = usePathname() === "/settings";
+  if (openSettings ?? !inSettings) {
+    return (
+      <Button
+        variant="secondary"
+        label={t("talk.microphone.openSettings")}
+        onPress={() =>
+          openSettings
+            ? void openSettings().catch(toastError)
+            : router.push("/settings")
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <Text colour="warningText">{t("talk.microphone.browserSteps")}</Text>
+      <Button
+        variant="secondary"
+        label={t("talk.microphone.checkAgain")}
+        onPress={() => void askForMicrophone().catch(toastError)}
+      />
+    </>
+  );
+}
+
+export function MicrophoneWarning() {
+  const { t } = useTranslation();
+  const { access } = useMicrophone();
+  if (access === "usable") return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={MicrophoneSlashIcon}
+      title={t(`talk.microphone.${access}`)}
+      body={t(`talk.microphone.${access}Body`)}
+    >
+      {access === "denied" && <Remedy />}
+    </Banner>
+  );
+}
+
+/** The same, at the head of a list. */
+export function ListWarning() {
+  return useCanTalk() ? null : (
+    <View className="pb-2">
+      <MicrophoneWarning />
+    </View>
+  );
+}

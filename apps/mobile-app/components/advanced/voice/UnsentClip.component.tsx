@@ -1,0 +1,83 @@
+import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge } from "@/components/basic/Badge.component";
+import { Button } from "@/components/basic/Button.component";
+import { Card } from "@/components/basic/Card.component";
+import { ConfirmSheet } from "@/components/basic/Sheet.component";
+import { Text } from "@/components/basic/Text.component";
+import { FieldError } from "@/components/basic/TextField.component";
+import { describeError } from "@/lib/errors";
+import { formatStopwatch } from "@/lib/time/format";
+import { stopPlaying } from "@/services/voice/playback";
+import type { Clip } from "@/services/voice/unsent.store";
+import { discardClip, sendClip } from "@/services/voice/voicemail";
+import { showToast } from "@/services/toast/toast";
+import { PlayButton } from "./PlayButton.component";
+
+interface UnsentClipProps {
+  clip: Clip;
+  onSent?: () => void;
+}
+
+export function UnsentClip({ clip, onSent }: UnsentClipProps) {
+  const { t } = useTranslation();
+  const [discarding, setDiscarding] = useState(false);
+  const name = clip.toName;
+  const send = useMutation({
+    mutationFn: sendClip,
+    onMutate: stopPlaying,
+    onSuccess: () => {
+      showToast(t("talk.voicemail.sent", { name }), "success");
+      onSent?.();
+    },
+  });
+
+  return (
+    <Card>
+      <View className="gap-1">
+        <Text variant="label">
+          {t("talk.voicemail.to", { name })} ·{" "}
+          {formatStopwatch(clip.durationSec * 1000)}
+        </Text>
+        <Badge tone="warning" label={t("talk.voicemail.unsent")} />
+      </View>
+      <FieldError message={send.error ? describeError(send.error) : ""} />
+      <Button
+        icon={PaperPlaneRightIcon}
+        label={t(send.isError ? "common.retry" : "talk.voicemail.send")}
+        busy={send.isPending}
+        onPress={() => send.mutate(clip)}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <PlayButton
+          clip={{ id: clip.uri, uri: clip.uri }}
+          variant="secondary"
+        />
+        <Button
+          variant="secondary"
+          icon={TrashIcon}
+          label={t("talk.voicemail.discard")}
+          disabled={send.isPending}
+          onPress={() => setDiscarding(true)}
+          className="grow basis-28"
+        />
+      </View>
+      <ConfirmSheet
+        danger
+        open={discarding}
+        title={t("talk.voicemail.discardTitle")}
+        body={t("talk.voicemail.discardBody", { name })}
+        confirmLabel={t("talk.voicemail.discard")}
+        onClose={() => setDiscarding(false)}
+        onConfirm={() => {
+          stopPlaying();
+          discardClip(clip);
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,166 @@
+import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
+import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward";
+import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
+import { VoicemailIcon } from "phosphor-react-native/src/icons/Voicemail";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/basic/Button.component";
+import { IconBadge, type Glyph } from "@/components/basic/Icon.component";
+import { Text } from "@/components/basic/Text.component";
+import { SpringPressable } from "@/components/ui/SpringPressable.component";
+import { toastError } from "@/lib/errors";
+import type { CallView } from "@/services/voice/voice-call.store";
+import { currentCall, dial, putCallAway } from "@/services/voice/voice-calls";
+import { useCanTalk } from "@/services/voice/microphone.store";
+
+// Hang up is pale: solid red is the Duress button, just below.
+const LOOKS = {
+  plain: { fill: "page", colour: "ink" },
+  on: { fill: "ink", colour: "page" },
+  answer: { fill: "accent", colour: "onAccent" },
+  end: { fill: "dangerTint", colour: "dangerText" },
+} as const;
+
+interface CallKeyProps {
+  label: string;
+  icon: Glyph;
+  look?: keyof typeof LOOKS;
+  /** Makes it a switch. */
+  on?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function CallKey({ label, icon, look = "plain", on, ...press }: CallKeyProps) {
+  return (
+    <SpringPressable
+      role={on === undefined ? "button" : "switch"}
+      aria-checked={on}
+      aria-label={label}
+      className={`flex-1 ${press.disabled ? "opacity-50" : ""}`}
+      surfaceClassName="items-center gap-1.5"
+      {...press}
+    >
+      <IconBadge
+        icon={icon}
+        size={68}
+        weight="fill"
+        {...LOOKS[on ? "on" : look]}
+      />
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </SpringPressable>
+  );
+}
+
+export function CallKeys({ view }: { view: CallView }) {
+  const { t } = useTranslation();
+  const canTalk = useCanTalk();
+  const isIncoming = view.phase === "incoming";
+  const endKey = (
+    <CallKey
+      label={t(isIncoming ? "talk.call.decline" : "talk.call.hangUp")}
+      icon={PhoneDisconnectIcon}
+      look="end"
+      onPress={() => currentCall()?.hangUp()}
+    />
+  );
+  // Hang up takes Decline's place and not Answer's, so a double tap cannot end the call.
+  return (
+    <View className="flex-row">
+      {endKey}
+      {isIncoming ? (
+        <CallKey
+          label={t("talk.call.answer")}
+          icon={PhoneIcon}
+          look="answer"
+          disabled={!canTalk}
+          onPress={() => void currentCall()?.answer()}
+        />
+      ) : (
+        <>
+          <CallKey
+            label={t("talk.call.mute")}
+            icon={MicrophoneSlashIcon}
+            on={view.muted}
+            onPress={() => currentCall()?.setMuted(!view.muted)}
+          />
+          <CallKey
+            label={t("talk.call.speaker")}
+            icon={SpeakerHighIcon}
+            on={view.speaker}
+            onPress={() => currentCall()?.setSpeaker(!view.speaker)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+/** What the caller can do once somebody has not answered. */
+export function CallOffers({
+  view: { phase, record, other },
+}: {
+  view: CallView;
+}) {
+  const { t } = useTranslation();
+  const tryNext = useMutation({
+    mutationFn: async () => currentCall()?.tryNext(),
+    onError: toastError,
+  });
+  const isEnded = phase === "ended";
+  const isWaiting = phase === "ringing" && record?.wasMissed === true;
+  const recipient =
+    isWaiting || (isEnded && record?.state === "missed")
+      ? record?.voicemailTo
+      : null;
+  if (!isEnded && !isWaiting) return null;
+
+  const leaveVoicemail = (callId: string) => {
+    currentCall()?.hangUp();
+    putCallAway();
+    router.push(`/voicemail/${callId}`);
+  };
+  return (
+    <View className="gap-2">
+      {record && recipient && (
+        <>
+          <Text variant="caption" colour="muted" className="text-center">
+            {t("talk.call.voicemailFor", { name: recipient.displayName })}
+          </Text>
+          <Button
+            icon={VoicemailIcon}
+            label={t("talk.call.voicemail")}
+            onPress={() => leaveVoicemail(record.id)}
+          />
+        </>
+      )}
+      {isWaiting && record.hasOtherHolder && (
+        <Button
+          variant="secondary"
+          icon={SkipForwardIcon}
+          label={t("talk.call.tryNext")}
+          busy={tryNext.isPending}
+          onPress={() => tryNext.mutate()}
+        />
+      )}
+      {isEnded && record?.endReason !== "no_holder" && (
+        <Button
+          variant="secondary"
+          icon={PhoneIcon}
+          label={t("talk.call.again")}
+          onPress={() => dial(other)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,139 @@
+import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { Avatar } from "@/components/basic/Avatar.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
+import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Text } from "@/components/basic/Text.component";
+import { Portal } from "@/components/ui/Portal.component";
+import { useDismiss } from "@/components/ui/useDismiss";
+import {
+  changeCallView,
+  useCall,
+  type CallView,
+} from "@/services/voice/voice-call.store";
+import { putCallAway } from "@/services/voice/voice-calls";
+import { CallKeys, CallOffers } from "./VoiceCallKeys.component";
+import { MicrophoneWarning } from "./MicrophoneWarning.component";
+
+const ROOMY_HEIGHT = 720;
+
+/** Whoever answered a role or an assignment is named in its place. */
+function nameOn({ other, record }: CallView): string {
+  const isPost = other.targetType !== "person";
+  return (isPost ? record?.answeredByName : null) ?? other.name;
+}
+
+function CallPanel({ view }: { view: CallView }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { phase, record } = view;
+  const isEnded = phase === "ended";
+  const name = nameOn(view);
+  const post = record?.targetType !== "person" && record?.targetName;
+  useDismiss(putCallAway);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View className="absolute inset-0 items-center bg-black/60 p-2">
+      <View
+        role="dialog"
+        aria-label={t("talk.call.label")}
+        className="w-full max-w-lg flex-1 rounded-sheet border border-line bg-card"
+      >
+        <Button
+          variant="quiet"
+          icon={isEnded ? XIcon : CaretDownIcon}
+          label={t(isEnded ? "common.close" : "talk.call.hide")}
+          onPress={putCallAway}
+          className="m-1 self-start"
+        />
+        <ScrollView
+          tabIndex={0}
+          contentContainerClassName="grow gap-4 px-4 pb-4"
+        >
+          <View className="grow items-center justify-center gap-1">
+            {height >= ROOMY_HEIGHT && <Avatar name={name} size={112} />}
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              className="max-w-full pt-2 text-center"
+            >
+              {name}
+            </Text>
+            {post && post !== name ? (
+              <Text colour="muted" className="text-center">
+                {t("talk.call.for", { name: post })}
+              </Text>
+            ) : null}
+            <Text variant="label" role="status" className="text-center">
+              {phase === "ended"
+                ? view.outcome
+                : t(`talk.call.${phase}`, {
+                    name: record?.ringing?.displayName,
+                  })}
+            </Text>
+            {record && !isEnded && phase !== "incoming" && (
+              <Elapsed
+                stopwatch
+                role="timer"
+                variant="heading"
+                colour="muted"
+                since={record.answeredAt ?? record.startedAt}
+              />
+            )}
+          </View>
+          <MicrophoneWarning />
+          <CallOffers view={view} />
+        </ScrollView>
+        <View className="px-2 pb-6">
+          {!isEnded && <CallKeys view={view} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Over the screen and under request and duress alerts. The bottom bar stays in reach. */
+export function CallOverlay() {
+  const { view } = useCall();
+  const pathname = usePathname();
+  // Going to another screen means wanting to see it.
+  useEffect(() => putCallAway, [pathname]);
+  if (!view || view.hidden) return null;
+  return (
+    <Portal layer="screen">
+      <CallPanel view={view} />
+    </Portal>
+  );
+}
+
+/** A call that goes on behind another screen. */
+export function CallBanner() {
+  const { t } = useTranslation();
+  const { view } = useCall();
+  if (!view?.hidden) return null;
+  const wording = view.phase === "incoming" ? "isCalling" : "with";
+  return (
+    <View className="w-full max-w-screen-sm self-center px-2 pt-2">
+      <Banner
+        tone="success"
+        icon={PhoneIcon}
+        title={t(`talk.call.${wording}`, { name: nameOn(view) })}
+        trailing={
+          <Button
+            variant="secondary"
+            label={t("talk.call.show")}
+            onPress={() => changeCallView({ hidden: false })}
+          />
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VoicemailIcon } from "phosphor-react-native/src/icons/Voicemail";
+import type { Voicemail } from "@nurse-call/models";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ListWarning } from "./MicrophoneWarning.component";
+import { PagedList } from "@/components/basic/PaginatedList.component";
+import { Avatar } from "@/components/basic/Avatar.component";
+import { Badge } from "@/components/basic/Badge.component";
+import { Button } from "@/components/basic/Button.component";
+import { ListRow } from "@/components/basic/ListRow.component";
+import { Screen } from "@/components/basic/Screen.component";
+import { formatStopwatch } from "@/lib/time/format";
+import { useSiteTime } from "@/lib/time/useSiteTime";
+import { api } from "@/services/api/api";
+import { dial } from "@/services/voice/voice-calls";
+import { useCanTalk } from "@/services/voice/microphone.store";
+import { usePlaybackWhileShown } from "@/services/voice/playback";
+import { useUnsent } from "@/services/voice/unsent.store";
+import { useVoicemail } from "@/services/voice/useVoiceCalls";
+import { PlayButton } from "./PlayButton.component";
+import { UnsentClip } from "./UnsentClip.component";
+
+function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
+  const { t } = useTranslation();
+  const { when } = useSiteTime();
+  const canTalk = useCanTalk();
+  const { id, audioRef, fromName: name, played } = voicemail;
+  const onHeard = () =>
+    void api.voicemail[":id"].played
+      .$post({ param: { id } })
+      .catch(() => undefined);
+  return (
+    <View testID="voicemail" className="rounded-card bg-card">
+      <ListRow
+        title={name}
+        subtitle={`${when(voicemail.createdAt)} · ${formatStopwatch(voicemail.durationSec * 1000)}`}
+        leading={<Avatar name={name} />}
+        trailing={
+          <View>
+            <Badge
+              tone={played ? "neutral" : "success"}
+              label={t(played ? "talk.voicemail.played" : "talk.voicemail.new")}
+            />
+          </View>
+        }
+      />
+      <View className="flex-row flex-wrap gap-2 px-3 pb-3">
+        <PlayButton
+          clip={{ id, audioRef, onHeard }}
+          variant={played ? "secondary" : "primary"}
+        />
+        <Button
+          variant="secondary"
+          icon={PhoneIcon}
+          label={t("talk.voicemail.callBack")}
+          disabled={!canTalk}
+          onPress={() =>
+            dial({ targetType: "person", targetId: voicemail.fromUserId, name })
+          }
+          className="grow basis-28"
+        />
+      </View>
+    </View>
+  );
+}
+
+export function VoicemailScreen() {
+  const { t } = useTranslation();
+  const inbox = useVoicemail();
+  const unsent = useUnsent(({ clips }) => clips);
+  usePlaybackWhileShown();
+  return (
+    <Screen title={t("talk.voicemail.title")} scroll={false}>
+      <PagedList
+        pages={inbox}
+        header={
+          <>
+            <ListWarning />
+            {unsent.map((clip) => (
+              <View key={clip.uri} className="pb-2">
+                <UnsentClip clip={clip} />
+              </View>
+            ))}
+          </>
+        }
+        empty={{
+          icon: VoicemailIcon,
+          title: t("talk.voicemail.empty"),
+          body: t("talk.voicemail.emptyBody"),
+        }}
+      >
+        {(voicemail) => <VoicemailCard voicemail={voicemail} />}
+      </PagedList>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { Alert } from "@nurse-call/models";
+import { pushGateway } from "@/lib/push/push-gateway";
+import { stopAll, type Stop } from "@/lib/stop";
+import { isTestRunningHere } from "@/services/duress/self-test";
+import { callIdOf, useQueue } from "@/services/queue/queue.store";
+import { useSession } from "@/services/accounts/session.store";
+import { onFrame, sendFrame } from "@/services/socket/socket";
+import {
+  ALERT_TONES,
+  toneOf,
+  withAlert,
+  withCall,
+  withDuress,
+} from "./alerts.rules";
+import {
+  closeAlert,
+  closedAlertIds,
+  endAlert,
+  useAlerts,
+} from "./alerts.store";
+import { canSound, chime, holdTones, onCanSoundChange } from "./sound";
+
+/** Received on this connection, and not acknowledged because nothing could be heard. */
+const unheard = new Map<string, Alert>();
+const chimed = new Set<string>();
+
+function acknowledge(): void {
+  if (!canSound()) return;
+  for (const { alertId, kind } of unheard.values()) {
+    const isShown = useAlerts
+      .getState()
+      .notices.some((notice) => notice.alertId === alertId);
+    if (kind === "notice" && isShown && !chimed.has(alertId)) {
+      chimed.add(alertId);
+      chime("notice");
+    }
+    sendFrame({ type: "ack", alertId });
+  }
+  unheard.clear();
+}
+
+/** The person has answered it, though the server may not know yet. */
+function isAnswered({ request }: Alert): boolean {
+  if (!request) return false;
+  // An Accept whose reply is still awaited does not answer what came after it, such as a reminder.
+  const isHeld =
+    request.state === "accepted" &&
+    request.assigneeId === useSession.getState().user?.id;
+  const last = useQueue
+    .getState()
+    .actions.filter((action) => callIdOf(action) === request.id)
+    .at(-1);
+  if (last?.kind !== "complete") return last !== undefined && !isHeld;
+  // Nor does a Complete answer a later press.
+  return request.pressCount <= (last.body.pressCount ?? Infinity);
+}
+
+function receive(alert: Alert): void {
+  if (alert.duress?.isTest && !isTestRunningHere(alert.duress)) return;
+  if (!closedAlertIds.read()?.includes(alert.alertId) && !isAnswered(alert)) {
+    useAlerts.setState(({ alerts, notices }) =>
+      alert.kind === "notice"
+        ? { notices: withAlert(notices, alert) }
+        : { alerts: withAlert(alerts, alert) }
+    );
+  }
+  unheard.set(alert.alertId, alert);
+  acknowledge();
+}
+
+function soundOpenAlerts(): void {
+  holdTones(ALERT_TONES, useAlerts.getState().alerts.map(toneOf));
+}
+
+export function startAlerts(): Stop {
+  return stopAll(
+    useAlerts.subscribe(soundOpenAlerts),
+    onCanSoundChange(acknowledge),
+    useQueue.subscribe(() => {
+      for (const { alertId } of useAlerts.getState().alerts.filter(isAnswered))
+        closeAlert(alertId);
+    }),
+    onFrame("ready", () => {
+      unheard.clear();
+      useAlerts.setState({ alerts: [] });
+    }),
+    pushGateway.onReceive(receive),
+    onFrame("alert.ended", ({ alertId }) => {
+      unheard.delete(alertId);
+      endAlert(alertId);
+    }),
+    onFrame("request.changed", ({ request }) =>
+      useAlerts.setState(({ alerts }) => ({
+        alerts: withCall(alerts, request),
+      }))
+    ),
+    onFrame("duress.changed", ({ duress }) =>
+      useAlerts.setState(({ alerts }) => ({
+        alerts: withDuress(alerts, duress),
+      }))
+    ),
+    () => {
+      unheard.clear();
+      chimed.clear();
+      closedAlertIds.write(null);
+      useAlerts.setState({ alerts: [], notices: [] });
+    }
+  );
+}

@@ -1,0 +1,160 @@
+import { isTransient, newIdempotencyKey } from "@nurse-call/api-client";
+import {
+  duressSchema,
+  isWaiting,
+  type Alert,
+  type NurseCall,
+} from "@nurse-call/models";
+import { t } from "i18next";
+import { create } from "zustand";
+import { describeError } from "@/lib/errors";
+import { notifier } from "@/lib/push/notifier";
+import type { PushMessage, PushResponse } from "@/lib/push/notifier.types";
+import { inTurn, pushGateway } from "@/lib/push/push-gateway";
+import { stopAll, type Stop } from "@/lib/stop";
+import { snoozeLostLink } from "./lost-link";
+import { post } from "@/services/queue/post";
+import { queueAccept } from "@/services/queue/queue";
+import { useSession } from "@/services/accounts/session.store";
+import { closeAlert, useAlerts } from "./alerts.store";
+import { noticeText } from "./notice-text";
+
+/** The screen that a tapped notification asked for, until the router has opened it. */
+export const useTappedPath = create<{ path: string | null }>(() => ({
+  path: null,
+}));
+
+function placeOf({ roomCode, wardName, locationText }: NurseCall): string {
+  if (!roomCode) return locationText ?? "";
+  return wardName
+    ? t("common.roomInWard", { code: roomCode, ward: wardName })
+    : t("common.room", { code: roomCode });
+}
+
+function duressTitleKey({ reason, duress }: Alert) {
+  if (reason === "moved" || reason === "lapsed")
+    return `duress.news.${reason}` as const;
+  return duress?.isTest ? "phone.push.duressTest" : "phone.push.duress";
+}
+
+function messageOf(alert: Alert): PushMessage {
+  const { alertId: id, reason, request, duress } = alert;
+  const { user, site } = useSession.getState();
+  if (request) {
+    const canAccept =
+      isWaiting(request) ||
+      (request.overdue && request.assigneeId !== user?.id);
+    return {
+      id,
+      channel: request.priority,
+      title: `${t(`common.priority.${request.priority}`)}: ${placeOf(request)}`,
+      body: t(`common.reason.${request.reasonIcon}`),
+      path: `/requests/${request.id}`,
+      action: canAccept ? { name: "accept", subjectId: request.id } : undefined,
+    };
+  }
+  if (duress) {
+    const canRespond = !duress.isTest && reason !== "reminder";
+    return {
+      id,
+      channel: "duress",
+      title: t(duressTitleKey(alert), { name: duress.raisedByName }),
+      body: duress.locationText,
+      action: canRespond
+        ? { name: "respond", subjectId: duress.id }
+        : undefined,
+    };
+  }
+  return {
+    id,
+    channel: "notice",
+    title: t("shell.appName"),
+    body: noticeText(alert, site?.timeZone ?? "UTC"),
+  };
+}
+
+/** A button pressed on a locked screen has no toast to fail in. */
+function report(title: string, body: string): void {
+  pushGateway.show(
+    { id: "action-failed", channel: "notice", title, body },
+    { evenInView: true }
+  );
+}
+
+async function accept(callId: string): Promise<void> {
+  const result = await queueAccept(callId);
+  if (result.status === "refused")
+    report(t("phone.push.notAccepted"), describeError(result.error));
+  if (result.status === "queued")
+    report(t("phone.push.acceptQueued"), t("phone.push.acceptQueuedBody"));
+}
+
+async function respond(duressId: string): Promise<void> {
+  try {
+    await post(
+      {
+        path: `/duress/${duressId}/respond`,
+        body: {},
+        idempotencyKey: newIdempotencyKey(),
+      },
+      duressSchema
+    );
+    const alert = useAlerts
+      .getState()
+      .alerts.find(({ duress }) => duress?.id === duressId);
+    if (alert) closeAlert(alert.alertId);
+  } catch (error) {
+    report(
+      t("phone.push.notResponded"),
+      isTransient(error) ? t("phone.push.goAnyway") : describeError(error)
+    );
+  }
+}
+
+async function answer({
+  action,
+  subjectId,
+  path,
+}: PushResponse): Promise<void> {
+  if (useSession.getState().status !== "signedIn") return;
+  if (path) useTappedPath.setState({ path });
+  if (action === "accept") await accept(subjectId);
+  if (action === "respond") await respond(subjectId);
+  if (action === "snooze") snoozeLostLink();
+}
+
+export function prepareNotifications(): void {
+  // A button may be what started this process: its answer waits a turn for the session to be restored.
+  const prepared = notifier.prepare((response) =>
+    Promise.resolve(response).then(answer)
+  );
+  inTurn(() => prepared);
+}
+
+/** Keeps one notification for each open alert, so that it goes when someone else takes the call. */
+export function startNotifications(): Stop {
+  // A duress alert is posted again when its place changes.
+  let posted = new Map<string, string | undefined>();
+  return stopAll(
+    useAlerts.subscribe(({ alerts, notices }) => {
+      const open = [...alerts, ...notices];
+      const before = posted;
+      posted = new Map(
+        open.map(({ alertId, duress }) => [alertId, duress?.locationText])
+      );
+      for (const id of before.keys())
+        if (!posted.has(id)) pushGateway.withdraw(id);
+      for (const alert of open) {
+        if (
+          before.has(alert.alertId) &&
+          before.get(alert.alertId) === alert.duress?.locationText
+        )
+          continue;
+        pushGateway.show(messageOf(alert), {
+          evenInView: alert.reason === "notification_test",
+        });
+      }
+    }),
+    () => useTappedPath.setState({ path: null })
+  );
+}

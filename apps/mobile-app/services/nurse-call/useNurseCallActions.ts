@@ -1,0 +1,58 @@
+import type { ForwardCall, NurseCall } from "@nurse-call/models";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { toastError } from "@/lib/errors";
+import { api, unwrap } from "@/services/api/api";
+import { useQueuedActions } from "@/services/queue/queue.store";
+import { showToast } from "@/services/toast/toast";
+import type { QueuedStep } from "./actions.rules";
+import { applyCall } from "./request-cache";
+
+// These are not queued: each changes who is told now, which cannot wait for a connection.
+
+export function useCallSignal(callIds: readonly string[]) {
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: (signal: "escalate" | "decline" | "keep") =>
+      Promise.all(
+        callIds.map(async (id) =>
+          applyCall(
+            await unwrap(api.requests[":id"][signal].$post({ param: { id } }))
+          )
+        )
+      ),
+    onSuccess: (_done, signal) => {
+      showToast(t(`requests.done.${signal}`), "success");
+    },
+    onError: toastError,
+  });
+}
+
+export function useForwardCall(callId: string) {
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: (json: ForwardCall) =>
+      unwrap(
+        api.requests[":id"].forward.$post({ param: { id: callId }, json })
+      ),
+    onSuccess: (call: NurseCall) => {
+      applyCall(call);
+      showToast(
+        t("requests.done.forward", {
+          name: call.assigneeName ?? call.toRoleName,
+        }),
+        "success"
+      );
+    },
+    onError: toastError,
+  });
+}
+
+/** The latest unsent action on each call, by its id. */
+export function useQueuedSteps(): Map<string, QueuedStep> {
+  return new Map(
+    useQueuedActions().flatMap((action) =>
+      action.kind === "raise" ? [] : [[action.callId, action.kind]]
+    )
+  );
+}

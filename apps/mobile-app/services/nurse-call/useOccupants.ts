@@ -1,0 +1,77 @@
+import type {
+  Occupant,
+  OccupantChange,
+  OccupantDetail,
+  SeenStay,
+} from "@nurse-call/models";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { isLeadOrAdmin } from "@/lib/access";
+import { api, unwrap } from "@/services/api/api";
+import { refetch } from "@/services/api/query-client";
+import { useDuty } from "@/services/alerting/duty.store";
+import { useMember } from "@/services/accounts/session.store";
+
+const OCCUPANTS_KEY = ["directory", "occupants"];
+
+export function useMaySeePatients(): boolean {
+  const { user } = useMember();
+  return useDuty((duty) => duty.onShift) || isLeadOrAdmin(user);
+}
+
+/** What was fetched on shift is not shown after it. */
+export function useOccupants() {
+  const maySee = useMaySeePatients();
+  return useQuery({
+    queryKey: OCCUPANTS_KEY,
+    enabled: maySee,
+    select: (occupants) => (maySee ? occupants : []),
+    queryFn: async (): Promise<Occupant[]> =>
+      (await unwrap(api.occupants.$get())).items,
+  });
+}
+
+export function useOccupant(roomId: string) {
+  return useQuery({
+    queryKey: [...OCCUPANTS_KEY, roomId],
+    // A form must not open on whoever was there last time.
+    gcTime: 0,
+    meta: { persist: false },
+    queryFn: (): Promise<OccupantDetail> =>
+      unwrap(api.rooms[":id"].occupant.$get({ param: { id: roomId } })),
+  });
+}
+
+export function refetchOccupant(roomId: string): void {
+  refetch([...OCCUPANTS_KEY, roomId]);
+}
+
+function useRoomWrite<Body>(
+  roomId: string,
+  send: (request: {
+    param: { id: string };
+    json: Body;
+  }) => Promise<OccupantDetail>
+) {
+  return useMutation({
+    mutationFn: (json: Body) => send({ param: { id: roomId }, json }),
+    onSettled: () => refetch(OCCUPANTS_KEY),
+  });
+}
+
+export function useSaveOccupant(roomId: string) {
+  return useRoomWrite<OccupantChange>(roomId, (request) =>
+    unwrap(api.rooms[":id"].occupant.$patch(request))
+  );
+}
+
+export function useDischarge(roomId: string) {
+  return useRoomWrite<SeenStay>(roomId, (request) =>
+    unwrap(api.rooms[":id"].discharge.$post(request))
+  );
+}
+
+export function useUndoDischarge(roomId: string) {
+  return useRoomWrite<SeenStay>(roomId, (request) =>
+    unwrap(api.rooms[":id"]["undo-discharge"].$post(request))
+  );
+}

@@ -1,0 +1,18 @@
+import { groupByRoom, type NurseCall } from "@nurse-call/models";
+import { useQuery } from "@tanstack/react-query";
+import { useMember } from "@/services/accounts/session.store";
+import { requestListQuery } from "./request-cache";
+import { isFreeFor, isHeldBy } from "./room-calls.rules";
+import { useQueuedSteps } from "./useNurseCallActions";
+
+/** The other calls from a call's room that are in this person's list. */
+export function useRoomCalls(call: NurseCall) {
+  const { user } = useMember();
+  const queuedSteps = useQueuedSteps();
+  const { data: listed = [] } = useQuery(requestListQuery("mine"));
+  const [room] = groupByRoom([call, ...listed]);
+  const all = room?.filter(({ id }) => id !== call.id) ?? [];
+  const those = (matches: typeof isFreeFor) =>
+    all.filter((other) => matches(other, user, queuedSteps.get(other.id)));
+  return { all, free: those(isFreeFor), held: those(isHeldBy) };
+}

@@ -1,0 +1,103 @@
+import type { VoiceCall } from "@nurse-call/models";
+import { t } from "i18next";
+import { onViewChange } from "@/lib/app-state";
+import { pushGateway } from "@/lib/push/push-gateway";
+import { stopAll, type Stop } from "@/lib/stop";
+import { epochOf } from "@/lib/time/format";
+import { holdTone } from "@/services/alerting/sound";
+import { refetch } from "@/services/api/query-client";
+import { serverNow } from "@/services/clock/clock";
+import { setInVoiceCall } from "@/services/alerting/duty.store";
+import { onFrame } from "@/services/socket/socket";
+import { CallSession } from "./voice-call-session";
+import {
+  callerOf,
+  changeCallView,
+  isLive,
+  useCall,
+  type CallView,
+} from "./voice-call.store";
+import { checkMicrophone } from "./microphone.store";
+
+const NOTIFICATION_ID = "voice-call";
+/** A phone that has lost its link stops ringing by itself, this long after its turn. */
+const RING_OVERRUN_MS = 3_000;
+
+let session: CallSession | undefined;
+let ringLimit: ReturnType<typeof setTimeout> | undefined;
+
+export function currentCall(): CallSession | undefined {
+  return session?.isOver ? undefined : session;
+}
+
+export function dial(other: CallView["other"]): void {
+  if (currentCall()) return changeCallView({ hidden: false });
+  session = new CallSession(other);
+  void session.place();
+}
+
+/** Shrinks a call in progress to its banner, and closes one that has ended. */
+export function putCallAway(): void {
+  if (isLive(useCall.getState().view)) changeCallView({ hidden: true });
+  else useCall.setState({ view: null });
+}
+
+function ring(call: VoiceCall): void {
+  const { view } = useCall.getState();
+  // The server rings only someone who is free, so any other call here is over but for the news.
+  const isStale = view?.record && view.record.id !== call.id;
+  if (isStale) session?.end(null);
+  if (currentCall()) return session?.hear(call);
+  session = new CallSession(callerOf(call), call);
+}
+
+function announceRinging(call: VoiceCall | null): void {
+  clearTimeout(ringLimit);
+  holdTone("ring", call !== null);
+  if (!call?.ringing) return pushGateway.withdraw(NOTIFICATION_ID);
+  pushGateway.show({
+    id: NOTIFICATION_ID,
+    channel: "call",
+    title: t("talk.call.isCalling", { name: call.callerName }),
+    body: t("talk.call.tapToAnswer"),
+  });
+  const leftMs = epochOf(call.ringing.until) - serverNow();
+  ringLimit = setTimeout(() => session?.end(null), leftMs + RING_OVERRUN_MS);
+}
+
+function ringingCallOf(view: CallView | null): VoiceCall | null {
+  return view?.phase === "incoming" ? view.record : null;
+}
+
+function holdsMicrophone(view: CallView | null): boolean {
+  const isAnswered = isLive(view) && view?.record?.state === "answered";
+  return isAnswered || view?.phase === "ringing";
+}
+
+export function startCalls(): Stop {
+  checkMicrophone();
+  return stopAll(
+    onViewChange(checkMicrophone),
+    onFrame("call.incoming", ({ call }) => ring(call)),
+    onFrame("call.changed", ({ call }) => {
+      session?.hear(call);
+      if (call.state !== "ringing") refetch(["talk"]);
+    }),
+    onFrame("call.signal", ({ callId, signal }) =>
+      session?.receive(callId, signal)
+    ),
+    onFrame("ping", () => session?.keepAlive()),
+    onFrame("ready", () => void session?.catchUp().catch(console.warn)),
+    () => {
+      session?.end(null);
+      session = undefined;
+      useCall.setState({ view: null });
+    },
+    useCall.subscribe(({ view }, before) => {
+      if (ringingCallOf(view) !== ringingCallOf(before.view))
+        announceRinging(ringingCallOf(view));
+      if (holdsMicrophone(view) !== holdsMicrophone(before.view))
+        setInVoiceCall(holdsMicrophone(view));
+    })
+  );
+}

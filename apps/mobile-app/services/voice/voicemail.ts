@@ -1,0 +1,28 @@
+import { clipFiles } from "@/lib/voice/clip-files";
+import { apiFetch } from "@/services/api/api";
+import { useUnsent, type Clip } from "./unsent.store";
+
+export function keepClip(clip: Clip): void {
+  useUnsent.setState(({ clips }) => ({ clips: [...clips, clip] }));
+}
+
+export function discardClip(clip: Clip): void {
+  useUnsent.setState(({ clips }) => ({
+    clips: clips.filter((other) => other !== clip),
+  }));
+  clipFiles.discard(clip.uri);
+}
+
+/** The clip is kept until the server has it. */
+export async function sendClip(clip: Clip): Promise<void> {
+  const body = new FormData();
+  body.append("callRecordId", clip.callId);
+  body.append("durationSec", String(clip.durationSec));
+  body.append("audio", await clipFiles.read(clip.uri));
+  await apiFetch("/voicemail", {
+    method: "POST",
+    headers: { "Idempotency-Key": clip.idempotencyKey },
+    body,
+  });
+  discardClip(clip);
+}
