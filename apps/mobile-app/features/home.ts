@@ -28,7 +28,7 @@ import {
 } from "@/services/nurse-call/useOpenCount";
 import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
 import {
-  useMissedCallCount,
+  useMissedVoiceCallCount,
   useUnplayedCount,
   useUnreadMessageCount,
 } from "@/services/voice/useVoiceCalls";
@@ -57,7 +57,7 @@ export const homeTiles: HomeTile[] = [
     label: "talk.calls.title",
     icon: PhoneIcon,
     href: "/calls",
-    useBadge: useMissedCallCount,
+    useBadge: useMissedVoiceCallCount,
   },
   {
     label: "talk.messages.title",

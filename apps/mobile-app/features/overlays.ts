@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import {
-  CallBanner,
-  CallOverlay,
+  VoiceCallBanner,
+  VoiceCallOverlay,
 } from "@/components/advanced/voice/VoiceCallOverlay.component";
 import { DuressAlerts } from "@/components/advanced/duress/DuressAlerts.component";
 import { DuressBanners } from "@/components/advanced/duress/DuressBanners.component";
@@ -13,7 +13,7 @@ import { Notices } from "@/components/advanced/shell/Notices.component";
 
 /** Mounted once for a signed-in member, lowest first. They leave the bottom bar in reach. */
 export const contentOverlays: ComponentType[] = [
-  CallOverlay,
+  VoiceCallOverlay,
   RequestAlerts,
   OwnDuress,
 ];
@@ -25,7 +25,7 @@ export const fullScreenOverlays: ComponentType[] = [DuressAlerts];
 export const topBanners: ComponentType[] = [
   DuressBanners,
   PhoneBanners,
-  CallBanner,
+  VoiceCallBanner,
   Notices,
 ];
 

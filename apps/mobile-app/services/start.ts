@@ -27,7 +27,7 @@ import { startRequestCache } from "@/services/nurse-call/request-cache";
 import { duringSession, restoreSession } from "@/services/accounts/session";
 import { startSocket, watchNetwork } from "./socket/socket";
 import { forgetSavedFiles } from "@/lib/files/files";
-import { startCalls } from "@/services/voice/voice-calls";
+import { startVoiceCalls } from "@/services/voice/voice-calls";
 import { startInbox } from "@/services/voice/inbox";
 
 let started = false;
@@ -61,7 +61,7 @@ export function startServices(): void {
   duringSession(startLostLinkAlarm);
   duringSession(startKeepAlive);
   duringSession(startLeavingWatch);
-  duringSession(startCalls);
+  duringSession(startVoiceCalls);
   duringSession(startInbox);
   duringSession(startSocket);
 

@@ -1,8 +1,8 @@
 import { device } from "@/test/device";
 import { network, pass, signedInPhone } from "@/test/phone";
-import { aCall, anAlert } from "@/test/records";
+import { aNurseCall, anAlert } from "@/test/records";
 
-const urgent = anAlert("urgent", { request: aCall("a") });
+const urgent = anAlert("urgent", { request: aNurseCall("a") });
 
 test("the screen stays awake for the shift and no longer", async () => {
   await signedInPhone({ shiftHours: 0.01 });

@@ -1,12 +1,12 @@
 import { device } from "@/test/device";
 import { launch, network, pass, refusal, signedInPhone } from "@/test/phone";
-import { aCall, aDuress, anAlert } from "@/test/records";
+import { aNurseCall, aDuress, anAlert } from "@/test/records";
 
 const SPECIAL_USE = 1 << 30;
 const MICROPHONE = 128;
 const ALARM_STREAM = 4;
 
-const urgent = anAlert("urgent", { request: aCall("a") });
+const urgent = anAlert("urgent", { request: aNurseCall("a") });
 const shown = () => [...device.notifications.keys()];
 const deadManIn = () => device.triggers.get("dead-man")?.at - Date.now();
 
@@ -94,7 +94,7 @@ test("duress also plays in the app, and a routine call after it does not take th
   const phone = await pocketedPhone();
   await phone.receive(
     anAlert("duress", { duress: aDuress("<b>Ben") }),
-    anAlert("routine", { request: aCall("b", { priority: "routine" }) })
+    anAlert("routine", { request: aNurseCall("b", { priority: "routine" }) })
   );
   expect([...device.looping]).toEqual(["duress"]);
   expect(shown()).toEqual(["routine", "duress"]);
@@ -123,7 +123,7 @@ test("with notifications denied the app plays the tone itself", async () => {
 test("a tap opens the call, and Accept and Responding work from the lock screen", async () => {
   const phone = await pocketedPhone();
   network.answer("POST /requests/a/accept", () =>
-    aCall("a", { version: 2, state: "accepted" })
+    aNurseCall("a", { version: 2, state: "accepted" })
   );
   network.answer("POST /duress/duress-of-ben/respond", () =>
     aDuress("ben", { version: 2, state: "responding" })

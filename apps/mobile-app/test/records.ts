@@ -32,7 +32,10 @@ export function signedInAs(name: string): SignedIn {
   };
 }
 
-export function aCall(id: string, fields: Partial<NurseCall> = {}): NurseCall {
+export function aNurseCall(
+  id: string,
+  fields: Partial<NurseCall> = {}
+): NurseCall {
   return {
     id,
     siteId: "site",

@@ -69,7 +69,7 @@ export const palettes = {
 export type Colour = keyof typeof palettes.light;
 
 /** A patient and their nurse see the same word for the same call. */
-export const callWords = {
+export const nurseCallWords = {
   priority: {
     emergency: "Emergency",
     urgent: "Urgent",

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { duressSchema } from "./duress.schema";
 import { nurseCallSchema } from "./nurse-call.schema";
 
-export const CALL_ALERT_REASONS = [
+export const NURSE_CALL_ALERT_REASONS = [
   "raised",
   "forwarded",
   "escalated",
@@ -25,7 +25,7 @@ export const CALL_ALERT_REASONS = [
   "new_reason",
   "upgraded",
 ] as const;
-export type CallAlertReason = (typeof CALL_ALERT_REASONS)[number];
+export type NurseCallAlertReason = (typeof NURSE_CALL_ALERT_REASONS)[number];
 
 export const DURESS_ALERT_REASONS = [
   "raised",
@@ -90,7 +90,7 @@ export const alertSchema = z.object({
   alertId: z.string(),
   kind: z.enum(["request", "duress", "notice"]),
   reason: z.enum([
-    ...CALL_ALERT_REASONS,
+    ...NURSE_CALL_ALERT_REASONS,
     ...DURESS_ALERT_REASONS,
     ...NOTICE_REASONS,
   ]),

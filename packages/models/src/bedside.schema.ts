@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, instantSchema, requiredTextSchema } from "./common.schema";
-import { callStateSchema, reasonIconSchema } from "./nurse-call.schema";
+import { nurseCallStateSchema, reasonIconSchema } from "./nurse-call.schema";
 import { prioritySchema } from "./site.schema";
 
 const deviceLabelSchema = requiredTextSchema("The name", 80);
@@ -103,7 +103,7 @@ export type BedsideClear = z.output<typeof bedsideClearSchema>;
 export const bedsideCallViewSchema = z.object({
   id: z.string(),
   version: z.number(),
-  state: callStateSchema,
+  state: nurseCallStateSchema,
   priority: prioritySchema,
   reasonIcons: z.array(reasonIconSchema),
   pressCount: z.number(),

@@ -51,16 +51,19 @@ export const RISK_FLAGS = [
 export const riskFlagSchema = z.enum(RISK_FLAGS);
 export type RiskFlag = z.output<typeof riskFlagSchema>;
 
-export const callStateSchema = z.enum([
+export const nurseCallStateSchema = z.enum([
   "open",
   "accepted",
   "forwarded",
   "completed",
 ]);
-export type CallState = z.output<typeof callStateSchema>;
+export type NurseCallState = z.output<typeof nurseCallStateSchema>;
 
 /** The only moves. Pass on, take over and a bedside clear each make two. */
-export const CALL_MOVES: Record<CallState, readonly CallState[]> = {
+export const NURSE_CALL_MOVES: Record<
+  NurseCallState,
+  readonly NurseCallState[]
+> = {
   open: ["accepted"],
   accepted: ["forwarded", "completed"],
   forwarded: ["accepted"],
@@ -68,7 +71,7 @@ export const CALL_MOVES: Record<CallState, readonly CallState[]> = {
 };
 
 /** Nobody has taken it yet. */
-export function isWaiting(call: { state: CallState }): boolean {
+export function isWaiting(call: { state: NurseCallState }): boolean {
   return call.state === "open" || call.state === "forwarded";
 }
 
@@ -98,7 +101,7 @@ export const nurseCallSchema = z.object({
   note: z.string().nullable(),
   source: z.enum(["manual", "bedside"]),
   raisedBy: z.string().nullable(),
-  state: callStateSchema,
+  state: nurseCallStateSchema,
   assigneeId: z.string().nullable(),
   assigneeName: z.string().nullable(),
   toRoleId: z.string().nullable(),
@@ -118,7 +121,7 @@ export const nurseCallSchema = z.object({
 export type NurseCall = z.output<typeof nurseCallSchema>;
 
 /** The order of every list: by priority, then oldest first. */
-export function compareCalls<Time extends string | number>(
+export function compareNurseCalls<Time extends string | number>(
   left: { priority: Priority; createdAt: Time },
   right: { priority: Priority; createdAt: Time }
 ): number {
@@ -144,13 +147,13 @@ export const nurseCallDetailSchema = nurseCallSchema.extend({
 });
 export type NurseCallDetail = z.output<typeof nurseCallDetailSchema>;
 
-export const callListQuerySchema = z.object({
+export const nurseCallListQuerySchema = z.object({
   scope: z.enum(["mine", "site"]).default("mine"),
 });
 
 export const patientLabelSchema = optionalTextSchema("The patient's name", 80);
 
-export const raiseCallSchema = tappedSchema
+export const raiseNurseCallSchema = tappedSchema
   .extend({
     roomId: idSchema.nullish(),
     roomCode: roomCodeSchema.nullish(),
@@ -163,17 +166,17 @@ export const raiseCallSchema = tappedSchema
     path: ["roomCode"],
     error: "Choose a room.",
   });
-export type RaiseCall = z.output<typeof raiseCallSchema>;
+export type RaiseNurseCall = z.output<typeof raiseNurseCallSchema>;
 
-export const forwardCallSchema = z
+export const forwardNurseCallSchema = z
   .object({ toUserId: idSchema.nullish(), toRoleId: idSchema.nullish() })
   .refine(
     (target) => Boolean(target.toUserId) !== Boolean(target.toRoleId),
     "Choose one person or one role."
   );
-export type ForwardCall = z.output<typeof forwardCallSchema>;
+export type ForwardNurseCall = z.output<typeof forwardNurseCallSchema>;
 
-export const completeCallSchema = tappedSchema.extend({
+export const completeNurseCallSchema = tappedSchema.extend({
   outcomeCode: z
     .string("Choose an outcome.")
     .trim()
@@ -181,4 +184,4 @@ export const completeCallSchema = tappedSchema.extend({
   /** As the screen showed it. A press beyond these becomes a new call. */
   pressCount: z.int().min(1).optional(),
 });
-export type CompleteCall = z.output<typeof completeCallSchema>;
+export type CompleteNurseCall = z.output<typeof completeNurseCallSchema>;

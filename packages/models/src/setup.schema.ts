@@ -58,7 +58,7 @@ export const staffImportResultSchema = importResultSchema.extend(
 );
 
 export const setupProgressSchema = z.object({
-  hasAcceptedCall: z.boolean(),
+  hasAcceptedNurseCall: z.boolean(),
   /** Active users who have not chosen a password yet. */
   notJoinedIds: z.array(z.string()),
 });

@@ -4,7 +4,7 @@ import { secretSchema } from "./auth.schema";
 import { idSchema, instantSchema } from "./common.schema";
 import { duressSchema } from "./duress.schema";
 import { nurseCallSchema } from "./nurse-call.schema";
-import { talkClientFrames, talkServerFrames } from "./voice-socket.schema";
+import { voiceClientFrames, voiceServerFrames } from "./voice-socket.schema";
 
 export const PING_EVERY_MS = 10_000;
 export const SILENCE_LIMIT_MS = 30_000;
@@ -31,7 +31,7 @@ export const clientFrameSchema = z.discriminatedUnion("type", [
   }),
   /** The app is about to be suspended: stop counting on it until it connects again. */
   z.object({ type: z.literal("leaving") }),
-  ...talkClientFrames,
+  ...voiceClientFrames,
 ]);
 export type ClientFrame = z.output<typeof clientFrameSchema>;
 
@@ -65,7 +65,7 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
     topic: z.enum(["directory", "shifts", "devices", "ward", "talk"]),
   }),
   z.object({ type: z.literal("error"), message: z.string() }),
-  ...talkServerFrames,
+  ...voiceServerFrames,
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
 /** A frame as the server builds it, before the allow-list has been applied. */

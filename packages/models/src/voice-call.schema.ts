@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { idSchema, instantSchema, personSchema } from "./common.schema";
 
-export const callTargetSchema = z.object({
+export const voiceCallTargetSchema = z.object({
   targetType: z.enum(
     ["person", "role", "assignment"],
     "Call a person, a role or an assignment."
   ),
   targetId: idSchema,
 });
-export type CallTarget = z.output<typeof callTargetSchema>;
+export type VoiceCallTarget = z.output<typeof voiceCallTargetSchema>;
 
 export const hangUpSchema = z.object({
   reason: z.enum(["hung_up", "no_audio", "dropped"]).default("hung_up"),
@@ -16,7 +16,7 @@ export const hangUpSchema = z.object({
 export type HangUpReason = z.output<typeof hangUpSchema>["reason"];
 
 /** The record of one voice call. An answered call stays `answered` once it has an `endedAt`. */
-export const voiceCallSchema = callTargetSchema.extend({
+export const voiceCallSchema = voiceCallTargetSchema.extend({
   id: z.string(),
   siteId: z.string(),
   version: z.number(),
@@ -71,7 +71,7 @@ export const iceServerSchema = z.object({
 });
 export type IceServer = z.output<typeof iceServerSchema>;
 
-export const callSignalSchema = z.discriminatedUnion("type", [
+export const voiceCallSignalSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.enum(["offer", "answer"]),
     sdp: z.string().max(16_000),
@@ -82,7 +82,7 @@ export const callSignalSchema = z.discriminatedUnion("type", [
     sdpMid: z.string().max(64).nullable(),
   }),
 ]);
-export type CallSignal = z.output<typeof callSignalSchema>;
+export type VoiceCallSignal = z.output<typeof voiceCallSignalSchema>;
 
 /** What a person has not looked at yet. */
 export const unreadSchema = z.object({

@@ -1,19 +1,19 @@
 import {
-  callListQuerySchema,
-  completeCallSchema,
-  forwardCallSchema,
+  nurseCallListQuerySchema,
+  completeNurseCallSchema,
+  forwardNurseCallSchema,
   listOf,
   nurseCallDetailSchema,
   nurseCallSchema,
-  raiseCallSchema,
+  raiseNurseCallSchema,
   tappedSchema,
 } from "@nurse-call/models";
 import {
-  actOnCall,
-  completeCall,
-  describeCall,
-  listCalls,
-  raiseCall,
+  actOnNurseCall,
+  completeNurseCall,
+  describeNurseCall,
+  listNurseCalls,
+  raiseNurseCall,
 } from "../services/nurse-call/nurse-call.service";
 import { endpoint, whole } from "./endpoint";
 
@@ -21,33 +21,34 @@ const answer = nurseCallSchema;
 
 const plainAction = (type: "escalate" | "decline" | "keep", summary: string) =>
   endpoint({ summary, answer }, ({ context, id }) =>
-    actOnCall(context, id, { type })
+    actOnNurseCall(context, id, { type })
   );
 
 export const nurseCallController = {
   list: endpoint(
     {
       summary: "List unfinished nurse calls",
-      query: callListQuerySchema,
+      query: nurseCallListQuerySchema,
       answer: listOf(answer),
     },
-    async ({ context, query }) => whole(await listCalls(context, query.scope))
+    async ({ context, query }) =>
+      whole(await listNurseCalls(context, query.scope))
   ),
   get: endpoint(
     {
       summary: "Read a call with its context and timeline",
       answer: nurseCallDetailSchema,
     },
-    ({ context, id }) => describeCall(context, id)
+    ({ context, id }) => describeNurseCall(context, id)
   ),
   raise: endpoint(
     {
       summary: "Raise a call for a patient",
-      body: raiseCallSchema,
+      body: raiseNurseCallSchema,
       answer,
       status: 201,
     },
-    ({ context, body }) => raiseCall(context, body)
+    ({ context, body }) => raiseNurseCall(context, body)
   ),
   accept: endpoint(
     {
@@ -56,24 +57,24 @@ export const nurseCallController = {
       answer,
     },
     ({ context, id, body }) =>
-      actOnCall(context, id, { type: "accept" }, body.tappedAt)
+      actOnNurseCall(context, id, { type: "accept" }, body.tappedAt)
   ),
   forward: endpoint(
     {
       summary: "Forward a call, or pass a waiting one on",
-      body: forwardCallSchema,
+      body: forwardNurseCallSchema,
       answer,
     },
     ({ context, id, body }) =>
-      actOnCall(context, id, { type: "forward", target: body })
+      actOnNurseCall(context, id, { type: "forward", target: body })
   ),
   complete: endpoint(
     {
       summary: "Complete a call with its outcome",
-      body: completeCallSchema,
+      body: completeNurseCallSchema,
       answer,
     },
-    ({ context, id, body }) => completeCall(context, id, body)
+    ({ context, id, body }) => completeNurseCall(context, id, body)
   ),
   escalate: plainAction("escalate", "Escalate a call now"),
   decline: plainAction("decline", "Can't attend"),

@@ -9,8 +9,8 @@ import {
 } from "@nurse-call/models";
 import { z } from "zod";
 import {
-  changeShift,
-  listShifts,
+  changeShiftAssignment,
+  listShiftAssignments,
   startShift,
 } from "../services/shifts/shift-assignment.service";
 import { endpoint, whole } from "./endpoint";
@@ -27,7 +27,8 @@ export const shiftAssignmentController = {
       query: listQuerySchema,
       answer: listOf(listedShiftSchema),
     },
-    async ({ context, query }) => whole(await listShifts(context, query.scope))
+    async ({ context, query }) =>
+      whole(await listShiftAssignments(context, query.scope))
   ),
   start: endpoint(
     {
@@ -45,22 +46,29 @@ export const shiftAssignmentController = {
       answer,
     },
     ({ context, id, body }) =>
-      changeShift(context, id, { type: "adjust", changes: body })
+      changeShiftAssignment(context, id, { type: "adjust", changes: body })
   ),
   end: endpoint({ summary: "End a shift", answer }, ({ context, id }) =>
-    changeShift(context, id, { type: "end", why: "ended" })
+    changeShiftAssignment(context, id, { type: "end", why: "ended" })
   ),
   extend: endpoint(
     { summary: "Extend a shift", body: extendShiftSchema, answer },
     ({ context, id, body }) =>
-      changeShift(context, id, { type: "extend", endsAt: body.endsAt })
+      changeShiftAssignment(context, id, {
+        type: "extend",
+        endsAt: body.endsAt,
+      })
   ),
   takeBreak: endpoint(
     { summary: "Take a break", body: takeBreakSchema, answer },
     ({ context, id, body: { minutes, coverUserId = null } }) =>
-      changeShift(context, id, { type: "break", minutes, coverUserId })
+      changeShiftAssignment(context, id, {
+        type: "break",
+        minutes,
+        coverUserId,
+      })
   ),
   resume: endpoint({ summary: "End a break", answer }, ({ context, id }) =>
-    changeShift(context, id, { type: "resume" })
+    changeShiftAssignment(context, id, { type: "resume" })
   ),
 };

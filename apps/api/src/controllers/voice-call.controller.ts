@@ -1,5 +1,5 @@
 import {
-  callTargetSchema,
+  voiceCallTargetSchema,
   contactsSchema,
   hangUpSchema,
   iceServerSchema,
@@ -11,13 +11,13 @@ import {
 import {
   countUnread,
   listContacts,
-  seeMissedCalls,
+  seeMissedVoiceCalls,
 } from "../services/voice/contact.service";
 import {
   actOnVoiceCall,
   describeVoiceCall,
   listVoiceCalls,
-  placeCall,
+  placeVoiceCall,
 } from "../services/voice/voice-call.service";
 import { endpoint, whole } from "./endpoint";
 
@@ -55,16 +55,16 @@ export const voiceCallController = {
   ),
   seen: endpoint(
     { summary: "Mark the caller's missed calls as seen", answer: unreadSchema },
-    ({ context }) => seeMissedCalls(context)
+    ({ context }) => seeMissedVoiceCalls(context)
   ),
   place: endpoint(
     {
       summary: "Call a person, a role or an assignment",
-      body: callTargetSchema,
+      body: voiceCallTargetSchema,
       answer,
       status: 201,
     },
-    ({ context, body }) => placeCall(context, body)
+    ({ context, body }) => placeVoiceCall(context, body)
   ),
   get: endpoint(
     { summary: "Read a call's record", answer },

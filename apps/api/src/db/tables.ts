@@ -6,7 +6,7 @@ import type {
   SiteRecord,
 } from "../rules/engine/directory";
 import type { DuressRecord } from "../rules/duress/duress-record";
-import type { CallRecord } from "../rules/nurse-call/nurse-call-record";
+import type { NurseCallRecord } from "../rules/nurse-call/nurse-call-record";
 import type { OccupantRecord } from "../rules/nurse-call/occupant.rules";
 import type {
   AlertRecord,
@@ -19,9 +19,9 @@ import type {
   SessionRecord,
   WhereaboutsRecord,
 } from "../rules/engine/records";
-import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
 import type {
-  CallLogRecord,
+  VoiceCallLogRecord,
   MessageRecord,
   ReadMarkRecord,
   ThreadRecord,
@@ -36,8 +36,8 @@ type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
 
 export interface Tables extends DirectoryTables {
   sites: Row<SiteRecord> & { rosterVersion: Generated<number> };
-  shiftAssignments: Row<ShiftRecord>;
-  nurseCalls: Row<CallRecord>;
+  shiftAssignments: Row<ShiftAssignmentRecord>;
+  nurseCalls: Row<NurseCallRecord>;
   duressEvents: Row<DuressRecord>;
   occupants: Row<OccupantRecord>;
   devices: Row<DeviceRecord>;
@@ -55,7 +55,7 @@ export interface Tables extends DirectoryTables {
   probes: { id: string; filler: string };
   serverState: ServerState;
   voiceCalls: Row<VoiceCallRecord>;
-  callLog: Row<CallLogRecord> & { id: Generated<number> };
+  callLog: Row<VoiceCallLogRecord> & { id: Generated<number> };
   voicemails: Row<VoicemailRecord>;
   voicemailAudio: { id: string; bytes: Buffer };
   threads: Row<ThreadRecord>;

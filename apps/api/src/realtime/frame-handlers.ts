@@ -1,9 +1,9 @@
 import type { ClientFrame } from "@nurse-call/models";
-import { releaseCallsOf } from "../services/alerting/delivery.service";
+import { releaseNurseCallsOf } from "../services/alerting/delivery.service";
 import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
 import {
-  keepCallAlive,
+  keepVoiceCallAlive,
   relaySignal,
 } from "../services/voice/voice-call.service";
 import type { Connection } from "./connection";
@@ -38,10 +38,10 @@ export async function handleMemberFrame(
     case "call.signal":
       return relaySignal(engine, caller, frame);
     case "call.alive":
-      return keepCallAlive(engine, caller, frame.callId);
+      return keepVoiceCallAlive(engine, caller, frame.callId);
     case "leaving":
       switchboard.dismiss(connection, CLOSE_NORMAL, "Leaving");
       await receipts.flush();
-      return releaseCallsOf(engine, caller);
+      return releaseNurseCallsOf(engine, caller);
   }
 }

@@ -18,7 +18,7 @@ import type { Engine } from "../services/engine/engine";
 import type { StoreHealth } from "../services/operations/health.service";
 import { currentRunId } from "../services/operations/run.service";
 import { identify } from "../services/accounts/session.service";
-import { callsRingingFor } from "../services/voice/voice-call.service";
+import { voiceCallsRingingFor } from "../services/voice/voice-call.service";
 import { Connection, encodeFrame, type Pulse } from "./connection";
 import { handleMemberFrame } from "./frame-handlers";
 import { ReceiptBatcher } from "./receipt-batcher";
@@ -190,7 +190,7 @@ export class SocketServer {
       caller.kind === "member"
         ? [
             ...(await alertsSoundingFor(engine, caller)),
-            ...(await callsRingingFor(engine, caller)),
+            ...(await voiceCallsRingingFor(engine, caller)),
           ]
         : [];
     return [{ type: "ready", runId, ...this.#pulse() }, ...alerts];

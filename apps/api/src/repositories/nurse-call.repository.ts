@@ -1,8 +1,8 @@
 import type { Db } from "../db/tables";
-import type { CallRecord } from "../rules/nurse-call/nurse-call-record";
+import type { NurseCallRecord } from "../rules/nurse-call/nurse-call-record";
 import { recordStore } from "./record-store";
 
-export const callStore = recordStore<CallRecord>("nurseCalls", {
+export const nurseCallStore = recordStore<NurseCallRecord>("nurseCalls", {
   overdue: "boolean",
   reachesBeyondRoom: "boolean",
   riskFlags: "json",
@@ -19,20 +19,20 @@ const unfinished = (db: Db, siteId: string) =>
     .where("siteId", "=", siteId)
     .where("completedAt", "is", null);
 
-export async function unfinishedCalls(
+export async function unfinishedNurseCalls(
   db: Db,
   siteId: string
-): Promise<CallRecord[]> {
-  return (await unfinished(db, siteId).execute()).map(callStore.fromRow);
+): Promise<NurseCallRecord[]> {
+  return (await unfinished(db, siteId).execute()).map(nurseCallStore.fromRow);
 }
 
 /** Those that a change to these rooms' holders, or to these people, could route differently. */
-export async function unfinishedCallsTouching(
+export async function unfinishedNurseCallsTouching(
   db: Db,
   siteId: string,
   roomIds: string[],
   userIds: string[]
-): Promise<CallRecord[]> {
+): Promise<NurseCallRecord[]> {
   const rows = await unfinished(db, siteId)
     .where((row) =>
       row.or([
@@ -42,19 +42,19 @@ export async function unfinishedCallsTouching(
       ])
     )
     .execute();
-  return rows.map(callStore.fromRow);
+  return rows.map(nurseCallStore.fromRow);
 }
 
 /** With a null room, the calls from places that matched no room. */
-export async function unfinishedCallsIn(
+export async function unfinishedNurseCallsIn(
   db: Db,
   siteId: string,
   roomId: string | null
-): Promise<CallRecord[]> {
+): Promise<NurseCallRecord[]> {
   const rows = await unfinished(db, siteId)
     .where("roomId", roomId === null ? "is" : "=", roomId)
     .execute();
-  return rows.map(callStore.fromRow);
+  return rows.map(nurseCallStore.fromRow);
 }
 
 /** Only a clear in the room completes a call that nobody accepted. */
@@ -62,7 +62,7 @@ export async function callsClearedUnanswered(
   db: Db,
   callPointId: string,
   since: number
-): Promise<CallRecord[]> {
+): Promise<NurseCallRecord[]> {
   const rows = await db
     .selectFrom("nurseCalls as cleared")
     .selectAll()
@@ -83,7 +83,7 @@ export async function callsClearedUnanswered(
       )
     )
     .execute();
-  return rows.map(callStore.fromRow);
+  return rows.map(nurseCallStore.fromRow);
 }
 
 export function roomsAttendedBy(db: Db, userId: string) {
@@ -101,7 +101,7 @@ export async function callsInRoomBetween(
   roomId: string,
   from: number,
   to: number
-): Promise<CallRecord[]> {
+): Promise<NurseCallRecord[]> {
   const rows = await db
     .selectFrom("nurseCalls")
     .selectAll()
@@ -111,5 +111,5 @@ export async function callsInRoomBetween(
     .orderBy("createdAt", "desc")
     .limit(MOST_PRIOR_CALLS)
     .execute();
-  return rows.map(callStore.fromRow);
+  return rows.map(nurseCallStore.fromRow);
 }

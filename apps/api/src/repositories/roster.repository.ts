@@ -1,9 +1,9 @@
 import { MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
 import type { Held, RosterBatch } from "../rules/roster/roster-entry.rules";
-import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
 import { rowDecoder, toRow } from "./record-store";
-import { shiftStore } from "./shift-assignment.repository";
+import { shiftAssignmentStore } from "./shift-assignment.repository";
 
 // Bounds the search by end time, so that a year rostered ahead is not read through.
 const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 86_400_000;
@@ -26,7 +26,7 @@ export async function shiftsStartingIn(
   siteId: string,
   period: Period,
   assignmentIds?: string[]
-): Promise<ShiftRecord[]> {
+): Promise<ShiftAssignmentRecord[]> {
   if (assignmentIds?.length === 0) return [];
   const rows = await touching(db, period)
     .selectAll()
@@ -36,7 +36,7 @@ export async function shiftsStartingIn(
       query.where("assignmentId", "in", assignmentIds ?? [])
     )
     .execute();
-  return rows.map(shiftStore.fromRow);
+  return rows.map(shiftAssignmentStore.fromRow);
 }
 
 /** Each different set of rooms that is held in a period. There are far fewer of these than shifts. */

@@ -1,6 +1,6 @@
 import type { Db } from "../db/tables";
 
-export async function hasAcceptedCall(
+export async function hasAcceptedNurseCall(
   db: Db,
   siteId: string
 ): Promise<boolean> {

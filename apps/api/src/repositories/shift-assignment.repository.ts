@@ -1,13 +1,16 @@
 import type { Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
-import type { ShiftRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
 import { recordStore } from "./record-store";
 
-export const shiftStore = recordStore<ShiftRecord>("shiftAssignments", {
-  active: "boolean",
-  roomIds: "json",
-  roleIds: "json",
-});
+export const shiftAssignmentStore = recordStore<ShiftAssignmentRecord>(
+  "shiftAssignments",
+  {
+    active: "boolean",
+    roomIds: "json",
+    roleIds: "json",
+  }
+);
 
 type Owner = { siteId: string; assignmentId?: string } | { userId: string };
 
@@ -16,7 +19,7 @@ export async function shiftsDuring(
   db: Db,
   owner: Owner,
   period: Period
-): Promise<ShiftRecord[]> {
+): Promise<ShiftAssignmentRecord[]> {
   const rows = await db
     .selectFrom("shiftAssignments")
     .selectAll()
@@ -25,7 +28,7 @@ export async function shiftsDuring(
     .where("startsAt", "<", period.endsAt)
     .execute();
   return rows
-    .map(shiftStore.fromRow)
+    .map(shiftAssignmentStore.fromRow)
     .sort((a, b) => a.startsAt - b.startsAt || a.createdAt - b.createdAt);
 }
 
@@ -34,7 +37,7 @@ export async function shiftsAhead(
   db: Db,
   owner: Owner,
   now: number
-): Promise<ShiftRecord[]> {
+): Promise<ShiftAssignmentRecord[]> {
   const shifts = await shiftsDuring(db, owner, {
     startsAt: now,
     endsAt: Number.MAX_SAFE_INTEGER,

@@ -1,6 +1,6 @@
 import type { Db } from "../db/tables";
 import type {
-  CallLogRecord,
+  VoiceCallLogRecord,
   VoiceCallRecord,
 } from "../rules/voice/voice-records";
 import { recordStore, toRow } from "./record-store";
@@ -22,15 +22,15 @@ export async function liveVoiceCalls(
   return rows.map(voiceCallStore.fromRow);
 }
 
-export async function insertCallLog(
+export async function insertVoiceCallLog(
   db: Db,
-  lines: CallLogRecord[]
+  lines: VoiceCallLogRecord[]
 ): Promise<void> {
   if (lines.length > 0)
     await db.insertInto("callLog").values(lines.map(toRow)).execute();
 }
 
-export async function markCallMissed(
+export async function markVoiceCallMissed(
   db: Db,
   { id, callerId }: VoiceCallRecord
 ): Promise<void> {
@@ -65,7 +65,7 @@ export async function countUnseenMisses(
 }
 
 /** Newest first. */
-export async function callLogPage(
+export async function voiceCallLogPage(
   db: Db,
   userId: string,
   before: number,

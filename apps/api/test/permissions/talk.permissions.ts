@@ -1,12 +1,12 @@
 import { dial, leaveVoicemail } from "../support/talk";
 import type { PermissionTable } from "./table";
 
-const placeCall = ({ people }) => dial(people.ana, "person", people.lee);
+const placeVoiceCall = ({ people }) => dial(people.ana, "person", people.lee);
 const sendMessage = ({ people }) =>
   people.ana.post("/messages", { toUserIds: [people.lee.id], text: "Hello" });
-const call = async (ward) => (await placeCall(ward)).id;
+const call = async (ward) => (await placeVoiceCall(ward)).id;
 const voicemail = async (ward) =>
-  (await leaveVoicemail(ward.people.ana, await placeCall(ward))).id;
+  (await leaveVoicemail(ward.people.ana, await placeVoiceCall(ward))).id;
 const thread = async (ward) => (await sendMessage(ward)).threadId;
 
 export const talkPermissions: PermissionTable = {

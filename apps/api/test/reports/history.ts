@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { inBatches, toRow } from "../../src/repositories/record-store";
 import { unraisedDuress } from "../../src/rules/duress/duress-record";
-import { unroutedCall } from "../../src/rules/nurse-call/nurse-call-record";
+import { unroutedNurseCall } from "../../src/rules/nurse-call/nurse-call-record";
 
 const upTo = (max) => fc.noBias(fc.integer({ min: 0, max }));
 const sometimes = (arbitrary) => fc.option(arbitrary, { freq: 4 });
@@ -50,7 +50,7 @@ export function storedCall(item, common) {
     callPointId: null,
   };
   return {
-    ...unroutedCall(origin, at),
+    ...unroutedNurseCall(origin, at),
     escalationLevel: item.escalations,
     acceptedAt: after(at, acceptMs),
     completedAt: after(at, endMs),

@@ -1,1 +1,1 @@
-export { CallsScreen as default } from "@/components/advanced/voice/VoiceCallsScreen.component";
+export { VoiceCallsScreen as default } from "@/components/advanced/voice/VoiceCallsScreen.component";

@@ -13,7 +13,7 @@ interface PagedListProps<Item> {
 }
 
 /** Newest first, loading more as its end comes into view. */
-export function PagedList<Item extends { id: string }>({
+export function PaginatedList<Item extends { id: string }>({
   pages,
   empty,
   header,

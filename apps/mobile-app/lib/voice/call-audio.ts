@@ -1,11 +1,11 @@
 import InCallManager from "react-native-incall-manager";
 import { MediaStream, registerGlobals } from "react-native-webrtc";
-import type { CallAudio } from "./call-transport.types";
+import type { VoiceCallAudio } from "./call-transport.types";
 
 // Gives a phone the browser's WebRTC names, so that one transport serves both.
 registerGlobals();
 
-export const callAudio: CallAudio = {
+export const voiceCallAudio: VoiceCallAudio = {
   startsOnSpeaker: false,
   start: ({ ringback }) =>
     InCallManager.start({ media: "audio", ringback: ringback ? "_DTMF_" : "" }),

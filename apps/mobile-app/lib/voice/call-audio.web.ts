@@ -1,4 +1,4 @@
-import type { CallAudio } from "./call-transport.types";
+import type { VoiceCallAudio } from "./call-transport.types";
 
 // A page cannot choose the earpiece, so off speaker it only plays softly.
 const PRIVATE_VOLUME = 0.3;
@@ -6,9 +6,9 @@ const PRIVATE_VOLUME = 0.3;
 const element = new Audio();
 element.autoplay = true;
 
-export const callAudio: CallAudio = {
+export const voiceCallAudio: VoiceCallAudio = {
   startsOnSpeaker: true,
-  start: () => callAudio.setSpeaker(true),
+  start: () => voiceCallAudio.setSpeaker(true),
   play(track) {
     element.srcObject = new MediaStream([track]);
   },

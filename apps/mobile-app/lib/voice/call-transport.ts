@@ -1,5 +1,5 @@
-import type { CallSignal } from "@nurse-call/models";
-import { callAudio } from "./call-audio";
+import type { VoiceCallSignal } from "@nurse-call/models";
+import { voiceCallAudio } from "./call-audio";
 import type {
   AudioState,
   CallTransport,
@@ -19,9 +19,9 @@ async function openLine(options: LineOptions): Promise<Line> {
   const peer = new RTCPeerConnection({ iceServers });
   const tracks = microphone.getAudioTracks();
   for (const track of tracks) peer.addTrack(track, microphone);
-  callAudio.start({ ringback: isCaller });
+  voiceCallAudio.start({ ringback: isCaller });
 
-  peer.ontrack = ({ track }) => callAudio.play(track);
+  peer.ontrack = ({ track }) => voiceCallAudio.play(track);
   peer.onicecandidate = ({ candidate: found }) => {
     if (found?.candidate) {
       const { candidate, sdpMid } = found;
@@ -42,7 +42,7 @@ async function openLine(options: LineOptions): Promise<Line> {
   };
 
   const waiting: RTCIceCandidateInit[] = [];
-  const receive = async (signal: CallSignal) => {
+  const receive = async (signal: VoiceCallSignal) => {
     if (signal.type === "candidate") {
       waiting.push(signal);
     } else {
@@ -63,17 +63,17 @@ async function openLine(options: LineOptions): Promise<Line> {
     setMuted(muted) {
       for (const track of tracks) track.enabled = !muted;
     },
-    setSpeaker: (on) => callAudio.setSpeaker(on),
+    setSpeaker: (on) => voiceCallAudio.setSpeaker(on),
     close() {
       peer.close();
       for (const track of tracks) track.stop();
-      callAudio.stop(microphone);
+      voiceCallAudio.stop(microphone);
     },
   };
 }
 
 /** WebRTC, straight between the two devices or through the site's own TURN server. */
 export const callTransport: CallTransport = {
-  startsOnSpeaker: callAudio.startsOnSpeaker,
+  startsOnSpeaker: voiceCallAudio.startsOnSpeaker,
   open: openLine,
 };

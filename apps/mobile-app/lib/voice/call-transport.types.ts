@@ -1,4 +1,4 @@
-import type { CallSignal, IceServer } from "@nurse-call/models";
+import type { VoiceCallSignal, IceServer } from "@nurse-call/models";
 
 export type AudioState = "flowing" | "interrupted" | "failed";
 
@@ -6,7 +6,7 @@ export interface LineOptions {
   iceServers: IceServer[];
   isCaller: boolean;
   /** For the other end's `receive`. Signals may arrive in any order. */
-  onSignal: (signal: CallSignal) => void;
+  onSignal: (signal: VoiceCallSignal) => void;
   onAudio: (state: AudioState) => void;
 }
 
@@ -14,7 +14,7 @@ export interface LineOptions {
 export interface Line {
   /** The caller's end starts once the call has been answered. */
   connect(): void;
-  receive(signal: CallSignal): void;
+  receive(signal: VoiceCallSignal): void;
   setMuted(muted: boolean): void;
   setSpeaker(on: boolean): void;
   close(): void;
@@ -28,7 +28,7 @@ export interface CallTransport {
 }
 
 /** What WebRTC leaves to the platform: where the sound comes out. */
-export interface CallAudio {
+export interface VoiceCallAudio {
   startsOnSpeaker: boolean;
   start(options: { ringback: boolean }): void;
   play(track: MediaStreamTrack): void;

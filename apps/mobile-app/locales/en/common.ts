@@ -1,4 +1,4 @@
-import { callWords } from "@nurse-call/config";
+import { nurseCallWords } from "@nurse-call/config";
 
 export const common = {
   back: "Back",
@@ -60,7 +60,7 @@ export const common = {
     nobody: "There was nobody to alert",
     noRounds: "Nobody has been alerted.",
   },
-  ...callWords,
+  ...nurseCallWords,
   state: {
     open: "Open",
     accepted: "Accepted",

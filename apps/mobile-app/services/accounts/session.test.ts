@@ -7,13 +7,13 @@ import {
   refusal,
   signedInPhone,
 } from "@/test/phone";
-import { aCall, anAlert, signedInAs } from "@/test/records";
+import { aNurseCall, anAlert, signedInAs } from "@/test/records";
 
 const LOG_OUT = "POST /auth/logout";
 
 test("a cold start with no link is signed in and shows the last known calls", async () => {
   const before = await signedInPhone();
-  before.queryClient.setQueryData(["requests", "mine"], [aCall("a")]);
+  before.queryClient.setQueryData(["requests", "mine"], [aNurseCall("a")]);
   await pass(1_000);
   await before.disconnect();
 
@@ -22,7 +22,7 @@ test("a cold start with no link is signed in and shows the last known calls", as
     status: "signedIn",
     user: { id: "ana" },
   });
-  expect(phone.findCachedCall("a")).toEqual(aCall("a"));
+  expect(phone.findCachedNurseCall("a")).toEqual(aNurseCall("a"));
   expect(JSON.stringify([...device.files])).not.toContain("token-of-ana");
 });
 
@@ -39,8 +39,8 @@ test("a keychain that cannot be read yet is not taken for signed out", async () 
 
 test("Log out offline is instant, leaves nothing readable, and gets through after restarts with every action", async () => {
   const before = await signedInPhone();
-  before.queryClient.setQueryData(["requests", "mine"], [aCall("a")]);
-  await before.receive(anAlert("alert", { request: aCall("b") }));
+  before.queryClient.setQueryData(["requests", "mine"], [aNurseCall("a")]);
+  await before.receive(anAlert("alert", { request: aNurseCall("b") }));
   await before.disconnect();
   await before.queueAccept("a");
   await before.queueRaise({

@@ -36,7 +36,7 @@ export function withAlert(alerts: Alert[], alert: Alert): Alert[] {
   ].sort(byUrgency);
 }
 
-export function withCall(alerts: Alert[], request: NurseCall): Alert[] {
+export function withNurseCall(alerts: Alert[], request: NurseCall): Alert[] {
   const alert = alerts.find((other) => other.request?.id === request.id);
   if (!alert?.request || alert.request.version > request.version) return alerts;
   return request.state === "completed"

@@ -1,16 +1,16 @@
 import { device } from "@/test/device";
 import { launch, pass, signedInPhone } from "@/test/phone";
-import { aCall, aDuress, anAlert, aNotice } from "@/test/records";
+import { aNurseCall, aDuress, anAlert, aNotice } from "@/test/records";
 
 type Phone = Awaited<ReturnType<typeof signedInPhone>>;
 
-const urgent = anAlert("urgent", { request: aCall("a") });
+const urgent = anAlert("urgent", { request: aNurseCall("a") });
 const heard = () => [...device.looping];
 
 test("only the most urgent tone plays, and the next takes over when it ends", async () => {
   const phone = await signedInPhone();
   await phone.receive(
-    anAlert("routine", { request: aCall("b", { priority: "routine" }) }),
+    anAlert("routine", { request: aNurseCall("b", { priority: "routine" }) }),
     urgent
   );
   expect(heard()).toEqual(["urgent"]);
@@ -36,7 +36,7 @@ test.each<[string, (phone: Phone) => unknown]>([
       phone.receive({
         type: "request.changed",
         listed: false,
-        request: aCall("a", { version: 2, state: "completed" }),
+        request: aNurseCall("a", { version: 2, state: "completed" }),
       }),
   ],
   ["it is closed", (phone) => phone.closeAlert("urgent")],
@@ -118,7 +118,11 @@ test("a reminder sounds although the reply to Accept has not arrived", async () 
   expect(heard()).toEqual([]);
 
   const assigneeId = phone.useSession.getState().user?.id;
-  const request = aCall("a", { version: 2, state: "accepted", assigneeId });
+  const request = aNurseCall("a", {
+    version: 2,
+    state: "accepted",
+    assigneeId,
+  });
   await phone.receive(anAlert("reminder", { request }));
   expect(phone.queued()).toEqual(["accept"]);
   expect(heard()).toEqual(["urgent"]);
@@ -132,7 +136,7 @@ test("a Complete that is still queued does not silence a press that came after i
   await phone.connect(urgent);
   expect(heard()).toEqual([]);
 
-  const request = aCall("a", { version: 2, pressCount: 2 });
+  const request = aNurseCall("a", { version: 2, pressCount: 2 });
   await phone.receive(anAlert("again", { request }));
   expect(heard()).toEqual(["urgent"]);
 });

@@ -9,7 +9,7 @@ import {
   ALERT_TONES,
   toneOf,
   withAlert,
-  withCall,
+  withNurseCall,
   withDuress,
 } from "./alerts.rules";
 import {
@@ -91,7 +91,7 @@ export function startAlerts(): Stop {
     }),
     onFrame("request.changed", ({ request }) =>
       useAlerts.setState(({ alerts }) => ({
-        alerts: withCall(alerts, request),
+        alerts: withNurseCall(alerts, request),
       }))
     ),
     onFrame("duress.changed", ({ duress }) =>

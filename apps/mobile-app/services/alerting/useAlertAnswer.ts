@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { queueAccept } from "@/services/queue/queue";
 import { actionsFor } from "@/services/nurse-call/actions.rules";
 import { placeOf } from "@/services/nurse-call/wording";
-import { useCallSignal } from "@/services/nurse-call/useNurseCallActions";
+import { useNurseCallSignal } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
 import { showToast } from "@/services/toast/toast";
 import { closeAlert } from "./alerts.store";
@@ -38,7 +38,7 @@ export function useAlertAnswer(
   const signalled = offers.filter(
     ({ others }) => other && others.includes(other)
   );
-  const signal = useCallSignal(signalled.map(({ id }) => id));
+  const signal = useNurseCallSignal(signalled.map(({ id }) => id));
 
   const foremost = takeable[0] ?? room[0];
   const open = () => {

@@ -9,7 +9,7 @@ export function useSetupProgress() {
     queryKey: ["directory", "setup"],
     queryFn: () => unwrap(api.setup.$get()),
     refetchInterval: ({ state }) =>
-      state.data?.hasAcceptedCall ? false : WATCH_EVERY_MS,
+      state.data?.hasAcceptedNurseCall ? false : WATCH_EVERY_MS,
   });
 }
 

@@ -7,7 +7,7 @@ import {
   refusal,
   signedInPhone,
 } from "@/test/phone";
-import { aCall, aDuress, anAlert } from "@/test/records";
+import { aNurseCall, aDuress, anAlert } from "@/test/records";
 
 const RAISE = "POST /duress";
 const CANCEL = "POST /duress/duress-of-ana/cancel";
@@ -181,12 +181,12 @@ describe("a cancel", () => {
 
 test("nothing sounds or is acknowledged on the raiser's phone until the event ends", async () => {
   const phone = await signedInPhone();
-  await phone.receive(anAlert("before", { request: aCall("a") }));
+  await phone.receive(anAlert("before", { request: aNurseCall("a") }));
   network.answer(RAISE, () => mine);
   phone.sendDuress();
   expect([...device.looping]).toEqual([]);
   await phone.receive(
-    anAlert("during", { request: aCall("b", { priority: "emergency" }) })
+    anAlert("during", { request: aNurseCall("b", { priority: "emergency" }) })
   );
   expect([...device.looping]).toEqual([]);
   expect(phone.acks()).toEqual(["before"]);
@@ -205,7 +205,7 @@ test("an event that ended while the phone was away no longer silences it", async
   phone.sendDuress();
   await pass(0);
   await phone.disconnect();
-  await phone.connect(anAlert("waiting", { request: aCall("a") }));
+  await phone.connect(anAlert("waiting", { request: aNurseCall("a") }));
   expect([...device.looping]).toEqual(["urgent"]);
 });
 

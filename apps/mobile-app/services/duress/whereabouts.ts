@@ -20,7 +20,7 @@ import { amendDuress } from "./duress-lane";
 import { isRaisingDuress } from "./duress-lane.store";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import {
-  findCachedCall,
+  findCachedNurseCall,
   requestListQuery,
 } from "@/services/nurse-call/request-cache";
 import { useSession } from "@/services/accounts/session.store";
@@ -99,7 +99,7 @@ function roomsAttended(): TimedSighting[] {
     if (action.kind === "complete") heldSince.delete(action.callId);
   }
   return [...heldSince].flatMap(([id, since]): TimedSighting[] => {
-    const roomId = findCachedCall(id)?.roomId;
+    const roomId = findCachedNurseCall(id)?.roomId;
     return roomId
       ? [{ kind: "attending_call", roomId, at: Date.parse(since) }]
       : [];

@@ -2,7 +2,7 @@ import { isWaiting, type NurseCall, type User } from "@nurse-call/models";
 
 export type QueuedStep = "accept" | "complete";
 
-export interface CallActions {
+export interface NurseCallActions {
   main: "accept" | "takeOver" | "complete" | null;
   others: ("forward" | "escalate" | "decline" | "keep")[];
 }
@@ -18,7 +18,7 @@ interface Viewer {
 export function actionsFor(
   call: Pick<NurseCall, "state" | "assigneeId" | "overdue">,
   { user, alerted, queued }: Viewer
-): CallActions {
+): NurseCallActions {
   if (call.state === "completed" || queued === "complete")
     return { main: null, others: [] };
   if (queued === "accept") return { main: "complete", others: [] };
@@ -32,7 +32,7 @@ export function actionsFor(
   if (call.assigneeId === user.id)
     return { main: "complete", others: ["forward", "escalate", "keep"] };
 
-  const others: CallActions["others"] = user.isLead
+  const others: NurseCallActions["others"] = user.isLead
     ? ["forward", "escalate"]
     : ["escalate"];
   if (call.overdue) return { main: "takeOver", others };

@@ -1,6 +1,6 @@
 import type { NurseCall } from "@nurse-call/models";
 import { network, pass, signedInPhone } from "@/test/phone";
-import { aCall } from "@/test/records";
+import { aNurseCall } from "@/test/records";
 
 const changed = (request: NurseCall, listed = true) => ({
   type: "request.changed" as const,
@@ -24,49 +24,52 @@ async function phoneShowing(calls: NurseCall[]) {
 
 test("a new call takes its place by priority, and the rows that only moved keep their identity", async () => {
   const phone = await phoneShowing([
-    aCall("a"),
-    aCall("b", { priority: "routine" }),
+    aNurseCall("a"),
+    aNurseCall("b", { priority: "routine" }),
   ]);
   const [a, b] = phone.list();
-  await phone.receive(changed(aCall("c", { priority: "emergency" })));
+  await phone.receive(changed(aNurseCall("c", { priority: "emergency" })));
   expect(phone.ids()).toEqual(["c", "a", "b"]);
   expect(phone.list()[1]).toBe(a);
   expect(phone.list()[2]).toBe(b);
 });
 
 test("a call that leaves this person's list stays on the board", async () => {
-  const phone = await phoneShowing([aCall("a")]);
-  const forwarded = aCall("a", { version: 2, state: "forwarded" });
+  const phone = await phoneShowing([aNurseCall("a")]);
+  const forwarded = aNurseCall("a", { version: 2, state: "forwarded" });
   await phone.receive(changed(forwarded, false));
-  phone.applyCall(forwarded);
+  phone.applyNurseCall(forwarded);
   expect([phone.ids("mine"), phone.ids("site")]).toEqual([[], ["a"]]);
 });
 
 test("a slow fetch neither brings back a finished call nor loses a new one", async () => {
-  const phone = await phoneShowing([aCall("a")]);
+  const phone = await phoneShowing([aNurseCall("a")]);
   network.answer(
     "GET /requests",
     () =>
       new Promise((resolve) =>
-        setTimeout(resolve, 500, { items: [aCall("a")] })
+        setTimeout(resolve, 500, { items: [aNurseCall("a")] })
       )
   );
   void phone.queryClient.fetchQuery(phone.requestListQuery("mine"));
   await pass(100);
   await phone.receive(
-    changed(aCall("a", { version: 3, state: "completed" }), false),
-    changed(aCall("b"))
+    changed(aNurseCall("a", { version: 3, state: "completed" }), false),
+    changed(aNurseCall("b"))
   );
   await pass(400);
   expect(phone.ids()).toEqual(["b"]);
 });
 
 test("a late answer does not undo a newer frame", async () => {
-  const phone = await phoneShowing([aCall("a")]);
+  const phone = await phoneShowing([aNurseCall("a")]);
   await phone.receive(
-    changed(aCall("a", { version: 3, state: "completed" }), false)
+    changed(aNurseCall("a", { version: 3, state: "completed" }), false)
   );
-  phone.applyCall(aCall("a", { version: 2, state: "accepted" }), true);
+  phone.applyNurseCall(
+    aNurseCall("a", { version: 2, state: "accepted" }),
+    true
+  );
   expect(phone.ids()).toEqual([]);
 });
 
@@ -82,8 +85,8 @@ test("a first fetch that was under way when the socket came up is made again", a
   );
   list.subscribe(() => undefined);
   await pass(100);
-  network.answer("GET /requests", () => ({ items: [aCall("a")] }));
+  network.answer("GET /requests", () => ({ items: [aNurseCall("a")] }));
   await phone.connect();
   await pass(400);
-  expect(list.getCurrentResult().data).toEqual([aCall("a")]);
+  expect(list.getCurrentResult().data).toEqual([aNurseCall("a")]);
 });

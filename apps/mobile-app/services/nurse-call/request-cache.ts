@@ -1,4 +1,4 @@
-import { compareCalls, type NurseCall } from "@nurse-call/models";
+import { compareNurseCalls, type NurseCall } from "@nurse-call/models";
 import { queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
@@ -34,7 +34,7 @@ function withChange(
     (scope === "site" || (listed ?? Boolean(shown)));
   if (!shown && !belongs) return calls;
   const others = calls.filter((other) => other !== shown);
-  return belongs ? [...others, call].sort(compareCalls) : others;
+  return belongs ? [...others, call].sort(compareNurseCalls) : others;
 }
 
 /** Matches rows by id, not position, so that a row that only moved is not drawn again. */
@@ -81,7 +81,7 @@ export function requestDetailQuery(id: string) {
 }
 
 /** The newest copy on this device, for when the server cannot be asked. */
-export function findCachedCall(id: string): NurseCall | undefined {
+export function findCachedNurseCall(id: string): NurseCall | undefined {
   return [
     changes.get(id)?.call,
     queryClient.getQueryData(requestDetailQuery(id).queryKey),
@@ -96,7 +96,7 @@ export function findCachedCall(id: string): NurseCall | undefined {
 }
 
 /** Puts a changed call into every list and detail that shows it. */
-export function applyCall(call: NurseCall, listed?: boolean): void {
+export function applyNurseCall(call: NurseCall, listed?: boolean): void {
   const earlier = changes.get(call.id);
   const known = earlier?.call.version ?? 0;
   if (
@@ -130,9 +130,9 @@ export function applyCall(call: NurseCall, listed?: boolean): void {
 export function startRequestCache(): Stop {
   return stopAll(
     onFrame("request.changed", ({ request, listed }) =>
-      applyCall(request, listed)
+      applyNurseCall(request, listed)
     ),
-    onFrame("alert", ({ request }) => request && applyCall(request, true)),
+    onFrame("alert", ({ request }) => request && applyNurseCall(request, true)),
     // Whose rooms they are decides whose list they are in.
     onStale(() => refetched(["requests"]), "shifts"),
     onNewRun(() => changes.clear()),

@@ -3,7 +3,7 @@ import { requestListQuery } from "./request-cache";
 import { useMember } from "@/services/accounts/session.store";
 
 /** The unfinished calls that this person has accepted or been forwarded. */
-export function useHeldCalls() {
+export function useHeldNurseCalls() {
   const { user } = useMember();
   const query = useQuery(requestListQuery("mine"));
   const calls = query.data?.filter((call) => call.assigneeId === user.id);

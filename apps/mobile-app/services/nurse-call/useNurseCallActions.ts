@@ -1,4 +1,4 @@
-import type { ForwardCall, NurseCall } from "@nurse-call/models";
+import type { ForwardNurseCall, NurseCall } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { toastError } from "@/lib/errors";
@@ -6,17 +6,17 @@ import { api, unwrap } from "@/services/api/api";
 import { useQueuedActions } from "@/services/queue/queue.store";
 import { showToast } from "@/services/toast/toast";
 import type { QueuedStep } from "./actions.rules";
-import { applyCall } from "./request-cache";
+import { applyNurseCall } from "./request-cache";
 
 // These are not queued: each changes who is told now, which cannot wait for a connection.
 
-export function useCallSignal(callIds: readonly string[]) {
+export function useNurseCallSignal(callIds: readonly string[]) {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: (signal: "escalate" | "decline" | "keep") =>
       Promise.all(
         callIds.map(async (id) =>
-          applyCall(
+          applyNurseCall(
             await unwrap(api.requests[":id"][signal].$post({ param: { id } }))
           )
         )
@@ -28,15 +28,15 @@ export function useCallSignal(callIds: readonly string[]) {
   });
 }
 
-export function useForwardCall(callId: string) {
+export function useForwardNurseCall(callId: string) {
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: (json: ForwardCall) =>
+    mutationFn: (json: ForwardNurseCall) =>
       unwrap(
         api.requests[":id"].forward.$post({ param: { id: callId }, json })
       ),
     onSuccess: (call: NurseCall) => {
-      applyCall(call);
+      applyNurseCall(call);
       showToast(
         t("requests.done.forward", {
           name: call.assigneeName ?? call.toRoleName,

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   PRIORITY_OF_REASON,
-  raiseCallSchema,
+  raiseNurseCallSchema,
   roomCodeSchema,
   type Priority,
   type ReasonIcon,
@@ -21,7 +21,7 @@ import { queueRaise } from "@/services/queue/queue";
 import { roomsMatching } from "./room-code.rules";
 
 const formSchema = () =>
-  raiseCallSchema.safeExtend({
+  raiseNurseCallSchema.safeExtend({
     roomCode: z
       .string()
       .trim()

@@ -1,4 +1,4 @@
-import { CALL_ALERT_REASONS } from "@nurse-call/models";
+import { NURSE_CALL_ALERT_REASONS } from "@nurse-call/models";
 import { outcomeLabel, wordingFor } from "@/lib/i18n/wording";
 import { en } from "@/locales/en";
 import { describeQueuedRaise, timelineValues, whyAlerted } from "./wording";
@@ -10,10 +10,13 @@ const line = (action, details, actorName = null) =>
     ...timelineValues({ action, details, actorName }),
   });
 
-test.each(CALL_ALERT_REASONS)("an alert for %s says why it came", (reason) => {
-  expect(en.requests.why).toHaveProperty(reason);
-  expect(en.requests.round).toHaveProperty(reason);
-});
+test.each(NURSE_CALL_ALERT_REASONS)(
+  "an alert for %s says why it came",
+  (reason) => {
+    expect(en.requests.why).toHaveProperty(reason);
+    expect(en.requests.round).toHaveProperty(reason);
+  }
+);
 
 test("a widened alert names whose phone missed it, or says that none got it", () => {
   const why = (names) =>

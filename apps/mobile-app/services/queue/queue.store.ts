@@ -1,13 +1,13 @@
 import type {
-  completeCallSchema,
+  completeNurseCallSchema,
   QueuedAction,
-  raiseCallSchema,
+  raiseNurseCallSchema,
 } from "@nurse-call/models";
 import { z } from "zod";
 import { create } from "zustand";
 import { stored } from "@/lib/storage/stored";
 
-export type RaiseBody = Omit<z.input<typeof raiseCallSchema>, "tappedAt">;
+export type RaiseBody = Omit<z.input<typeof raiseNurseCallSchema>, "tappedAt">;
 
 const tapped = z.object({ tappedAt: z.string() });
 
@@ -28,7 +28,7 @@ const actionSchema = z.discriminatedUnion("kind", [
     kind: z.literal("complete"),
     callId: z.string(),
     body: z.custom<
-      z.input<typeof completeCallSchema> & z.output<typeof tapped>
+      z.input<typeof completeNurseCallSchema> & z.output<typeof tapped>
     >(),
   }),
   queued.extend({

@@ -8,7 +8,7 @@ import {
   refusal,
   signedInPhone,
 } from "@/test/phone";
-import { aCall, signedInAs } from "@/test/records";
+import { aNurseCall, signedInAs } from "@/test/records";
 
 const ACCEPT = "POST /requests/a/accept";
 const COMPLETE = "POST /requests/a/complete";
@@ -19,11 +19,13 @@ const raise = {
 } as const;
 
 function serverAgrees() {
-  network.answer(ACCEPT, () => aCall("a", { version: 2, state: "accepted" }));
-  network.answer(COMPLETE, () =>
-    aCall("a", { version: 3, state: "completed" })
+  network.answer(ACCEPT, () =>
+    aNurseCall("a", { version: 2, state: "accepted" })
   );
-  network.answer("POST /requests", () => aCall("b"));
+  network.answer(COMPLETE, () =>
+    aNurseCall("a", { version: 3, state: "completed" })
+  );
+  network.answer("POST /requests", () => aNurseCall("b"));
 }
 
 describe("where React Query's defaults would lose an action", () => {
@@ -92,13 +94,13 @@ describe("where React Query's defaults would lose an action", () => {
 
   test("5: a cache write that was waiting at Log out never lands", async () => {
     const phone = await signedInPhone();
-    phone.queryClient.setQueryData(["requests", "mine"], [aCall("a")]);
+    phone.queryClient.setQueryData(["requests", "mine"], [aNurseCall("a")]);
     await pass(1_000);
     expect(everythingStored()).toContain("Okafor");
 
     phone.queryClient.setQueryData(
       ["requests", "mine"],
-      [aCall("a"), aCall("b")]
+      [aNurseCall("a"), aNurseCall("b")]
     );
     phone.logOut();
     await pass(10_000);
@@ -107,7 +109,7 @@ describe("where React Query's defaults would lose an action", () => {
 
   test("6: an upgrade a week later discards the cache and still sends the queue", async () => {
     const before = await signedInPhone();
-    before.queryClient.setQueryData(["requests", "mine"], [aCall("a")]);
+    before.queryClient.setQueryData(["requests", "mine"], [aNurseCall("a")]);
     await before.disconnect();
     await before.queueAccept("a");
     await pass(1_000);
@@ -157,9 +159,9 @@ describe("where React Query's defaults would lose an action", () => {
     await pass(5_000);
     expect(list.getCurrentResult().fetchStatus).toBe("paused");
 
-    network.answer("GET /requests", () => ({ items: [aCall("b")] }));
+    network.answer("GET /requests", () => ({ items: [aNurseCall("b")] }));
     await phone.connect();
-    expect(list.getCurrentResult().data).toEqual([aCall("b")]);
+    expect(list.getCurrentResult().data).toEqual([aNurseCall("b")]);
     expect(phone.queued()).toEqual(["accept", "complete"]);
   });
 });
@@ -309,7 +311,7 @@ test("more refusals than fit on the screen are each shown in turn", async () => 
   const rooms = ["1", "2", "3", "4", "5"];
   phone.queryClient.setQueryData(
     ["requests", "mine"],
-    rooms.map((roomCode) => aCall(roomCode, { roomCode }))
+    rooms.map((roomCode) => aNurseCall(roomCode, { roomCode }))
   );
   await phone.disconnect();
   for (const id of rooms) {

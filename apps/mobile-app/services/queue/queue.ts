@@ -13,7 +13,10 @@ import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { nameOfCalls, nameOfRaise } from "@/services/nurse-call/wording";
-import { applyCall, findCachedCall } from "@/services/nurse-call/request-cache";
+import {
+  applyNurseCall,
+  findCachedNurseCall,
+} from "@/services/nurse-call/request-cache";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
 import { showToast } from "@/services/toast/toast";
@@ -138,7 +141,7 @@ function send(action: Action, isOnDisk = true): void {
       Math.min(250 * 2 ** failures, 1_000) * (1 + Math.random()),
     onSuccess(call) {
       if (!call || !isQueued(action)) return;
-      applyCall(
+      applyNurseCall(
         call,
         action.kind === "accept" && call.state === "accepted" ? true : undefined
       );
@@ -188,7 +191,7 @@ function tappedNow() {
 }
 
 function onCall(callId: string) {
-  const call = findCachedCall(callId);
+  const call = findCachedNurseCall(callId);
   return {
     idempotencyKey: uuid.v4(),
     callId,

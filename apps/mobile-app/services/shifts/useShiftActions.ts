@@ -14,7 +14,7 @@ import { queryClient } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useNow } from "@/services/clock/useNow";
 import { myShiftsQuery } from "@/services/alerting/on-shift";
-import { applyCall } from "@/services/nurse-call/request-cache";
+import { applyNurseCall } from "@/services/nurse-call/request-cache";
 import { extendedEnd, sortOwnShifts } from "./shift-choice.rules";
 
 const shifts = api["shift-assignments"];
@@ -92,7 +92,7 @@ export async function handOver(
 ): Promise<void> {
   for (const { id } of calls) {
     const forward = api.requests[":id"].forward;
-    applyCall(
+    applyNurseCall(
       await unwrap(forward.$post({ param: { id }, json: { toUserId } }))
     );
   }

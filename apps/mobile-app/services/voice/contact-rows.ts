@@ -1,13 +1,13 @@
 import {
   compareNaturally,
-  type CallTarget,
+  type VoiceCallTarget,
   type Contacts,
 } from "@nurse-call/models";
 import { t } from "i18next";
 
 const NAMES_SHOWN = 3;
 
-export interface ContactRow extends CallTarget {
+export interface ContactRow extends VoiceCallTarget {
   name: string;
   iconKey?: string;
   detail: string;
@@ -69,7 +69,7 @@ function postRows(
 /** By name, with those on shift or held first. Reachability comes and goes, so it moves no row. */
 export function contactRows(
   contacts: Contacts,
-  targetType: CallTarget["targetType"]
+  targetType: VoiceCallTarget["targetType"]
 ): ContactRow[] {
   const rows =
     targetType === "person"

@@ -7,7 +7,7 @@ export const useMicrophone = create<{ access: MicrophoneAccess }>(() => ({
   access: "usable",
 }));
 
-export function useCanTalk(): boolean {
+export function useHasMicrophone(): boolean {
   return useMicrophone(({ access }) => access === "usable");
 }
 

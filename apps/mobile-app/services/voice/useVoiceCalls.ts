@@ -21,7 +21,7 @@ function usePages<Item>(
 
 export type Pages<Item> = ReturnType<typeof usePages<Item>>;
 
-export function useRecentCalls() {
+export function useRecentVoiceCalls() {
   return usePages(["calls"], (query) => unwrap(api.calls.$get({ query })));
 }
 
@@ -64,7 +64,7 @@ function useUnread() {
   }).data;
 }
 
-export const useMissedCallCount = () => useUnread()?.missedCalls ?? 0;
+export const useMissedVoiceCallCount = () => useUnread()?.missedCalls ?? 0;
 export const useUnplayedCount = () => useUnread()?.voicemail ?? 0;
 export const useUnreadMessageCount = () => useUnread()?.messages ?? 0;
 

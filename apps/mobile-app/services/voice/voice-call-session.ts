@@ -1,6 +1,6 @@
 import { isNotFound } from "@nurse-call/api-client";
 import type {
-  CallSignal,
+  VoiceCallSignal,
   HangUpReason,
   IceServer,
   VoiceCall,
@@ -12,7 +12,11 @@ import type { AudioState, Line } from "@/lib/voice/call-transport.types";
 import { api, unwrap } from "@/services/api/api";
 import { sendFrame } from "@/services/socket/socket";
 import { showToast } from "@/services/toast/toast";
-import { changeCallView, useCall, type CallView } from "./voice-call.store";
+import {
+  changeVoiceCallView,
+  useVoiceCall,
+  type VoiceCallView,
+} from "./voice-call.store";
 import { askForMicrophone } from "./microphone.store";
 
 /** Short enough that silence is explained within 10 s. */
@@ -21,7 +25,7 @@ const AUDIO_WITHIN_MS = 9_000;
 const callRoutes = api.calls[":id"];
 
 /** One call on this device, from dialling or ringing until it is over. */
-export class CallSession {
+export class VoiceCallSession {
   isOver = false;
   private record: VoiceCall | null = null;
   private line?: Line;
@@ -31,11 +35,11 @@ export class CallSession {
   private readonly early = new Map<string, VoiceCall>();
 
   constructor(
-    private readonly other: CallView["other"],
+    private readonly other: VoiceCallView["other"],
     private readonly incoming: VoiceCall | null = null
   ) {
     this.record = incoming;
-    useCall.setState({
+    useVoiceCall.setState({
       view: {
         phase: incoming ? "incoming" : "dialling",
         other,
@@ -67,7 +71,7 @@ export class CallSession {
     if (!this.record || this.isAnswering) return;
     const param = { id: this.record.id };
     this.isAnswering = true;
-    changeCallView({ phase: "connecting" });
+    changeVoiceCallView({ phase: "connecting" });
     try {
       // The line comes first, since the caller's offer follows the answer at once.
       if (!(await this.openLine())) return this.keepRinging();
@@ -110,7 +114,7 @@ export class CallSession {
       this.follow(call);
   }
 
-  receive(callId: string, signal: CallSignal): void {
+  receive(callId: string, signal: VoiceCallSignal): void {
     if (callId === this.record?.id) this.line?.receive(signal);
   }
 
@@ -121,12 +125,12 @@ export class CallSession {
 
   setMuted(muted: boolean): void {
     this.line?.setMuted(muted);
-    changeCallView({ muted });
+    changeVoiceCallView({ muted });
   }
 
   setSpeaker(speaker: boolean): void {
     this.line?.setSpeaker(speaker);
-    changeCallView({ speaker });
+    changeVoiceCallView({ speaker });
   }
 
   /** With an outcome the screen stays to show it. */
@@ -136,15 +140,15 @@ export class CallSession {
     clearTimeout(this.audioTimer);
     this.line?.close();
     this.line = undefined;
-    if (outcome === null) useCall.setState({ view: null });
-    else changeCallView({ phase: "ended", outcome, hidden: false });
+    if (outcome === null) useVoiceCall.setState({ view: null });
+    else changeVoiceCallView({ phase: "ended", outcome, hidden: false });
   }
 
   private follow(call: VoiceCall): void {
     if (this.isOver) return;
     const wasAnswered = this.record?.state === "answered";
     this.record = call;
-    changeCallView({ record: call });
+    changeVoiceCallView({ record: call });
     if (this.incoming) {
       const ownId = this.incoming.ringing?.id;
       const isOurs = this.isAnswering && call.answeredBy === ownId;
@@ -156,9 +160,9 @@ export class CallSession {
     } else if (call.endReason) {
       this.end(t(`talk.outcome.${call.endReason}`));
     } else if (!this.incoming && call.state === "ringing") {
-      changeCallView({ phase: "ringing" });
+      changeVoiceCallView({ phase: "ringing" });
     } else if (!this.incoming && !wasAnswered) {
-      changeCallView({ phase: "connecting" });
+      changeVoiceCallView({ phase: "connecting" });
       this.expectAudio("no_audio");
       this.line?.connect();
     }
@@ -166,7 +170,7 @@ export class CallSession {
 
   private keepRinging(): void {
     this.isAnswering = false;
-    if (!this.isOver) changeCallView({ phase: "incoming" });
+    if (!this.isOver) changeVoiceCallView({ phase: "incoming" });
   }
 
   /** False without a microphone, or if the call ended meanwhile. */
@@ -191,7 +195,7 @@ export class CallSession {
     }
     this.line = line;
     // Either may have been tapped while the line was opening.
-    const { view } = useCall.getState();
+    const { view } = useVoiceCall.getState();
     if (view?.muted) line.setMuted(true);
     if (view && view.speaker !== callTransport.startsOnSpeaker)
       line.setSpeaker(view.speaker);
@@ -206,12 +210,12 @@ export class CallSession {
   private noteAudio(state: AudioState): void {
     if (this.isOver) return;
     if (state === "failed") {
-      const neverFlowed = useCall.getState().view?.phase === "connecting";
+      const neverFlowed = useVoiceCall.getState().view?.phase === "connecting";
       return this.hangUp(neverFlowed ? "no_audio" : "dropped");
     }
     if (state === "interrupted") this.expectAudio("dropped");
     else clearTimeout(this.audioTimer);
-    changeCallView({ phase: state === "flowing" ? "talking" : state });
+    changeVoiceCallView({ phase: state === "flowing" ? "talking" : state });
   }
 }
 

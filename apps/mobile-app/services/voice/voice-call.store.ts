@@ -1,7 +1,7 @@
-import type { CallTarget, VoiceCall } from "@nurse-call/models";
+import type { VoiceCallTarget, VoiceCall } from "@nurse-call/models";
 import { create } from "zustand";
 
-export type CallPhase =
+export type VoiceCallPhase =
   | "dialling"
   | "ringing"
   | "incoming"
@@ -11,10 +11,10 @@ export type CallPhase =
   | "ended";
 
 /** The one call that this device shows. */
-export interface CallView {
-  phase: CallPhase;
+export interface VoiceCallView {
+  phase: VoiceCallPhase;
   /** Whom Call again would ring: what was dialled, or else the caller. */
-  other: CallTarget & { name: string };
+  other: VoiceCallTarget & { name: string };
   /** Null until the server has taken the call. */
   record: VoiceCall | null;
   /** Why it ended, where that needs saying. */
@@ -25,19 +25,21 @@ export interface CallView {
   hidden: boolean;
 }
 
-export const useCall = create<{ view: CallView | null }>(() => ({
+export const useVoiceCall = create<{ view: VoiceCallView | null }>(() => ({
   view: null,
 }));
 
-export function isLive(view: CallView | null): boolean {
+export function isLive(view: VoiceCallView | null): boolean {
   return view !== null && view.phase !== "ended";
 }
 
-export function changeCallView(changes: Partial<CallView>): void {
-  useCall.setState(({ view }) => ({ view: view && { ...view, ...changes } }));
+export function changeVoiceCallView(changes: Partial<VoiceCallView>): void {
+  useVoiceCall.setState(({ view }) => ({
+    view: view && { ...view, ...changes },
+  }));
 }
 
-export function callerOf(call: VoiceCall): CallView["other"] {
+export function callerOf(call: VoiceCall): VoiceCallView["other"] {
   return {
     targetType: "person",
     targetId: call.callerId,

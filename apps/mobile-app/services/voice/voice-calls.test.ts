@@ -32,12 +32,12 @@ async function talkingPhone() {
   network.answer("GET /ice-servers", () => ({ items: [] }));
   const phone = await signedInPhone();
   require("react-native").PermissionsAndroid.check = async () => true;
-  const { useCall } = require("./voice-call.store");
+  const { useVoiceCall } = require("./voice-call.store");
   return {
     ...phone,
     ...require("./voice-calls"),
     lines: require("@/lib/voice/call-transport").lines,
-    view: () => useCall.getState().view,
+    view: () => useVoiceCall.getState().view,
     ownId: phone.useSession.getState().user.id,
   };
 }
@@ -67,7 +67,7 @@ test("an answered call stops ringing, shakes hands and holds on at each ping", a
   await phone.receive({ type: "call.incoming", call });
   expect([...device.looping]).toEqual(["ring"]);
 
-  await phone.currentCall().answer();
+  await phone.currentVoiceCall().answer();
   await phone.receive(signal("offer"), {
     type: "ping",
     takingCalls: true,
@@ -136,7 +136,7 @@ test("an answer that overtakes the call's own creation still connects", async ()
 test("hanging up while dialling ends the call that the server has made meanwhile", async () => {
   const phone = await talkingPhone();
   network.answer("POST /calls", () => {
-    phone.currentCall().hangUp();
+    phone.currentVoiceCall().hangUp();
     return ringing(phone.ownId, "ben");
   });
   phone.dial(BEN);

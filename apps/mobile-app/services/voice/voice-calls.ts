@@ -9,13 +9,13 @@ import { refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { setInVoiceCall } from "@/services/alerting/duty.store";
 import { onFrame } from "@/services/socket/socket";
-import { CallSession } from "./voice-call-session";
+import { VoiceCallSession } from "./voice-call-session";
 import {
   callerOf,
-  changeCallView,
+  changeVoiceCallView,
   isLive,
-  useCall,
-  type CallView,
+  useVoiceCall,
+  type VoiceCallView,
 } from "./voice-call.store";
 import { checkMicrophone } from "./microphone.store";
 
@@ -23,32 +23,33 @@ const NOTIFICATION_ID = "voice-call";
 /** A phone that has lost its link stops ringing by itself, this long after its turn. */
 const RING_OVERRUN_MS = 3_000;
 
-let session: CallSession | undefined;
+let session: VoiceCallSession | undefined;
 let ringLimit: ReturnType<typeof setTimeout> | undefined;
 
-export function currentCall(): CallSession | undefined {
+export function currentVoiceCall(): VoiceCallSession | undefined {
   return session?.isOver ? undefined : session;
 }
 
-export function dial(other: CallView["other"]): void {
-  if (currentCall()) return changeCallView({ hidden: false });
-  session = new CallSession(other);
+export function dial(other: VoiceCallView["other"]): void {
+  if (currentVoiceCall()) return changeVoiceCallView({ hidden: false });
+  session = new VoiceCallSession(other);
   void session.place();
 }
 
 /** Shrinks a call in progress to its banner, and closes one that has ended. */
-export function putCallAway(): void {
-  if (isLive(useCall.getState().view)) changeCallView({ hidden: true });
-  else useCall.setState({ view: null });
+export function putVoiceCallAway(): void {
+  if (isLive(useVoiceCall.getState().view))
+    changeVoiceCallView({ hidden: true });
+  else useVoiceCall.setState({ view: null });
 }
 
 function ring(call: VoiceCall): void {
-  const { view } = useCall.getState();
+  const { view } = useVoiceCall.getState();
   // The server rings only someone who is free, so any other call here is over but for the news.
   const isStale = view?.record && view.record.id !== call.id;
   if (isStale) session?.end(null);
-  if (currentCall()) return session?.hear(call);
-  session = new CallSession(callerOf(call), call);
+  if (currentVoiceCall()) return session?.hear(call);
+  session = new VoiceCallSession(callerOf(call), call);
 }
 
 function announceRinging(call: VoiceCall | null): void {
@@ -65,16 +66,16 @@ function announceRinging(call: VoiceCall | null): void {
   ringLimit = setTimeout(() => session?.end(null), leftMs + RING_OVERRUN_MS);
 }
 
-function ringingCallOf(view: CallView | null): VoiceCall | null {
+function ringingVoiceCallOf(view: VoiceCallView | null): VoiceCall | null {
   return view?.phase === "incoming" ? view.record : null;
 }
 
-function holdsMicrophone(view: CallView | null): boolean {
+function holdsMicrophone(view: VoiceCallView | null): boolean {
   const isAnswered = isLive(view) && view?.record?.state === "answered";
   return isAnswered || view?.phase === "ringing";
 }
 
-export function startCalls(): Stop {
+export function startVoiceCalls(): Stop {
   checkMicrophone();
   return stopAll(
     onViewChange(checkMicrophone),
@@ -91,11 +92,11 @@ export function startCalls(): Stop {
     () => {
       session?.end(null);
       session = undefined;
-      useCall.setState({ view: null });
+      useVoiceCall.setState({ view: null });
     },
-    useCall.subscribe(({ view }, before) => {
-      if (ringingCallOf(view) !== ringingCallOf(before.view))
-        announceRinging(ringingCallOf(view));
+    useVoiceCall.subscribe(({ view }, before) => {
+      if (ringingVoiceCallOf(view) !== ringingVoiceCallOf(before.view))
+        announceRinging(ringingVoiceCallOf(view));
       if (holdsMicrophone(view) !== holdsMicrophone(before.view))
         setInVoiceCall(holdsMicrophone(view));
     })

@@ -1,9 +1,9 @@
-import { callWords } from "@nurse-call/config";
+import { nurseCallWords } from "@nurse-call/config";
 
 export const en = {
   retry: "Try again",
   room: "Room {{code}}",
-  ...callWords,
+  ...nurseCallWords,
   page: {
     connecting: { title: "Connecting", body: "This takes a moment." },
     unpaired: {

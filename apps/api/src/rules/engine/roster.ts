@@ -1,6 +1,6 @@
 import type { SiteSettings } from "@nurse-call/models";
 import type { Directory } from "./directory";
-import type { ShiftRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
 import { Staffing } from "./staffing";
 
 /** Everything that a decision may know beyond its own record. */
@@ -15,7 +15,7 @@ export interface World {
 interface RosterParts {
   directory: Directory;
   /** Those running or soon to start. */
-  shifts: ReadonlyMap<string, ShiftRecord>;
+  shifts: ReadonlyMap<string, ShiftAssignmentRecord>;
   signedIn: ReadonlySet<string>;
 }
 
@@ -52,7 +52,7 @@ export class Roster {
       return latest.staffing;
 
     const { directory, shifts } = this.parts;
-    const running: ShiftRecord[] = [];
+    const running: ShiftAssignmentRecord[] = [];
     let until = Infinity;
     for (const shift of shifts.values()) {
       if (!shift.active || !directory.getActive("users", shift.userId))

@@ -1,6 +1,6 @@
 import type { Directory } from "./directory";
 import { addTo, union } from "../sets";
-import type { ShiftRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
 
 type Post = { roomId: string } | { roleId: string } | { assignmentId: string };
 
@@ -12,15 +12,15 @@ export type Breaks = "skipBreaks" | "throughBreaks";
  * Every list is in order of shift start.
  */
 export class Staffing {
-  readonly #byUser = new Map<string, ShiftRecord[]>();
+  readonly #byUser = new Map<string, ShiftAssignmentRecord[]>();
   readonly #byPost = new Map<string, string[]>();
   readonly #byWard = new Map<string, string[]>();
-  readonly #breaks = new Map<string, ShiftRecord>();
+  readonly #breaks = new Map<string, ShiftAssignmentRecord>();
   readonly #leadIds: string[];
 
   constructor(
     readonly directory: Directory,
-    readonly running: readonly ShiftRecord[],
+    readonly running: readonly ShiftAssignmentRecord[],
     now: number
   ) {
     for (const shift of running) {
@@ -51,7 +51,7 @@ export class Staffing {
     return this.#breaks.has(userId);
   }
 
-  shiftsOf(userId: string): readonly ShiftRecord[] {
+  shiftsOf(userId: string): readonly ShiftAssignmentRecord[] {
     return this.#byUser.get(userId) ?? [];
   }
 
@@ -110,7 +110,7 @@ export class Staffing {
     return this.directory.get("users", userId)?.isLead ?? false;
   }
 
-  #wardsOfShift(shift: ShiftRecord): string[] {
+  #wardsOfShift(shift: ShiftAssignmentRecord): string[] {
     const wardIds = shift.roomIds.map(
       (id) => this.directory.get("rooms", id)?.wardId
     );

@@ -2,12 +2,12 @@ import {
   isWaiting,
   policyOf,
   type Circle,
-  type CallAlertReason,
+  type NurseCallAlertReason,
 } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
 import { union, within, without } from "../sets";
 import { audienceOf, helpersAmong } from "./audience.rules";
-import type { CallDraft } from "./nurse-call-record";
+import type { NurseCallDraft } from "./nurse-call-record";
 
 interface Telling {
   /** Who hears it afresh although it is already sounding for them. */
@@ -18,7 +18,7 @@ interface Telling {
 }
 
 export function addCircles(
-  { record: { routing } }: CallDraft,
+  { record: { routing } }: NurseCallDraft,
   circles: Circle[]
 ): void {
   routing.circles = union(routing.circles, circles);
@@ -27,7 +27,7 @@ export function addCircles(
 }
 
 function awaitDelivery(
-  { record: call, world }: CallDraft,
+  { record: call, world }: NurseCallDraft,
   userIds: string[]
 ): void {
   const { routing } = call;
@@ -44,15 +44,15 @@ function awaitDelivery(
     : null;
 }
 
-export function stopAwaiting({ record: { routing } }: CallDraft): void {
+export function stopAwaiting({ record: { routing } }: NurseCallDraft): void {
   routing.awaiting = [];
   routing.deliveryDueAt = null;
 }
 
 /** Brings the sounding up to date with the audience: newcomers are alerted and the rest stop. */
 export function tell(
-  draft: CallDraft,
-  reason: CallAlertReason,
+  draft: NurseCallDraft,
+  reason: NurseCallAlertReason,
   telling: Telling = {}
 ): void {
   const { record: call, world } = draft;
@@ -78,20 +78,20 @@ export function tell(
   if (confirm || routing.deliveryDueAt !== null) awaitDelivery(draft, told);
 }
 
-export function hasReachedHelper({ record: call }: CallDraft): boolean {
+export function hasReachedHelper({ record: call }: NurseCallDraft): boolean {
   const { receivedBy, sounding } = call.routing;
   return helpersAmong(within(receivedBy, sounding), call).length > 0;
 }
 
 /** A call for help that no helper's phone has is always on its way to the next circle. */
-export function watchUnreceived(draft: CallDraft): void {
+export function watchUnreceived(draft: NurseCallDraft): void {
   const { routing } = draft.record;
   if (routing.deliveryDueAt === null && !hasReachedHelper(draft))
     awaitDelivery(draft, routing.sounding);
 }
 
 /** Falls back, circle by circle, until somebody not on a break would hear. */
-export function findSomebody(draft: CallDraft): void {
+export function findSomebody(draft: NurseCallDraft): void {
   const { first, withNobody } = policyOf(draft.record);
   for (const circles of [first, ...withNobody.map((circle) => [circle])]) {
     if (audienceOf(draft.record, draft.world, "skipBreaks").length > 0) return;
@@ -100,7 +100,7 @@ export function findSomebody(draft: CallDraft): void {
 }
 
 /** Those who would hear the call now and are not hearing it yet. */
-export function newHelpers({ record: call, world }: CallDraft): string[] {
+export function newHelpers({ record: call, world }: NurseCallDraft): string[] {
   return helpersAmong(
     without(audienceOf(call, world), call.routing.sounding),
     call
@@ -111,7 +111,7 @@ type WideningReason = "undelivered" | "declined" | "help_needed" | "overdue";
 
 /** Adds the next circle that holds someone new. With none, whoever turns up next is told. */
 export function widen(
-  draft: CallDraft,
+  draft: NurseCallDraft,
   why: WideningReason,
   telling: Telling
 ): void {
@@ -131,6 +131,6 @@ export function widen(
   tell(draft, why, { ...telling, confirm: true });
 }
 
-export function hasHelpers({ record: call }: CallDraft): boolean {
+export function hasHelpers({ record: call }: NurseCallDraft): boolean {
   return helpersAmong(call.routing.sounding, call).length > 0;
 }

@@ -7,15 +7,15 @@ import {
 import type { World } from "../engine/roster";
 import { union, without } from "../sets";
 import type { Breaks } from "../engine/staffing";
-import type { CallRecord } from "./nurse-call-record";
+import type { NurseCallRecord } from "./nurse-call-record";
 
-function breaksFor(call: CallRecord): Breaks {
+function breaksFor(call: NurseCallRecord): Breaks {
   return interruptsBreaks(call) ? "throughBreaks" : "skipBreaks";
 }
 
 function membersOfOne(
   circle: Circle,
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World,
   breaks: Breaks
 ): string[] {
@@ -40,7 +40,7 @@ function membersOfOne(
 
 export function membersOf(
   circles: readonly Circle[],
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World,
   breaks = breaksFor(call)
 ): string[] {
@@ -50,7 +50,7 @@ export function membersOf(
 }
 
 /** Who is told can change with somebody who does not hold its room. */
-export function reachesBeyondRoom(call: CallRecord): boolean {
+export function reachesBeyondRoom(call: NurseCallRecord): boolean {
   return (
     call.state === "forwarded" ||
     call.routing.circles.some((circle) => circle !== "holders")
@@ -59,7 +59,7 @@ export function reachesBeyondRoom(call: CallRecord): boolean {
 
 /** The person or the role's holders that a call is forwarded to, while they are on shift. */
 export function forwardTargets(
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World,
   breaks = breaksFor(call)
 ): string[] {
@@ -73,7 +73,7 @@ export function forwardTargets(
 
 /** Everyone for whom the call should be sounding now. */
 export function audienceOf(
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World,
   breaks = breaksFor(call)
 ): string[] {
@@ -92,7 +92,10 @@ export function audienceOf(
 }
 
 /** Those in the audience who could bring help: not its holder, nor whoever asked for it. */
-export function helpersAmong(userIds: string[], call: CallRecord): string[] {
+export function helpersAmong(
+  userIds: string[],
+  call: NurseCallRecord
+): string[] {
   return without(userIds, [
     call.routing.helpSeekerId,
     isWaiting(call) ? null : call.assigneeId,
@@ -100,7 +103,7 @@ export function helpersAmong(userIds: string[], call: CallRecord): string[] {
 }
 
 /** Everyone whose own list has the call. */
-export function listedFor(call: CallRecord, world: World): string[] {
+export function listedFor(call: NurseCallRecord, world: World): string[] {
   const { everAlerted, passedOn } = call.routing;
   const first = membersOf(policyOf(call).first, call, world, "throughBreaks");
   const ownIds = [call.assigneeId, call.raisedBy].filter((id) => id !== null);

@@ -1,12 +1,16 @@
 import {
   CLEARED_AT_BEDSIDE,
-  compareCalls,
+  compareNurseCalls,
   outranks,
-  type CompleteCall,
+  type CompleteNurseCall,
 } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
 import { stayIdOf } from "./occupant.rules";
-import type { CallDraft, CallOrigin, CallRecord } from "./nurse-call-record";
+import type {
+  NurseCallDraft,
+  NurseCallOrigin,
+  NurseCallRecord,
+} from "./nurse-call-record";
 import { nudgeHolder } from "./escalation.rules";
 import { finish } from "./holding.rules";
 import { tell } from "./alerting.rules";
@@ -14,11 +18,11 @@ import { tell } from "./alerting.rules";
 export const CARRY_ON_WITHIN_MS = 5 * 60_000;
 
 type Press = Pick<
-  CallOrigin,
+  NurseCallOrigin,
   "callPointId" | "roomId" | "stayId" | "priority" | "reasonIcon"
 >;
 
-function isFromSameBell(call: CallRecord, press: Press): boolean {
+function isFromSameBell(call: NurseCallRecord, press: Press): boolean {
   return (
     call.callPointId === press.callPointId && stayIdOf(call) === stayIdOf(press)
   );
@@ -27,8 +31,8 @@ function isFromSameBell(call: CallRecord, press: Press): boolean {
 /** A press joins only a call for the same need, so that answering one need never closes another. */
 export function callToJoin(
   press: Press,
-  unfinished: CallRecord[]
-): CallRecord | undefined {
+  unfinished: NurseCallRecord[]
+): NurseCallRecord | undefined {
   return unfinished
     .filter(
       (call) =>
@@ -36,16 +40,17 @@ export function callToJoin(
         call.reasonIcon === press.reasonIcon &&
         !outranks(press.priority, call.priority)
     )
-    .sort(compareCalls)
+    .sort(compareNurseCalls)
     .at(-1);
 }
 
 /** Of the calls lately cleared with nobody accepting, the one that had got furthest. */
 export function callToCarryOn(
   press: Press,
-  cleared: CallRecord[]
-): CallRecord | undefined {
-  const timeLeft = ({ routing }: CallRecord) => routing.pausedMs ?? Infinity;
+  cleared: NurseCallRecord[]
+): NurseCallRecord | undefined {
+  const timeLeft = ({ routing }: NurseCallRecord) =>
+    routing.pausedMs ?? Infinity;
   return cleared
     .filter((call) => isFromSameBell(call, press))
     .sort(
@@ -56,8 +61,8 @@ export function callToCarryOn(
 
 /** The patient pressed again, and whoever completed the call cannot have known it. */
 export function hasUnseenPress(
-  { pressedAgainAt, pressCount }: CallRecord,
-  seen: Pick<CompleteCall, "pressCount" | "tappedAt">
+  { pressedAgainAt, pressCount }: NurseCallRecord,
+  seen: Pick<CompleteNurseCall, "pressCount" | "tappedAt">
 ): boolean {
   if (pressedAgainAt === null) return false;
   // The count is exact, where a phone's clock may be out.
@@ -66,7 +71,7 @@ export function hasUnseenPress(
     : seen.pressCount < pressCount;
 }
 
-export function pressAgain(draft: CallDraft): void {
+export function pressAgain(draft: NurseCallDraft): void {
   const { record: call, world } = draft;
   call.pressedAgainAt = world.now;
   draft.audit.push({
@@ -84,7 +89,7 @@ export function pressAgain(draft: CallDraft): void {
 }
 
 /** Only a person closes an urgent or emergency call, or one that staff need help with. */
-export function clearAtBedside(draft: CallDraft): void {
+export function clearAtBedside(draft: NurseCallDraft): void {
   const { priority, helpAskedAt } = draft.record;
   if (outranks(priority, "assistance") || helpAskedAt !== null)
     draft.audit.push({ action: "clear_noted" });

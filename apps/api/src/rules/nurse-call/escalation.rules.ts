@@ -2,7 +2,7 @@ import { isWaiting, levelsClimbed, policyOf } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
 import { union, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
-import type { CallDraft, CallRecord } from "./nurse-call-record";
+import type { NurseCallDraft, NurseCallRecord } from "./nurse-call-record";
 import {
   addCircles,
   findSomebody,
@@ -11,11 +11,14 @@ import {
   widen,
 } from "./alerting.rules";
 
-export function afterOnePeriod({ record: call, world }: CallDraft): number {
+export function afterOnePeriod({
+  record: call,
+  world,
+}: NurseCallDraft): number {
   return secondsFrom(world.now, world.settings.escalateAfterSec[call.priority]);
 }
 
-function riseTo(draft: CallDraft, level: number): "everyone" {
+function riseTo(draft: NurseCallDraft, level: number): "everyone" {
   const { record: call, world } = draft;
   call.escalationLevel = level;
   const climbed = levelsClimbed(call);
@@ -36,7 +39,7 @@ function riseTo(draft: CallDraft, level: number): "everyone" {
 }
 
 /** Clearing a bell unanswered does not send its caller to the back of the queue. */
-export function carryOn(draft: CallDraft, cleared: CallRecord): void {
+export function carryOn(draft: NurseCallDraft, cleared: NurseCallRecord): void {
   const { record: call, world } = draft;
   const level = Math.min(
     cleared.escalationLevel,
@@ -54,7 +57,7 @@ export function carryOn(draft: CallDraft, cleared: CallRecord): void {
 }
 
 /** At the top only those nearest are alerted again, so that a whole site is not worn down. */
-function repeatAtTop(draft: CallDraft): string[] | "everyone" {
+function repeatAtTop(draft: NurseCallDraft): string[] | "everyone" {
   const { record: call, world } = draft;
   const { routing } = call;
   const circles = levelsClimbed(call).at(-1)?.repeats ?? [];
@@ -71,12 +74,15 @@ function repeatAtTop(draft: CallDraft): string[] | "everyone" {
   return nearest.length > 0 ? nearest : "everyone";
 }
 
-export function nudgeHolder({ record: { routing }, world }: CallDraft): void {
+export function nudgeHolder({
+  record: { routing },
+  world,
+}: NurseCallDraft): void {
   routing.holder &&= { ...routing.holder, nudged: true, nudgedAt: world.now };
 }
 
 /** `byUserId` is null when the timer ran out, and otherwise whoever tapped Escalate now. */
-export function escalate(draft: CallDraft, byUserId: string | null): void {
+export function escalate(draft: NurseCallDraft, byUserId: string | null): void {
   const { record: call, world } = draft;
   const manual = byUserId !== null;
   const atTop = call.escalationLevel >= world.settings.maxEscalationLevel;
@@ -110,7 +116,7 @@ export function escalate(draft: CallDraft, byUserId: string | null): void {
   if (manual && reachesNobodyNew) widen(draft, "help_needed", { aboutIds });
 }
 
-export function remindHolder(draft: CallDraft): void {
+export function remindHolder(draft: NurseCallDraft): void {
   const { record: call } = draft;
   nudgeHolder(draft);
   call.routing.holder &&= { ...call.routing.holder, reminded: true };
@@ -120,7 +126,7 @@ export function remindHolder(draft: CallDraft): void {
 }
 
 /** One more circle each period. */
-export function goOverdue(draft: CallDraft): void {
+export function goOverdue(draft: NurseCallDraft): void {
   const { record: call } = draft;
   const wasOverdue = call.overdue;
   const aboutIds = call.assigneeId ? [call.assigneeId] : [];

@@ -1,11 +1,11 @@
 import type { Round } from "../engine/decision";
 import type { World } from "../engine/roster";
-import type { CallRecord } from "./nurse-call-record";
+import type { NurseCallRecord } from "./nurse-call-record";
 
 /** Tells a nurse that somebody else has taken a call off her, so that she does not walk to it. */
 export function formerHolderNotice(
-  before: CallRecord,
-  after: CallRecord,
+  before: NurseCallRecord,
+  after: NurseCallRecord,
   actorId: string,
   { directory }: World
 ): Round | null {

@@ -1,21 +1,24 @@
 import {
-  CALL_MOVES,
+  NURSE_CALL_MOVES,
   isWaiting,
-  type CallState,
-  type ForwardCall,
+  type NurseCallState,
+  type ForwardNurseCall,
 } from "@nurse-call/models";
 import { secondsFrom, type Actor } from "../engine/decision";
 import { conflict, forbidden, invalid } from "../refusal";
 import { union, without } from "../sets";
 import { forwardTargets } from "./audience.rules";
-import type { CallDraft } from "./nurse-call-record";
+import type { NurseCallDraft } from "./nurse-call-record";
 import { afterOnePeriod } from "./escalation.rules";
 import { findSomebody, stopAwaiting, tell } from "./alerting.rules";
 
 /** Makes legal moves only, and returns them for the audit log. */
-function move({ record: call }: CallDraft, ...moves: CallState[]): CallState[] {
+function move(
+  { record: call }: NurseCallDraft,
+  ...moves: NurseCallState[]
+): NurseCallState[] {
   for (const state of moves) {
-    if (!CALL_MOVES[call.state].includes(state))
+    if (!NURSE_CALL_MOVES[call.state].includes(state))
       throw new Error(`A call cannot go from ${call.state} to ${state}`);
     call.state = state;
   }
@@ -23,7 +26,7 @@ function move({ record: call }: CallDraft, ...moves: CallState[]): CallState[] {
 }
 
 /** Each change of hands starts with nobody being told. */
-function changeHands(draft: CallDraft, assigneeId: string | null): void {
+function changeHands(draft: NurseCallDraft, assigneeId: string | null): void {
   const { record: call } = draft;
   const { routing } = call;
   Object.assign(call, {
@@ -41,14 +44,14 @@ function changeHands(draft: CallDraft, assigneeId: string | null): void {
   stopAwaiting(draft);
 }
 
-function pauseEscalation({ record: call, world }: CallDraft): void {
+function pauseEscalation({ record: call, world }: NurseCallDraft): void {
   call.routing.pausedMs = Math.max(
     0,
     (call.nextDueAt ?? world.now) - world.now
   );
 }
 
-function restartCompletionTimer({ record: call, world }: CallDraft): void {
+function restartCompletionTimer({ record: call, world }: NurseCallDraft): void {
   const wasOnShift =
     call.assigneeId !== null && world.staffing.isOnShift(call.assigneeId);
   call.routing.holder = {
@@ -63,7 +66,7 @@ function restartCompletionTimer({ record: call, world }: CallDraft): void {
   );
 }
 
-export function takenBy({ record: call, world }: CallDraft): Error {
+export function takenBy({ record: call, world }: NurseCallDraft): Error {
   const holder = world.directory.person(call.assigneeId ?? "");
   return conflict("taken", `Taken by ${holder.displayName}`, {
     takenBy: holder,
@@ -71,7 +74,7 @@ export function takenBy({ record: call, world }: CallDraft): Error {
 }
 
 function requireHolderOrLead(
-  { record: call, world }: CallDraft,
+  { record: call, world }: NurseCallDraft,
   actor: Actor
 ): void {
   if (isWaiting(call))
@@ -83,7 +86,7 @@ function requireHolderOrLead(
   }
 }
 
-export function accept(draft: CallDraft, actor: Actor): void {
+export function accept(draft: NurseCallDraft, actor: Actor): void {
   const { record: call, world } = draft;
   if (isWaiting(call)) {
     pauseEscalation(draft);
@@ -111,7 +114,7 @@ export function accept(draft: CallDraft, actor: Actor): void {
 }
 
 /** "Still with it". Help that the holder asked for is not called off. */
-export function keep(draft: CallDraft, actor: Actor): void {
+export function keep(draft: NurseCallDraft, actor: Actor): void {
   const { record: call } = draft;
   requireHolderOrLead(draft, actor);
   if (call.overdue) {
@@ -123,9 +126,9 @@ export function keep(draft: CallDraft, actor: Actor): void {
 }
 
 export function forward(
-  draft: CallDraft,
+  draft: NurseCallDraft,
   actor: Actor,
-  target: ForwardCall
+  target: ForwardNurseCall
 ): void {
   const { record: call, world } = draft;
   const { routing } = call;
@@ -181,7 +184,7 @@ export function forward(
   });
 }
 
-export function handBack(draft: CallDraft, holderId: string): void {
+export function handBack(draft: NurseCallDraft, holderId: string): void {
   const { record: call, world } = draft;
   const fromName = world.directory.nameOf(holderId);
   draft.audit.push({
@@ -200,7 +203,7 @@ export function handBack(draft: CallDraft, holderId: string): void {
 }
 
 export function finish(
-  draft: CallDraft,
+  draft: NurseCallDraft,
   action: string,
   outcomeCode: string
 ): void {
@@ -216,7 +219,7 @@ export function finish(
 }
 
 export function complete(
-  draft: CallDraft,
+  draft: NurseCallDraft,
   actor: Actor,
   outcomeCode: string
 ): void {

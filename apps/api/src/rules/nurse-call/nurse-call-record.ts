@@ -1,5 +1,5 @@
 import type {
-  CallState,
+  NurseCallState,
   Circle,
   Priority,
   ReasonIcon,
@@ -8,7 +8,7 @@ import type {
 import type { Deadlines, Draft } from "../engine/decision";
 
 /** Who is being told about a call, and why. */
-export interface CallRouting {
+export interface NurseCallRouting {
   /** The circles in play. Their members are worked out afresh at each decision. */
   circles: Circle[];
   /** Set aside by Accept or Forward. The next escalation brings them back. */
@@ -38,7 +38,7 @@ export interface CallRouting {
   } | null;
 }
 
-export interface CallRecord {
+export interface NurseCallRecord {
   id: string;
   siteId: string;
   version: number;
@@ -60,7 +60,7 @@ export interface CallRecord {
   pressedAgainAt: number | null;
   /** When staff last asked for help with it. A clear in the room then no longer ends it. */
   helpAskedAt: number | null;
-  state: CallState;
+  state: NurseCallState;
   assigneeId: string | null;
   toRoleId: string | null;
   escalationLevel: number;
@@ -74,13 +74,13 @@ export interface CallRecord {
   heldSince: number | null;
   completedAt: number | null;
   outcomeCode: string | null;
-  routing: CallRouting;
+  routing: NurseCallRouting;
 }
 
-export type CallDraft = Draft<CallRecord>;
+export type NurseCallDraft = Draft<NurseCallRecord>;
 
-export type CallOrigin = Pick<
-  CallRecord,
+export type NurseCallOrigin = Pick<
+  NurseCallRecord,
   | "id"
   | "siteId"
   | "roomId"
@@ -97,7 +97,10 @@ export type CallOrigin = Pick<
 >;
 
 /** A call that nobody has been told of. The `raise` event routes it. */
-export function unroutedCall(origin: CallOrigin, now: number): CallRecord {
+export function unroutedNurseCall(
+  origin: NurseCallOrigin,
+  now: number
+): NurseCallRecord {
   return {
     ...origin,
     version: 0,
@@ -137,7 +140,7 @@ export function unroutedCall(origin: CallOrigin, now: number): CallRecord {
   };
 }
 
-export function callDeadlines(call: CallRecord): Deadlines {
+export function nurseCallDeadlines(call: NurseCallRecord): Deadlines {
   return {
     "call.step": call.nextDueAt,
     "call.delivery": call.routing.deliveryDueAt,

@@ -1,6 +1,6 @@
 import {
   isWaiting,
-  type ForwardCall,
+  type ForwardNurseCall,
   type NurseCallDetail,
 } from "@nurse-call/models";
 import type { Actor, Decision } from "../engine/decision";
@@ -14,7 +14,7 @@ import {
   reachesBeyondRoom,
 } from "./audience.rules";
 import { clearAtBedside, pressAgain } from "./bedside.rules";
-import type { CallDraft, CallRecord } from "./nurse-call-record";
+import type { NurseCallDraft, NurseCallRecord } from "./nurse-call-record";
 import {
   afterOnePeriod,
   carryOn,
@@ -41,21 +41,21 @@ import {
 } from "./alerting.rules";
 import { followPatient } from "./patient.rules";
 
-export type CallAction =
+export type NurseCallAction =
   | { type: "accept" | "escalate" | "decline" | "keep" }
-  | { type: "forward"; target: ForwardCall }
+  | { type: "forward"; target: ForwardNurseCall }
   | { type: "complete"; outcomeCode: string };
 
 /** The finished call that a new one comes of, if any. */
 export interface Forerunner {
   /** It was cleared in the room, with nobody having accepted it. */
-  carriesOn?: CallRecord;
+  carriesOn?: NurseCallRecord;
   /** It was completed by someone who had not seen its last press. */
-  pressMissedOn?: CallRecord;
+  pressMissedOn?: NurseCallRecord;
 }
 
-export type CallEvent =
-  | (CallAction & { actor: Actor })
+export type NurseCallEvent =
+  | (NurseCallAction & { actor: Actor })
   | { type: "press" | "clear" | "due" | "undelivered" | "rosterChanged" }
   | ({ type: "raise" } & Forerunner)
   | { type: "patientChanged"; formerLabel: string; stay: Stay }
@@ -63,7 +63,7 @@ export type CallEvent =
   | { type: "phonesLost"; userIds: string[] }
   | { type: "phoneLeft"; userId: string };
 
-function raise(draft: CallDraft, forerunner: Forerunner): void {
+function raise(draft: NurseCallDraft, forerunner: Forerunner): void {
   const { record: call } = draft;
   const { priority, reasonIcon, source, raisedBy } = call;
   draft.audit.push({
@@ -84,13 +84,13 @@ function raise(draft: CallDraft, forerunner: Forerunner): void {
   widenForHelpSeeker(draft);
 }
 
-function widenForHelpSeeker(draft: CallDraft): void {
+function widenForHelpSeeker(draft: NurseCallDraft): void {
   const { helpSeekerId } = draft.record.routing;
   if (helpSeekerId !== null && !hasHelpers(draft))
     widen(draft, "help_needed", { aboutIds: [helpSeekerId] });
 }
 
-function decline(draft: CallDraft, userId: string): void {
+function decline(draft: NurseCallDraft, userId: string): void {
   const { record: call } = draft;
   const { routing } = call;
   if (call.state === "accepted" && call.assigneeId === userId) {
@@ -116,7 +116,7 @@ function decline(draft: CallDraft, userId: string): void {
     widen(draft, "declined", { aboutIds: routing.declined });
 }
 
-function receive(draft: CallDraft, userIds: string[]): void {
+function receive(draft: NurseCallDraft, userIds: string[]): void {
   const { routing } = draft.record;
   routing.receivedBy = union(
     routing.receivedBy,
@@ -127,7 +127,7 @@ function receive(draft: CallDraft, userIds: string[]): void {
 
 /** A dropped link may be back in a moment, so the call waits for delivery before it widens. */
 function forgetPhones(
-  { record: { routing } }: CallDraft,
+  { record: { routing } }: NurseCallDraft,
   userIds: string[]
 ): void {
   routing.receivedBy = without(
@@ -136,7 +136,7 @@ function forgetPhones(
   );
 }
 
-function losePhone(draft: CallDraft, userId: string): void {
+function losePhone(draft: NurseCallDraft, userId: string): void {
   const { routing } = draft.record;
   if (!isWaiting(draft.record) || !routing.receivedBy.includes(userId)) return;
   routing.receivedBy = without(routing.receivedBy, [userId]);
@@ -145,7 +145,7 @@ function losePhone(draft: CallDraft, userId: string): void {
 }
 
 /** Takes the call back from anyone who has gone, and finds it somebody else. */
-function followRoster(draft: CallDraft): void {
+function followRoster(draft: NurseCallDraft): void {
   const { record: call, world } = draft;
   const { routing, assigneeId } = call;
 
@@ -176,14 +176,14 @@ function followRoster(draft: CallDraft): void {
   }
 }
 
-function passTime(draft: CallDraft): void {
+function passTime(draft: NurseCallDraft): void {
   const { record: call } = draft;
   if (isWaiting(call)) escalate(draft, null);
   else if (call.overdue || call.routing.holder?.reminded) goOverdue(draft);
   else remindHolder(draft);
 }
 
-function apply(draft: CallDraft, event: CallEvent): void {
+function apply(draft: NurseCallDraft, event: NurseCallEvent): void {
   switch (event.type) {
     case "raise":
       return raise(draft, event);
@@ -224,12 +224,12 @@ function apply(draft: CallDraft, event: CallEvent): void {
   }
 }
 
-export function decideCall(
-  call: CallRecord,
-  event: CallEvent,
+export function decideNurseCall(
+  call: NurseCallRecord,
+  event: NurseCallEvent,
   world: World
-): Decision<CallRecord> {
-  const draft: CallDraft = {
+): Decision<NurseCallRecord> {
+  const draft: NurseCallDraft = {
     record: { ...call, routing: { ...call.routing } },
     audit: [],
     rounds: [],
@@ -254,11 +254,11 @@ export function decideCall(
 
 /** What the call's next deadline would do as the ward stands now. */
 export function foresee(
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World
 ): NurseCallDetail["next"] {
   if (call.nextDueAt === null) return null;
-  const { record, rounds } = decideCall(call, { type: "due" }, world);
+  const { record, rounds } = decideNurseCall(call, { type: "due" }, world);
   const waitingStep =
     record.escalationLevel > call.escalationLevel ? "escalation" : "repeat";
   const heldStep = record.overdue ? "overdue" : "reminder";

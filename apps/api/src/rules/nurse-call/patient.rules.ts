@@ -1,11 +1,11 @@
 import { mayBeSomeoneElse } from "@nurse-call/models";
 import { maySeePatients, stayIdOf, type Stay } from "./occupant.rules";
 import type { World } from "../engine/roster";
-import type { CallDraft, CallRecord } from "./nurse-call-record";
+import type { NurseCallDraft, NurseCallRecord } from "./nurse-call-record";
 
 /** A name that its raiser gave, and that was not the room's, stays. */
 export function followPatient(
-  draft: CallDraft,
+  draft: NurseCallDraft,
   formerLabel: string,
   stay: Stay
 ): void {
@@ -22,8 +22,8 @@ export function followPatient(
 
 /** One stay is one person however the name was spelt, unless the call's raiser named someone else. */
 export function isSamePatient(
-  call: CallRecord,
-  other: CallRecord,
+  call: NurseCallRecord,
+  other: NurseCallRecord,
   stayLabel: string
 ): boolean {
   return (
@@ -36,7 +36,7 @@ export function isSamePatient(
 }
 
 export function maySeePatientOf(
-  call: CallRecord,
+  call: NurseCallRecord,
   userId: string,
   world: World
 ): boolean {

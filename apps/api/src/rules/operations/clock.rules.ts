@@ -1,4 +1,7 @@
-import { phaseAt, type ShiftRecord } from "../shifts/shift-assignment.rules";
+import {
+  phaseAt,
+  type ShiftAssignmentRecord,
+} from "../shifts/shift-assignment.rules";
 
 /** Less than this is the noise of reading two clocks, or of two well-kept machines. */
 export const SMALLEST_STEP_MS = 1000;
@@ -40,10 +43,10 @@ export function withInstantsMoved<Value>(value: Value, byMs: number): Value {
  * shift even if the clock now says that it has not begun: the ward is counting on her.
  */
 export function shiftAfterStep(
-  shift: ShiftRecord,
+  shift: ShiftAssignmentRecord,
   byMs: number,
   now: number
-): ShiftRecord {
+): ShiftAssignmentRecord {
   const breakEndsAt = shift.breakEndsAt && shift.breakEndsAt + byMs;
   // The phases that a step forward passes are acted on by the shift's own deadline.
   if (byMs > 0) return { ...shift, breakEndsAt };

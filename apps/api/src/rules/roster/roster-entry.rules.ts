@@ -7,18 +7,18 @@ import {
   type Period,
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
-import type { ShiftRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
 
 const DAY_MS = 86_400_000;
 
 /** A line of a roster that is not yet a ShiftAssignment. */
-export interface Posting extends Period {
+export interface NewRosterEntry extends Period {
   userId: string;
   assignmentId: string;
   shiftId: string | null;
 }
 
-export interface Held extends Omit<Posting, "shiftId"> {
+export interface Held extends Omit<NewRosterEntry, "shiftId"> {
   active: boolean;
 }
 
@@ -27,7 +27,7 @@ export interface RosterBatch {
   jobId: string;
   position: number;
   actorId: string;
-  postings: Posting[];
+  postings: NewRosterEntry[];
   /** On the last batch: everyone that the job affects. */
   tellIds: string[];
   createdAt: number;
@@ -35,19 +35,22 @@ export interface RosterBatch {
 
 export type Fate = "added" | "unchanged" | "past" | "other_times" | "ended";
 
-export function postKey({ userId, assignmentId }: Held | Posting): string {
+export function postKey({
+  userId,
+  assignmentId,
+}: Held | NewRosterEntry): string {
   return `${userId} ${assignmentId}`;
 }
 
-/** What becomes of a posting, given the same person's records on the same assignment. */
+/** What becomes of an entry, given the same person's records on the same assignment. */
 export function fateOf(
-  posting: Posting,
+  entry: NewRosterEntry,
   held: readonly Held[],
   now: number
 ): Fate {
-  const { endsAt } = posting;
+  const { endsAt } = entry;
   if (endsAt <= now) return "past";
-  const startsAt = Math.max(posting.startsAt, now);
+  const startsAt = Math.max(entry.startsAt, now);
   // A double shift overlaps by its handover, which is not a clash.
   const sharesMost = (other: Held) =>
     2 * (Math.min(other.endsAt, endsAt) - Math.max(other.startsAt, startsAt)) >
@@ -59,19 +62,19 @@ export function fateOf(
   if (standing.length > 0) return "other_times";
   const hasLeft = held.some(
     (other) =>
-      !other.active && other.endsAt <= now && other.endsAt >= posting.startsAt
+      !other.active && other.endsAt <= now && other.endsAt >= entry.startsAt
   );
   return hasLeft ? "ended" : "added";
 }
 
 /** One that was taken off the roster before anyone worked it is no part of it. */
-export function isOnRoster(shift: ShiftRecord): boolean {
+export function isOnRoster(shift: ShiftAssignmentRecord): boolean {
   return shift.active || shift.sessionId !== null;
 }
 
 /** Someone who came late, left early or stayed on still worked the ordinary shift. */
 export function plannedPeriod(
-  shift: ShiftRecord,
+  shift: ShiftAssignmentRecord,
   directory: Directory
 ): Period {
   const pattern = directory.get("shifts", shift.shiftId);

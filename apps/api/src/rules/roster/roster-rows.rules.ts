@@ -7,7 +7,7 @@ import {
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import { foldText } from "../table/fold-text";
-import type { Posting } from "./roster-entry.rules";
+import type { NewRosterEntry } from "./roster-entry.rules";
 import { addTo } from "../sets";
 import type { TableRow } from "../table/table.rules";
 import { readDate } from "./typed-dates";
@@ -26,7 +26,7 @@ export const ROSTER_COLUMNS = {
 
 type RosterRow = TableRow<keyof typeof ROSTER_COLUMNS>;
 
-export interface RosterLine extends Posting {
+export interface RosterLine extends NewRosterEntry {
   row: number;
 }
 
@@ -129,7 +129,7 @@ export function rosterRowReader(
     return shiftOn({ startTime, endTime }, date, directory.site.timeZone);
   });
 
-  const read = ({ cells }: RosterRow): Posting | Fault => {
+  const read = ({ cells }: RosterRow): NewRosterEntry | Fault => {
     const date = findDate(cells.date);
     if (isFault(date)) return date;
     const person = findPerson(cells.person);

@@ -19,7 +19,7 @@ const EXTEND_GRACE_MS = 120 * MINUTE_MS;
 type Phase = "upcoming" | "running" | "ending" | "over";
 
 /** A ShiftAssignment: one person holding one assignment for a time. */
-export interface ShiftRecord extends Period {
+export interface ShiftAssignmentRecord extends Period {
   id: string;
   siteId: string;
   userId: string;
@@ -39,7 +39,7 @@ export interface ShiftRecord extends Period {
   createdAt: number;
 }
 
-export type ShiftEvent =
+export type ShiftAssignmentEvent =
   | { type: "create" }
   | { type: "confirm"; period: Period; sessionId: string | null }
   | { type: "adjust"; changes: AdjustShift }
@@ -52,15 +52,17 @@ export type ShiftEvent =
     }
   | { type: "due" };
 
-type ShiftDraft = Draft<ShiftRecord>;
+type ShiftDraft = Draft<ShiftAssignmentRecord>;
 
-export function phaseAt(shift: ShiftRecord, now: number): Phase {
+export function phaseAt(shift: ShiftAssignmentRecord, now: number): Phase {
   if (!shift.active || now >= shift.endsAt) return "over";
   if (now < shift.startsAt) return "upcoming";
   return now >= shift.endsAt - WARNING_MS ? "ending" : "running";
 }
 
-export function shiftDeadlines(shift: ShiftRecord): Deadlines {
+export function shiftAssignmentDeadlines(
+  shift: ShiftAssignmentRecord
+): Deadlines {
   const phaseEndsAt = {
     upcoming: shift.startsAt,
     running: shift.endsAt - WARNING_MS,
@@ -156,7 +158,7 @@ function passTime(draft: ShiftDraft): void {
 function reshape(
   draft: ShiftDraft,
   action: string,
-  changes: Partial<ShiftRecord> = {}
+  changes: Partial<ShiftAssignmentRecord> = {}
 ): void {
   const shift = Object.assign(draft.record, changes);
   checkPeriod(shift, draft.world.now);
@@ -174,7 +176,7 @@ function reshape(
   });
 }
 
-function apply(draft: ShiftDraft, event: ShiftEvent): void {
+function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
   const { record: shift, world } = draft;
   const isOver = phaseAt(shift, world.now) === "over";
   const canStillExtend =
@@ -217,11 +219,11 @@ function apply(draft: ShiftDraft, event: ShiftEvent): void {
   }
 }
 
-export function decideShift(
-  shift: ShiftRecord,
-  event: ShiftEvent,
+export function decideShiftAssignment(
+  shift: ShiftAssignmentRecord,
+  event: ShiftAssignmentEvent,
   world: World
-): Decision<ShiftRecord> {
+): Decision<ShiftAssignmentRecord> {
   const draft: ShiftDraft = {
     record: { ...shift },
     audit: [],

@@ -1,9 +1,9 @@
-import type { CallTarget } from "@nurse-call/models";
+import type { VoiceCallTarget } from "@nurse-call/models";
 import type { World } from "../engine/roster";
 import { union, without } from "../sets";
 
 function holdersOf(
-  { targetType, targetId }: CallTarget,
+  { targetType, targetId }: VoiceCallTarget,
   callerId: string,
   { staffing, directory }: World
 ): string[] {
@@ -30,7 +30,7 @@ function holdersOf(
 
 /** Never the caller. Reachable holders come first, then by shift start, with those on a break last. */
 export function ringingOrder(
-  target: CallTarget,
+  target: VoiceCallTarget,
   callerId: string,
   world: World,
   isReachable: (userId: string) => boolean

@@ -15,24 +15,24 @@ const CALLER_GONE_MS = 10_000;
 /** A device in a call says so at every ping. One that misses four has dropped. */
 const END_SILENT_MS = 45_000;
 
-interface CallWorld extends World {
+interface VoiceCallWorld extends World {
   /** In another call, or being rung by one. */
   isBusy(userId: string): boolean;
   unreachableSince(userId: string): number | null;
 }
 
-export type CallChange =
+export type VoiceCallChange =
   | { type: "place" | "due" | "leaveVoicemail" }
   | { type: "answer" | "decline" | "tryNext" | "alive"; actor: Actor }
   | { type: "hangUp"; actor: Actor; reason: HangUpReason };
 
-interface CallDecision {
+interface VoiceCallDecision {
   call: VoiceCallRecord;
   audit: AuditEntry[];
 }
 
-interface Draft extends CallDecision {
-  world: CallWorld;
+interface Draft extends VoiceCallDecision {
+  world: VoiceCallWorld;
 }
 
 export function occupies(call: VoiceCallRecord, userId: string): boolean {
@@ -183,7 +183,7 @@ function leaveVoicemail(draft: Draft): void {
   draft.audit.push({ action: "voicemail_left" });
 }
 
-function apply(draft: Draft, change: CallChange): void {
+function apply(draft: Draft, change: VoiceCallChange): void {
   switch (change.type) {
     case "place":
       return place(draft);
@@ -206,9 +206,9 @@ function apply(draft: Draft, change: CallChange): void {
 
 export function decideVoiceCall(
   before: VoiceCallRecord,
-  change: CallChange,
-  world: CallWorld
-): CallDecision {
+  change: VoiceCallChange,
+  world: VoiceCallWorld
+): VoiceCallDecision {
   const call = { ...before, routing: { ...before.routing } };
   const draft: Draft = { call, audit: [], world };
   apply(draft, change);

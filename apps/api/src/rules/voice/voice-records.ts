@@ -1,13 +1,13 @@
-import type { CallTarget, VoiceCall } from "@nurse-call/models";
+import type { VoiceCallTarget, VoiceCall } from "@nurse-call/models";
 
 /** One end of a call: the sign-in that holds it, and when that device last said so. */
-interface CallEnd {
+interface VoiceCallEnd {
   userId: string;
   sessionId: string;
   heardAt: number;
 }
 
-interface CallRouting {
+interface VoiceCallRouting {
   /** In ringing order, fixed when the call is placed. */
   holderIds: string[];
   /** Those whose turn has come, busy or not. The call is in their recent calls. */
@@ -15,10 +15,10 @@ interface CallRouting {
   declinedIds: string[];
   ringEndsAt: number | null;
   /** The caller's, and then the answerer's. */
-  ends: CallEnd[];
+  ends: VoiceCallEnd[];
 }
 
-export interface VoiceCallRecord extends CallTarget {
+export interface VoiceCallRecord extends VoiceCallTarget {
   id: string;
   siteId: string;
   /** 0 until it is first stored. */
@@ -33,11 +33,11 @@ export interface VoiceCallRecord extends CallTarget {
   answeredAt: number | null;
   endedAt: number | null;
   endReason: VoiceCall["endReason"];
-  routing: CallRouting;
+  routing: VoiceCallRouting;
 }
 
 /** A line of one person's recent calls. */
-export interface CallLogRecord {
+export interface VoiceCallLogRecord {
   userId: string;
   callId: string;
   isUnseenMiss: boolean;

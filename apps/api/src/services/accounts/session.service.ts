@@ -19,7 +19,7 @@ import type { Caller } from "../engine/context";
 import type { Engine } from "../engine/engine";
 import { address } from "../engine/ports";
 import type { Tx } from "../engine/transaction";
-import { applyToShift } from "../shifts/shift-assignment.lifecycle";
+import { applyToShiftAssignment } from "../shifts/shift-assignment.lifecycle";
 
 const IDLE_LIMIT_MS = 12 * 3_600_000;
 const TOUCH_EVERY_MS = 5 * 60_000;
@@ -97,7 +97,10 @@ export async function closeSession(
   if (endedBy === "logged_out") {
     for (const shift of await shiftsAhead(tx.db, { userId }, tx.now)) {
       if (shift.sessionId === sessionId)
-        await applyToShift(tx, shift, { type: "end", why: "signed_out" });
+        await applyToShiftAssignment(tx, shift, {
+          type: "end",
+          why: "signed_out",
+        });
     }
   }
   for (const event of await unfinishedDuress(tx.db, tx.siteId)) {

@@ -1,6 +1,6 @@
 import {
-  completeCallSchema,
-  raiseCallSchema,
+  completeNurseCallSchema,
+  raiseNurseCallSchema,
   raiseDuressSchema,
   tappedSchema,
   type QueuedAction,
@@ -18,9 +18,9 @@ import type { Context } from "../engine/context";
 import type { Engine } from "../engine/engine";
 import { idempotencyOf } from "../engine/fingerprint";
 import {
-  actOnCall,
-  completeCall,
-  raiseCall,
+  actOnNurseCall,
+  completeNurseCall,
+  raiseNurseCall,
 } from "../nurse-call/nurse-call.service";
 import { closeSession } from "./session.service";
 
@@ -50,14 +50,14 @@ function replay(
 
   if (path === "/duress") return run(raiseDuressSchema, raiseDuress);
   if (onlyDuress) throw forbidden("This sign-in was withdrawn.");
-  if (path === "/requests") return run(raiseCallSchema, raiseCall);
+  if (path === "/requests") return run(raiseNurseCallSchema, raiseNurseCall);
   if (action === "accept")
     return run(tappedSchema, (keyed, { tappedAt }) =>
-      actOnCall(keyed, id, { type: "accept" }, tappedAt)
+      actOnNurseCall(keyed, id, { type: "accept" }, tappedAt)
     );
   if (action === "complete") {
-    return run(completeCallSchema, (keyed, seen) =>
-      completeCall(keyed, id, seen)
+    return run(completeNurseCallSchema, (keyed, seen) =>
+      completeNurseCall(keyed, id, seen)
     );
   }
   throw forbidden("A sign-out cannot carry this action.");

@@ -19,7 +19,7 @@ import { listRecords } from "../directory/directory.service";
 import { write, type Context, type Member } from "../engine/context";
 import type { Tx } from "../engine/transaction";
 import { closeSessionsOf } from "./session.service";
-import { applyToShift } from "../shifts/shift-assignment.lifecycle";
+import { applyToShiftAssignment } from "../shifts/shift-assignment.lifecycle";
 
 type NewUser = z.output<typeof newUserSchema>;
 
@@ -160,7 +160,10 @@ export async function updateUser(
     await removeCodesFor(tx.db, id);
     await closeSessionsOf(tx, id, "deactivated");
     for (const shift of await shiftsAhead(tx.db, { userId: id }, tx.now))
-      await applyToShift(tx, shift, { type: "end", why: "deactivated" });
+      await applyToShiftAssignment(tx, shift, {
+        type: "end",
+        why: "deactivated",
+      });
   }
 }
 

@@ -15,7 +15,7 @@ import {
   duressVersion,
   unfinishedDuress,
 } from "../../repositories/duress.repository";
-import { unfinishedCalls } from "../../repositories/nurse-call.repository";
+import { unfinishedNurseCalls } from "../../repositories/nurse-call.repository";
 import { allSiteIds } from "../../repositories/coverage.repository";
 import { canBeReached } from "../../rules/shifts/reach.rules";
 import type { ReceiptRecord } from "../../rules/engine/records";
@@ -32,10 +32,10 @@ import { write, type Context, type Member } from "../engine/context";
 import type { Engine } from "../engine/engine";
 import type { Scope, Tx } from "../engine/transaction";
 import {
-  applyToCall,
-  changeCall,
-  presentCall,
-  requireCall,
+  applyToNurseCall,
+  changeNurseCall,
+  presentNurseCall,
+  requireNurseCall,
 } from "../nurse-call/nurse-call.lifecycle";
 
 const RECONNECT_GRACE_MS = 15_000;
@@ -54,7 +54,10 @@ async function payloadOf(
 ): Promise<AlertPayload> {
   if (kind === "request")
     return {
-      request: presentCall(await requireCall(scope, subjectId), scope.world),
+      request: presentNurseCall(
+        await requireNurseCall(scope, subjectId),
+        scope.world
+      ),
     };
   if (kind !== "duress") return {};
   const key = `${subjectId} ${await duressVersion(scope.db, subjectId)}`;
@@ -105,7 +108,10 @@ export function recordReceipts(
         .filter((id) => alert.kind === "duress" || sounding.has(id));
       if (userIds.length === 0) continue;
       if (alert.kind === "request")
-        await changeCall(tx, alert.subjectId, { type: "received", userIds });
+        await changeNurseCall(tx, alert.subjectId, {
+          type: "received",
+          userIds,
+        });
       else if (alert.kind === "duress")
         await changeDuress(tx, alert.subjectId, { type: "received", userIds });
       else await setSounding(tx.db, alertId, without([...sounding], userIds));
@@ -114,15 +120,15 @@ export function recordReceipts(
 }
 
 /** A phone said that it is about to stop listening, so the calls that only it had move on. */
-export function releaseCallsOf(
+export function releaseNurseCallsOf(
   engine: Engine,
   { siteId, userId }: Member
 ): Promise<void> {
   return engine.transact(siteId, async (tx) => {
     if (tx.presence.unreachableSince(userId) === null) return;
-    for (const call of await unfinishedCalls(tx.db, siteId)) {
+    for (const call of await unfinishedNurseCalls(tx.db, siteId)) {
       if (call.routing.receivedBy.includes(userId))
-        await applyToCall(tx, call, { type: "phoneLeft", userId });
+        await applyToNurseCall(tx, call, { type: "phoneLeft", userId });
     }
   });
 }
@@ -143,7 +149,7 @@ async function workOnLostPhones(
     });
   return {
     events: withLost(await unfinishedDuress(db, siteId)),
-    calls: withLost(await unfinishedCalls(db, siteId)),
+    calls: withLost(await unfinishedNurseCalls(db, siteId)),
   };
 }
 
@@ -156,7 +162,7 @@ export async function forgetLostPhones(
   for (const { record, userIds } of events)
     await applyToDuress(tx, record, { type: "phonesLost", userIds });
   for (const { record, userIds } of calls)
-    await applyToCall(tx, record, { type: "phonesLost", userIds });
+    await applyToNurseCall(tx, record, { type: "phonesLost", userIds });
 }
 
 /** These people's phones came or went. Most often none of them had anything, and nothing is written. */

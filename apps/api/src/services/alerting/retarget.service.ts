@@ -1,13 +1,13 @@
 import { unfinishedDuress } from "../../repositories/duress.repository";
 import {
-  unfinishedCalls,
-  unfinishedCallsTouching,
+  unfinishedNurseCalls,
+  unfinishedNurseCallsTouching,
 } from "../../repositories/nurse-call.repository";
-import type { CallRecord } from "../../rules/nurse-call/nurse-call-record";
+import type { NurseCallRecord } from "../../rules/nurse-call/nurse-call-record";
 import { union } from "../../rules/sets";
 import { applyToDuress } from "../duress/duress.lifecycle";
 import type { Tx } from "../engine/transaction";
-import { applyToCall } from "../nurse-call/nurse-call.lifecycle";
+import { applyToNurseCall } from "../nurse-call/nurse-call.lifecycle";
 import { reviewCoverageSoon } from "../shifts/coverage.service";
 
 // Past this, naming each person and room costs more than looking at every call.
@@ -19,8 +19,8 @@ function callsAffected({
   siteId,
   roster,
   rosterChanges: changes,
-}: Tx): Promise<CallRecord[]> {
-  if (!changes || changes.isSiteWide) return unfinishedCalls(db, siteId);
+}: Tx): Promise<NurseCallRecord[]> {
+  if (!changes || changes.isSiteWide) return unfinishedNurseCalls(db, siteId);
   const { userIds, formerRoomIds } = changes;
   const shifts = [...roster.parts.shifts.values()];
   const covered = shifts.filter(({ coverUserId }) =>
@@ -36,8 +36,8 @@ function callsAffected({
     held.flatMap((shift) => shift.roomIds)
   );
   return roomIds.length + userIds.size > MOST_NAMED
-    ? unfinishedCalls(db, siteId)
-    : unfinishedCallsTouching(db, siteId, roomIds, [...userIds]);
+    ? unfinishedNurseCalls(db, siteId)
+    : unfinishedNurseCallsTouching(db, siteId, roomIds, [...userIds]);
 }
 
 /** Routes a site's open work again. The server does this, whoever set it off. */
@@ -47,5 +47,5 @@ export async function retarget(tx: Tx): Promise<void> {
   for (const event of await unfinishedDuress(tx.db, tx.siteId))
     await applyToDuress(tx, event, { type: "rosterChanged" });
   for (const call of await callsAffected(tx))
-    await applyToCall(tx, call, { type: "rosterChanged" });
+    await applyToNurseCall(tx, call, { type: "rosterChanged" });
 }

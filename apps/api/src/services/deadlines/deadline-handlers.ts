@@ -7,7 +7,7 @@ import { markFaulty } from "../devices/device.service";
 import { changeDuress } from "../duress/duress.lifecycle";
 import { expireNotice } from "../engine/alerting";
 import type { Tx } from "../engine/transaction";
-import { changeCall } from "../nurse-call/nurse-call.lifecycle";
+import { changeNurseCall } from "../nurse-call/nurse-call.lifecycle";
 import { endRecoveredSession } from "../accounts/recovery.service";
 import { expireIfIdle } from "../accounts/session.service";
 import { passShiftTime } from "../shifts/shift-assignment.lifecycle";
@@ -20,8 +20,8 @@ export const deadlineHandlers: Record<
   string,
   (tx: Tx, subjectId: string) => Promise<void>
 > = {
-  "call.step": (tx, id) => changeCall(tx, id, { type: "due" }),
-  "call.delivery": (tx, id) => changeCall(tx, id, { type: "undelivered" }),
+  "call.step": (tx, id) => changeNurseCall(tx, id, { type: "due" }),
+  "call.delivery": (tx, id) => changeNurseCall(tx, id, { type: "undelivered" }),
   "duress.step": (tx, id) => changeDuress(tx, id, { type: "due" }),
   "duress.delivery": (tx, id) => changeDuress(tx, id, { type: "undelivered" }),
   "duress.responders": (tx, id) =>

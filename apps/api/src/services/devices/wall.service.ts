@@ -1,16 +1,16 @@
 import {
-  compareCalls,
+  compareNurseCalls,
   needsSomeone,
   type wallSchema,
 } from "@nurse-call/models";
 import type { z } from "zod";
 import { unfinishedDuress } from "../../repositories/duress.repository";
-import { unfinishedCalls } from "../../repositories/nurse-call.repository";
+import { unfinishedNurseCalls } from "../../repositories/nurse-call.repository";
 import { uncoveredRooms } from "../../rules/shifts/coverage.rules";
 import { isPrivate } from "../../rules/duress/duress-record";
 import { publicPlaceOf, roomCodesByWard } from "../../rules/devices/wall.rules";
 import { read, type Context, type KeyHolder } from "../engine/context";
-import { presentCall } from "../nurse-call/nurse-call.lifecycle";
+import { presentNurseCall } from "../nurse-call/nurse-call.lifecycle";
 
 export async function describeWall(
   context: Context<KeyHolder>
@@ -23,11 +23,12 @@ export async function describeWall(
   const belongs = ({ wardId }: { wardId: string | null }) =>
     !ward || wardId === null || wardId === ward.id;
 
-  const calls = (await unfinishedCalls(db, siteId))
+  const calls = (await unfinishedNurseCalls(db, siteId))
     .filter(belongs)
     .sort(
       (a, b) =>
-        Number(needsSomeone(b)) - Number(needsSomeone(a)) || compareCalls(a, b)
+        Number(needsSomeone(b)) - Number(needsSomeone(a)) ||
+        compareNurseCalls(a, b)
     );
   const duress = (await unfinishedDuress(db, siteId)).filter(
     (event) => !isPrivate(event)
@@ -38,7 +39,7 @@ export async function describeWall(
     wholeSite: !ward,
     timeZone: directory.site.timeZone,
     serverTime: world.now,
-    calls: calls.map((call) => presentCall(call, world)),
+    calls: calls.map((call) => presentNurseCall(call, world)),
     duress: duress.map((event) => ({
       ...event,
       place: publicPlaceOf(event, directory),

@@ -6,7 +6,7 @@ import {
   type Shift,
   type Ward,
 } from "@nurse-call/models";
-import { unfinishedCallsIn } from "../../repositories/nurse-call.repository";
+import { unfinishedNurseCallsIn } from "../../repositories/nurse-call.repository";
 import { shiftsAhead } from "../../repositories/shift-assignment.repository";
 import type {
   DirectoryKind,
@@ -22,7 +22,7 @@ import {
 } from "./directory-records";
 import { read, write, type Context } from "../engine/context";
 import type { Tx } from "../engine/transaction";
-import { applyToShift } from "../shifts/shift-assignment.lifecycle";
+import { applyToShiftAssignment } from "../shifts/shift-assignment.lifecycle";
 
 const SORT_KEYS: {
   [Kind in DirectoryKind]: (record: DirectoryRecords[Kind]) => string;
@@ -131,7 +131,7 @@ async function followRooms(tx: Tx, wardId: string): Promise<void> {
     await changeRecord(tx, "assignments", assignment.id, { roomIds });
     const owner = { siteId: tx.siteId, assignmentId: assignment.id };
     for (const shift of await shiftsAhead(tx.db, owner, tx.now)) {
-      await applyToShift(tx, shift, {
+      await applyToShiftAssignment(tx, shift, {
         type: "adjust",
         changes: { roomIds: without(union(shift.roomIds, added), removed) },
       });
@@ -190,7 +190,7 @@ export function changeRoom(
     checkRoom(tx, { ...before, ...change });
     if (
       change.active === false &&
-      (await unfinishedCallsIn(tx.db, tx.siteId, id)).length > 0
+      (await unfinishedNurseCallsIn(tx.db, tx.siteId, id)).length > 0
     ) {
       throw conflict(
         "room_in_use",

@@ -1,6 +1,6 @@
 import { roomCodeKey, type Invitation, type Room } from "@nurse-call/models";
 import {
-  hasAcceptedCall,
+  hasAcceptedNurseCall,
   userIdsWithNoPassword,
 } from "../../repositories/setup.repository";
 import type { UserRecord } from "../../rules/engine/directory";
@@ -19,7 +19,7 @@ export async function setupProgress({
   caller: { siteId },
 }: Context) {
   return {
-    hasAcceptedCall: await hasAcceptedCall(db, siteId),
+    hasAcceptedNurseCall: await hasAcceptedNurseCall(db, siteId),
     notJoinedIds: await userIdsWithNoPassword(db, siteId),
   };
 }

@@ -13,7 +13,7 @@ import type { Directory } from "../../rules/engine/directory";
 import type { AuditRecord } from "../../rules/engine/records";
 import type { Roster, World } from "../../rules/engine/roster";
 import { union } from "../../rules/sets";
-import type { ShiftRecord } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment.rules";
 import type { Presence, Publication } from "./ports";
 import { isWithinReach, type LoadedRoster } from "./roster-cache";
 
@@ -132,7 +132,7 @@ export class Tx implements Scope {
     this.#changes().isSiteWide = true;
   }
 
-  noteShift(shift: ShiftRecord): void {
+  noteShift(shift: ShiftAssignmentRecord): void {
     const { shifts } = this.roster.parts;
     if (shifts.has(shift.id) || isWithinReach(this.#loaded, shift.startsAt)) {
       this.roster = this.roster.with({

@@ -1,5 +1,5 @@
 import {
-  compareCalls,
+  compareNurseCalls,
   roomCodeKey,
   type BedsideCall,
   type bedsideCallViewSchema,
@@ -8,7 +8,7 @@ import {
 import type { z } from "zod";
 import {
   callsClearedUnanswered,
-  unfinishedCallsIn,
+  unfinishedNurseCallsIn,
 } from "../../repositories/nurse-call.repository";
 import type { Directory } from "../../rules/engine/directory";
 import {
@@ -16,7 +16,7 @@ import {
   callToJoin,
   CARRY_ON_WITHIN_MS,
 } from "../../rules/nurse-call/bedside.rules";
-import type { CallRecord } from "../../rules/nurse-call/nurse-call-record";
+import type { NurseCallRecord } from "../../rules/nurse-call/nurse-call-record";
 import { stayIdOf } from "../../rules/nurse-call/occupant.rules";
 import { Refusal } from "../../rules/refusal";
 import {
@@ -27,8 +27,8 @@ import {
   type KeyHolder,
 } from "../engine/context";
 import type { Scope } from "../engine/transaction";
-import { applyToCall, requireCall } from "./nurse-call.lifecycle";
-import { openCall, patientIn, type Place } from "./nurse-call.service";
+import { applyToNurseCall, requireNurseCall } from "./nurse-call.lifecycle";
+import { openNurseCall, patientIn, type Place } from "./nurse-call.service";
 
 /** Anything that is not exactly one room in use is passed on as the text that came. */
 function locate(
@@ -56,7 +56,11 @@ function locate(
 }
 
 /** An unmatched place is known only by its call point and the text that came. */
-function isFrom(call: CallRecord, point: KeyHolder, place: Place): boolean {
+function isFrom(
+  call: NurseCallRecord,
+  point: KeyHolder,
+  place: Place
+): boolean {
   return (
     call.source === "bedside" &&
     call.roomId === place.roomId &&
@@ -73,14 +77,14 @@ async function callsFrom(
   { db, siteId }: Scope,
   point: KeyHolder,
   place: Place
-): Promise<CallRecord[]> {
-  return (await unfinishedCallsIn(db, siteId, place.roomId))
+): Promise<NurseCallRecord[]> {
+  return (await unfinishedNurseCallsIn(db, siteId, place.roomId))
     .filter((call) => isFrom(call, point, place))
-    .sort(compareCalls);
+    .sort(compareNurseCalls);
 }
 
 function present(
-  call: CallRecord,
+  call: NurseCallRecord,
   { world }: Scope
 ): z.input<typeof bedsideCallViewSchema> {
   return {
@@ -94,7 +98,7 @@ function present(
 }
 
 async function answerWithCall(scope: Scope, id: string) {
-  return present(await requireCall(scope, id), scope);
+  return present(await requireNurseCall(scope, id), scope);
 }
 
 /** A press from any kind of call point. It knows nothing of HTTP, so other adapters can call it. */
@@ -114,13 +118,16 @@ export function pressCallPoint(context: Context<KeyHolder>, sent: BedsideCall) {
         callPointId: point.deviceId,
       };
       const joined = callToJoin(press, await callsFrom(tx, point, place));
-      if (joined) return (await applyToCall(tx, joined, { type: "press" })).id;
+      if (joined)
+        return (await applyToNurseCall(tx, joined, { type: "press" })).id;
 
       const since = tx.now - CARRY_ON_WITHIN_MS;
       const cleared = (
         await callsClearedUnanswered(tx.db, point.deviceId, since)
       ).filter((call) => isFrom(call, point, place));
-      return openCall(tx, press, { carriesOn: callToCarryOn(press, cleared) });
+      return openNurseCall(tx, press, {
+        carriesOn: callToCarryOn(press, cleared),
+      });
     },
     answerWithCall
   );
@@ -140,7 +147,7 @@ export function clearCallPoint(
       );
       // One with no call of its own is the room's reset button.
       const own = named.filter((call) => call.callPointId === point.deviceId);
-      const wasShown = (call: CallRecord) =>
+      const wasShown = (call: NurseCallRecord) =>
         sent.shown?.some(
           ({ id, pressCount }) =>
             id === call.id && pressCount === call.pressCount
@@ -149,7 +156,8 @@ export function clearCallPoint(
       const calls = sent.shown ? named.filter(wasShown) : reset;
       if (!calls[0])
         throw new Refusal(404, "no_call", "There is no call to clear.");
-      for (const call of calls) await applyToCall(tx, call, { type: "clear" });
+      for (const call of calls)
+        await applyToNurseCall(tx, call, { type: "clear" });
       return calls[0].id;
     },
     answerWithCall

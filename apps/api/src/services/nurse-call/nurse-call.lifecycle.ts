@@ -1,14 +1,14 @@
 import type { nurseCallSchema } from "@nurse-call/models";
 import type { z } from "zod";
-import { callStore } from "../../repositories/nurse-call.repository";
+import { nurseCallStore } from "../../repositories/nurse-call.repository";
 import { listedFor } from "../../rules/nurse-call/audience.rules";
 import {
-  callDeadlines,
-  type CallRecord,
+  nurseCallDeadlines,
+  type NurseCallRecord,
 } from "../../rules/nurse-call/nurse-call-record";
 import {
-  decideCall,
-  type CallEvent,
+  decideNurseCall,
+  type NurseCallEvent,
 } from "../../rules/nurse-call/nurse-call.rules";
 import { maySeePatientOf } from "../../rules/nurse-call/patient.rules";
 import { found } from "../../rules/refusal";
@@ -18,8 +18,8 @@ import { applier } from "../engine/lifecycle";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";
 
-export function presentCall(
-  call: CallRecord,
+export function presentNurseCall(
+  call: NurseCallRecord,
   { directory }: World
 ): z.input<typeof nurseCallSchema> {
   return {
@@ -33,12 +33,12 @@ export function presentCall(
 }
 
 /** A call as one member may see it. */
-export function presentCallTo(
+export function presentNurseCallTo(
   userId: string,
-  call: CallRecord,
+  call: NurseCallRecord,
   world: World
 ): z.input<typeof nurseCallSchema> {
-  const whole = presentCall(call, world);
+  const whole = presentNurseCall(call, world);
   if (maySeePatientOf(call, userId, world)) return whole;
   const note = call.raisedBy === userId ? call.note : null;
   return {
@@ -50,7 +50,11 @@ export function presentCallTo(
   };
 }
 
-function announce(tx: Tx, before: CallRecord, after: CallRecord): void {
+function announce(
+  tx: Tx,
+  before: NurseCallRecord,
+  after: NurseCallRecord
+): void {
   const { world } = tx;
   const { raisedBy } = after;
   const listedIds = after.state === "completed" ? [] : listedFor(after, world);
@@ -65,8 +69,8 @@ function announce(tx: Tx, before: CallRecord, after: CallRecord): void {
     world.directory.supervisorIds
   );
   // Of these, only its raiser can be off shift without having been told of it.
-  send(without(watchers, [raisedBy]), presentCall(after, world));
-  if (raisedBy) send([raisedBy], presentCallTo(raisedBy, after, world));
+  send(without(watchers, [raisedBy]), presentNurseCall(after, world));
+  if (raisedBy) send([raisedBy], presentNurseCallTo(raisedBy, after, world));
   tx.markStale("ward", [
     address.walls(tx.siteId),
     ...(after.roomId ? [address.bedside(after.roomId)] : []),
@@ -74,27 +78,27 @@ function announce(tx: Tx, before: CallRecord, after: CallRecord): void {
   ]);
 }
 
-export const applyToCall = applier<CallRecord, CallEvent>({
+export const applyToNurseCall = applier<NurseCallRecord, NurseCallEvent>({
   entityType: "nurse_call",
   alertKind: "request",
-  store: callStore,
-  decide: decideCall,
-  deadlinesOf: callDeadlines,
-  payloadOf: (call, world) => ({ request: presentCall(call, world) }),
+  store: nurseCallStore,
+  decide: decideNurseCall,
+  deadlinesOf: nurseCallDeadlines,
+  payloadOf: (call, world) => ({ request: presentNurseCall(call, world) }),
   announce,
 });
 
-export async function requireCall(
+export async function requireNurseCall(
   { db, siteId }: Scope,
   id: string
-): Promise<CallRecord> {
-  return found(await callStore.find(db, siteId, id), "call");
+): Promise<NurseCallRecord> {
+  return found(await nurseCallStore.find(db, siteId, id), "call");
 }
 
-export async function changeCall(
+export async function changeNurseCall(
   tx: Tx,
   id: string,
-  event: CallEvent
+  event: NurseCallEvent
 ): Promise<void> {
-  await applyToCall(tx, await requireCall(tx, id), event);
+  await applyToNurseCall(tx, await requireNurseCall(tx, id), event);
 }

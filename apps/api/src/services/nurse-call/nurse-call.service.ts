@@ -1,26 +1,26 @@
 import {
-  compareCalls,
-  type CompleteCall,
-  type RaiseCall,
+  compareNurseCalls,
+  type CompleteNurseCall,
+  type RaiseNurseCall,
   type Room,
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import {
   callsInRoomBetween,
-  unfinishedCalls,
+  unfinishedNurseCalls,
 } from "../../repositories/nurse-call.repository";
 import { occupantOf } from "../../repositories/occupant.repository";
 import { listedFor } from "../../rules/nurse-call/audience.rules";
 import { hasUnseenPress } from "../../rules/nurse-call/bedside.rules";
 import {
-  unroutedCall,
-  type CallOrigin,
-  type CallRecord,
+  unroutedNurseCall,
+  type NurseCallOrigin,
+  type NurseCallRecord,
 } from "../../rules/nurse-call/nurse-call-record";
 import { formerHolderNotice } from "../../rules/nurse-call/holder-notice.rules";
 import {
   foresee,
-  type CallAction,
+  type NurseCallAction,
   type Forerunner,
 } from "../../rules/nurse-call/nurse-call.rules";
 import {
@@ -43,16 +43,16 @@ import {
 } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import {
-  applyToCall,
-  presentCall,
-  presentCallTo,
-  requireCall,
+  applyToNurseCall,
+  presentNurseCall,
+  presentNurseCallTo,
+  requireNurseCall,
 } from "./nurse-call.lifecycle";
 
 const PRIOR_CALLS_MS = 24 * 3_600_000;
 
-export type Place = Pick<CallOrigin, "roomId" | "wardId" | "locationText">;
-type Patient = Pick<CallOrigin, "stayId" | "patientLabel" | "riskFlags">;
+export type Place = Pick<NurseCallOrigin, "roomId" | "wardId" | "locationText">;
+type Patient = Pick<NurseCallOrigin, "stayId" | "patientLabel" | "riskFlags">;
 
 /** Whose call one from this place would have been, at that time. */
 export async function patientIn(
@@ -66,16 +66,17 @@ export async function patientIn(
 }
 
 /** The one way in for a call, whoever or whatever raised it. */
-export async function openCall(
+export async function openNurseCall(
   tx: Tx,
-  intake: Omit<CallOrigin, "id" | "siteId">,
+  intake: Omit<NurseCallOrigin, "id" | "siteId">,
   forerunner: Forerunner = {}
 ): Promise<string> {
-  const call = unroutedCall(
+  const call = unroutedNurseCall(
     { ...intake, id: randomUUID(), siteId: tx.siteId },
     forerunner.pressMissedOn?.pressedAgainAt ?? tx.now
   );
-  return (await applyToCall(tx, call, { type: "raise", ...forerunner })).id;
+  return (await applyToNurseCall(tx, call, { type: "raise", ...forerunner }))
+    .id;
 }
 
 /** The room that a member means by a typed code, if there is one. It asks when there are several. */
@@ -100,7 +101,7 @@ export function roomTypedBy(
 
 function roomToRaiseIn(
   userId: string,
-  { roomId, roomCode }: RaiseCall,
+  { roomId, roomCode }: RaiseNurseCall,
   world: World
 ): Room {
   if (roomId) {
@@ -117,10 +118,14 @@ function roomToRaiseIn(
 
 function answerWithCall({ caller }: Context) {
   return async (scope: Scope, id: string) =>
-    presentCallTo(caller.userId, await requireCall(scope, id), scope.world);
+    presentNurseCallTo(
+      caller.userId,
+      await requireNurseCall(scope, id),
+      scope.world
+    );
 }
 
-export function raiseCall(context: Context, input: RaiseCall) {
+export function raiseNurseCall(context: Context, input: RaiseNurseCall) {
   const { userId } = context.caller;
   return write(
     urgently(context, input.tappedAt),
@@ -137,7 +142,7 @@ export function raiseCall(context: Context, input: RaiseCall) {
         place,
         timeOfTap(context, input.tappedAt)
       );
-      return openCall(tx, {
+      return openNurseCall(tx, {
         ...place,
         ...patient,
         patientLabel: input.patientLabel ?? patient.patientLabel,
@@ -152,19 +157,19 @@ export function raiseCall(context: Context, input: RaiseCall) {
   );
 }
 
-async function act(tx: Tx, actor: Member, id: string, action: CallAction) {
-  const before = await requireCall(tx, id);
-  const after = await applyToCall(tx, before, { ...action, actor });
+async function act(tx: Tx, actor: Member, id: string, action: NurseCallAction) {
+  const before = await requireNurseCall(tx, id);
+  const after = await applyToNurseCall(tx, before, { ...action, actor });
   const notice = formerHolderNotice(before, after, actor.userId, tx.world);
   // Its own subject, since the call's would end it with the call's alerts.
   if (notice) await notify(tx, `holder:${id}`, notice);
   return after;
 }
 
-export function actOnCall(
+export function actOnNurseCall(
   context: Context,
   id: string,
-  action: Exclude<CallAction, { type: "complete" }>,
+  action: Exclude<NurseCallAction, { type: "complete" }>,
   tappedAt?: number
 ) {
   return write(
@@ -185,10 +190,10 @@ export function actOnCall(
   );
 }
 
-export function completeCall(
+export function completeNurseCall(
   context: Context,
   id: string,
-  { outcomeCode, ...seen }: CompleteCall
+  { outcomeCode, ...seen }: CompleteNurseCall
 ) {
   return write(
     urgently(context, seen.tappedAt),
@@ -199,7 +204,7 @@ export function completeCall(
       if (hasUnseenPress(call, { ...seen, tappedAt })) {
         // The patient raised it, not whoever completed the last.
         tx.actorId = null;
-        await openCall(tx, call, { pressMissedOn: call });
+        await openNurseCall(tx, call, { pressMissedOn: call });
       }
       return id;
     },
@@ -207,27 +212,27 @@ export function completeCall(
   );
 }
 
-export async function listCalls(context: Context, which: "mine" | "site") {
+export async function listNurseCalls(context: Context, which: "mine" | "site") {
   const { caller } = context;
   if (which === "site" && !isSupervisor(caller))
     throw forbidden(
       "Only leads and administrators see the whole site's calls."
     );
   const { db, siteId, world } = await read(context);
-  const calls = await unfinishedCalls(db, siteId);
+  const calls = await unfinishedNurseCalls(db, siteId);
   const shown =
     which === "site"
       ? calls
       : calls.filter((call) => listedFor(call, world).includes(caller.userId));
   return shown
-    .sort(compareCalls)
-    .map((call) => presentCallTo(caller.userId, call, world));
+    .sort(compareNurseCalls)
+    .map((call) => presentNurseCallTo(caller.userId, call, world));
 }
 
 async function priorCallsOf(
   scope: Scope,
-  call: CallRecord
-): Promise<CallRecord[]> {
+  call: NurseCallRecord
+): Promise<NurseCallRecord[]> {
   if (call.roomId === null) return [];
   const calls = await callsInRoomBetween(
     scope.db,
@@ -241,18 +246,18 @@ async function priorCallsOf(
   );
 }
 
-export async function describeCall(context: Context, id: string) {
+export async function describeNurseCall(context: Context, id: string) {
   const scope = await read(context);
-  const call = await requireCall(scope, id);
+  const call = await requireNurseCall(scope, id);
   const { userId } = context.caller;
   const priorCalls = maySeePatientOf(call, userId, scope.world)
     ? await priorCallsOf(scope, call)
     : [];
   return {
-    ...presentCallTo(userId, call, scope.world),
+    ...presentNurseCallTo(userId, call, scope.world),
     timeline: await timelineOf(scope, id),
     alerts: await alertRoundsOf(scope, id),
-    priorCalls: priorCalls.map((prior) => presentCall(prior, scope.world)),
+    priorCalls: priorCalls.map((prior) => presentNurseCall(prior, scope.world)),
     next: foresee(call, scope.world),
   };
 }

@@ -6,13 +6,13 @@ import type {
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import type { z } from "zod";
-import { unfinishedCallsIn } from "../../repositories/nurse-call.repository";
+import { unfinishedNurseCallsIn } from "../../repositories/nurse-call.repository";
 import {
   allOccupants,
   occupantOf,
   saveOccupant,
 } from "../../repositories/occupant.repository";
-import type { CallRecord } from "../../rules/nurse-call/nurse-call-record";
+import type { NurseCallRecord } from "../../rules/nurse-call/nurse-call-record";
 import {
   discharged,
   edited,
@@ -28,7 +28,7 @@ import { conflict, found, Refusal } from "../../rules/refusal";
 import { read, write, type Context } from "../engine/context";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";
-import { applyToCall } from "./nurse-call.lifecycle";
+import { applyToNurseCall } from "./nurse-call.lifecycle";
 
 function requireAccess({ caller }: Context, { world }: Scope): void {
   if (!maySeePatients(caller.userId, world))
@@ -48,8 +48,8 @@ function requireOccupant(context: Context, scope: Scope, roomId: string) {
 async function unfinishedCallsOf(
   { db, siteId }: Scope,
   { roomId, stayId }: OccupantRecord
-): Promise<CallRecord[]> {
-  const calls = await unfinishedCallsIn(db, siteId, roomId);
+): Promise<NurseCallRecord[]> {
+  const calls = await unfinishedNurseCallsIn(db, siteId, roomId);
   return calls.filter((call) => stayIdOf(call) === stayId);
 }
 
@@ -90,7 +90,7 @@ function changeStay(
     // Whatever was pressed since a wrong discharge was that patient's too.
     if (after.stayId === before.stayId || action === "discharge_undone") {
       for (const call of await unfinishedCallsOf(tx, before))
-        await applyToCall(tx, call, {
+        await applyToNurseCall(tx, call, {
           type: "patientChanged",
           formerLabel: before.patientLabel,
           stay: stayOf(after),

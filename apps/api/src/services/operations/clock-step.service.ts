@@ -15,8 +15,8 @@ import {
   unfinishedDuress,
 } from "../../repositories/duress.repository";
 import {
-  callStore,
-  unfinishedCalls,
+  nurseCallStore,
+  unfinishedNurseCalls,
 } from "../../repositories/nurse-call.repository";
 import {
   allOccupants,
@@ -30,7 +30,7 @@ import {
 } from "../../repositories/server-state.repository";
 import {
   shiftsDuring,
-  shiftStore,
+  shiftAssignmentStore,
 } from "../../repositories/shift-assignment.repository";
 import {
   liveVoiceCalls,
@@ -42,7 +42,7 @@ import {
   withInstantsMoved,
   type ClockSteps,
 } from "../../rules/operations/clock.rules";
-import { shiftDeadlines } from "../../rules/shifts/shift-assignment.rules";
+import { shiftAssignmentDeadlines } from "../../rules/shifts/shift-assignment.rules";
 import type { Tx } from "../engine/transaction";
 
 /** One site's part in a step. `now` is the time after it. */
@@ -101,10 +101,10 @@ async function moveShifts({ db, siteId, byMs, now }: Step): Promise<void> {
   );
   for (const shift of shifts.filter(({ active }) => active)) {
     const moved = shiftAfterStep(shift, byMs, now);
-    await shiftStore.update(db, shift, moved);
+    await shiftAssignmentStore.update(db, shift, moved);
     await saveDeadlines(
       db,
-      Object.entries(shiftDeadlines(moved)).map(([kind, dueAt]) => ({
+      Object.entries(shiftAssignmentDeadlines(moved)).map(([kind, dueAt]) => ({
         kind,
         subjectId: shift.id,
         siteId,
@@ -131,8 +131,8 @@ async function moveDischarges({ db, siteId, byMs }: Step): Promise<void> {
 async function moveSite(step: Step): Promise<void> {
   const { db, siteId, now } = step;
   await auditStep(step, "site", [siteId]);
-  const calls = await unfinishedCalls(db, siteId);
-  await moveRecords(step, "nurse_call", callStore, calls);
+  const calls = await unfinishedNurseCalls(db, siteId);
+  await moveRecords(step, "nurse_call", nurseCallStore, calls);
   const duress = await unfinishedDuress(db, siteId);
   await moveRecords(step, "duress", duressStore, duress);
   const voiceCalls = await liveVoiceCalls(db, siteId);

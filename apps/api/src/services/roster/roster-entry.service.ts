@@ -6,24 +6,24 @@ import {
   pruneBatches,
   takeBatch,
 } from "../../repositories/roster.repository";
-import { shiftStore } from "../../repositories/shift-assignment.repository";
+import { shiftAssignmentStore } from "../../repositories/shift-assignment.repository";
 import type { AuditDetails } from "../../rules/engine/decision";
 import {
   fateOf,
   postKey,
   type Fate,
   type Held,
-  type Posting,
+  type NewRosterEntry,
 } from "../../rules/roster/roster-entry.rules";
 import { addTo, chunked, groupBy, union } from "../../rules/sets";
 import {
-  decideShift,
-  shiftDeadlines,
+  decideShiftAssignment,
+  shiftAssignmentDeadlines,
 } from "../../rules/shifts/shift-assignment.rules";
 import { write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import {
-  draftShift,
+  draftShiftAssignment,
   tellOfRosterChange,
 } from "../shifts/shift-assignment.service";
 
@@ -35,11 +35,11 @@ const BETWEEN_BATCHES_MS = 20;
 const PRUNE_AFTER_MS = 24 * 3_600_000;
 
 export interface Judged<Line> {
-  posting: Line;
+  entry: Line;
   fate: Fate;
 }
 
-async function judgeBatch<Line extends Posting>(
+async function judgeBatch<Line extends NewRosterEntry>(
   { db, now }: Scope,
   postings: Line[],
   accepted = new Map<string, Held[]>()
@@ -51,20 +51,20 @@ async function judgeBatch<Line extends Posting>(
     }),
     postKey
   );
-  return postings.map((posting) => {
-    const key = postKey(posting);
+  return postings.map((entry) => {
+    const key = postKey(entry);
     const earlier = (accepted.get(key) ?? []).filter(
-      ({ endsAt }) => endsAt > posting.startsAt
+      ({ endsAt }) => endsAt > entry.startsAt
     );
     accepted.set(key, earlier);
-    const fate = fateOf(posting, [...(held.get(key) ?? []), ...earlier], now);
-    if (fate === "added") addTo(accepted, key, { ...posting, active: true });
-    return { posting, fate };
+    const fate = fateOf(entry, [...(held.get(key) ?? []), ...earlier], now);
+    if (fate === "added") addTo(accepted, key, { ...entry, active: true });
+    return { entry, fate };
   });
 }
 
-/** What would become of each posting, soonest first. It changes nothing. */
-export async function judgePostings<Line extends Posting>(
+/** What would become of each entry, soonest first. It changes nothing. */
+export async function judgeEntries<Line extends NewRosterEntry>(
   scope: Scope,
   postings: Line[]
 ): Promise<Judged<Line>[]> {
@@ -78,25 +78,32 @@ export async function judgePostings<Line extends Posting>(
   return judged;
 }
 
-async function createShifts(tx: Tx, postings: Posting[]): Promise<void> {
+async function createShifts(tx: Tx, postings: NewRosterEntry[]): Promise<void> {
   const { world } = tx;
   const { directory } = world;
   // The roster may have changed since these were accepted.
   const decisions = (await judgeBatch(tx, postings)).flatMap(
-    ({ posting, fate }) => {
-      const assignment = directory.get("assignments", posting.assignmentId);
+    ({ entry, fate }) => {
+      const assignment = directory.get("assignments", entry.assignmentId);
       const isWanted =
-        fate === "added" && directory.getActive("users", posting.userId);
+        fate === "added" && directory.getActive("users", entry.userId);
       if (!assignment || !isWanted) return [];
-      const startsAt = Math.max(posting.startsAt, tx.now);
-      const shift = { ...posting, startsAt, assignment, sessionId: null };
-      return decideShift(draftShift(tx, shift), { type: "create" }, world);
+      const startsAt = Math.max(entry.startsAt, tx.now);
+      const shift = { ...entry, startsAt, assignment, sessionId: null };
+      return decideShiftAssignment(
+        draftShiftAssignment(tx, shift),
+        { type: "create" },
+        world
+      );
     }
   );
-  await shiftStore.insert(tx.db, ...decisions.map(({ record }) => record));
+  await shiftAssignmentStore.insert(
+    tx.db,
+    ...decisions.map(({ record }) => record)
+  );
   for (const { record, audit } of decisions) {
     tx.noteShift(record);
-    tx.moveDeadlines(record.id, {}, shiftDeadlines(record));
+    tx.moveDeadlines(record.id, {}, shiftAssignmentDeadlines(record));
     for (const { action, details } of audit)
       tx.audit("shift_assignment", record.id, action, details);
     if (record.phase !== "upcoming") tx.markStale("shifts", [record.userId]);
@@ -137,7 +144,7 @@ export async function resumeRostering(tx: Tx, jobId: string): Promise<void> {
  */
 export async function rosterAll(
   context: Context,
-  postings: Posting[],
+  postings: NewRosterEntry[],
   audit: { action: string; details: AuditDetails }
 ): Promise<void> {
   const { engine, caller } = context;

@@ -19,7 +19,7 @@ import { provenOrder, readDate } from "../../rules/roster/typed-dates";
 import { union } from "../../rules/sets";
 import { read, type Context } from "../engine/context";
 import { readTable } from "../table/table.service";
-import { judgePostings, rosterAll, type Judged } from "./roster-entry.service";
+import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
 const WHY_SKIPPED = {
   added: "",
@@ -34,12 +34,12 @@ function describe(
   directory: Directory
 ): RowNotes {
   const { timeZone } = directory.site;
-  const inFileOrder = judged.toSorted((a, b) => a.posting.row - b.posting.row);
+  const inFileOrder = judged.toSorted((a, b) => a.entry.row - b.entry.row);
   const { count, items } = firstNotes(inFileOrder);
   return {
     count,
-    items: items.map(({ posting, fate }) => {
-      const { row, userId, assignmentId, startsAt, endsAt } = posting;
+    items: items.map(({ entry, fate }) => {
+      const { row, userId, assignmentId, startsAt, endsAt } = entry;
       const parts = [
         directory.nameOf(userId),
         directory.get("assignments", assignmentId)?.label,
@@ -66,7 +66,7 @@ export async function importRoster(
 
   const lines = await mapInSlices(rows, rosterRowReader(directory, order));
   const problems = lines.filter((line) => "message" in line);
-  const judged = await judgePostings(
+  const judged = await judgeEntries(
     scope,
     lines.filter((line) => "userId" in line)
   );
@@ -77,7 +77,7 @@ export async function importRoster(
   if (saved)
     await rosterAll(
       context,
-      added.map(({ posting }) => posting),
+      added.map(({ entry }) => entry),
       {
         action: "imported",
         details: { rows: rows.length, added: added.length },

@@ -23,17 +23,17 @@ import {
 } from "../../rules/roster/roster-entry.rules";
 import { conflict, found, invalid } from "../../rules/refusal";
 import { union, without } from "../../rules/sets";
-import type { ShiftRecord } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment.rules";
 import { notify } from "../engine/alerting";
 import { read, write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import { tellOfRosterChange } from "../shifts/shift-assignment.service";
 import {
-  applyToShift,
-  presentShift,
-  requireShift,
+  applyToShiftAssignment,
+  presentShiftAssignment,
+  requireShiftAssignment,
 } from "../shifts/shift-assignment.lifecycle";
-import { judgePostings, rosterAll } from "./roster-entry.service";
+import { judgeEntries, rosterAll } from "./roster-entry.service";
 
 async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
   const { db, siteId } = scope;
@@ -45,7 +45,7 @@ async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
     siteInstant(addSiteDays(from, day), "00:00", timeZone);
   const until = addSiteDays(from, days);
 
-  const isWanted = (place: Pick<ShiftRecord, "wardId" | "roomIds">) =>
+  const isWanted = (place: Pick<ShiftAssignmentRecord, "wardId" | "roomIds">) =>
     !wardId || isOfWard(place, wardId, wardOfRoom);
   // A day either side, for those who joined their shift before or after midnight.
   const around = { startsAt: midnight(-1), endsAt: midnight(days + 1) };
@@ -74,7 +74,7 @@ async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
 export async function listRoster(context: Context, query: RosterQuery) {
   const scope = await read(context);
   return (await rosterOf(scope, query)).map(({ shift, date }) => ({
-    ...presentShift(shift, scope.world),
+    ...presentShiftAssignment(shift, scope.world),
     date,
   }));
 }
@@ -88,7 +88,7 @@ export async function listOwnRoster(context: Context) {
   );
   return shifts
     .filter((shift) => shift.active)
-    .map((shift) => presentShift(shift, world));
+    .map((shift) => presentShiftAssignment(shift, world));
 }
 
 /** The same people on the same assignments, as those stand now, at the same times by the clock. */
@@ -104,7 +104,7 @@ export async function copyRoster(context: Context, copy: CopyRoster) {
   const starts = new Set(
     entries.map(({ shift }) => `${shift.userId} ${shift.startsAt}`)
   );
-  const changedRooms = ({ active, userId, endsAt }: ShiftRecord) =>
+  const changedRooms = ({ active, userId, endsAt }: ShiftAssignmentRecord) =>
     !active && starts.has(`${userId} ${endsAt}`);
   const wanted = entries.filter(
     ({ shift }) =>
@@ -117,7 +117,7 @@ export async function copyRoster(context: Context, copy: CopyRoster) {
     startsAt: daysLater(planned.startsAt, days, timeZone),
     endsAt: daysLater(planned.endsAt, days, timeZone),
   }));
-  const judged = await judgePostings(
+  const judged = await judgeEntries(
     scope,
     postings.filter(({ startsAt, endsAt }) => startsAt < endsAt)
   );
@@ -126,7 +126,7 @@ export async function copyRoster(context: Context, copy: CopyRoster) {
   const unchanged = judged.filter(({ fate }) => fate === "unchanged").length;
   await rosterAll(
     context,
-    added.map(({ posting }) => posting),
+    added.map(({ entry }) => entry),
     { action: "copied", details: { ...copy, added: added.length } }
   );
   const skipped = entries.length - added.length - unchanged;
@@ -136,7 +136,7 @@ export async function copyRoster(context: Context, copy: CopyRoster) {
 async function tellOfMove(
   tx: Tx,
   reason: "rooms_given" | "rooms_taken",
-  [own, other]: [ShiftRecord, ShiftRecord],
+  [own, other]: [ShiftAssignmentRecord, ShiftAssignmentRecord],
   roomIds: string[]
 ): Promise<void> {
   const { directory } = tx.world;
@@ -161,9 +161,9 @@ export function moveRooms(
   { roomIds, toId }: MoveRooms
 ) {
   const move = async (tx: Tx) => {
-    const from = await requireShift(tx, fromId);
-    const to = await requireShift(tx, toId);
-    const nameOf = ({ userId }: ShiftRecord) =>
+    const from = await requireShiftAssignment(tx, fromId);
+    const to = await requireShiftAssignment(tx, toId);
+    const nameOf = ({ userId }: ShiftAssignmentRecord) =>
       tx.world.directory.person(userId).displayName;
     if (from.userId === to.userId)
       throw invalid("toId", "Choose someone else to take the rooms.");
@@ -176,8 +176,8 @@ export function moveRooms(
     if (!to.active || to.startsAt > movesAt || to.endsAt <= movesAt)
       throw conflict("not_on_shift", `${nameOf(to)} is not on shift then.`);
 
-    const setRooms = (shift: ShiftRecord, ids: string[]) =>
-      applyToShift(
+    const setRooms = (shift: ShiftAssignmentRecord, ids: string[]) =>
+      applyToShiftAssignment(
         tx,
         shift,
         { type: "adjust", changes: { roomIds: ids } },
@@ -190,6 +190,6 @@ export function moveRooms(
     return from.id;
   };
   return write(context, move, async (scope, id) =>
-    presentShift(await requireShift(scope, id), scope.world)
+    presentShiftAssignment(await requireShiftAssignment(scope, id), scope.world)
   );
 }

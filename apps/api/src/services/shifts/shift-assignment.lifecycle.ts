@@ -1,20 +1,20 @@
 import { toIso, type shiftAssignmentSchema } from "@nurse-call/models";
 import type { z } from "zod";
-import { shiftStore } from "../../repositories/shift-assignment.repository";
+import { shiftAssignmentStore } from "../../repositories/shift-assignment.repository";
 import { found } from "../../rules/refusal";
 import type { World } from "../../rules/engine/roster";
 import {
-  decideShift,
-  shiftDeadlines,
-  type ShiftEvent,
-  type ShiftRecord,
+  decideShiftAssignment,
+  shiftAssignmentDeadlines,
+  type ShiftAssignmentEvent,
+  type ShiftAssignmentRecord,
 } from "../../rules/shifts/shift-assignment.rules";
 import { endRounds, notify } from "../engine/alerting";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";
 
-export function presentShift(
-  shift: ShiftRecord,
+export function presentShiftAssignment(
+  shift: ShiftAssignmentRecord,
   { directory }: World
 ): z.input<typeof shiftAssignmentSchema> {
   return {
@@ -25,32 +25,36 @@ export function presentShift(
   };
 }
 
-export async function requireShift(
+export async function requireShiftAssignment(
   { db, siteId }: Scope,
   id: string
-): Promise<ShiftRecord> {
-  return found(await shiftStore.find(db, siteId, id), "shift");
+): Promise<ShiftAssignmentRecord> {
+  return found(await shiftAssignmentStore.find(db, siteId, id), "shift");
 }
 
 /** The one function that applies a shift's decisions. Open work is routed again before the commit. */
-export async function applyToShift(
+export async function applyToShiftAssignment(
   tx: Tx,
-  before: ShiftRecord,
-  event: ShiftEvent,
+  before: ShiftAssignmentRecord,
+  event: ShiftAssignmentEvent,
   { tellsHolder = true } = {}
-): Promise<ShiftRecord> {
+): Promise<ShiftAssignmentRecord> {
   const { world } = tx;
-  const { record: after, audit, rounds } = decideShift(before, event, world);
+  const {
+    record: after,
+    audit,
+    rounds,
+  } = decideShiftAssignment(before, event, world);
   const isNew = event.type === "create";
 
   await (isNew
-    ? shiftStore.insert(tx.db, after)
-    : shiftStore.update(tx.db, before, after));
+    ? shiftAssignmentStore.insert(tx.db, after)
+    : shiftAssignmentStore.update(tx.db, before, after));
   tx.noteShift(after);
   tx.moveDeadlines(
     after.id,
-    isNew ? {} : shiftDeadlines(before),
-    shiftDeadlines(after)
+    isNew ? {} : shiftAssignmentDeadlines(before),
+    shiftAssignmentDeadlines(after)
   );
   for (const { action, details } of audit)
     tx.audit("shift_assignment", after.id, action, details);
@@ -97,5 +101,7 @@ export async function applyToShift(
 }
 
 export async function passShiftTime(tx: Tx, id: string): Promise<void> {
-  await applyToShift(tx, await requireShift(tx, id), { type: "due" });
+  await applyToShiftAssignment(tx, await requireShiftAssignment(tx, id), {
+    type: "due",
+  });
 }

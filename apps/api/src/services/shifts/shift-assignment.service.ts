@@ -9,8 +9,8 @@ import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import { conflict, forbidden, found } from "../../rules/refusal";
 import { without } from "../../rules/sets";
 import type {
-  ShiftEvent,
-  ShiftRecord,
+  ShiftAssignmentEvent,
+  ShiftAssignmentRecord,
 } from "../../rules/shifts/shift-assignment.rules";
 import { notify } from "../engine/alerting";
 import {
@@ -22,14 +22,14 @@ import {
 } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import {
-  applyToShift,
-  presentShift,
-  requireShift,
+  applyToShiftAssignment,
+  presentShiftAssignment,
+  requireShiftAssignment,
 } from "./shift-assignment.lifecycle";
 
 const HOUR_MS = 3_600_000;
 
-interface Posting extends Period {
+interface NewRosterEntry extends Period {
   userId: string;
   assignment: Assignment;
   shiftId: string | null;
@@ -37,13 +37,13 @@ interface Posting extends Period {
 }
 
 /** A person on an assignment, with a copy of its label, rooms and roles. It is not stored yet. */
-export function draftShift(
+export function draftShiftAssignment(
   tx: Tx,
-  { assignment, ...posting }: Posting
-): ShiftRecord {
+  { assignment, ...entry }: NewRosterEntry
+): ShiftAssignmentRecord {
   const { id: assignmentId, label, roomIds, roleIds, wardId } = assignment;
   return {
-    ...posting,
+    ...entry,
     assignmentId,
     label,
     roomIds,
@@ -59,8 +59,13 @@ export function draftShift(
   };
 }
 
-export function createShift(tx: Tx, posting: Posting): Promise<ShiftRecord> {
-  return applyToShift(tx, draftShift(tx, posting), { type: "create" });
+export function createShiftAssignment(
+  tx: Tx,
+  entry: NewRosterEntry
+): Promise<ShiftAssignmentRecord> {
+  return applyToShiftAssignment(tx, draftShiftAssignment(tx, entry), {
+    type: "create",
+  });
 }
 
 /** One notice each, however many of their coming shifts changed. */
@@ -99,8 +104,8 @@ function periodOf(
 /** The record that already puts this person on this assignment then, if there is one. */
 async function findHeld(
   tx: Tx,
-  { userId, assignment, ...period }: Posting
-): Promise<ShiftRecord | undefined> {
+  { userId, assignment, ...period }: NewRosterEntry
+): Promise<ShiftAssignmentRecord | undefined> {
   const overlapping = (await shiftsDuring(tx.db, { userId }, period)).filter(
     (shift) =>
       shift.active &&
@@ -119,7 +124,10 @@ async function findHeld(
 }
 
 async function answerWithShift(scope: Scope, id: string) {
-  return presentShift(await requireShift(scope, id), scope.world);
+  return presentShiftAssignment(
+    await requireShiftAssignment(scope, id),
+    scope.world
+  );
 }
 
 export function startShift(context: Context, input: StartShift) {
@@ -143,7 +151,7 @@ export function startShift(context: Context, input: StartShift) {
         userId === caller.userId && period.startsAt <= tx.now
           ? caller.sessionId
           : null;
-      const posting = {
+      const entry = {
         ...period,
         userId,
         assignment,
@@ -151,17 +159,24 @@ export function startShift(context: Context, input: StartShift) {
         shiftId: input.shiftId ?? null,
       };
 
-      const held = await findHeld(tx, posting);
+      const held = await findHeld(tx, entry);
       if (!held && !assignment.active)
         throw conflict("inactive", `${assignment.label} is no longer in use.`);
       const shift = await (held
-        ? applyToShift(tx, held, { type: "confirm", period, sessionId })
-        : createShift(tx, posting));
+        ? applyToShiftAssignment(tx, held, {
+            type: "confirm",
+            period,
+            sessionId,
+          })
+        : createShiftAssignment(tx, entry));
 
       if (input.replacesId && input.replacesId !== shift.id) {
-        const replaced = await requireShift(tx, input.replacesId);
+        const replaced = await requireShiftAssignment(tx, input.replacesId);
         requireOwnOrSupervisor(caller, replaced.userId);
-        await applyToShift(tx, replaced, { type: "end", why: "changed_rooms" });
+        await applyToShiftAssignment(tx, replaced, {
+          type: "end",
+          why: "changed_rooms",
+        });
       }
       if (!held && shift.startsAt > tx.now)
         await tellOfRosterChange(tx, [userId]);
@@ -171,12 +186,16 @@ export function startShift(context: Context, input: StartShift) {
   );
 }
 
-export function changeShift(context: Context, id: string, event: ShiftEvent) {
+export function changeShiftAssignment(
+  context: Context,
+  id: string,
+  event: ShiftAssignmentEvent
+) {
   return write(
     context,
     async (tx) => {
       const { directory, staffing } = tx.world;
-      const shift = await requireShift(tx, id);
+      const shift = await requireShiftAssignment(tx, id);
       requireOwnOrSupervisor(context.caller, shift.userId);
       if (event.type === "break" && event.coverUserId !== null)
         found(directory.get("users", event.coverUserId), "person");
@@ -192,9 +211,9 @@ export function changeShift(context: Context, id: string, event: ShiftEvent) {
           .shiftsOf(shift.userId)
           .filter((other) => other.id !== id && other.breakEndsAt !== null);
         for (const other of others)
-          await applyToShift(tx, other, { type: "resume" });
+          await applyToShiftAssignment(tx, other, { type: "resume" });
       }
-      const changed = await applyToShift(tx, shift, event);
+      const changed = await applyToShiftAssignment(tx, shift, event);
       if (shift.active && changed.startsAt > tx.now)
         await tellOfRosterChange(tx, [shift.userId]);
       return id;
@@ -203,7 +222,10 @@ export function changeShift(context: Context, id: string, event: ShiftEvent) {
   );
 }
 
-export async function listShifts(context: Context, which: "on_shift" | "mine") {
+export async function listShiftAssignments(
+  context: Context,
+  which: "on_shift" | "mine"
+) {
   const { db, now, world } = await read(context);
   const around = { startsAt: now - 12 * HOUR_MS, endsAt: now + 24 * HOUR_MS };
   const shifts =
@@ -211,7 +233,7 @@ export async function listShifts(context: Context, which: "on_shift" | "mine") {
       ? await shiftsDuring(db, { userId: context.caller.userId }, around)
       : world.staffing.running;
   return shifts.map((shift) => ({
-    ...presentShift(shift, world),
+    ...presentShiftAssignment(shift, world),
     endsWithLogOut: shift.sessionId === context.caller.sessionId,
   }));
 }

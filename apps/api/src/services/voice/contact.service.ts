@@ -1,4 +1,4 @@
-import type { CallTarget, Contacts, Unread } from "@nurse-call/models";
+import type { VoiceCallTarget, Contacts, Unread } from "@nurse-call/models";
 import { countUnreadMessages } from "../../repositories/message.repository";
 import {
   countUnseenMisses,
@@ -16,8 +16,10 @@ export async function listContacts(context: Context): Promise<Contacts> {
   const { world, presence } = await read(context);
   const { directory, staffing } = world;
   const isReachable = (id: string) => canBeReached(presence, id);
-  const holderIds = (targetType: CallTarget["targetType"], targetId: string) =>
-    ringingOrder({ targetType, targetId }, userId, world, isReachable);
+  const holderIds = (
+    targetType: VoiceCallTarget["targetType"],
+    targetId: string
+  ) => ringingOrder({ targetType, targetId }, userId, world, isReachable);
   const isActive = ({ active }: { active: boolean }) => active;
 
   return {
@@ -66,7 +68,7 @@ export async function countUnread({
   };
 }
 
-export function seeMissedCalls(context: Context): Promise<Unread> {
+export function seeMissedVoiceCalls(context: Context): Promise<Unread> {
   const { userId } = context.caller;
   return write(
     context,

@@ -2,9 +2,9 @@ import type { voiceCallSchema } from "@nurse-call/models";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
 import {
-  insertCallLog,
+  insertVoiceCallLog,
   liveVoiceCalls,
-  markCallMissed,
+  markVoiceCallMissed,
   voiceCallStore,
 } from "../../repositories/voice-call.repository";
 import { found } from "../../rules/refusal";
@@ -15,7 +15,7 @@ import {
   occupies,
   otherHoldersOf,
   voiceCallDeadlines,
-  type CallChange,
+  type VoiceCallChange,
 } from "../../rules/voice/ringing.rules";
 import type { VoiceCallRecord } from "../../rules/voice/voice-records";
 import type { Scope, Tx } from "../engine/transaction";
@@ -54,7 +54,7 @@ async function store(
   await (before.version === 0
     ? voiceCallStore.insert(db, after)
     : voiceCallStore.update(db, before, after));
-  await insertCallLog(
+  await insertVoiceCallLog(
     db,
     without(peopleOf(after), peopleOf(before)).map((userId) => ({
       userId,
@@ -63,7 +63,7 @@ async function store(
     }))
   );
   if (before.state === "ringing" && after.state !== "answered" && after.endedAt)
-    await markCallMissed(db, after);
+    await markVoiceCallMissed(db, after);
 }
 
 function announce(tx: Tx, before: VoiceCallRecord, after: VoiceCallRecord) {
@@ -79,7 +79,7 @@ function announce(tx: Tx, before: VoiceCallRecord, after: VoiceCallRecord) {
 export async function applyToVoiceCall(
   tx: Tx,
   before: VoiceCallRecord,
-  change: CallChange
+  change: VoiceCallChange
 ): Promise<void> {
   const others = (await liveVoiceCalls(tx.db, tx.siteId)).filter(
     ({ id }) => id !== before.id
@@ -113,7 +113,7 @@ export async function requireVoiceCall(
 export async function changeVoiceCall(
   tx: Tx,
   id: string,
-  change: CallChange
+  change: VoiceCallChange
 ): Promise<void> {
   await applyToVoiceCall(tx, await requireVoiceCall(tx, id), change);
 }

@@ -1,14 +1,14 @@
 import {
   voiceCallSchema,
-  type CallSignal,
-  type CallTarget,
+  type VoiceCallSignal,
+  type VoiceCallTarget,
   type HangUpReason,
   type PageQuery,
   type ServerFrame,
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import {
-  callLogPage,
+  voiceCallLogPage,
   liveVoiceCalls,
 } from "../../repositories/voice-call.repository";
 import type { Directory } from "../../rules/engine/directory";
@@ -43,7 +43,7 @@ const TARGET_LISTS = {
 } as const;
 
 function nameOfTarget(
-  { targetType, targetId }: CallTarget,
+  { targetType, targetId }: VoiceCallTarget,
   directory: Directory
 ): string {
   const target = found(
@@ -60,7 +60,11 @@ function nameOfTarget(
   return name;
 }
 
-function newCall(tx: Tx, caller: Member, target: CallTarget): VoiceCallRecord {
+function newCall(
+  tx: Tx,
+  caller: Member,
+  target: VoiceCallTarget
+): VoiceCallRecord {
   const { userId, sessionId } = caller;
   const { world, presence } = tx;
   if (target.targetId === userId)
@@ -97,7 +101,7 @@ async function answerWithCall(scope: Scope, id: string) {
 }
 
 /** A person is in one call at a time, so placing one puts down whatever they were in. */
-export function placeCall(context: Context, target: CallTarget) {
+export function placeVoiceCall(context: Context, target: VoiceCallTarget) {
   const actor = context.caller;
   return write(
     context,
@@ -148,14 +152,14 @@ export async function listVoiceCalls(context: Context, query: PageQuery) {
   const { db, world } = await read(context);
   return pageDown(query, {
     load: (before, limit) =>
-      callLogPage(db, context.caller.userId, before, limit),
+      voiceCallLogPage(db, context.caller.userId, before, limit),
     numberOf: ({ position }) => position,
     present: (call) => presentVoiceCall(call, world),
   });
 }
 
 /** For a phone that has just connected. */
-export async function callsRingingFor(
+export async function voiceCallsRingingFor(
   engine: Engine,
   { siteId, userId }: Member
 ): Promise<ServerFrame[]> {
@@ -188,7 +192,7 @@ async function otherEndOf(
 export async function relaySignal(
   engine: Engine,
   sender: Member,
-  { callId, signal }: { callId: string; signal: CallSignal }
+  { callId, signal }: { callId: string; signal: VoiceCallSignal }
 ): Promise<void> {
   const other = await otherEndOf(engine, sender, callId);
   if (other)
@@ -199,7 +203,7 @@ export async function relaySignal(
     });
 }
 
-export async function keepCallAlive(
+export async function keepVoiceCallAlive(
   engine: Engine,
   actor: Member,
   callId: string

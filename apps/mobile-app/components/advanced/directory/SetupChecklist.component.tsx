@@ -92,7 +92,9 @@ function Steps() {
 }
 
 function UntilFirstCall() {
-  return useSetupProgress().data?.hasAcceptedCall === false ? <Steps /> : null;
+  return useSetupProgress().data?.hasAcceptedNurseCall === false ? (
+    <Steps />
+  ) : null;
 }
 
 /** Leads an administrator from an empty site to its first accepted call, and then goes away. */

@@ -29,7 +29,7 @@ import {
 } from "@/services/duress/useDuressAlerts";
 import { isRaisingDuress } from "@/services/duress/duress-lane.store";
 import { AlertAnswers } from "./AlertAnswers.component";
-import { Caller } from "./Raiser.component";
+import { Raiser } from "./Raiser.component";
 import { DuressButton } from "./DuressButton.component";
 
 /** Under one pulse a second, far below what could set off a seizure. */
@@ -158,7 +158,7 @@ function RedScreen({ alerts }: { alerts: DuressAlert[] }) {
               className={`gap-3 ${only ? "" : "rounded-sheet bg-black/30 p-3"}`}
             >
               <Why alert={alert} />
-              <Caller event={alert.duress} large={Boolean(only) && isTall} />
+              <Raiser event={alert.duress} large={Boolean(only) && isTall} />
               {!only && (
                 <AlertAnswers
                   compact

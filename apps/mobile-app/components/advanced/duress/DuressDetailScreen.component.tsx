@@ -30,7 +30,7 @@ import { useDecline, useRespond } from "@/services/duress/useDuressActions";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useMember } from "@/services/accounts/session.store";
 import { useOnline } from "@/services/socket/useOnline";
-import { Caller } from "./Raiser.component";
+import { Raiser } from "./Raiser.component";
 import { ResolveSheet } from "./ResolveSheet.component";
 
 function Summary({ event }: { event: DuressEvent }) {
@@ -44,7 +44,7 @@ function Summary({ event }: { event: DuressEvent }) {
           <Banner tone="danger" title={t("duress.responderOffline")} />
         )}
         <Card className="bg-duress">
-          <Caller event={event} />
+          <Raiser event={event} />
         </Card>
       </>
     );

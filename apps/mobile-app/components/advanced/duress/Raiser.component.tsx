@@ -15,7 +15,7 @@ import { useMember } from "@/services/accounts/session.store";
 const SHORT_PLACE_LENGTH = 32;
 
 /** Who needs help, where, since when and who is coming, for a red ground. */
-export function Caller({
+export function Raiser({
   event,
   large = false,
 }: {

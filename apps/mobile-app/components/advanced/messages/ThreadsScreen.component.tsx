@@ -5,7 +5,7 @@ import type { Thread } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PagedList } from "@/components/basic/PaginatedList.component";
+import { PaginatedList } from "@/components/basic/PaginatedList.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
@@ -74,7 +74,7 @@ export function ThreadsScreen() {
         />
       }
     >
-      <PagedList
+      <PaginatedList
         pages={threads}
         empty={{
           icon: ChatCircleTextIcon,
@@ -83,7 +83,7 @@ export function ThreadsScreen() {
         }}
       >
         {(thread) => <ThreadRow thread={thread} />}
-      </PagedList>
+      </PaginatedList>
     </Screen>
   );
 }

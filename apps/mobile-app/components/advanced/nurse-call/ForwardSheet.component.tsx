@@ -2,7 +2,7 @@ import { IdentificationBadgeIcon } from "phosphor-react-native/src/icons/Identif
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import {
   interruptsBreaks,
-  type ForwardCall,
+  type ForwardNurseCall,
   type NurseCall,
 } from "@nurse-call/models";
 import { useState } from "react";
@@ -18,7 +18,7 @@ import { roleIcon } from "@/lib/theme/role-icons";
 import { useRoles, useUsers } from "@/services/directory/useDirectory";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { nameOfCalls } from "@/services/nurse-call/wording";
-import { useForwardCall } from "@/services/nurse-call/useNurseCallActions";
+import { useForwardNurseCall } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
 
 function RolePicker({
@@ -110,8 +110,8 @@ export function ForwardSheet({
   const { t } = useTranslation();
   const { user } = useMember();
   const [tab, setTab] = useState<"people" | "roles">("people");
-  const forward = useForwardCall(call.id);
-  const send = (target: ForwardCall) =>
+  const forward = useForwardNurseCall(call.id);
+  const send = (target: ForwardNurseCall) =>
     forward.mutate(target, { onSuccess: onForwarded });
 
   return (

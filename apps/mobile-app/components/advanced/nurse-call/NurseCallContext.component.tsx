@@ -15,7 +15,7 @@ import { RiskMarks } from "./NurseCallMarks.component";
 import { PriorityBand } from "./PriorityBand.component";
 
 /** What the call is about, and for whom. */
-export function CallContext({ call }: { call: NurseCall }) {
+export function NurseCallContext({ call }: { call: NurseCall }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
   const { patientLabel, riskFlags } = call;

@@ -39,7 +39,7 @@ function PriorCall({ call }: { call: NurseCall }) {
   );
 }
 
-export function CallHistory({ detail }: { detail: NurseCallDetail }) {
+export function NurseCallHistory({ detail }: { detail: NurseCallDetail }) {
   const { t } = useTranslation();
   return (
     <>

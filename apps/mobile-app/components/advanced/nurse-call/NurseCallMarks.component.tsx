@@ -27,7 +27,7 @@ function QueuedMark({ step }: { step: QueuedStep }) {
 }
 
 /** What is out of the ordinary about a call, as badges for a ChipGroup. */
-export function CallMarks({
+export function NurseCallMarks({
   call,
   queued,
 }: {

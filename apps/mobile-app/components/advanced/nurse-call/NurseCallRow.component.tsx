@@ -18,9 +18,9 @@ import {
   reasonsOf,
   standingOf,
 } from "@/services/nurse-call/wording";
-import { CallMarks } from "./NurseCallMarks.component";
+import { NurseCallMarks } from "./NurseCallMarks.component";
 
-interface CallRowProps {
+interface NurseCallRowProps {
   call: NurseCall;
   viewerId: string;
   queued?: QueuedStep;
@@ -30,13 +30,13 @@ interface CallRowProps {
   onReassign?: (callId: string) => void;
 }
 
-export const CallRow = memo(function CallRow({
+export const NurseCallRow = memo(function NurseCallRow({
   call,
   viewerId,
   queued,
   follows,
   onReassign,
-}: CallRowProps) {
+}: NurseCallRowProps) {
   const { t } = useTranslation();
   const accepted = call.state === "accepted";
   const standing = (
@@ -86,7 +86,7 @@ export const CallRow = memo(function CallRow({
           </View>
           <ChipGroup>
             <PriorityBadge priority={call.priority} />
-            <CallMarks call={call} queued={queued} />
+            <NurseCallMarks call={call} queued={queued} />
             {!onReassign && (
               <View className="ml-auto max-w-full">{standing}</View>
             )}

@@ -23,7 +23,7 @@ import { useSiteTime } from "@/lib/time/useSiteTime";
 import type { QueuedStep } from "@/services/nurse-call/actions.rules";
 import { listNames, standingOf } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
-import { CallMarks } from "./NurseCallMarks.component";
+import { NurseCallMarks } from "./NurseCallMarks.component";
 
 function describeReach(people: readonly Person[], viewerId: string): string {
   if (people.length === 0) return t("requests.detail.reachesNobody");
@@ -36,14 +36,18 @@ function describeReach(people: readonly Person[], viewerId: string): string {
   });
 }
 
-interface CallStandingProps {
+interface NurseCallStandingProps {
   call: NurseCall;
   next: NurseCallDetail["next"] | undefined;
   queued: QueuedStep | undefined;
 }
 
 /** Who has the call, and what happens next if nobody acts. */
-export function CallStanding({ call, next, queued }: CallStandingProps) {
+export function NurseCallStanding({
+  call,
+  next,
+  queued,
+}: NurseCallStandingProps) {
   const { user } = useMember();
   const siteTime = useSiteTime();
 
@@ -67,7 +71,7 @@ export function CallStanding({ call, next, queued }: CallStandingProps) {
           <Text variant="label" className="w-full">
             {standingOf(call, user.id)}
           </Text>
-          <CallMarks call={call} queued={queued} />
+          <NurseCallMarks call={call} queued={queued} />
           {isWaiting(call) && call.deliveredCount > 0 && (
             <Badge
               tone="success"

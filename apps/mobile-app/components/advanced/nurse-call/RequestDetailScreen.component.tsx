@@ -18,22 +18,22 @@ import { goBack, Screen } from "@/components/basic/Screen.component";
 import { queueAccept } from "@/services/queue/queue";
 import {
   actionsFor,
-  type CallActions,
+  type NurseCallActions,
 } from "@/services/nurse-call/actions.rules";
 import { placeOf } from "@/services/nurse-call/wording";
 import {
-  findCachedCall,
+  findCachedNurseCall,
   requestDetailQuery,
 } from "@/services/nurse-call/request-cache";
 import {
-  useCallSignal,
+  useNurseCallSignal,
   useQueuedSteps,
 } from "@/services/nurse-call/useNurseCallActions";
 import { useRoomCalls } from "@/services/nurse-call/useRoomCalls";
 import { useMember } from "@/services/accounts/session.store";
-import { CallContext } from "./NurseCallContext.component";
-import { CallHistory } from "./NurseCallHistory.component";
-import { CallStanding } from "./NurseCallStanding.component";
+import { NurseCallContext } from "./NurseCallContext.component";
+import { NurseCallHistory } from "./NurseCallHistory.component";
+import { NurseCallStanding } from "./NurseCallStanding.component";
 import { ForwardSheet } from "./ForwardSheet.component";
 import { Need } from "./Need.component";
 import { OutcomeSheet } from "./OutcomeSheet.component";
@@ -49,21 +49,21 @@ const actionIcons = {
   keep: ClockCountdownIcon,
 };
 
-interface CallScreenProps {
+interface VoiceCallScreenProps {
   call: NurseCall;
   /** Missing while only the list's copy of the call is at hand. */
   detail: NurseCallDetail | undefined;
   children: ReactNode;
 }
 
-function CallScreen({ call, detail, children }: CallScreenProps) {
+function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
   const { t } = useTranslation();
   const { user } = useMember();
   const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
   const queuedSteps = useQueuedSteps();
   const queued = queuedSteps.get(call.id);
   const inRoom = useRoomCalls(call);
-  const signal = useCallSignal([call.id]);
+  const signal = useNurseCallSignal([call.id]);
   const alerted =
     detail?.alerts.some(({ audience }) =>
       audience.some(({ id }) => id === user.id)
@@ -72,7 +72,8 @@ function CallScreen({ call, detail, children }: CallScreenProps) {
   const alsoTaken = main === "accept" ? inRoom.free : [];
 
   const act = (
-    action: NonNullable<CallActions["main"]> | CallActions["others"][number]
+    action:
+      NonNullable<NurseCallActions["main"]> | NurseCallActions["others"][number]
   ) => {
     if (action === "complete" || action === "forward") setSheet(action);
     else if (action === "accept" || action === "takeOver")
@@ -111,8 +112,8 @@ function CallScreen({ call, detail, children }: CallScreenProps) {
         )
       }
     >
-      <CallContext call={call} />
-      <CallStanding call={call} next={detail?.next} queued={queued} />
+      <NurseCallContext call={call} />
+      <NurseCallStanding call={call} next={detail?.next} queued={queued} />
       {others.length > 0 && (
         <IconChoice
           label={t("requests.action.more")}
@@ -150,18 +151,18 @@ export function RequestDetailScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(requestDetailQuery(id));
-  const call = query.data ?? findCachedCall(id);
+  const call = query.data ?? findCachedNurseCall(id);
   const history = (
     <QueryState query={query}>
-      {(detail) => <CallHistory detail={detail} />}
+      {(detail) => <NurseCallHistory detail={detail} />}
     </QueryState>
   );
 
   if (!call)
     return <Screen title={t("requests.detailTitle")}>{history}</Screen>;
   return (
-    <CallScreen call={call} detail={query.data}>
+    <VoiceCallScreen call={call} detail={query.data}>
       {history}
-    </CallScreen>
+    </VoiceCallScreen>
   );
 }

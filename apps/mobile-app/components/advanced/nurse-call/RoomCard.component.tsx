@@ -5,7 +5,7 @@ import {
   type QueuedStep,
 } from "@/services/nurse-call/actions.rules";
 import { useMember } from "@/services/accounts/session.store";
-import { CallRow } from "./NurseCallRow.component";
+import { NurseCallRow } from "./NurseCallRow.component";
 
 interface RoomCardProps {
   calls: readonly NurseCall[];
@@ -26,7 +26,7 @@ export function RoomCard({ calls, queuedSteps, onReassign }: RoomCardProps) {
         const queued = queuedSteps.get(call.id);
         const { others } = actionsFor(call, { user, alerted: false, queued });
         return (
-          <CallRow
+          <NurseCallRow
             key={call.id}
             call={call}
             viewerId={user.id}

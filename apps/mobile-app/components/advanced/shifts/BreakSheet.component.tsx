@@ -9,7 +9,7 @@ import { PersonPicker } from "@/components/basic/PersonPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useOnShift } from "@/services/shifts/useOnShift";
-import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
+import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 
@@ -25,7 +25,7 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
   const [minutes, setMinutes] = useState(30);
   const [cover, setCover] = useState<User>();
   const { data: onShift = [] } = useOnShift();
-  const heldCount = useHeldCalls().calls.length;
+  const heldCount = useHeldNurseCalls().calls.length;
   const nearRoomIds = useWardRoomIds(shift.roomIds);
   const start = useShiftChange(
     () => shiftApi.takeBreak(shift.id, minutes, cover?.id),

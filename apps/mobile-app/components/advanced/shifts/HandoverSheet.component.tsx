@@ -15,7 +15,7 @@ import { Tick } from "@/components/basic/Tick.component";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { placeOf } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
-import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
+import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 import {
   handOver,
@@ -27,7 +27,7 @@ import { showToast } from "@/services/toast/toast";
 function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
   const { t } = useTranslation();
   const { user } = useMember();
-  const { calls } = useHeldCalls();
+  const { calls } = useHeldNurseCalls();
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const chosen = calls.filter(({ id }) => !keptIds.includes(id));
   const forward = useShiftChange(
@@ -83,7 +83,7 @@ interface HandoverSheetProps {
 export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
   const { t } = useTranslation();
   const { user } = useMember();
-  const { query, calls } = useHeldCalls();
+  const { query, calls } = useHeldNurseCalls();
   const { data: onShift } = useOnShift();
   const summarise = useRoomSummary();
   const end = useShiftChange(

@@ -20,7 +20,7 @@ import {
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useMember } from "@/services/accounts/session.store";
-import { useHeldCalls } from "@/services/nurse-call/useHeldNurseCalls";
+import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import {
   confirmShifts,
   shiftApi,
@@ -121,7 +121,7 @@ function OnShift({
   const { t } = useTranslation();
   const extend = useExtendShift();
   const confirm = useShiftChange(confirmShifts);
-  const holdsCalls = useHeldCalls().calls.length > 0;
+  const holdsCalls = useHeldNurseCalls().calls.length > 0;
   const [sheet, setSheet] = useState<"rooms" | "break" | "handover">();
   const close = () => setSheet(undefined);
   const resting = shifts.find((shift) => shift.breakEndsAt !== null);

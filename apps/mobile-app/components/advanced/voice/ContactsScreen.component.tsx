@@ -1,6 +1,6 @@
 import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
-import type { CallTarget } from "@nurse-call/models";
+import type { VoiceCallTarget } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/basic/Avatar.component";
@@ -51,7 +51,7 @@ function Contact({ row }: { row: ContactRow }) {
 
 export function ContactsScreen() {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<CallTarget["targetType"]>("person");
+  const [tab, setTab] = useState<VoiceCallTarget["targetType"]>("person");
   const [search, setSearch] = useState("");
   const contacts = useContacts(useIsShown());
   const rows = contacts.data ? contactRows(contacts.data, tab) : [];

@@ -2,12 +2,12 @@ import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import type { ComponentProps } from "react";
 import { Icon } from "@/components/basic/Icon.component";
 import { ListRow } from "@/components/basic/ListRow.component";
-import type { CallView } from "@/services/voice/voice-call.store";
+import type { VoiceCallView } from "@/services/voice/voice-call.store";
 import { dial } from "@/services/voice/voice-calls";
-import { useCanTalk } from "@/services/voice/microphone.store";
+import { useHasMicrophone } from "@/services/voice/microphone.store";
 
 type DialRowProps = Omit<ComponentProps<typeof ListRow>, "title"> & {
-  other: CallView["other"];
+  other: VoiceCallView["other"];
 };
 
 /** A row that starts a call when it is tapped. */
@@ -16,7 +16,7 @@ export function DialRow({ other, ...row }: DialRowProps) {
     <ListRow
       title={other.name}
       trailing={<Icon icon={PhoneIcon} colour="accentText" weight="fill" />}
-      disabled={!useCanTalk()}
+      disabled={!useHasMicrophone()}
       onPress={() => dial(other)}
       {...row}
     />

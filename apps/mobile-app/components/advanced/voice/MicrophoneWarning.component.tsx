@@ -9,7 +9,7 @@ import { toastError } from "@/lib/errors";
 import { microphone } from "@/lib/voice/microphone";
 import {
   askForMicrophone,
-  useCanTalk,
+  useHasMicrophone,
   useMicrophone,
 } from "@/services/voice/microphone.store";
 
@@ -61,7 +61,7 @@ export function MicrophoneWarning() {
 
 /** The same, at the head of a list. */
 export function ListWarning() {
-  return useCanTalk() ? null : (
+  return useHasMicrophone() ? null : (
     <View className="pb-2">
       <MicrophoneWarning />
     </View>

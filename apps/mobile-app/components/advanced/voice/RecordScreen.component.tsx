@@ -14,8 +14,8 @@ import { goBack, Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { formatStopwatch } from "@/lib/time/format";
-import { isLive, useCall } from "@/services/voice/voice-call.store";
-import { useCanTalk } from "@/services/voice/microphone.store";
+import { isLive, useVoiceCall } from "@/services/voice/voice-call.store";
+import { useHasMicrophone } from "@/services/voice/microphone.store";
 import { usePlaybackWhileShown } from "@/services/voice/playback";
 import { useUnsent, type Clip } from "@/services/voice/unsent.store";
 import { useRecorder } from "@/services/voice/useRecorder";
@@ -25,8 +25,8 @@ import { UnsentClip } from "./UnsentClip.component";
 
 function Recorder(call: Pick<Clip, "callId" | "toName">) {
   const { t } = useTranslation();
-  const canTalk = useCanTalk();
-  const inCall = useCall(({ view }) => isLive(view));
+  const hasMicrophone = useHasMicrophone();
+  const inCall = useVoiceCall(({ view }) => isLive(view));
   const { isRecording, elapsedMs, problem, start, stop } = useRecorder(
     (recorded) =>
       keepClip({ ...call, ...recorded, idempotencyKey: newIdempotencyKey() })
@@ -56,7 +56,7 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
         size="critical"
         icon={isIdle ? MicrophoneIcon : StopIcon}
         label={t(isIdle ? "talk.voicemail.record" : "talk.voicemail.stop")}
-        disabled={isIdle && (!canTalk || inCall)}
+        disabled={isIdle && (!hasMicrophone || inCall)}
         onPress={() => void (isIdle ? start() : stop())}
       />
     </Card>

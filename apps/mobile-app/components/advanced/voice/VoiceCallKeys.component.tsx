@@ -13,9 +13,13 @@ import { IconBadge, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { SpringPressable } from "@/components/ui/SpringPressable.component";
 import { toastError } from "@/lib/errors";
-import type { CallView } from "@/services/voice/voice-call.store";
-import { currentCall, dial, putCallAway } from "@/services/voice/voice-calls";
-import { useCanTalk } from "@/services/voice/microphone.store";
+import type { VoiceCallView } from "@/services/voice/voice-call.store";
+import {
+  currentVoiceCall,
+  dial,
+  putVoiceCallAway,
+} from "@/services/voice/voice-calls";
+import { useHasMicrophone } from "@/services/voice/microphone.store";
 
 // Hang up is pale: solid red is the Duress button, just below.
 const LOOKS = {
@@ -25,7 +29,7 @@ const LOOKS = {
   end: { fill: "dangerTint", colour: "dangerText" },
 } as const;
 
-interface CallKeyProps {
+interface VoiceCallKeyProps {
   label: string;
   icon: Glyph;
   look?: keyof typeof LOOKS;
@@ -35,7 +39,13 @@ interface CallKeyProps {
   onPress: () => void;
 }
 
-function CallKey({ label, icon, look = "plain", on, ...press }: CallKeyProps) {
+function VoiceCallKey({
+  label,
+  icon,
+  look = "plain",
+  on,
+  ...press
+}: VoiceCallKeyProps) {
   return (
     <SpringPressable
       role={on === undefined ? "button" : "switch"}
@@ -62,16 +72,16 @@ function CallKey({ label, icon, look = "plain", on, ...press }: CallKeyProps) {
   );
 }
 
-export function CallKeys({ view }: { view: CallView }) {
+export function VoiceCallKeys({ view }: { view: VoiceCallView }) {
   const { t } = useTranslation();
-  const canTalk = useCanTalk();
+  const hasMicrophone = useHasMicrophone();
   const isIncoming = view.phase === "incoming";
   const endKey = (
-    <CallKey
+    <VoiceCallKey
       label={t(isIncoming ? "talk.call.decline" : "talk.call.hangUp")}
       icon={PhoneDisconnectIcon}
       look="end"
-      onPress={() => currentCall()?.hangUp()}
+      onPress={() => currentVoiceCall()?.hangUp()}
     />
   );
   // Hang up takes Decline's place and not Answer's, so a double tap cannot end the call.
@@ -79,26 +89,26 @@ export function CallKeys({ view }: { view: CallView }) {
     <View className="flex-row">
       {endKey}
       {isIncoming ? (
-        <CallKey
+        <VoiceCallKey
           label={t("talk.call.answer")}
           icon={PhoneIcon}
           look="answer"
-          disabled={!canTalk}
-          onPress={() => void currentCall()?.answer()}
+          disabled={!hasMicrophone}
+          onPress={() => void currentVoiceCall()?.answer()}
         />
       ) : (
         <>
-          <CallKey
+          <VoiceCallKey
             label={t("talk.call.mute")}
             icon={MicrophoneSlashIcon}
             on={view.muted}
-            onPress={() => currentCall()?.setMuted(!view.muted)}
+            onPress={() => currentVoiceCall()?.setMuted(!view.muted)}
           />
-          <CallKey
+          <VoiceCallKey
             label={t("talk.call.speaker")}
             icon={SpeakerHighIcon}
             on={view.speaker}
-            onPress={() => currentCall()?.setSpeaker(!view.speaker)}
+            onPress={() => currentVoiceCall()?.setSpeaker(!view.speaker)}
           />
         </>
       )}
@@ -107,14 +117,14 @@ export function CallKeys({ view }: { view: CallView }) {
 }
 
 /** What the caller can do once somebody has not answered. */
-export function CallOffers({
+export function VoiceCallOffers({
   view: { phase, record, other },
 }: {
-  view: CallView;
+  view: VoiceCallView;
 }) {
   const { t } = useTranslation();
   const tryNext = useMutation({
-    mutationFn: async () => currentCall()?.tryNext(),
+    mutationFn: async () => currentVoiceCall()?.tryNext(),
     onError: toastError,
   });
   const isEnded = phase === "ended";
@@ -126,8 +136,8 @@ export function CallOffers({
   if (!isEnded && !isWaiting) return null;
 
   const leaveVoicemail = (callId: string) => {
-    currentCall()?.hangUp();
-    putCallAway();
+    currentVoiceCall()?.hangUp();
+    putVoiceCallAway();
     router.push(`/voicemail/${callId}`);
   };
   return (

@@ -13,30 +13,30 @@ import { Text } from "@/components/basic/Text.component";
 import { Portal } from "@/components/ui/Portal.component";
 import { useDismiss } from "@/components/ui/useDismiss";
 import {
-  changeCallView,
-  useCall,
-  type CallView,
+  changeVoiceCallView,
+  useVoiceCall,
+  type VoiceCallView,
 } from "@/services/voice/voice-call.store";
-import { putCallAway } from "@/services/voice/voice-calls";
-import { CallKeys, CallOffers } from "./VoiceCallKeys.component";
+import { putVoiceCallAway } from "@/services/voice/voice-calls";
+import { VoiceCallKeys, VoiceCallOffers } from "./VoiceCallKeys.component";
 import { MicrophoneWarning } from "./MicrophoneWarning.component";
 
 const ROOMY_HEIGHT = 720;
 
 /** Whoever answered a role or an assignment is named in its place. */
-function nameOn({ other, record }: CallView): string {
+function nameOn({ other, record }: VoiceCallView): string {
   const isPost = other.targetType !== "person";
   return (isPost ? record?.answeredByName : null) ?? other.name;
 }
 
-function CallPanel({ view }: { view: CallView }) {
+function VoiceCallPanel({ view }: { view: VoiceCallView }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { phase, record } = view;
   const isEnded = phase === "ended";
   const name = nameOn(view);
   const post = record?.targetType !== "person" && record?.targetName;
-  useDismiss(putCallAway);
+  useDismiss(putVoiceCallAway);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -50,7 +50,7 @@ function CallPanel({ view }: { view: CallView }) {
           variant="quiet"
           icon={isEnded ? XIcon : CaretDownIcon}
           label={t(isEnded ? "common.close" : "talk.call.hide")}
-          onPress={putCallAway}
+          onPress={putVoiceCallAway}
           className="m-1 self-start"
         />
         <ScrollView
@@ -90,10 +90,10 @@ function CallPanel({ view }: { view: CallView }) {
             )}
           </View>
           <MicrophoneWarning />
-          <CallOffers view={view} />
+          <VoiceCallOffers view={view} />
         </ScrollView>
         <View className="px-2 pb-6">
-          {!isEnded && <CallKeys view={view} />}
+          {!isEnded && <VoiceCallKeys view={view} />}
         </View>
       </View>
     </View>
@@ -101,23 +101,23 @@ function CallPanel({ view }: { view: CallView }) {
 }
 
 /** Over the screen and under request and duress alerts. The bottom bar stays in reach. */
-export function CallOverlay() {
-  const { view } = useCall();
+export function VoiceCallOverlay() {
+  const { view } = useVoiceCall();
   const pathname = usePathname();
   // Going to another screen means wanting to see it.
-  useEffect(() => putCallAway, [pathname]);
+  useEffect(() => putVoiceCallAway, [pathname]);
   if (!view || view.hidden) return null;
   return (
     <Portal layer="screen">
-      <CallPanel view={view} />
+      <VoiceCallPanel view={view} />
     </Portal>
   );
 }
 
 /** A call that goes on behind another screen. */
-export function CallBanner() {
+export function VoiceCallBanner() {
   const { t } = useTranslation();
-  const { view } = useCall();
+  const { view } = useVoiceCall();
   if (!view?.hidden) return null;
   const wording = view.phase === "incoming" ? "isCalling" : "with";
   return (
@@ -130,7 +130,7 @@ export function CallBanner() {
           <Button
             variant="secondary"
             label={t("talk.call.show")}
-            onPress={() => changeCallView({ hidden: false })}
+            onPress={() => changeVoiceCallView({ hidden: false })}
           />
         }
       />

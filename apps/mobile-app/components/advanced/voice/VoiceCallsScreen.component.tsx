@@ -17,12 +17,12 @@ import { useMember } from "@/services/accounts/session.store";
 import { callerOf } from "@/services/voice/voice-call.store";
 import { useIsShown } from "@/services/messages/useIsShown";
 import {
-  useMissedCallCount,
-  useRecentCalls,
+  useMissedVoiceCallCount,
+  useRecentVoiceCalls,
 } from "@/services/voice/useVoiceCalls";
 import { DialRow } from "./DialRow.component";
 import { ListWarning } from "./MicrophoneWarning.component";
-import { PagedList } from "@/components/basic/PaginatedList.component";
+import { PaginatedList } from "@/components/basic/PaginatedList.component";
 
 function standingOf(call: VoiceCall, viewerId: string) {
   const isOwn = call.callerId === viewerId;
@@ -33,7 +33,7 @@ function standingOf(call: VoiceCall, viewerId: string) {
   return isOwn ? "outgoing" : "incoming";
 }
 
-function RecentCall({ call }: { call: VoiceCall }) {
+function RecentVoiceCall({ call }: { call: VoiceCall }) {
   const { t } = useTranslation();
   const { user } = useMember();
   const { when } = useSiteTime();
@@ -62,10 +62,10 @@ function RecentCall({ call }: { call: VoiceCall }) {
   );
 }
 
-export function CallsScreen() {
+export function VoiceCallsScreen() {
   const { t } = useTranslation();
-  const calls = useRecentCalls();
-  const unseen = useMissedCallCount();
+  const calls = useRecentVoiceCalls();
+  const unseen = useMissedVoiceCallCount();
   const isSeen = useIsShown() && calls.isSuccess && !calls.isFetching;
   useEffect(() => {
     if (isSeen && unseen > 0) api.calls.seen.$post().catch(() => undefined);
@@ -83,7 +83,7 @@ export function CallsScreen() {
         />
       }
     >
-      <PagedList
+      <PaginatedList
         pages={calls}
         header={<ListWarning />}
         empty={{
@@ -92,8 +92,8 @@ export function CallsScreen() {
           body: t("talk.calls.emptyBody"),
         }}
       >
-        {(call) => <RecentCall call={call} />}
-      </PagedList>
+        {(call) => <RecentVoiceCall call={call} />}
+      </PaginatedList>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { Voicemail } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListWarning } from "./MicrophoneWarning.component";
-import { PagedList } from "@/components/basic/PaginatedList.component";
+import { PaginatedList } from "@/components/basic/PaginatedList.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
@@ -14,7 +14,7 @@ import { formatStopwatch } from "@/lib/time/format";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { api } from "@/services/api/api";
 import { dial } from "@/services/voice/voice-calls";
-import { useCanTalk } from "@/services/voice/microphone.store";
+import { useHasMicrophone } from "@/services/voice/microphone.store";
 import { usePlaybackWhileShown } from "@/services/voice/playback";
 import { useUnsent } from "@/services/voice/unsent.store";
 import { useVoicemail } from "@/services/voice/useVoiceCalls";
@@ -24,7 +24,7 @@ import { UnsentClip } from "./UnsentClip.component";
 function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
   const { t } = useTranslation();
   const { when } = useSiteTime();
-  const canTalk = useCanTalk();
+  const hasMicrophone = useHasMicrophone();
   const { id, audioRef, fromName: name, played } = voicemail;
   const onHeard = () =>
     void api.voicemail[":id"].played
@@ -54,7 +54,7 @@ function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
           variant="secondary"
           icon={PhoneIcon}
           label={t("talk.voicemail.callBack")}
-          disabled={!canTalk}
+          disabled={!hasMicrophone}
           onPress={() =>
             dial({ targetType: "person", targetId: voicemail.fromUserId, name })
           }
@@ -72,7 +72,7 @@ export function VoicemailScreen() {
   usePlaybackWhileShown();
   return (
     <Screen title={t("talk.voicemail.title")} scroll={false}>
-      <PagedList
+      <PaginatedList
         pages={inbox}
         header={
           <>
@@ -91,7 +91,7 @@ export function VoicemailScreen() {
         }}
       >
         {(voicemail) => <VoicemailCard voicemail={voicemail} />}
-      </PagedList>
+      </PaginatedList>
     </Screen>
   );
 }

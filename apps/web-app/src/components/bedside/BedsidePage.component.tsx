@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWakeLock } from "../../lib/useWakeLock";
 import { useBedside } from "../../services/bedside/useBedside";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
-import { CallButtons } from "./NurseCallButtons.component";
+import { NurseCallButtons } from "./NurseCallButtons.component";
 import { CancelButton } from "./CancelButton.component";
 import { StatusPanel } from "./StatusPanel.component";
 
@@ -44,7 +44,7 @@ export function BedsidePage({ deviceKey }: { deviceKey: string }) {
           <CancelButton calls={calls} failed={clearFailed} onCancel={clear} />
         )}
       </StatusPanel>
-      <CallButtons needs={needs} onPress={press} />
+      <NurseCallButtons needs={needs} onPress={press} />
     </main>
   );
 }

@@ -44,7 +44,7 @@ function ProgressMark({ need }: { need: Need | undefined }) {
   );
 }
 
-export function CallButtons({ needs, onPress }: Props) {
+export function NurseCallButtons({ needs, onPress }: Props) {
   const { t } = useTranslation();
   const askedFor = (reason: ReasonIcon) =>
     needs.find(

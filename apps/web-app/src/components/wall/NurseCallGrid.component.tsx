@@ -1,7 +1,7 @@
 import { groupByRoom, PRIORITIES, type WallCall } from "@nurse-call/models";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
-import { CallTile } from "./NurseCallTile.component";
+import { NurseCallTile } from "./NurseCallTile.component";
 import { formatAge } from "./wall-times";
 
 // Nobody scrolls a wall, so tiles shrink until they would not be legible across a room.
@@ -52,7 +52,7 @@ interface Props {
   showWard: boolean;
 }
 
-export function CallGrid({ calls, now, showWard }: Props) {
+export function NurseCallGrid({ calls, now, showWard }: Props) {
   const { t } = useTranslation();
   if (calls.length === 0) {
     return (
@@ -78,7 +78,7 @@ export function CallGrid({ calls, now, showWard }: Props) {
       className={`grid min-h-0 flex-1 gap-[0.4em] ${grid}`}
     >
       {rooms.slice(0, shown).map((room) => (
-        <CallTile
+        <NurseCallTile
           key={room[0].id}
           calls={room}
           age={formatAge(room[0].createdAt, now)}

@@ -81,7 +81,11 @@ interface Props {
 }
 
 /** Filled with its colour while it needs someone, and only edged with it once it is taken. */
-export function CallTile({ calls: [call, ...others], age, showWard }: Props) {
+export function NurseCallTile({
+  calls: [call, ...others],
+  age,
+  showWard,
+}: Props) {
   const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
   const place = call.roomCode ?? call.locationText ?? t("wall.unknownPlace");
   const ReasonGlyph = REASON_GLYPHS[call.reasonIcon];

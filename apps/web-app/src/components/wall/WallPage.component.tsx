@@ -5,7 +5,7 @@ import { useNewRelease } from "../../services/device/useNewRelease";
 import { useWall } from "../../services/wall/useWall";
 import { useWallSound } from "../../services/wall/useWallSound";
 import { FullPageNotice } from "../basic/FullPageNotice.component";
-import { CallGrid } from "./NurseCallGrid.component";
+import { NurseCallGrid } from "./NurseCallGrid.component";
 import { DuressBands } from "./DuressBands.component";
 import { PILL, SoundControl } from "./SoundControl.component";
 import { StaleCover } from "./StaleCover.component";
@@ -64,7 +64,7 @@ export function WallPage({ deviceKey }: { deviceKey: string }) {
       {live ? (
         <>
           <DuressBands events={live.duress} now={serverNow} />
-          <CallGrid
+          <NurseCallGrid
             calls={live.calls}
             now={serverNow}
             showWard={live.wholeSite}

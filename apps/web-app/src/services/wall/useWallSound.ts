@@ -1,4 +1,8 @@
-import { compareCalls, needsSomeone, type WallCall } from "@nurse-call/models";
+import {
+  compareNurseCalls,
+  needsSomeone,
+  type WallCall,
+} from "@nurse-call/models";
 import { useQueries } from "@tanstack/react-query";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import {
@@ -24,7 +28,7 @@ function causesOf(calls: WallCall[], linkLost: boolean): Cause[] {
   if (linkLost) return [{ id: "link", tone: "lost_link" }];
   return calls
     .filter(needsSomeone)
-    .sort(compareCalls)
+    .sort(compareNurseCalls)
     .map((call) => ({
       id: [call.id, call.priority, call.escalationLevel, call.overdue].join(),
       tone: call.priority,
