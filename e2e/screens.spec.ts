@@ -1,4 +1,4 @@
-import { addRole } from "../apps/api/test/support/talk";
+import { addRole } from "../apps/api/test/support/voice";
 import { expect, test } from "./support/fixtures";
 import { capture, expectAccessible } from "./support/inspect";
 

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { dial } from "../apps/api/test/support/talk";
+import { dial } from "../apps/api/test/support/voice";
 import { expect, test } from "./support/fixtures";
 import { aimAt, letTimeRun, tapTwice, touch, within } from "./support/taps";
 

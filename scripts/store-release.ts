@@ -9,7 +9,7 @@ import { format } from "prettier";
 import { backUp } from "../apps/api/src/db/backup";
 import { version } from "../apps/api/src/lib/version";
 import { countRows } from "../apps/api/test/support/row-counts";
-import { addRole, dial, leaveVoicemail } from "../apps/api/test/support/talk";
+import { addRole, dial, leaveVoicemail } from "../apps/api/test/support/voice";
 import { openWard } from "../apps/api/test/support/ward";
 import { ROOT } from "./run.js";
 

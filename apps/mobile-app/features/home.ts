@@ -31,7 +31,7 @@ import {
   useMissedVoiceCallCount,
   useUnplayedCount,
   useUnreadMessageCount,
-} from "@/services/voice/useVoiceCalls";
+} from "@/services/alerting/useUnread";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
 import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
@@ -54,24 +54,24 @@ export const homeTiles: HomeTile[] = [
   },
   { label: "requests.raise.title", icon: PlusCircleIcon, href: "/raise" },
   {
-    label: "talk.calls.title",
+    label: "voice.calls.title",
     icon: PhoneIcon,
     href: "/calls",
     useBadge: useMissedVoiceCallCount,
   },
   {
-    label: "talk.messages.title",
+    label: "messages.title",
     icon: ChatCircleTextIcon,
     href: "/messages",
     useBadge: useUnreadMessageCount,
   },
   {
-    label: "talk.voicemail.title",
+    label: "voice.voicemail.title",
     icon: VoicemailIcon,
     href: "/voicemail",
     useBadge: useUnplayedCount,
   },
-  { label: "talk.contacts.title", icon: AddressBookIcon, href: "/contacts" },
+  { label: "voice.contacts.title", icon: AddressBookIcon, href: "/contacts" },
   { label: "requests.rooms.title", icon: BedIcon, href: "/rooms" },
   {
     label: "requests.board.title",

@@ -28,7 +28,8 @@ import { duringSession, restoreSession } from "@/services/accounts/session";
 import { startSocket, watchNetwork } from "./socket/socket";
 import { forgetSavedFiles } from "@/lib/files/files";
 import { startVoiceCalls } from "@/services/voice/voice-calls";
-import { startInbox } from "@/services/voice/inbox";
+import { startMessageInbox } from "@/services/messages/message-inbox";
+import { startVoicemailInbox } from "@/services/voice/voicemail-inbox";
 
 let started = false;
 
@@ -62,7 +63,8 @@ export function startServices(): void {
   duringSession(startKeepAlive);
   duringSession(startLeavingWatch);
   duringSession(startVoiceCalls);
-  duringSession(startInbox);
+  duringSession(startMessageInbox);
+  duringSession(startVoicemailInbox);
   duringSession(startSocket);
 
   restoreSession();

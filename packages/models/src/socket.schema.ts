@@ -3,6 +3,7 @@ import { alertSchema } from "./alert.schema";
 import { secretSchema } from "./auth.schema";
 import { idSchema, instantSchema } from "./common.schema";
 import { duressSchema } from "./duress.schema";
+import { messageSchema } from "./message.schema";
 import { nurseCallSchema } from "./nurse-call.schema";
 import { voiceClientFrames, voiceServerFrames } from "./voice-socket.schema";
 
@@ -66,6 +67,7 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   }),
   z.object({ type: z.literal("error"), message: z.string() }),
   ...voiceServerFrames,
+  z.object({ type: z.literal("message.new"), message: messageSchema }),
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
 /** A frame as the server builds it, before the allow-list has been applied. */

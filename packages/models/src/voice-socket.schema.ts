@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { idSchema } from "./common.schema";
-import { messageSchema } from "./message.schema";
 import { voiceCallSignalSchema, voiceCallSchema } from "./voice-call.schema";
 import { voicemailSchema } from "./voicemail.schema";
 
@@ -11,7 +10,6 @@ const signalFrameSchema = z.object({
   signal: voiceCallSignalSchema,
 });
 
-/** Frames for voice calls, voicemail and messages. */
 export const voiceClientFrames = [
   signalFrameSchema,
   /** This device is still in the call. Sent at each ping. */
@@ -23,5 +21,4 @@ export const voiceServerFrames = [
   z.object({ type: z.literal("call.incoming"), call: voiceCallSchema }),
   z.object({ type: z.literal("call.changed"), call: voiceCallSchema }),
   z.object({ type: z.literal("voicemail.new"), voicemail: voicemailSchema }),
-  z.object({ type: z.literal("message.new"), message: messageSchema }),
 ] as const;

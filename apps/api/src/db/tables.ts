@@ -22,12 +22,14 @@ import type {
 import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
 import type {
   VoiceCallLogRecord,
-  MessageRecord,
-  ReadMarkRecord,
-  ThreadRecord,
   VoiceCallRecord,
   VoicemailRecord,
 } from "../rules/voice/voice-records";
+import type {
+  MessageRecord,
+  ReadMarkRecord,
+  ThreadRecord,
+} from "../rules/messages/message-records";
 import type { Row } from "./row";
 import type { LapseRecord } from "../rules/shifts/coverage.rules";
 import type { RosterBatch } from "../rules/roster/roster-entry.rules";

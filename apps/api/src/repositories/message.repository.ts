@@ -4,7 +4,7 @@ import type {
   MessageRecord,
   ReadMarkRecord,
   ThreadRecord,
-} from "../rules/voice/voice-records";
+} from "../rules/messages/message-records";
 import { recordStore } from "./record-store";
 
 export const messageStore = recordStore<MessageRecord>("messages", {});

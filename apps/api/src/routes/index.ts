@@ -10,7 +10,8 @@ import { setupRoutes } from "./setup.routes";
 import { shiftAssignmentRoutes } from "./shift-assignment.routes";
 import { wallRoutes } from "./wall.routes";
 import { rosterRoutes } from "./roster.routes";
-import { talkRoutes } from "./talk.routes";
+import { messageRoutes } from "./message.routes";
+import { voiceRoutes } from "./voice.routes";
 
 export const apiRoutes = new Hono<AppEnv>()
   .route("/", authRoutes)
@@ -21,7 +22,8 @@ export const apiRoutes = new Hono<AppEnv>()
   .route("/", rosterRoutes)
   .route("/", nurseCallRoutes)
   .route("/", duressRoutes)
-  .route("/", talkRoutes)
+  .route("/", voiceRoutes)
+  .route("/", messageRoutes)
   .route("/", reportRoutes)
   .route("/", deviceRoutes);
 

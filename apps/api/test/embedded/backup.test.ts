@@ -10,7 +10,7 @@ import { backUp, restore } from "../../src/db/backup";
 import { locateDatabase } from "../../src/db/database";
 import { runCli } from "../support/cli-process";
 import { Ledger } from "../support/ledger";
-import { clips, dial, leaveVoicemail } from "../support/talk";
+import { clips, dial, leaveVoicemail } from "../support/voice";
 import { until } from "../support/until";
 import { openWard } from "../support/ward";
 import { withProcesses } from "../support/with-processes";

@@ -5,7 +5,7 @@ import { gunzipSync } from "node:zlib";
 import { restore } from "../../src/db/backup";
 import { PASSWORD } from "../support/person";
 import { countRows } from "../support/row-counts";
-import { clips } from "../support/talk";
+import { clips } from "../support/voice";
 import { createTestDatabase } from "../support/test-database";
 import { Ward } from "../support/ward";
 

@@ -11,7 +11,7 @@ import { chunked } from "../../src/rules/sets";
 import { describeRoutes, jsonSchemaOf } from "../../src/server/openapi";
 import { permissions } from "../permissions";
 import { Phone } from "../support/phone";
-import { dial, multipart } from "../support/talk";
+import { dial, multipart } from "../support/voice";
 import { openWard } from "../support/ward";
 import {
   awkwardText,

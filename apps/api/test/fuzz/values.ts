@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { clips } from "../support/talk";
+import { clips } from "../support/voice";
 
 const AWKWARD_TEXT = [
   "",

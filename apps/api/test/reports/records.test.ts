@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { dial, leaveVoicemail } from "../support/talk";
+import { dial, leaveVoicemail } from "../support/voice";
 import { openWard } from "../support/ward";
 
 const TODAY = "?from=2027-01-06&to=2027-01-06";

@@ -1,4 +1,4 @@
-import { dial } from "../support/talk";
+import { dial } from "../support/voice";
 import { openWard } from "../support/ward";
 
 const STAFF = { ana: "1-4", ben: "5-8", lee: "lead" };

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { dial, leaveVoicemail } from "../support/talk";
+import { dial, leaveVoicemail } from "../support/voice";
 import { openWard } from "../support/ward";
 
 const send = (from, to, text, more = {}) =>

@@ -1,6 +1,6 @@
 import { iceServersFrom } from "../../src/lib/ice-servers";
 import { Phone } from "../support/phone";
-import { addRole, dial } from "../support/talk";
+import { addRole, dial } from "../support/voice";
 import { openWard } from "../support/ward";
 
 const OFFER = { type: "offer", sdp: "v=0" };

@@ -5,7 +5,7 @@ import {
   dial,
   leaveVoicemail,
   voicemailForm,
-} from "../support/talk";
+} from "../support/voice";
 import { openWard } from "../support/ward";
 
 async function missedCall() {

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { addNode } from "../support/second-node";
-import { dial } from "../support/talk";
+import { dial } from "../support/voice";
 import { until } from "../support/until";
 import { openWard } from "../support/ward";
 

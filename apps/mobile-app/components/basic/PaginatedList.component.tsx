@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { EmptyState, type EmptyStateProps } from "./EmptyState.component";
 import { List } from "./List.component";
 import { Loading, QueryState } from "./QueryState.component";
-import type { Pages } from "@/services/voice/useVoiceCalls";
+import type { Pages } from "@/services/api/usePages";
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;

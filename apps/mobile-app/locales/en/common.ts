@@ -1,6 +1,7 @@
 import { nurseCallWords } from "@nurse-call/config";
 
 export const common = {
+  tapToOpen: "Tap to open it.",
   back: "Back",
   cancel: "Cancel",
   close: "Close",

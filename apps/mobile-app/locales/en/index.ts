@@ -3,7 +3,8 @@ import { duress } from "./duress";
 import { phone } from "./phone";
 import { reports } from "./reports";
 import { requests } from "./requests";
-import { talk } from "./talk";
+import { messages } from "./messages";
+import { voice } from "./voice";
 import { setup } from "./setup";
 import { shell } from "./shell";
 import { importing } from "./importing";
@@ -16,7 +17,8 @@ export const en = {
   duress,
   setup,
   shell,
-  talk,
+  voice,
+  messages,
   shifts,
   roster,
   importing,

@@ -10,7 +10,7 @@ import { useForm } from "react-hook-form";
 import { showFormError } from "@/lib/errors";
 import { api, ApiError, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
-import { keepDraft, useUnsent } from "@/services/voice/unsent.store";
+import { keepDraft, useDrafts } from "./drafts.store";
 
 export type Recipients = { threadId: string } | { toUserIds: string[] };
 
@@ -39,7 +39,7 @@ export function useComposer(
   const draftKey = "threadId" in to ? to.threadId : "new";
   const form = useForm({
     resolver: zodResolver(messageDraftSchema),
-    defaultValues: useUnsent.getState().drafts[draftKey] ?? BLANK,
+    defaultValues: useDrafts.getState().drafts[draftKey] ?? BLANK,
   });
   /** The rooms of different wards that the typed code could mean. */
   const [roomChoices, setRoomChoices] = useState<string[]>([]);

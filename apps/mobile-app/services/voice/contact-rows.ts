@@ -36,10 +36,10 @@ function personRow(person: Contacts["people"][number]): ContactRow {
 }
 
 function describeHolders(names: string[]): string {
-  if (names.length === 0) return t("talk.contacts.noHolder");
+  if (names.length === 0) return t("voice.contacts.noHolder");
   const shown = names.slice(0, NAMES_SHOWN).join(", ");
   return names.length > NAMES_SHOWN
-    ? t("talk.contacts.more", {
+    ? t("voice.contacts.more", {
         names: shown,
         count: names.length - NAMES_SHOWN,
       })

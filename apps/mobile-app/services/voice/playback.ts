@@ -33,7 +33,7 @@ function startPlayer(source: ClipSource, { onHeard }: Playable): Stop {
   let wasHeard = false;
   const updates = player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) {
-      showToast(t("talk.voicemail.cannotPlay"), "danger");
+      showToast(t("voice.voicemail.cannotPlay"), "danger");
       return stopPlaying();
     }
     if (!wasHeard && (status.currentTime > 0 || status.didJustFinish)) {

@@ -54,7 +54,7 @@ export function useRecorder(
     step.current = "busy";
     setProblem(null);
     const began = await begin().catch(() => {
-      setProblem(t("talk.voicemail.cannotRecord"));
+      setProblem(t("voice.voicemail.cannotRecord"));
       return allowRecording(false);
     });
     if (step.current !== "busy") return release().catch(() => undefined);
@@ -72,10 +72,10 @@ export function useRecorder(
     );
     step.current = "idle";
     setIsRecording(false);
-    if (!uri) return setProblem(t("talk.voicemail.cannotRecord"));
+    if (!uri) return setProblem(t("voice.voicemail.cannotRecord"));
     if (seconds < VOICEMAIL_MIN_SEC) {
       clipFiles.discard(uri);
-      return setProblem(t("talk.voicemail.tooShort"));
+      return setProblem(t("voice.voicemail.tooShort"));
     }
     const durationSec = Math.min(Math.round(seconds), VOICEMAIL_MAX_SEC);
     onRecorded({ uri, durationSec });

@@ -86,7 +86,7 @@ export class VoiceCallSession {
   hangUp(reason: HangUpReason = "hung_up"): void {
     if (this.isOver) return;
     if (this.record) tellServer(this.record.id, reason);
-    this.end(reason === "hung_up" ? null : t(`talk.outcome.${reason}`));
+    this.end(reason === "hung_up" ? null : t(`voice.outcome.${reason}`));
   }
 
   async tryNext(): Promise<void> {
@@ -155,10 +155,10 @@ export class VoiceCallSession {
       if (!isOurs && call.ringing?.id !== ownId) return this.end(null);
     }
     if (call.endReason === "hung_up") {
-      showToast(t("talk.outcome.hung_up"), "info");
+      showToast(t("voice.outcome.hung_up"), "info");
       this.end(null);
     } else if (call.endReason) {
-      this.end(t(`talk.outcome.${call.endReason}`));
+      this.end(t(`voice.outcome.${call.endReason}`));
     } else if (!this.incoming && call.state === "ringing") {
       changeVoiceCallView({ phase: "ringing" });
     } else if (!this.incoming && !wasAnswered) {

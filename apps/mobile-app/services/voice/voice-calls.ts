@@ -59,8 +59,8 @@ function announceRinging(call: VoiceCall | null): void {
   pushGateway.show({
     id: NOTIFICATION_ID,
     channel: "call",
-    title: t("talk.call.isCalling", { name: call.callerName }),
-    body: t("talk.call.tapToAnswer"),
+    title: t("voice.call.isCalling", { name: call.callerName }),
+    body: t("voice.call.tapToAnswer"),
   });
   const leftMs = epochOf(call.ringing.until) - serverNow();
   ringLimit = setTimeout(() => session?.end(null), leftMs + RING_OVERRUN_MS);

@@ -1,13 +1,13 @@
 import { clipFiles } from "@/lib/voice/clip-files";
 import { apiFetch } from "@/services/api/api";
-import { useUnsent, type Clip } from "./unsent.store";
+import { useUnsentClips, type Clip } from "./unsent-clips.store";
 
 export function keepClip(clip: Clip): void {
-  useUnsent.setState(({ clips }) => ({ clips: [...clips, clip] }));
+  useUnsentClips.setState(({ clips }) => ({ clips: [...clips, clip] }));
 }
 
 export function discardClip(clip: Clip): void {
-  useUnsent.setState(({ clips }) => ({
+  useUnsentClips.setState(({ clips }) => ({
     clips: clips.filter((other) => other !== clip),
   }));
   clipFiles.discard(clip.uri);

@@ -16,7 +16,7 @@ import {
 import { conflict, forbidden, found } from "../../rules/refusal";
 import type { World } from "../../rules/engine/roster";
 import { ownWardOf } from "../../rules/voice/holders.rules";
-import type { MessageRecord } from "../../rules/voice/voice-records";
+import type { MessageRecord } from "../../rules/messages/message-records";
 import { read, write, type Context } from "../engine/context";
 import { pageDown } from "../engine/pagination";
 import type { Scope } from "../engine/transaction";

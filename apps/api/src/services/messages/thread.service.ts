@@ -20,7 +20,7 @@ import { union } from "../../rules/sets";
 import type {
   MessageRecord,
   ThreadRecord,
-} from "../../rules/voice/voice-records";
+} from "../../rules/messages/message-records";
 import { read, write, type Context } from "../engine/context";
 import { pageDown } from "../engine/pagination";
 import type { Scope, Tx } from "../engine/transaction";

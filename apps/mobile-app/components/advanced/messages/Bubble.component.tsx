@@ -56,7 +56,7 @@ export function Bubble({
         <Text selectable>{message.text}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption" colour="muted">
-            {message.editedAt ? t("talk.messages.edited", { time }) : time}
+            {message.editedAt ? t("messages.edited", { time }) : time}
           </Text>
           {isOwn && <EditButton message={message} onEdit={onEdit} />}
         </View>

@@ -64,14 +64,14 @@ export function Composer({ to, onSent }: ComposerProps) {
         <FormTextField
           control={control}
           name="text"
-          label={t("talk.messages.text")}
+          label={t("messages.text")}
           multiline
           style={{ minHeight: 48, maxHeight: 120 }}
           className="flex-1"
         />
         <Button
           icon={PaperPlaneRightIcon}
-          label={t("talk.messages.send")}
+          label={t("messages.send")}
           busy={formState.isSubmitting}
           onPress={() => submit()}
           className="mt-[26px]"
@@ -82,7 +82,7 @@ export function Composer({ to, onSent }: ComposerProps) {
           value={room.field.value ?? ""}
           onChangeText={room.field.onChange}
           aria-invalid={room.fieldState.invalid}
-          label={t("talk.messages.room")}
+          label={t("messages.room")}
           autoCapitalize="characters"
           autoCorrect={false}
           style={{ width: 104 }}
@@ -93,14 +93,14 @@ export function Composer({ to, onSent }: ComposerProps) {
             variant="caption"
             colour={length > MESSAGE_MAX_LENGTH ? "dangerText" : "muted"}
           >
-            {t("talk.messages.length", { length, max: MESSAGE_MAX_LENGTH })}
+            {t("messages.length", { length, max: MESSAGE_MAX_LENGTH })}
           </Text>
         )}
       </View>
       <FieldError message={room.fieldState.error?.message} />
       <Sheet
         open={roomChoices.length > 0}
-        title={t("talk.messages.whichRoom")}
+        title={t("messages.whichRoom")}
         onClose={dropChoices}
       >
         <RoomChoices roomIds={roomChoices} onChoose={submit} />

@@ -36,7 +36,7 @@ export function EditSheet({ message: { id, text }, onClose }: EditSheetProps) {
     <Sheet
       open
       unsaved={form.formState.isDirty}
-      title={t("talk.messages.editTitle")}
+      title={t("messages.editTitle")}
       onClose={onClose}
       footer={
         <Button
@@ -49,8 +49,8 @@ export function EditSheet({ message: { id, text }, onClose }: EditSheetProps) {
       <FormTextField
         control={form.control}
         name="text"
-        label={t("talk.messages.text")}
-        hint={t("talk.messages.editHint")}
+        label={t("messages.text")}
+        hint={t("messages.editHint")}
         multiline
         autoFocus
       />

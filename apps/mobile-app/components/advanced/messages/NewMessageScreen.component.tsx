@@ -20,8 +20,8 @@ export function NewMessageScreen() {
     .join(", ");
   return (
     <Screen
-      title={t("talk.messages.new")}
-      subtitle={t(names ? "talk.messages.to" : "talk.messages.choose", {
+      title={t("messages.new")}
+      subtitle={t(names ? "messages.to" : "messages.choose", {
         names,
       })}
       footer={

@@ -8,9 +8,9 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { api } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
-import { watchThread } from "@/services/voice/inbox";
+import { watchThread } from "@/services/messages/message-inbox";
 import { useIsShown } from "@/services/messages/useIsShown";
-import { useMessages, useThread } from "@/services/voice/useVoiceCalls";
+import { useMessages, useThread } from "@/services/messages/useThreads";
 import { Bubble } from "./Bubble.component";
 import { Composer } from "./Composer.component";
 import { EditSheet } from "./EditSheet.component";
@@ -49,7 +49,7 @@ export function ThreadScreen() {
 
   return (
     <Screen
-      title={thread ? titleOf(thread, user.id) : t("talk.messages.title")}
+      title={thread ? titleOf(thread, user.id) : t("messages.title")}
       scroll={false}
       footer={
         messages.data && (
@@ -76,7 +76,7 @@ export function ThreadScreen() {
               messages.hasNextPage ? (
                 <Button
                   variant="quiet"
-                  label={t("talk.messages.earlier")}
+                  label={t("messages.earlier")}
                   busy={messages.isFetchingNextPage}
                   onPress={() => void messages.fetchNextPage()}
                 />

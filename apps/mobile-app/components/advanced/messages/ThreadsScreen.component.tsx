@@ -14,7 +14,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { useMember } from "@/services/accounts/session.store";
-import { useThreads } from "@/services/voice/useVoiceCalls";
+import { useThreads } from "@/services/messages/useThreads";
 import { titleOf } from "./thread-title";
 
 function ThreadRow({ thread }: { thread: Thread }) {
@@ -51,7 +51,7 @@ function ThreadRow({ thread }: { thread: Thread }) {
           {when(lastMessage.createdAt)}
         </Text>
         {count > 0 && (
-          <Badge tone="success" label={t("talk.messages.unread", { count })} />
+          <Badge tone="success" label={t("messages.unread", { count })} />
         )}
       </View>
     </ListRow>
@@ -63,13 +63,13 @@ export function ThreadsScreen() {
   const threads = useThreads();
   return (
     <Screen
-      title={t("talk.messages.title")}
+      title={t("messages.title")}
       scroll={false}
       actions={
         <Button
           icon={PlusIcon}
-          label={t("talk.messages.newShort")}
-          aria-label={t("talk.messages.new")}
+          label={t("messages.newShort")}
+          aria-label={t("messages.new")}
           onPress={() => router.push("/messages/new")}
         />
       }
@@ -78,8 +78,8 @@ export function ThreadsScreen() {
         pages={threads}
         empty={{
           icon: ChatCircleTextIcon,
-          title: t("talk.messages.empty"),
-          body: t("talk.messages.emptyBody"),
+          title: t("messages.empty"),
+          body: t("messages.emptyBody"),
         }}
       >
         {(thread) => <ThreadRow thread={thread} />}

@@ -42,7 +42,7 @@ function Contact({ row }: { row: ContactRow }) {
       {(isPerson || row.isHeld) && (
         <Badge
           tone={count > 0 ? "success" : "neutral"}
-          label={t(`talk.contacts.${reach}`, { count })}
+          label={t(`voice.contacts.${reach}`, { count })}
         />
       )}
     </DialRow>
@@ -58,17 +58,20 @@ export function ContactsScreen() {
   const none =
     rows.length > 0
       ? { title: t("common.noMatches") }
-      : { title: t("talk.contacts.empty"), body: t("talk.contacts.emptyBody") };
+      : {
+          title: t("voice.contacts.empty"),
+          body: t("voice.contacts.emptyBody"),
+        };
 
   return (
-    <Screen title={t("talk.contacts.title")} scroll={false}>
+    <Screen title={t("voice.contacts.title")} scroll={false}>
       <Tabs
         value={tab}
         onChange={setTab}
         tabs={[
-          { value: "person", label: t("talk.contacts.people") },
-          { value: "role", label: t("talk.contacts.roles") },
-          { value: "assignment", label: t("talk.contacts.assignments") },
+          { value: "person", label: t("voice.contacts.people") },
+          { value: "role", label: t("voice.contacts.roles") },
+          { value: "assignment", label: t("voice.contacts.assignments") },
         ]}
       />
       <SearchField

@@ -22,7 +22,7 @@ function Remedy() {
     return (
       <Button
         variant="secondary"
-        label={t("talk.microphone.openSettings")}
+        label={t("voice.microphone.openSettings")}
         onPress={() =>
           openSettings
             ? void openSettings().catch(toastError)
@@ -33,10 +33,10 @@ function Remedy() {
   }
   return (
     <>
-      <Text colour="warningText">{t("talk.microphone.browserSteps")}</Text>
+      <Text colour="warningText">{t("voice.microphone.browserSteps")}</Text>
       <Button
         variant="secondary"
-        label={t("talk.microphone.checkAgain")}
+        label={t("voice.microphone.checkAgain")}
         onPress={() => void askForMicrophone().catch(toastError)}
       />
     </>
@@ -51,8 +51,8 @@ export function MicrophoneWarning() {
     <Banner
       tone="warning"
       icon={MicrophoneSlashIcon}
-      title={t(`talk.microphone.${access}`)}
-      body={t(`talk.microphone.${access}Body`)}
+      title={t(`voice.microphone.${access}`)}
+      body={t(`voice.microphone.${access}Body`)}
     >
       {access === "denied" && <Remedy />}
     </Banner>

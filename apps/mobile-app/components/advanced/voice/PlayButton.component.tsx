@@ -27,8 +27,8 @@ export function PlayButton({ clip, variant }: PlayButtonProps) {
       icon={isIdle ? PlayIcon : StopIcon}
       label={
         isIdle
-          ? t("talk.voicemail.play")
-          : `${t("talk.voicemail.stop")} ${formatStopwatch(seconds * 1000)}`
+          ? t("voice.voicemail.play")
+          : `${t("voice.voicemail.stop")} ${formatStopwatch(seconds * 1000)}`
       }
       onPress={isIdle ? () => void play(clip) : stopPlaying}
       className="grow basis-28"

@@ -17,9 +17,9 @@ import { formatStopwatch } from "@/lib/time/format";
 import { isLive, useVoiceCall } from "@/services/voice/voice-call.store";
 import { useHasMicrophone } from "@/services/voice/microphone.store";
 import { usePlaybackWhileShown } from "@/services/voice/playback";
-import { useUnsent, type Clip } from "@/services/voice/unsent.store";
+import { useUnsentClips, type Clip } from "@/services/voice/unsent-clips.store";
 import { useRecorder } from "@/services/voice/useRecorder";
-import { useVoiceCall } from "@/services/voice/useVoiceCalls";
+import { useVoiceCallRecord } from "@/services/voice/useVoiceCalls";
 import { keepClip } from "@/services/voice/voicemail";
 import { UnsentClip } from "./UnsentClip.component";
 
@@ -46,7 +46,7 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
           {formatStopwatch(elapsedMs)}
         </Text>
         <Text colour="muted" role="status">
-          {t(isIdle ? "talk.voicemail.ready" : "talk.voicemail.recording", {
+          {t(isIdle ? "voice.voicemail.ready" : "voice.voicemail.recording", {
             seconds: VOICEMAIL_MAX_SEC,
           })}
         </Text>
@@ -55,7 +55,7 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
       <Button
         size="critical"
         icon={isIdle ? MicrophoneIcon : StopIcon}
-        label={t(isIdle ? "talk.voicemail.record" : "talk.voicemail.stop")}
+        label={t(isIdle ? "voice.voicemail.record" : "voice.voicemail.stop")}
         disabled={isIdle && (!hasMicrophone || inCall)}
         onPress={() => void (isIdle ? start() : stop())}
       />
@@ -67,16 +67,16 @@ export function RecordScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const navigation = useNavigation();
-  const call = useVoiceCall(id);
+  const call = useVoiceCallRecord(id);
   const name = call.data?.voicemailTo?.displayName ?? "";
-  const clip = useUnsent(({ clips }) =>
+  const clip = useUnsentClips(({ clips }) =>
     clips.find(({ callId }) => callId === id)
   );
   usePlaybackWhileShown();
   return (
     <Screen
-      title={t("talk.voicemail.leave")}
-      subtitle={name && t("talk.voicemail.to", { name })}
+      title={t("voice.voicemail.leave")}
+      subtitle={name && t("voice.voicemail.to", { name })}
     >
       <MicrophoneWarning />
       <QueryState query={call}>

@@ -13,7 +13,7 @@ import { FieldError } from "@/components/basic/TextField.component";
 import { describeError } from "@/lib/errors";
 import { formatStopwatch } from "@/lib/time/format";
 import { stopPlaying } from "@/services/voice/playback";
-import type { Clip } from "@/services/voice/unsent.store";
+import type { Clip } from "@/services/voice/unsent-clips.store";
 import { discardClip, sendClip } from "@/services/voice/voicemail";
 import { showToast } from "@/services/toast/toast";
 import { PlayButton } from "./PlayButton.component";
@@ -31,7 +31,7 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
     mutationFn: sendClip,
     onMutate: stopPlaying,
     onSuccess: () => {
-      showToast(t("talk.voicemail.sent", { name }), "success");
+      showToast(t("voice.voicemail.sent", { name }), "success");
       onSent?.();
     },
   });
@@ -40,15 +40,15 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
     <Card>
       <View className="gap-1">
         <Text variant="label">
-          {t("talk.voicemail.to", { name })} ·{" "}
+          {t("voice.voicemail.to", { name })} ·{" "}
           {formatStopwatch(clip.durationSec * 1000)}
         </Text>
-        <Badge tone="warning" label={t("talk.voicemail.unsent")} />
+        <Badge tone="warning" label={t("voice.voicemail.unsent")} />
       </View>
       <FieldError message={send.error ? describeError(send.error) : ""} />
       <Button
         icon={PaperPlaneRightIcon}
-        label={t(send.isError ? "common.retry" : "talk.voicemail.send")}
+        label={t(send.isError ? "common.retry" : "voice.voicemail.send")}
         busy={send.isPending}
         onPress={() => send.mutate(clip)}
       />
@@ -60,7 +60,7 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
         <Button
           variant="secondary"
           icon={TrashIcon}
-          label={t("talk.voicemail.discard")}
+          label={t("voice.voicemail.discard")}
           disabled={send.isPending}
           onPress={() => setDiscarding(true)}
           className="grow basis-28"
@@ -69,9 +69,9 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
       <ConfirmSheet
         danger
         open={discarding}
-        title={t("talk.voicemail.discardTitle")}
-        body={t("talk.voicemail.discardBody", { name })}
-        confirmLabel={t("talk.voicemail.discard")}
+        title={t("voice.voicemail.discardTitle")}
+        body={t("voice.voicemail.discardBody", { name })}
+        confirmLabel={t("voice.voicemail.discard")}
         onClose={() => setDiscarding(false)}
         onConfirm={() => {
           stopPlaying();

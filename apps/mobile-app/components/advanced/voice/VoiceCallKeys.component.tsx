@@ -78,7 +78,7 @@ export function VoiceCallKeys({ view }: { view: VoiceCallView }) {
   const isIncoming = view.phase === "incoming";
   const endKey = (
     <VoiceCallKey
-      label={t(isIncoming ? "talk.call.decline" : "talk.call.hangUp")}
+      label={t(isIncoming ? "voice.call.decline" : "voice.call.hangUp")}
       icon={PhoneDisconnectIcon}
       look="end"
       onPress={() => currentVoiceCall()?.hangUp()}
@@ -90,7 +90,7 @@ export function VoiceCallKeys({ view }: { view: VoiceCallView }) {
       {endKey}
       {isIncoming ? (
         <VoiceCallKey
-          label={t("talk.call.answer")}
+          label={t("voice.call.answer")}
           icon={PhoneIcon}
           look="answer"
           disabled={!hasMicrophone}
@@ -99,13 +99,13 @@ export function VoiceCallKeys({ view }: { view: VoiceCallView }) {
       ) : (
         <>
           <VoiceCallKey
-            label={t("talk.call.mute")}
+            label={t("voice.call.mute")}
             icon={MicrophoneSlashIcon}
             on={view.muted}
             onPress={() => currentVoiceCall()?.setMuted(!view.muted)}
           />
           <VoiceCallKey
-            label={t("talk.call.speaker")}
+            label={t("voice.call.speaker")}
             icon={SpeakerHighIcon}
             on={view.speaker}
             onPress={() => currentVoiceCall()?.setSpeaker(!view.speaker)}
@@ -145,11 +145,11 @@ export function VoiceCallOffers({
       {record && recipient && (
         <>
           <Text variant="caption" colour="muted" className="text-center">
-            {t("talk.call.voicemailFor", { name: recipient.displayName })}
+            {t("voice.call.voicemailFor", { name: recipient.displayName })}
           </Text>
           <Button
             icon={VoicemailIcon}
-            label={t("talk.call.voicemail")}
+            label={t("voice.call.voicemail")}
             onPress={() => leaveVoicemail(record.id)}
           />
         </>
@@ -158,7 +158,7 @@ export function VoiceCallOffers({
         <Button
           variant="secondary"
           icon={SkipForwardIcon}
-          label={t("talk.call.tryNext")}
+          label={t("voice.call.tryNext")}
           busy={tryNext.isPending}
           onPress={() => tryNext.mutate()}
         />
@@ -167,7 +167,7 @@ export function VoiceCallOffers({
         <Button
           variant="secondary"
           icon={PhoneIcon}
-          label={t("talk.call.again")}
+          label={t("voice.call.again")}
           onPress={() => dial(other)}
         />
       )}

@@ -43,13 +43,13 @@ function VoiceCallPanel({ view }: { view: VoiceCallView }) {
     <View className="absolute inset-0 items-center bg-black/60 p-2">
       <View
         role="dialog"
-        aria-label={t("talk.call.label")}
+        aria-label={t("voice.call.label")}
         className="w-full max-w-lg flex-1 rounded-sheet border border-line bg-card"
       >
         <Button
           variant="quiet"
           icon={isEnded ? XIcon : CaretDownIcon}
-          label={t(isEnded ? "common.close" : "talk.call.hide")}
+          label={t(isEnded ? "common.close" : "voice.call.hide")}
           onPress={putVoiceCallAway}
           className="m-1 self-start"
         />
@@ -69,13 +69,13 @@ function VoiceCallPanel({ view }: { view: VoiceCallView }) {
             </Text>
             {post && post !== name ? (
               <Text colour="muted" className="text-center">
-                {t("talk.call.for", { name: post })}
+                {t("voice.call.for", { name: post })}
               </Text>
             ) : null}
             <Text variant="label" role="status" className="text-center">
               {phase === "ended"
                 ? view.outcome
-                : t(`talk.call.${phase}`, {
+                : t(`voice.call.${phase}`, {
                     name: record?.ringing?.displayName,
                   })}
             </Text>
@@ -125,11 +125,11 @@ export function VoiceCallBanner() {
       <Banner
         tone="success"
         icon={PhoneIcon}
-        title={t(`talk.call.${wording}`, { name: nameOn(view) })}
+        title={t(`voice.call.${wording}`, { name: nameOn(view) })}
         trailing={
           <Button
             variant="secondary"
-            label={t("talk.call.show")}
+            label={t("voice.call.show")}
             onPress={() => changeVoiceCallView({ hidden: false })}
           />
         }

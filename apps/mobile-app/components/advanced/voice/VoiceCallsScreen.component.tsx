@@ -16,10 +16,8 @@ import { api } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
 import { callerOf } from "@/services/voice/voice-call.store";
 import { useIsShown } from "@/services/messages/useIsShown";
-import {
-  useMissedVoiceCallCount,
-  useRecentVoiceCalls,
-} from "@/services/voice/useVoiceCalls";
+import { useMissedVoiceCallCount } from "@/services/alerting/useUnread";
+import { useRecentVoiceCalls } from "@/services/voice/useVoiceCalls";
 import { DialRow } from "./DialRow.component";
 import { ListWarning } from "./MicrophoneWarning.component";
 import { PaginatedList } from "@/components/basic/PaginatedList.component";
@@ -41,7 +39,7 @@ function RecentVoiceCall({ call }: { call: VoiceCall }) {
   const isOwn = call.callerId === user.id;
   const standing = standingOf(call, user.id);
   const facts = [
-    t(`talk.calls.${standing}`, { name: call.answeredByName }),
+    t(`voice.calls.${standing}`, { name: call.answeredByName }),
     when(call.startedAt),
     answeredAt &&
       endedAt &&
@@ -73,12 +71,12 @@ export function VoiceCallsScreen() {
 
   return (
     <Screen
-      title={t("talk.calls.title")}
+      title={t("voice.calls.title")}
       scroll={false}
       actions={
         <Button
           icon={PlusIcon}
-          label={t("talk.calls.new")}
+          label={t("voice.calls.new")}
           onPress={() => router.push("/contacts")}
         />
       }
@@ -88,8 +86,8 @@ export function VoiceCallsScreen() {
         header={<ListWarning />}
         empty={{
           icon: PhoneIcon,
-          title: t("talk.calls.empty"),
-          body: t("talk.calls.emptyBody"),
+          title: t("voice.calls.empty"),
+          body: t("voice.calls.emptyBody"),
         }}
       >
         {(call) => <RecentVoiceCall call={call} />}

@@ -16,7 +16,7 @@ import { api } from "@/services/api/api";
 import { dial } from "@/services/voice/voice-calls";
 import { useHasMicrophone } from "@/services/voice/microphone.store";
 import { usePlaybackWhileShown } from "@/services/voice/playback";
-import { useUnsent } from "@/services/voice/unsent.store";
+import { useUnsentClips } from "@/services/voice/unsent-clips.store";
 import { useVoicemail } from "@/services/voice/useVoiceCalls";
 import { PlayButton } from "./PlayButton.component";
 import { UnsentClip } from "./UnsentClip.component";
@@ -40,7 +40,9 @@ function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
           <View>
             <Badge
               tone={played ? "neutral" : "success"}
-              label={t(played ? "talk.voicemail.played" : "talk.voicemail.new")}
+              label={t(
+                played ? "voice.voicemail.played" : "voice.voicemail.new"
+              )}
             />
           </View>
         }
@@ -53,7 +55,7 @@ function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
         <Button
           variant="secondary"
           icon={PhoneIcon}
-          label={t("talk.voicemail.callBack")}
+          label={t("voice.voicemail.callBack")}
           disabled={!hasMicrophone}
           onPress={() =>
             dial({ targetType: "person", targetId: voicemail.fromUserId, name })
@@ -68,10 +70,10 @@ function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
 export function VoicemailScreen() {
   const { t } = useTranslation();
   const inbox = useVoicemail();
-  const unsent = useUnsent(({ clips }) => clips);
+  const unsent = useUnsentClips(({ clips }) => clips);
   usePlaybackWhileShown();
   return (
-    <Screen title={t("talk.voicemail.title")} scroll={false}>
+    <Screen title={t("voice.voicemail.title")} scroll={false}>
       <PaginatedList
         pages={inbox}
         header={
@@ -86,8 +88,8 @@ export function VoicemailScreen() {
         }
         empty={{
           icon: VoicemailIcon,
-          title: t("talk.voicemail.empty"),
-          body: t("talk.voicemail.emptyBody"),
+          title: t("voice.voicemail.empty"),
+          body: t("voice.voicemail.emptyBody"),
         }}
       >
         {(voicemail) => <VoicemailCard voicemail={voicemail} />}

@@ -1,5 +1,4 @@
-export const talk = {
-  tapToOpen: "Tap to open it.",
+export const voice = {
   microphone: {
     denied: "The microphone is off",
     deniedBody: "You cannot make or answer calls, or record voicemail.",
@@ -92,25 +91,5 @@ export const talk = {
     discard: "Discard",
     discardTitle: "Discard this recording?",
     discardBody: "{{name}} will not get it.",
-  },
-  messages: {
-    title: "Messages",
-    new: "New message",
-    newShort: "New",
-    from: "Message from {{name}}",
-    empty: "No messages yet",
-    emptyBody: "Write to one colleague, or to several at once.",
-    unread: "{{count}} unread",
-    to: "To {{names}}",
-    choose: "Choose who gets it",
-    text: "Message",
-    room: "Room (optional)",
-    length: "{{length}} / {{max}}",
-    send: "Send",
-    whichRoom: "Which ward?",
-    earlier: "Show earlier messages",
-    editTitle: "Edit message",
-    editHint: "The original stays in the audit log.",
-    edited: "{{time}} · edited",
   },
 };

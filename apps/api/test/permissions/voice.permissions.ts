@@ -1,15 +1,12 @@
-import { dial, leaveVoicemail } from "../support/talk";
+import { dial, leaveVoicemail } from "../support/voice";
 import type { PermissionTable } from "./table";
 
 const placeVoiceCall = ({ people }) => dial(people.ana, "person", people.lee);
-const sendMessage = ({ people }) =>
-  people.ana.post("/messages", { toUserIds: [people.lee.id], text: "Hello" });
 const call = async (ward) => (await placeVoiceCall(ward)).id;
 const voicemail = async (ward) =>
   (await leaveVoicemail(ward.people.ana, await placeVoiceCall(ward))).id;
-const thread = async (ward) => (await sendMessage(ward)).threadId;
 
-export const talkPermissions: PermissionTable = {
+export const voicePermissions: PermissionTable = {
   "GET /contacts": { who: "members" },
   "GET /unread": { who: "members" },
   "GET /ice-servers": { who: "members" },
@@ -27,21 +24,6 @@ export const talkPermissions: PermissionTable = {
   "POST /voicemail/:id/played": { who: "members", id: voicemail },
   "GET /voicemail/:id/audio.m4a": { who: "members", id: voicemail },
   "GET /voicemail/:id/audio.webm": { who: "members", id: voicemail },
-
-  "GET /messages": { who: "members" },
-  "POST /messages": { who: "members" },
-  "PATCH /messages/:id": {
-    who: "members",
-    id: async (ward) => (await sendMessage(ward)).id,
-    body: () => ({ text: "Changed" }),
-  },
-  "GET /threads": { who: "members" },
-  "GET /threads/:id": { who: "members", id: thread },
-  "POST /threads/:id/read": {
-    who: "members",
-    id: thread,
-    body: () => ({ position: 1 }),
-  },
 
   "FRAME call.signal": {
     who: "members",

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { addRole } from "../apps/api/test/support/talk";
+import { addRole } from "../apps/api/test/support/voice";
 import { energyHeardBy, watchCalls } from "./support/audio";
 import { expect, test } from "./support/fixtures";
 import { capture, expectAccessible } from "./support/inspect";

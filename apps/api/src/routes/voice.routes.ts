@@ -1,11 +1,10 @@
 import { Hono } from "hono";
 import { members } from "../controllers/access";
 import type { AppEnv } from "../controllers/http";
-import { messageController as messages } from "../controllers/message.controller";
 import { voiceCallController as calls } from "../controllers/voice-call.controller";
 import { voicemailController as voicemail } from "../controllers/voicemail.controller";
 
-export const talkRoutes = new Hono<AppEnv>()
+export const voiceRoutes = new Hono<AppEnv>()
   .get("/contacts", members, calls.contacts)
   .get("/unread", members, calls.unread)
   .get("/ice-servers", members, calls.iceServers)
@@ -21,10 +20,4 @@ export const talkRoutes = new Hono<AppEnv>()
   .post("/voicemail", members, voicemail.leave)
   .post("/voicemail/:id/played", members, voicemail.played)
   .get("/voicemail/:id/audio.m4a", members, voicemail.audio)
-  .get("/voicemail/:id/audio.webm", members, voicemail.audio)
-  .get("/messages", members, messages.list)
-  .post("/messages", members, messages.send)
-  .patch("/messages/:id", members, messages.edit)
-  .get("/threads", members, messages.listThreads)
-  .get("/threads/:id", members, messages.getThread)
-  .post("/threads/:id/read", members, messages.readThread);
+  .get("/voicemail/:id/audio.webm", members, voicemail.audio);
