@@ -6,7 +6,6 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from "react-hook-form";
-import { showToast } from "@/services/toast/toast";
 
 /** The server words its own refusals for a nurse to act on. */
 export function describeError(error: unknown): string {
@@ -14,10 +13,6 @@ export function describeError(error: unknown): string {
   return t(
     error instanceof UnreachableError ? "common.unreachable" : "common.failed"
   );
-}
-
-export function toastError(error: unknown): void {
-  showToast(describeError(error), "danger");
 }
 
 /** Puts the server's messages beside their fields, and anything else in `FormError`. */

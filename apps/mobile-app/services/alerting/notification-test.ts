@@ -1,6 +1,6 @@
 import type { Alert, ReadinessFault } from "@nurse-call/models";
 import { create } from "zustand";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import { pushGateway } from "@/lib/push/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { closeAlert, useAlerts } from "./alerts.store";

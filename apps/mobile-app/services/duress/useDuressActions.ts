@@ -1,7 +1,7 @@
 import type { DuressEvent } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
 import { api, unwrap } from "@/services/api/api";
 import { showToast } from "@/services/toast/toast";

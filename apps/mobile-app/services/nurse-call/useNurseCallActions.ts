@@ -1,7 +1,7 @@
 import type { ForwardNurseCall, NurseCall } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import { api, unwrap } from "@/services/api/api";
 import { useQueuedActions } from "@/services/queue/queue.store";
 import { showToast } from "@/services/toast/toast";

@@ -2,7 +2,7 @@ import { createAudioPlayer } from "expo-audio";
 import { t } from "i18next";
 import { useEffect } from "react";
 import { create } from "zustand";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import type { Stop } from "@/lib/stop";
 import { clipFiles } from "@/lib/voice/clip-files";
 import type { ClipSource } from "@/lib/voice/clip-files.types";

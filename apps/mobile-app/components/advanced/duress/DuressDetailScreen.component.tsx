@@ -20,7 +20,7 @@ import { ListRow } from "@/components/basic/ListRow.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Timeline } from "@/components/basic/Timeline.component";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import { epochOf, formatDuration } from "@/lib/time/format";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import { duressDetailQuery } from "@/services/duress/duress-cache";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/lib/errors";
+import { toastError } from "@/services/toast/toast-error";
 import { useSiteTime } from "@/lib/time/useSiteTime";
 import {
   refetchOccupant,
