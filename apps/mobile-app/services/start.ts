@@ -23,7 +23,7 @@ import { startDuressLane } from "@/services/duress/duress-lane";
 import { startQueue } from "./queue/queue";
 import { startNotificationTest } from "@/services/alerting/notification-test";
 import { startReadiness } from "@/services/alerting/readiness";
-import { startRequestCache } from "@/services/nurse-call/request-cache";
+import { startNurseCallCache } from "@/services/nurse-call/nurse-call-cache";
 import { duringSession, restoreSession } from "@/services/accounts/session";
 import { startSocket, watchNetwork } from "./socket/socket";
 import { forgetSavedFiles } from "@/lib/files/files";
@@ -45,7 +45,7 @@ export function startServices(): void {
 
   duringSession(startSavedCache);
   duringSession(() => forgetSavedFiles);
-  duringSession(startRequestCache);
+  duringSession(startNurseCallCache);
   duringSession(startDuressLane);
   duringSession(startDuressCache);
   duringSession(startOwnDuress);

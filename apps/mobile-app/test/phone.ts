@@ -127,7 +127,7 @@ export async function launch() {
     ...(require("@/services/accounts/session") as typeof import("@/services/accounts/session")),
     ...(require("@/services/accounts/session.store") as typeof import("@/services/accounts/session.store")),
     ...(require("@/services/api/query-client") as typeof import("@/services/api/query-client")),
-    ...(require("@/services/nurse-call/request-cache") as typeof import("@/services/nurse-call/request-cache")),
+    ...(require("@/services/nurse-call/nurse-call-cache") as typeof import("@/services/nurse-call/nurse-call-cache")),
     ...(require("@/services/queue/queue") as typeof import("@/services/queue/queue")),
     ...(require("@/services/duress/duress-lane") as typeof import("@/services/duress/duress-lane")),
     ...(require("@/services/alerting/alerts.store") as typeof import("@/services/alerting/alerts.store")),

@@ -21,8 +21,8 @@ import { isRaisingDuress } from "./duress-lane.store";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import {
   findCachedNurseCall,
-  requestListQuery,
-} from "@/services/nurse-call/request-cache";
+  nurseCallListQuery,
+} from "@/services/nurse-call/nurse-call-cache";
 import { useSession } from "@/services/accounts/session.store";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
@@ -89,7 +89,7 @@ function roomsAttended(): TimedSighting[] {
   const userId = useSession.getState().user?.id;
   const heldSince = new Map<string, string>();
   const listed =
-    queryClient.getQueryData(requestListQuery("mine").queryKey) ?? [];
+    queryClient.getQueryData(nurseCallListQuery("mine").queryKey) ?? [];
   for (const { id, state, assigneeId, acceptedAt } of listed)
     if (state === "accepted" && assigneeId === userId && acceptedAt)
       heldSince.set(id, acceptedAt);

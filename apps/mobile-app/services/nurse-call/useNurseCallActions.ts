@@ -6,7 +6,7 @@ import { api, unwrap } from "@/services/api/api";
 import { useQueuedActions } from "@/services/queue/queue.store";
 import { showToast } from "@/services/toast/toast";
 import type { QueuedStep } from "./actions.rules";
-import { applyNurseCall } from "./request-cache";
+import { applyNurseCall } from "./nurse-call-cache";
 
 // These are not queued: each changes who is told now, which cannot wait for a connection.
 

@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
-import { requestListQuery } from "./request-cache";
+import { nurseCallListQuery } from "./nurse-call-cache";
 
 function useCount(scope: "mine" | "site"): number {
-  const { data: calls = [] } = useQuery(requestListQuery(scope));
+  const { data: calls = [] } = useQuery(nurseCallListQuery(scope));
   const { data: duressEvents = [] } = useDuressEvents();
   return calls.length + duressEvents.length;
 }

@@ -153,7 +153,7 @@ describe("where React Query's defaults would lose an action", () => {
     await phone.queueComplete("a", "care_given", 1);
     const list = new (require("@tanstack/react-query").QueryObserver)(
       phone.queryClient,
-      phone.requestListQuery("mine")
+      phone.nurseCallListQuery("mine")
     );
     list.subscribe(() => undefined);
     await pass(5_000);

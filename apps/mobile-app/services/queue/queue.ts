@@ -16,7 +16,7 @@ import { nameOfCalls, nameOfRaise } from "@/services/nurse-call/wording";
 import {
   applyNurseCall,
   findCachedNurseCall,
-} from "@/services/nurse-call/request-cache";
+} from "@/services/nurse-call/nurse-call-cache";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
 import { showToast } from "@/services/toast/toast";

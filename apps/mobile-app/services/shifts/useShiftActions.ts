@@ -14,7 +14,7 @@ import { queryClient } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useNow } from "@/services/clock/useNow";
 import { myShiftsQuery } from "@/services/alerting/on-shift";
-import { applyNurseCall } from "@/services/nurse-call/request-cache";
+import { applyNurseCall } from "@/services/nurse-call/nurse-call-cache";
 import { extendedEnd, sortOwnShifts } from "./shift-choice.rules";
 
 const shifts = api["shift-assignments"];

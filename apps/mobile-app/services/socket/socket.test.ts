@@ -8,7 +8,7 @@ async function phoneShowingRequests() {
   const { QueryObserver } = require("@tanstack/react-query");
   new QueryObserver(
     phone.queryClient,
-    phone.requestListQuery("site")
+    phone.nurseCallListQuery("site")
   ).subscribe(() => undefined);
   await pass(0);
   network.sent.length = 0;

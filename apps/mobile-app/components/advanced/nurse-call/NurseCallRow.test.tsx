@@ -5,9 +5,9 @@ import { BoardScreen } from "@/components/advanced/nurse-call/board/BoardScreen.
 import { queryClient } from "@/services/api/query-client";
 import * as wording from "@/services/nurse-call/wording";
 import {
-  requestListQuery,
-  startRequestCache,
-} from "@/services/nurse-call/request-cache";
+  nurseCallListQuery,
+  startNurseCallCache,
+} from "@/services/nurse-call/nurse-call-cache";
 import { useSession } from "@/services/accounts/session.store";
 import { link } from "@/services/socket/link";
 import { RequestsScreen } from "./RequestsScreen.component";
@@ -51,7 +51,7 @@ beforeEach(() => {
     user: { id: "lee", isLead: true },
     site: { ...DEFAULT_SITE_SETTINGS, timeZone: "UTC" },
   });
-  stopCache = startRequestCache();
+  stopCache = startNurseCallCache();
 });
 
 afterEach(() => {
@@ -65,7 +65,7 @@ test.each([
 ])(
   "with 500 calls, %s draws a screenful, a change redraws one row and the clock none",
   async (_name, Screen, scope) => {
-    queryClient.setQueryData(requestListQuery(scope).queryKey, calls);
+    queryClient.setQueryData(nurseCallListQuery(scope).queryKey, calls);
     render(
       <QueryClientProvider client={queryClient}>
         <Screen />

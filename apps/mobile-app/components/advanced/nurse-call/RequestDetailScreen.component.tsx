@@ -23,8 +23,8 @@ import {
 import { placeOf } from "@/services/nurse-call/wording";
 import {
   findCachedNurseCall,
-  requestDetailQuery,
-} from "@/services/nurse-call/request-cache";
+  nurseCallDetailQuery,
+} from "@/services/nurse-call/nurse-call-cache";
 import {
   useNurseCallSignal,
   useQueuedSteps,
@@ -150,7 +150,7 @@ function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
 export function RequestDetailScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(requestDetailQuery(id));
+  const query = useQuery(nurseCallDetailQuery(id));
   const call = query.data ?? findCachedNurseCall(id);
   const history = (
     <QueryState query={query}>

@@ -14,7 +14,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { useOwnShifts } from "@/services/shifts/useOnShift";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useQueuedActions } from "@/services/queue/queue.store";
-import { requestListQuery } from "@/services/nurse-call/request-cache";
+import { nurseCallListQuery } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { QueuedRaises } from "./QueuedRaises.component";
 import { RoomCard } from "./RoomCard.component";
@@ -41,7 +41,7 @@ function NoRequests() {
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const calls = useQuery(requestListQuery("mine"));
+  const calls = useQuery(nurseCallListQuery("mine"));
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
   const hasUnsentRaise = useQueuedActions().some(

@@ -29,7 +29,7 @@ import {
   narrowToWard,
   type BoardWard,
 } from "@/services/nurse-call/board.rules";
-import { requestListQuery } from "@/services/nurse-call/request-cache";
+import { nurseCallListQuery } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
 import { BoardFigures } from "./BoardSummary.component";
@@ -87,7 +87,7 @@ function Board() {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
-  const calls = useQuery(requestListQuery("site"));
+  const calls = useQuery(nurseCallListQuery("site"));
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
   const [wardId, setWardId] = useState<string | null>(null);

@@ -11,8 +11,8 @@ const changed = (request: NurseCall, listed = true) => ({
 async function phoneShowing(calls: NurseCall[]) {
   const phone = await signedInPhone();
   network.answer("GET /requests", () => ({ items: calls }));
-  await phone.queryClient.fetchQuery(phone.requestListQuery("mine"));
-  await phone.queryClient.fetchQuery(phone.requestListQuery("site"));
+  await phone.queryClient.fetchQuery(phone.nurseCallListQuery("mine"));
+  await phone.queryClient.fetchQuery(phone.nurseCallListQuery("site"));
   const list = (scope = "mine") =>
     phone.queryClient.getQueryData<NurseCall[]>(["requests", scope]) ?? [];
   return {
@@ -51,7 +51,7 @@ test("a slow fetch neither brings back a finished call nor loses a new one", asy
         setTimeout(resolve, 500, { items: [aNurseCall("a")] })
       )
   );
-  void phone.queryClient.fetchQuery(phone.requestListQuery("mine"));
+  void phone.queryClient.fetchQuery(phone.nurseCallListQuery("mine"));
   await pass(100);
   await phone.receive(
     changed(aNurseCall("a", { version: 3, state: "completed" }), false),
@@ -81,7 +81,7 @@ test("a first fetch that was under way when the socket came up is made again", a
   );
   const list = new (require("@tanstack/react-query").QueryObserver)(
     phone.queryClient,
-    phone.requestListQuery("mine")
+    phone.nurseCallListQuery("mine")
   );
   list.subscribe(() => undefined);
   await pass(100);

@@ -51,7 +51,7 @@ function keepUnchangedRows(before: unknown, after: unknown): NurseCall[] {
   return same ? earlier : rows;
 }
 
-export function requestListQuery(scope: Scope) {
+export function nurseCallListQuery(scope: Scope) {
   return queryOptions({
     queryKey: ["requests", scope],
     structuralSharing: keepUnchangedRows,
@@ -72,7 +72,7 @@ function withLatest<Detail extends NurseCall>(detail: Detail): Detail {
     : detail;
 }
 
-export function requestDetailQuery(id: string) {
+export function nurseCallDetailQuery(id: string) {
   return queryOptions({
     queryKey: ["requests", "detail", id],
     queryFn: async () =>
@@ -84,10 +84,10 @@ export function requestDetailQuery(id: string) {
 export function findCachedNurseCall(id: string): NurseCall | undefined {
   return [
     changes.get(id)?.call,
-    queryClient.getQueryData(requestDetailQuery(id).queryKey),
+    queryClient.getQueryData(nurseCallDetailQuery(id).queryKey),
     ...SCOPES.map((scope) =>
       queryClient
-        .getQueryData(requestListQuery(scope).queryKey)
+        .getQueryData(nurseCallListQuery(scope).queryKey)
         ?.find((call) => call.id === id)
     ),
   ]
@@ -117,17 +117,17 @@ export function applyNurseCall(call: NurseCall, listed?: boolean): void {
 
   for (const scope of SCOPES) {
     queryClient.setQueryData(
-      requestListQuery(scope).queryKey,
+      nurseCallListQuery(scope).queryKey,
       (calls) => calls && withChange(calls, scope, change)
     );
   }
-  const { queryKey } = requestDetailQuery(call.id);
+  const { queryKey } = nurseCallDetailQuery(call.id);
   queryClient.setQueryData(queryKey, (detail) => detail && withLatest(detail));
   // Frames carry no timeline.
   refetch(queryKey);
 }
 
-export function startRequestCache(): Stop {
+export function startNurseCallCache(): Stop {
   return stopAll(
     onFrame("request.changed", ({ request, listed }) =>
       applyNurseCall(request, listed)
