@@ -1,5 +1,5 @@
 import { keeper } from "@/lib/duty/keeper";
-import { startPushGateway } from "@/lib/push/push-gateway";
+import { startPushGateway } from "@/services/alerting/push-gateway";
 import { prepareSpeaker } from "@/lib/tones/speaker";
 import { startAlerts } from "@/services/alerting/alerts";
 import {

@@ -121,7 +121,7 @@ export async function launch() {
   await pass(0);
 
   const link: EmitterLink = require("@/services/socket/link").link;
-  const { useToasts } = require("@/services/toast/toast");
+  const { useToasts } = require("@/lib/toast");
   return {
     link,
     ...(require("@/services/accounts/session") as typeof import("@/services/accounts/session")),

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSubmit, type Submission } from "@/services/api/useSubmit";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { Button } from "./Button.component";
 import { FormError } from "./FormFields.component";
 import { Sheet } from "./Sheet.component";

@@ -2,7 +2,7 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { View } from "react-native";
-import { useToasts } from "@/services/toast/toast";
+import { useToasts } from "@/lib/toast";
 import { Icon } from "./Icon.component";
 import { Text } from "./Text.component";
 

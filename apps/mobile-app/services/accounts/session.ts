@@ -13,7 +13,7 @@ import { wipeSavedCache } from "@/services/api/saved-cache";
 import { savedLaneOf, unsentDuress } from "@/services/duress/duress-lane.store";
 import { savedQueueOf, toPost } from "@/services/queue/queue.store";
 import { onFrame, onStale } from "@/services/socket/socket";
-import { clearToasts } from "@/services/toast/toast";
+import { clearToasts } from "@/lib/toast";
 import { sealSignOut, sendSealedSignOuts } from "./sealed-sign-out";
 import { useSession } from "./session.store";
 import { unsentActionsOf, unsentHelp, type UnsentChoice } from "./unsent-help";

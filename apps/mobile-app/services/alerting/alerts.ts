@@ -1,5 +1,5 @@
 import type { Alert } from "@nurse-call/models";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { isTestRunningHere } from "@/services/duress/self-test";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { isInView } from "@/lib/app-state";
-import { pushGateway } from "@/lib/push/push-gateway";
-import { showToast } from "@/services/toast/toast";
+import { pushGateway } from "./push-gateway";
+import { showToast } from "@/lib/toast";
 import { chime } from "./sound";
 
 // A locked screen shows who it is from, and never what it says.

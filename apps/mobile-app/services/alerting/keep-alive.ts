@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { isInView, onViewChange } from "@/lib/app-state";
 import { keeper } from "@/lib/duty/keeper";
-import { inTurn, pushGateway } from "@/lib/push/push-gateway";
+import { inTurn, pushGateway } from "./push-gateway";
 import { every, stopAll, type Stop } from "@/lib/stop";
 import { useAlerts } from "./alerts.store";
 import {

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { holdTone } from "./sound";
 import { isOnline, useConnection } from "@/services/socket/useOnline";

@@ -1,7 +1,7 @@
 import type { Alert, ReadinessFault } from "@nurse-call/models";
 import { create } from "zustand";
-import { toastError } from "@/services/toast/toast-error";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { toastError } from "@/lib/toast-error";
+import { pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { closeAlert, useAlerts } from "./alerts.store";
 import { onOnlineChange } from "@/services/socket/useOnline";

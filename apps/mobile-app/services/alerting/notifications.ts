@@ -10,7 +10,7 @@ import { create } from "zustand";
 import { describeError } from "@/lib/errors";
 import { notifier } from "@/lib/push/notifier";
 import type { PushMessage, PushResponse } from "@/lib/push/notifier.types";
-import { inTurn, pushGateway } from "@/lib/push/push-gateway";
+import { inTurn, pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { snoozeLostLink } from "./lost-link";
 import { post } from "@/services/queue/post";

@@ -5,7 +5,7 @@ import { create } from "zustand";
 import { isInView, onViewChange } from "@/lib/app-state";
 import { askBatteryExemption } from "@/lib/device/battery-exemption";
 import { notifier } from "@/lib/push/notifier";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "./push-gateway";
 import { every, stopAll, type Stop } from "@/lib/stop";
 import { canSound, leaveToNotifications, onCanSoundChange } from "./sound";
 import { onFrame, sendFrame } from "@/services/socket/socket";

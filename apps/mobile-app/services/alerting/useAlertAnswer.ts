@@ -6,7 +6,7 @@ import { actionsFor } from "@/services/nurse-call/actions.rules";
 import { placeOf } from "@/services/nurse-call/wording";
 import { useNurseCallSignal } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { closeAlert } from "./alerts.store";
 
 export interface SoundingCall extends NurseCall {

@@ -16,7 +16,7 @@ import { serverNow } from "@/services/clock/clock";
 import { useSession } from "@/services/accounts/session.store";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline, onNewRun } from "@/services/socket/useOnline";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import {
   EMPTY_LANE,
   savedLaneOf,

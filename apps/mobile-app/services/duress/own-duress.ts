@@ -6,7 +6,7 @@ import { sendDuress } from "./duress-lane";
 import { useDuressLane } from "./duress-lane.store";
 import { useSession } from "@/services/accounts/session.store";
 import { onFrame } from "@/services/socket/socket";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { sightingToSend } from "./whereabouts";
 
 /** The raiser has put their screen away to use the rest of the app. */

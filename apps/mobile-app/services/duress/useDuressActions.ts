@@ -1,10 +1,10 @@
 import type { DuressEvent } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
 import { api, unwrap } from "@/services/api/api";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { applyDuress } from "./duress-cache";
 
 // None of these is queued: a response that arrives late would promise help that is not coming.

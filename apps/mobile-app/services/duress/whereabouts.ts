@@ -10,7 +10,7 @@ import {
 import { queryOptions } from "@tanstack/react-query";
 import { z } from "zod";
 import { create } from "zustand";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { stopAll, type Stop } from "@/lib/stop";
 import { stored } from "@/lib/storage/stored";
 import { api, unwrap } from "@/services/api/api";

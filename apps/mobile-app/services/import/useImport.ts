@@ -7,7 +7,7 @@ import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useState } from "react";
 import type { z } from "zod";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { pickFile } from "@/lib/files/files";
 import type { PickedFile } from "@/lib/files/files.types";
 import { apiFetch, ApiError } from "@/services/api/api";

@@ -4,7 +4,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { announceArrival } from "@/services/alerting/arrival";
 import { refetch } from "@/services/api/query-client";
 import { onFrame } from "@/services/socket/socket";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "@/services/alerting/push-gateway";
 import { useSession } from "@/services/accounts/session.store";
 import { useDrafts } from "./drafts.store";
 

@@ -1,10 +1,10 @@
 import type { ForwardNurseCall, NurseCall } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { api, unwrap } from "@/services/api/api";
 import { useQueuedActions } from "@/services/queue/queue.store";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import type { QueuedStep } from "./actions.rules";
 import { applyNurseCall } from "./nurse-call-cache";
 

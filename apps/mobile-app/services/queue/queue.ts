@@ -8,7 +8,7 @@ import {
 } from "@nurse-call/models";
 import { t } from "i18next";
 import uuid from "react-native-uuid";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "@/services/alerting/push-gateway";
 import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
@@ -19,7 +19,7 @@ import {
 } from "@/services/nurse-call/nurse-call-cache";
 import { onFrame } from "@/services/socket/socket";
 import { isOnline } from "@/services/socket/useOnline";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { post } from "./post";
 import {
   callIdOf,

@@ -7,7 +7,7 @@ import {
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { newIdempotencyKey } from "@nurse-call/api-client";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { saveDownload } from "@/lib/files/files";
 import { api, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";

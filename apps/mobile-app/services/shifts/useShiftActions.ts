@@ -8,7 +8,7 @@ import {
 } from "@nurse-call/models";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { z } from "zod";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";

@@ -2,11 +2,11 @@ import { createAudioPlayer } from "expo-audio";
 import { t } from "i18next";
 import { useEffect } from "react";
 import { create } from "zustand";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import type { Stop } from "@/lib/stop";
 import { clipFiles } from "@/lib/voice/clip-files";
 import type { ClipSource } from "@/lib/voice/clip-files.types";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { useIsShown } from "@/services/messages/useIsShown";
 
 export type Playable = {

@@ -11,7 +11,7 @@ import { callTransport } from "@/lib/voice/call-transport";
 import type { AudioState, Line } from "@/lib/voice/call-transport.types";
 import { api, unwrap } from "@/services/api/api";
 import { sendFrame } from "@/services/socket/socket";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import {
   changeVoiceCallView,
   useVoiceCall,

@@ -1,7 +1,7 @@
 import type { VoiceCall } from "@nurse-call/models";
 import { t } from "i18next";
 import { onViewChange } from "@/lib/app-state";
-import { pushGateway } from "@/lib/push/push-gateway";
+import { pushGateway } from "@/services/alerting/push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { epochOf } from "@/lib/time/format";
 import { holdTone } from "@/services/alerting/sound";

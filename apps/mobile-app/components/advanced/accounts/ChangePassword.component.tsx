@@ -8,7 +8,7 @@ import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { api, unwrap } from "@/services/api/api";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { NewPasswordFields, typedTwice } from "./NewPasswordFields.component";
 
 function PasswordSheet({ onClose }: { onClose: () => void }) {

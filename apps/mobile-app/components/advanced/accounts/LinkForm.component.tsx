@@ -11,7 +11,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { useSubmit } from "@/services/api/useSubmit";
 import { beginSession } from "@/services/accounts/session";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 
 interface LinkFormProps<Values extends FieldValues, Output> {
   name: "firstRun" | "join";

@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { needsToStayOpen } from "@/lib/device/device-kind";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { notifier } from "@/lib/push/notifier";
 import type { Permission } from "@/lib/push/notifier.types";
 import {

@@ -8,7 +8,7 @@ import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { serverUrl } from "@/services/api/server-address";

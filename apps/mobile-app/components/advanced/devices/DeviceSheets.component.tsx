@@ -16,13 +16,13 @@ import {
 } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { RecordChips } from "@/components/basic/RecordChips.component";
-import { RoomPicker } from "@/components/basic/RoomPicker.component";
+import { RoomPicker } from "@/components/advanced/directory/RoomPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { api, unwrap } from "@/services/api/api";
 import { useWards } from "@/services/directory/useDirectory";
 import { deviceRoutes, needsKey } from "@/services/directory/useSetup";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { ActiveSwitch } from "@/components/advanced/directory/ActiveSwitch.component";
 import {
   KeyCard,

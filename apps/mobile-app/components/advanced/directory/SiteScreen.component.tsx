@@ -23,7 +23,7 @@ import { outcomeLabel } from "@/lib/i18n/wording";
 import { api, unwrap } from "@/services/api/api";
 import { useSubmit } from "@/services/api/useSubmit";
 import { useMember } from "@/services/accounts/session.store";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { OutcomesField } from "./OutcomesField.component";
 
 const formSchema = siteSettingsSchema.extend({

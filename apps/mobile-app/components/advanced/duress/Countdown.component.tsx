@@ -8,7 +8,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Icon } from "@/components/basic/Icon.component";
-import { RoomChips } from "@/components/basic/RoomPicker.component";
+import { RoomChips } from "@/components/advanced/directory/RoomPicker.component";
 import { Text } from "@/components/basic/Text.component";
 import { SpringPressable } from "@/components/ui/SpringPressable.component";
 import { serverNow } from "@/services/clock/clock";

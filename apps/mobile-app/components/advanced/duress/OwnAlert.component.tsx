@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
 import { Icon } from "@/components/basic/Icon.component";
-import { RoomPicker } from "@/components/basic/RoomPicker.component";
+import { RoomPicker } from "@/components/advanced/directory/RoomPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { hideOwnDuress } from "@/services/duress/own-duress";

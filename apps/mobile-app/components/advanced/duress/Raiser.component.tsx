@@ -5,7 +5,7 @@ import { duressBeganAt, type DuressEvent } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "@/components/basic/Avatar.component";
-import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { whoIsComing } from "@/services/duress/duress-wording";

@@ -4,7 +4,7 @@ import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { sendSelfTest, useSelfTest } from "@/services/duress/self-test";
 
 export function SelfTest() {

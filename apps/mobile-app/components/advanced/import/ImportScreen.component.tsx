@@ -17,7 +17,7 @@ import { Loading } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { describeError } from "@/lib/errors";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { saveTemplate, type Template } from "@/services/import/template";
 import { useImport, type ImportOptions } from "@/services/import/useImport";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
 import { epochOf } from "@/lib/time/format";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { useNow } from "@/services/clock/useNow";
 import { useMember } from "@/services/accounts/session.store";
 

@@ -1,7 +1,7 @@
 import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { toggled } from "@/components/basic/picking";
 import { Screen } from "@/components/basic/Screen.component";
 import { useUsers } from "@/services/directory/useDirectory";

@@ -12,7 +12,7 @@ import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { useMember } from "@/services/accounts/session.store";
 import { useThreads } from "@/services/messages/useThreads";
 import { titleOf } from "./thread-title";

@@ -9,7 +9,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListRow } from "@/components/basic/ListRow.component";
-import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Tabs } from "@/components/basic/Tabs.component";

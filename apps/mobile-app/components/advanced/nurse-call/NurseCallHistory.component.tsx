@@ -2,15 +2,15 @@ import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AlertRounds } from "@/components/basic/AlertRounds.component";
+import { AlertRounds } from "@/components/advanced/history/AlertRounds.component";
 import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Card, Section } from "@/components/basic/Card.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
-import { Timeline } from "@/components/basic/Timeline.component";
+import { Timeline } from "@/components/advanced/history/Timeline.component";
 import { outcomeLabel } from "@/lib/i18n/wording";
 import { reasonIcons } from "@/lib/theme/nurse-call-looks";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import {
   reasonsOf,
   standingOf,

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
-import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";

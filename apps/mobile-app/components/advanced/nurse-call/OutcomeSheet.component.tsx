@@ -16,7 +16,7 @@ import { outcomeIcon } from "@/lib/theme/nurse-call-looks";
 import { queueComplete } from "@/services/queue/queue";
 import { nameOfCalls } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { Need } from "./Need.component";
 
 interface OutcomeSheetProps {

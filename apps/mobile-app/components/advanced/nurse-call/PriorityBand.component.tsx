@@ -2,7 +2,7 @@ import type { NurseCall } from "@nurse-call/models";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { priorityLooks } from "@/lib/theme/nurse-call-looks";

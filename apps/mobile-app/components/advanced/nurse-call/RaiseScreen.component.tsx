@@ -10,7 +10,10 @@ import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
-import { RoomChips, RoomPicker } from "@/components/basic/RoomPicker.component";
+import {
+  RoomChips,
+  RoomPicker,
+} from "@/components/advanced/directory/RoomPicker.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";

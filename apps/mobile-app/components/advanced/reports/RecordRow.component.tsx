@@ -6,7 +6,7 @@ import { Badge, PriorityBadge } from "@/components/basic/Badge.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import {
   figureLabel,
   formatSeconds,

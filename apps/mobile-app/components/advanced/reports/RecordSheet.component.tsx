@@ -14,7 +14,7 @@ import {
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
-import { Timeline } from "@/components/basic/Timeline.component";
+import { Timeline } from "@/components/advanced/history/Timeline.component";
 import { showFormError } from "@/lib/errors";
 import { formatInZone } from "@/lib/time/format";
 import {

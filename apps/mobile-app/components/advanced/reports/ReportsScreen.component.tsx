@@ -15,7 +15,7 @@ import { Button, IconButton } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
-import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";

@@ -2,7 +2,7 @@ import { toIso } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
-import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { toggled } from "@/components/basic/picking";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";

@@ -10,7 +10,7 @@ import {
 } from "@/components/advanced/directory/ActiveSwitch.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
-import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { toggled } from "@/components/basic/picking";
 import { RecordChips } from "@/components/basic/RecordChips.component";
 import {

@@ -13,7 +13,7 @@ import { describeError } from "@/lib/errors";
 import { mondayOf, spanLabel } from "@/services/roster/roster-layout.rules";
 import { copyRoster } from "@/services/roster/useRoster";
 import { useShiftChange } from "@/services/shifts/useShiftActions";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 
 interface CopySheetProps {
   span: RosterQuery;

@@ -13,13 +13,13 @@ import { matchesSearch, toggled } from "@/components/basic/picking";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { SearchField } from "@/components/basic/TextField.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomsById, useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 
 const SEARCH_FROM = 8;
 const MAX_ROWS = 30;

@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/basic/Chip.component";
 import { toggled } from "@/components/basic/picking";
 import { QueryState } from "@/components/basic/QueryState.component";
-import { RoomChips } from "@/components/basic/RoomPicker.component";
+import { RoomChips } from "@/components/advanced/directory/RoomPicker.component";
 import { Text } from "@/components/basic/Text.component";
 import { TextField } from "@/components/basic/TextField.component";
 import {

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import {
   countUnheld,

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { ImportScreen } from "@/components/advanced/import/ImportScreen.component";
 import { Section } from "@/components/basic/Card.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
-import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";

@@ -10,7 +10,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Button, IconButton } from "@/components/basic/Button.component";
-import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";

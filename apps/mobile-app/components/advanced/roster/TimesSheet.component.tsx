@@ -13,7 +13,7 @@ import { z } from "zod";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useMember } from "@/services/accounts/session.store";
 import { shiftApi } from "@/services/shifts/useShiftActions";

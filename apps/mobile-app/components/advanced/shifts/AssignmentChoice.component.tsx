@@ -8,7 +8,7 @@ import { matchesSearch } from "@/components/basic/picking";
 import { Text } from "@/components/basic/Text.component";
 import { SearchField } from "@/components/basic/TextField.component";
 import { Tick } from "@/components/basic/Tick.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useMember } from "@/services/accounts/session.store";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";

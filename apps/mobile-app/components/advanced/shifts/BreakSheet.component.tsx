@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
-import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useOnShift } from "@/services/shifts/useOnShift";

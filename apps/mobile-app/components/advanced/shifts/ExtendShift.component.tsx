@@ -3,7 +3,7 @@ import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwi
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { closeAlert } from "@/services/alerting/alerts.store";
 import { serverNow } from "@/services/clock/clock";
 import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
@@ -12,7 +12,7 @@ import {
   useMyShifts,
   useShiftChange,
 } from "@/services/shifts/useShiftActions";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 
 export function useExtendShift() {
   const { t } = useTranslation();

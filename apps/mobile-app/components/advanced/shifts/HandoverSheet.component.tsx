@@ -6,7 +6,7 @@ import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
-import { PersonPicker } from "@/components/basic/PersonPicker.component";
+import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { toggled } from "@/components/basic/picking";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
@@ -22,7 +22,7 @@ import {
   shiftApi,
   useShiftChange,
 } from "@/services/shifts/useShiftActions";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 
 function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { useOwnRoster } from "@/services/roster/useRoster";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 import { shiftIcon } from "./ShiftPatternChoice.component";

@@ -10,7 +10,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { every } from "@/lib/stop";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useShifts } from "@/services/directory/useDirectory";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";

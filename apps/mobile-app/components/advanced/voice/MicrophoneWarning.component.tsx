@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { microphone } from "@/lib/voice/microphone";
 import {
   askForMicrophone,

@@ -15,7 +15,7 @@ import { formatStopwatch } from "@/lib/time/format";
 import { stopPlaying } from "@/services/voice/playback";
 import type { Clip } from "@/services/voice/unsent-clips.store";
 import { discardClip, sendClip } from "@/services/voice/voicemail";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { PlayButton } from "./PlayButton.component";
 
 interface UnsentClipProps {

@@ -12,7 +12,7 @@ import { Button } from "@/components/basic/Button.component";
 import { IconBadge, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { SpringPressable } from "@/components/ui/SpringPressable.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import type { VoiceCallView } from "@/services/voice/voice-call.store";
 import {
   currentVoiceCall,

@@ -8,7 +8,7 @@ import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
-import { Elapsed } from "@/components/basic/Elapsed.component";
+import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Text } from "@/components/basic/Text.component";
 import { Portal } from "@/components/ui/Portal.component";
 import { useDismiss } from "@/components/ui/useDismiss";

@@ -11,7 +11,7 @@ import { Button } from "@/components/basic/Button.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { epochOf, formatStopwatch } from "@/lib/time/format";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { api } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
 import { callerOf } from "@/services/voice/voice-call.store";

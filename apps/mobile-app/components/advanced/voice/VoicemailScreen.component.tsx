@@ -11,7 +11,7 @@ import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { formatStopwatch } from "@/lib/time/format";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { api } from "@/services/api/api";
 import { dial } from "@/services/voice/voice-calls";
 import { useHasMicrophone } from "@/services/voice/microphone.store";

@@ -4,7 +4,7 @@ import { PrinterIcon } from "phosphor-react-native/src/icons/Printer";
 import { Button } from "@/components/basic/Button.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { printPage } from "@/lib/print/print";
 import { useMember } from "@/services/accounts/session.store";
 import { joinLink, joinSheet } from "@/services/accounts/join-sheet";

@@ -9,7 +9,7 @@ import { useState } from "react";
 import { Button } from "@/components/basic/Button.component";
 import { RecordList } from "@/components/basic/RecordList.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { roleIcon } from "@/lib/theme/role-icons";
 import { api, unwrap } from "@/services/api/api";
 import { useRoles, useUsers } from "@/services/directory/useDirectory";

@@ -16,7 +16,7 @@ import { toggled } from "@/components/basic/picking";
 import { RecordChips } from "@/components/basic/RecordChips.component";
 import type { EditorProps } from "@/components/basic/RecordList.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/services/toast/toast-error";
+import { toastError } from "@/lib/toast-error";
 import { api, unwrap } from "@/services/api/api";
 import { saveRecord } from "@/services/directory/save-record";
 import { useRoles } from "@/services/directory/useDirectory";

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/services/toast/toast-error";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { toastError } from "@/lib/toast-error";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import {
   refetchOccupant,
   useDischarge,

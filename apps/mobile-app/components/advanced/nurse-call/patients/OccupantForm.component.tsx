@@ -24,7 +24,7 @@ import { Text } from "@/components/basic/Text.component";
 import { showFormError } from "@/lib/errors";
 import { riskIcons } from "@/lib/theme/nurse-call-looks";
 import { useSaveOccupant } from "@/services/nurse-call/useOccupants";
-import { showToast } from "@/services/toast/toast";
+import { showToast } from "@/lib/toast";
 import { DischargeSheet, UndoDischarge } from "./Discharge.component";
 
 export interface RoomSheetProps {

@@ -14,7 +14,7 @@ import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { Grid } from "@/components/basic/Grid.component";
-import { LeadsOnly } from "@/components/basic/LeadsOnly.component";
+import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";

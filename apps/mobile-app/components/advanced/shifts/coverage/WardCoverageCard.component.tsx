@@ -15,7 +15,7 @@ import { Card } from "@/components/basic/Card.component";
 import type { Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { tones, type Tone } from "@/components/basic/tones";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 
 const LOOKS: Record<CoverageState, { tone: Tone; icon: Glyph }> = {

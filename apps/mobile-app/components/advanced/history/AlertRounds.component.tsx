@@ -5,10 +5,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { wordingFor } from "@/lib/i18n/wording";
-import { useSiteTime } from "@/lib/time/useSiteTime";
-import { Button } from "./Button.component";
-import { Icon } from "./Icon.component";
-import { Text } from "./Text.component";
+import { useSiteTime } from "@/services/clock/useSiteTime";
+import { Button } from "@/components/basic/Button.component";
+import { Icon } from "@/components/basic/Icon.component";
+import { Text } from "@/components/basic/Text.component";
 
 const ROUNDS_SHOWN = 3;
 const PEOPLE_SHOWN = 6;

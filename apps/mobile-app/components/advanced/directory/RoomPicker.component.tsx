@@ -6,12 +6,12 @@ import {
   type RoomGroup,
   type WardRoom,
 } from "@/services/directory/useRoomGroups";
-import { Button } from "./Button.component";
-import { Chip, ChipGroup } from "./Chip.component";
-import { matchesSearch } from "./picking";
-import { QueryState } from "./QueryState.component";
-import { Text } from "./Text.component";
-import { SearchField } from "./TextField.component";
+import { Button } from "@/components/basic/Button.component";
+import { Chip, ChipGroup } from "@/components/basic/Chip.component";
+import { matchesSearch } from "@/components/basic/picking";
+import { QueryState } from "@/components/basic/QueryState.component";
+import { Text } from "@/components/basic/Text.component";
+import { SearchField } from "@/components/basic/TextField.component";
 
 const SEARCH_FROM_ROOMS = 24;
 const CHIPS_PER_WARD = 40;

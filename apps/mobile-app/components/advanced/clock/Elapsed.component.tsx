@@ -5,7 +5,7 @@ import {
   type Instant,
 } from "@/lib/time/format";
 import { useNow } from "@/services/clock/useNow";
-import { Text, type TextProps } from "./Text.component";
+import { Text, type TextProps } from "@/components/basic/Text.component";
 
 // Both tick on their own, so that the row around them is not drawn again.
 

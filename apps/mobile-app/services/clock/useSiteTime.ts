@@ -1,7 +1,7 @@
 import { siteDate } from "@nurse-call/models";
-import { serverNow } from "@/services/clock/clock";
+import { serverNow } from "./clock";
 import { useMember } from "@/services/accounts/session.store";
-import { epochOf, formatInZone, type Instant } from "./format";
+import { epochOf, formatInZone, type Instant } from "@/lib/time/format";
 
 /** Formats times as the site's clocks read them, wherever the device thinks it is. */
 export function useSiteTime() {

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isLeadOrAdmin } from "@/lib/access";
 import { useMember } from "@/services/accounts/session.store";
-import { EmptyState } from "./EmptyState.component";
-import { Screen } from "./Screen.component";
+import { EmptyState } from "@/components/basic/EmptyState.component";
+import { Screen } from "@/components/basic/Screen.component";
 
 /** Stands in for a whole screen that was reached by its link. */
 export function LeadsOnly({

@@ -2,9 +2,9 @@ import type { AuditEvent } from "@nurse-call/models";
 import { t } from "i18next";
 import { View } from "react-native";
 import { wordingFor } from "@/lib/i18n/wording";
-import { useSiteTime } from "@/lib/time/useSiteTime";
+import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
-import { Text } from "./Text.component";
+import { Text } from "@/components/basic/Text.component";
 
 const LATE_FROM_MS = 5_000;
 /** These can happen to any kind of record. */

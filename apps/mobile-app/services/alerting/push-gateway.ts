@@ -7,13 +7,13 @@ import {
   useDuressLane,
 } from "@/services/duress/duress-lane.store";
 import { onFrame } from "@/services/socket/socket";
-import { notifier } from "./notifier";
+import { notifier } from "@/lib/push/notifier";
 import {
   CHANNELS,
   isInsistent,
   type Permission,
   type PushMessage,
-} from "./notifier.types";
+} from "@/lib/push/notifier.types";
 
 /** How alerts reach a person. This one uses the socket and local notifications, and no vendor. */
 interface PushGateway {

@@ -1,4 +1,4 @@
-import { describeError } from "@/lib/errors";
+import { describeError } from "./errors";
 import { showToast } from "./toast";
 
 export function toastError(error: unknown): void {
