@@ -1,12 +1,12 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState, type EmptyStateProps } from "./EmptyState.component";
 import { List } from "./List.component";
 import { Loading, QueryState } from "./QueryState.component";
-import type { Pages } from "@/services/api/usePages";
 
 interface PagedListProps<Item> {
-  pages: Pages<Item>;
+  pages: UseInfiniteQueryResult<Item[]>;
   empty: EmptyStateProps;
   header?: ReactElement;
   children: (item: Item) => ReactElement;

@@ -1,8 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { apiFetch } from "@/services/api/api";
-import { DOWNLOAD_WITHIN_MS, type Files } from "./files.types";
+import type { Files } from "./files.types";
 
 /** Where the picker copies a chosen file, and where the recorder writes on Android and on iOS. */
 const LIBRARY_FOLDERS = ["DocumentPicker", "Audio", "ExpoAudio"];
@@ -40,8 +39,7 @@ export const saveFile: Files["saveFile"] = ({ name, mimeType, text }) => {
 };
 
 export const saveDownload: Files["saveDownload"] = async (download) => {
-  const { path, name, mimeType } = download;
-  const response = await apiFetch(path, { timeoutMs: DOWNLOAD_WITHIN_MS });
+  const { response, name, mimeType } = download;
   const file = newFile(name);
   await response.body?.pipeTo(file.writableStream());
   await shareAsync(file.uri, { mimeType });

@@ -1,5 +1,3 @@
-export const DOWNLOAD_WITHIN_MS = 15 * 60_000;
-
 export interface PickedFile {
   name: string;
   size: number;
@@ -17,6 +15,5 @@ export interface Files {
   /** Null if the person backs out. */
   pickFile: (mimeTypes: string[]) => Promise<PickedFile | null>;
   saveFile: (file: Named & { text: string }) => Promise<void>;
-  /** Saves what a path of the API answers, however long that takes. */
-  saveDownload: (file: Named & { path: string }) => Promise<void>;
+  saveDownload: (file: Named & { response: Response }) => Promise<void>;
 }

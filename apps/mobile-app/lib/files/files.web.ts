@@ -1,7 +1,6 @@
 import { MAX_IMPORT_BYTES } from "@nurse-call/models";
 import { getDocumentAsync } from "expo-document-picker";
-import { apiFetch } from "@/services/api/api";
-import { DOWNLOAD_WITHIN_MS, type Files } from "./files.types";
+import type { Files } from "./files.types";
 
 const RELEASE_AFTER_MS = 60_000;
 
@@ -27,7 +26,9 @@ export const pickFile: Files["pickFile"] = async (type) => {
 export const saveFile: Files["saveFile"] = ({ name, mimeType, text }) =>
   Promise.resolve(offer(name, new Blob([text], { type: mimeType })));
 
-export const saveDownload: Files["saveDownload"] = async ({ path, name }) => {
-  const response = await apiFetch(path, { timeoutMs: DOWNLOAD_WITHIN_MS });
+export const saveDownload: Files["saveDownload"] = async ({
+  response,
+  name,
+}) => {
   offer(name, await response.blob());
 };

@@ -1,16 +1,10 @@
 import { File } from "expo-file-system";
-import { serverUrl } from "@/services/api/server-address";
-import { useSession } from "@/services/accounts/session.store";
 import type { ClipFiles } from "./clip-files.types";
 
 export const clipFiles: ClipFiles = {
   read: (uri) => Promise.resolve(new File(uri)),
   // Streamed, so that no copy stays on a shared phone.
-  fetch: (audioRef) =>
-    Promise.resolve({
-      uri: serverUrl() + audioRef,
-      headers: { Authorization: `Bearer ${useSession.getState().token}` },
-    }),
+  fetch: ({ uri, headers }) => Promise.resolve({ uri, headers }),
   discard(uri) {
     if (!uri.startsWith("file:")) return;
     const file = new File(uri);

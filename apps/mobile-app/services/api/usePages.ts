@@ -14,5 +14,3 @@ export function usePages<Item>(
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
-
-export type Pages<Item> = ReturnType<typeof usePages<Item>>;

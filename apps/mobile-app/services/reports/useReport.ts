@@ -9,11 +9,12 @@ import { useState } from "react";
 import { newIdempotencyKey } from "@nurse-call/api-client";
 import { toastError } from "@/lib/toast-error";
 import { saveDownload } from "@/lib/files/files";
-import { api, unwrap } from "@/services/api/api";
+import { api, apiFetch, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 
 // A year of a large hospital takes the server several seconds.
 const FIGURES_TIMEOUT_MS = 120_000;
+const DOWNLOAD_WITHIN_MS = 15 * 60_000;
 // There is a report for every choice of filters, so none is kept for long, or on disk.
 const passing = { meta: { persist: false }, gcTime: 5 * 60_000 };
 
@@ -69,11 +70,13 @@ export function useAddCorrection() {
 
 export function useExportReport() {
   return useMutation({
-    mutationFn: (query: ReportQuery) => {
+    mutationFn: async (query: ReportQuery) => {
       const { ward, ...rest } = query;
       const search = new URLSearchParams({ ...rest, ...(ward && { ward }) });
       return saveDownload({
-        path: `/reports.csv?${search.toString()}`,
+        response: await apiFetch(`/reports.csv?${search.toString()}`, {
+          timeoutMs: DOWNLOAD_WITHIN_MS,
+        }),
         name: reportFileName(query),
         mimeType: "text/csv",
       });

@@ -7,6 +7,9 @@ import type { Stop } from "@/lib/stop";
 import { clipFiles } from "@/lib/voice/clip-files";
 import type { ClipSource } from "@/lib/voice/clip-files.types";
 import { showToast } from "@/lib/toast";
+import { useSession } from "@/services/accounts/session.store";
+import { apiFetch } from "@/services/api/api";
+import { serverUrl } from "@/services/api/server-address";
 import { useIsShown } from "@/services/messages/useIsShown";
 
 export type Playable = {
@@ -25,6 +28,14 @@ export function stopPlaying(): void {
   current?.release?.();
   current = undefined;
   usePlayback.setState({ id: null, seconds: 0 });
+}
+
+function fetchClip(audioRef: string): Promise<ClipSource> {
+  return clipFiles.fetch({
+    uri: serverUrl() + audioRef,
+    headers: { Authorization: `Bearer ${useSession.getState().token}` },
+    download: () => apiFetch(audioRef),
+  });
 }
 
 function startPlayer(source: ClipSource, { onHeard }: Playable): Stop {
@@ -58,7 +69,7 @@ export async function play(clip: Playable): Promise<void> {
   usePlayback.setState({ id: clip.id });
   try {
     const source =
-      "uri" in clip ? { uri: clip.uri } : await clipFiles.fetch(clip.audioRef);
+      "uri" in clip ? { uri: clip.uri } : await fetchClip(clip.audioRef);
     const dropCopy = () => {
       if ("audioRef" in clip) clipFiles.discard(source.uri);
     };
