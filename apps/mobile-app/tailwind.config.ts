@@ -13,7 +13,7 @@ function variablesOf(palette: Record<string, string>) {
 }
 
 export default {
-  content: ["./{app,components,features}/**/*.{ts,tsx}"],
+  content: ["./{app,components}/**/*.{ts,tsx}"],
   presets: [nativewind],
   // The kit builds these two from a `colour` prop.
   safelist: colourNames.flatMap((name) => [`text-${name}`, `bg-${name}`]),

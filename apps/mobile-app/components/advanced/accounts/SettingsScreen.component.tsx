@@ -1,16 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Slots } from "@/components/advanced/shell/Slots.component";
+import { NotificationTest } from "@/components/advanced/alerting/NotificationTest.component";
+import { SelfTest } from "@/components/advanced/duress/SelfTest.component";
+import { MyShiftsRow } from "@/components/advanced/shifts/MyShiftsScreen.component";
+import { MicrophoneWarning } from "@/components/advanced/voice/MicrophoneWarning.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { Badge } from "@/components/basic/Badge.component";
 import { Card } from "@/components/basic/Card.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { settingsSections } from "@/features/settings";
 import { useRoles } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";
 import { LogOut } from "./LogOut.component";
+import { ChangePassword } from "./ChangePassword.component";
+import { ServerSettings } from "./ServerSettings.component";
 
 function Profile() {
   const { t } = useTranslation();
@@ -48,7 +52,12 @@ export function SettingsScreen() {
       <Profile />
       {/* First, since a shared phone changes hands at every shift. */}
       <LogOut />
-      <Slots components={settingsSections} />
+      <MyShiftsRow />
+      <ChangePassword />
+      <MicrophoneWarning />
+      <NotificationTest />
+      <SelfTest />
+      <ServerSettings />
     </Screen>
   );
 }

@@ -3,13 +3,12 @@ import { HouseLineIcon } from "phosphor-react-native/src/icons/HouseLine";
 import { router, usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { DuressButton } from "@/components/advanced/duress/DuressButton.component";
 import { CountBadge } from "@/components/basic/Badge.component";
 import { Icon, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { bottomBarControls } from "@/features/overlays";
 import { useOpenCount } from "@/services/nurse-call/useOpenCount";
-import { Slots } from "./Slots.component";
 
 interface BarLinkProps {
   href: "/" | "/requests";
@@ -61,7 +60,7 @@ export function BottomBar() {
       >
         <BarLink href="/" label={t("shell.home")} icon={HouseLineIcon} />
         <View className="flex-1 justify-center">
-          <Slots components={bottomBarControls} />
+          <DuressButton />
         </View>
         <BarLink
           href="/requests"

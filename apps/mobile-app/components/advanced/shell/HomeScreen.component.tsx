@@ -1,19 +1,22 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Slots } from "./Slots.component";
+import {
+  ReadinessWarnings,
+  StayOpenNote,
+} from "@/components/advanced/alerting/ReadinessCard.component";
+import { SetupChecklist } from "@/components/advanced/directory/SetupChecklist.component";
+import { Whereabouts } from "@/components/advanced/duress/Whereabouts.component";
+import { QueuedRaisesOnHome } from "@/components/advanced/nurse-call/QueuedRaises.component";
+import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
+import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
 import { CountBadge } from "@/components/basic/Badge.component";
 import { Grid } from "@/components/basic/Grid.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { SpringPressable } from "@/components/ui/SpringPressable.component";
-import {
-  homeCards,
-  homeFooterCards,
-  homeTiles,
-  type HomeTile,
-} from "@/features/home";
 import { useMember } from "@/services/accounts/session.store";
+import { homeTiles, type HomeTile } from "./home-tiles";
 
 const useNoBadge = () => 0;
 
@@ -49,7 +52,11 @@ export function HomeScreen() {
   const tiles = homeTiles.filter((tile) => tile.visibleTo?.(user) ?? true);
   return (
     <Screen title={user.displayName} subtitle={site.name} back={false}>
-      <Slots components={homeCards} />
+      <QueuedRaisesOnHome />
+      <ReadinessWarnings />
+      <SetupChecklist />
+      <ShiftCard />
+      <UncoveredRooms />
       <Grid
         minCellWidth={112}
         maxColumns={4}
@@ -60,7 +67,8 @@ export function HomeScreen() {
           <Tile key={tile.label} {...tile} />
         ))}
       </Grid>
-      <Slots components={homeFooterCards} />
+      <Whereabouts />
+      <StayOpenNote />
     </Screen>
   );
 }

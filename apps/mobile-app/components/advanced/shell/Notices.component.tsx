@@ -1,11 +1,15 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { Alert } from "@nurse-call/models";
+import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ExtendNoticeAction } from "@/components/advanced/shifts/ExtendShift.component";
+import { MyShiftsButton } from "@/components/advanced/shifts/MyShiftsScreen.component";
+import { UncoveredNoticeAction } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
+import { FaultyCallPointNotice } from "@/components/advanced/devices/FaultyCallPointNotice.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { IconButton } from "@/components/basic/Button.component";
 import { tones, type Tone } from "@/components/basic/tones";
-import { noticeActions } from "@/features/notices";
 import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
 import { noticeText } from "@/services/alerting/notice-text";
 import { useMember } from "@/services/accounts/session.store";
@@ -16,6 +20,17 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   rooms_uncovered: "danger",
   notification_test: "neutral",
   duress_resolved: "success",
+};
+
+/** What a notice's banner offers besides closing it. */
+const noticeActions: Partial<
+  Record<Alert["reason"], ComponentType<{ alert: Alert }>>
+> = {
+  call_point_faulty: FaultyCallPointNotice,
+  roster_changed: MyShiftsButton,
+  rooms_uncovered: UncoveredNoticeAction,
+  shift_ending: ExtendNoticeAction,
+  shift_ended: ExtendNoticeAction,
 };
 
 function Notice({ alert }: { alert: Alert }) {

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { DuressAlerts } from "@/components/advanced/duress/DuressAlerts.component";
+import { OwnDuress } from "@/components/advanced/duress/OwnDuress.component";
+import { RequestAlerts } from "@/components/advanced/nurse-call/RequestAlerts.component";
+import { VoiceCallOverlay } from "@/components/advanced/voice/VoiceCallOverlay.component";
 import { ToastHost } from "@/components/basic/Toast.component";
 import { Layer } from "@/components/ui/Layer.component";
 import { PortalHost, useHasPortal } from "@/components/ui/Portal.component";
-import { contentOverlays, fullScreenOverlays } from "@/features/overlays";
 import { useDuressAlerts } from "@/services/duress/useDuressAlerts";
 import { BottomBar } from "./BottomBar.component";
 import { Frame } from "./Frame.component";
 import { OfflineBanner } from "./OfflineBanner.component";
-import { Slots } from "./Slots.component";
 import { TopBanners } from "./TopBanners.component";
 
 /** While `covered`, neither a screen reader nor, through the browser's `inert`, the Tab key gets in. */
@@ -39,7 +41,15 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
           <View role="main" className="flex-1 overflow-hidden">
             <Coverable covered={covered}>{children}</Coverable>
             <PortalHost layer="screen" />
-            <Slots components={contentOverlays} layer="alert" />
+            <Layer name="alert" index={0}>
+              <VoiceCallOverlay />
+            </Layer>
+            <Layer name="alert" index={1}>
+              <RequestAlerts />
+            </Layer>
+            <Layer name="alert" index={2}>
+              <OwnDuress />
+            </Layer>
             <PortalHost layer="top" />
             <ToastHost />
           </View>
@@ -50,7 +60,9 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
           </View>
         </Frame>
       </Coverable>
-      <Slots components={fullScreenOverlays} layer="alarm" />
+      <Layer name="alarm">
+        <DuressAlerts />
+      </Layer>
     </View>
   );
 }

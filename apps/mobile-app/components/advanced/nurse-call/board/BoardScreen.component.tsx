@@ -9,17 +9,16 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
 import { DuressRow } from "@/components/advanced/duress/DuressRow.component";
 import { ForwardSheet } from "@/components/advanced/nurse-call/ForwardSheet.component";
 import { RoomCard } from "@/components/advanced/nurse-call/RoomCard.component";
-import { Slots } from "@/components/advanced/shell/Slots.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { boardCards } from "@/features/board";
 import { isLeadOrAdmin } from "@/lib/access";
 import { useTextScale } from "@/lib/theme/display";
 import { useWards } from "@/services/directory/useDirectory";
@@ -32,7 +31,7 @@ import {
 import { nurseCallListQuery } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
-import { BoardFigures } from "./BoardSummary.component";
+import { BoardFigures, FaultyCallPoints } from "./BoardSummary.component";
 
 const COLUMN_WIDTH = 380;
 const MAX_COLUMNS = 4;
@@ -142,7 +141,8 @@ function Board() {
             {calls.data && (
               <BoardFigures calls={wards.flatMap((ward) => ward.calls)} />
             )}
-            <Slots components={boardCards} />
+            <UncoveredRooms />
+            <FaultyCallPoints />
           </View>
         }
         ListEmptyComponent={

@@ -9,32 +9,22 @@ import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import { SlidersIcon } from "phosphor-react-native/src/icons/Sliders";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
 import type { User } from "@nurse-call/models";
 import type { Href } from "expo-router";
 import type { ParseKeys } from "i18next";
 import type { Icon } from "phosphor-react-native";
-import type { ComponentType } from "react";
-import { Whereabouts } from "@/components/advanced/duress/Whereabouts.component";
-import {
-  ReadinessWarnings,
-  StayOpenNote,
-} from "@/components/advanced/alerting/ReadinessCard.component";
-import { QueuedRaisesOnHome } from "@/components/advanced/nurse-call/QueuedRaises.component";
-import { SetupChecklist } from "@/components/advanced/directory/SetupChecklist.component";
 import { isLeadOrAdmin } from "@/lib/access";
 import {
   useOpenCount,
   useSiteOpenCount,
 } from "@/services/nurse-call/useOpenCount";
-import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
 import {
   useMissedVoiceCallCount,
   useUnplayedCount,
   useUnreadMessageCount,
 } from "@/services/alerting/useUnread";
-import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
-import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
-import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
 
 export interface HomeTile {
   label: ParseKeys;
@@ -106,15 +96,3 @@ export const homeTiles: HomeTile[] = [
   },
   { label: "shell.settings.title", icon: GearSixIcon, href: "/settings" },
 ];
-
-/** Above the tiles, in the order shown. A card with nothing to say draws nothing. */
-export const homeCards: ComponentType[] = [
-  QueuedRaisesOnHome,
-  ReadinessWarnings,
-  SetupChecklist,
-  ShiftCard,
-  UncoveredRooms,
-];
-
-/** Under the tiles. */
-export const homeFooterCards: ComponentType[] = [Whereabouts, StayOpenNote];
