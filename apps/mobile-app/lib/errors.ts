@@ -6,10 +6,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from "react-hook-form";
+import { wordAnswer } from "@/lib/i18n/phrases";
 
-/** The server words its own refusals for a nurse to act on. */
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError) return error.message;
+  if (error instanceof ApiError) return wordAnswer(error.body);
   return t(
     error instanceof UnreachableError ? "common.unreachable" : "common.failed"
   );
@@ -22,10 +22,13 @@ export function showFormError<Values extends FieldValues>(
 ): void {
   const isField = (name: string): name is FieldPath<Values> =>
     get(form.getValues(), name) !== undefined;
-  const fields = Object.entries(
-    (error instanceof ApiError && error.body.fields) || {}
-  );
-  for (const [name, message] of fields) {
+  const body = error instanceof ApiError ? error.body : undefined;
+  const fields = Object.entries(body?.fields ?? {});
+  for (const [name, english] of fields) {
+    const message = wordAnswer({
+      phrase: body?.fieldPhrases?.[name],
+      message: english,
+    });
     if (isField(name)) form.setError(name, { message }, { shouldFocus: true });
   }
   if (!fields.some(([name]) => isField(name)))

@@ -7,14 +7,15 @@ import {
   userSchema,
 } from "./directory.schema";
 import { siteNameSchema, siteSchema, timeZoneSchema } from "./site.schema";
+import { coded } from "./phrases/phrase";
 
 export const secretSchema = z.string().min(1).max(200);
 
 export const loginSchema = z.object({
-  username: textSchema("The username", 64).min(1, "Enter your username."),
+  username: textSchema("username", 64).min(1, coded("field.username_missing")),
   password: z
-    .string("Enter your password.")
-    .min(1, "Enter your password.")
+    .string(coded("field.password_missing"))
+    .min(1, coded("field.password_missing"))
     .max(256),
 });
 export type Login = z.output<typeof loginSchema>;
@@ -47,7 +48,7 @@ export const logoutSchema = z.object({
     .array(queuedActionSchema)
     .max(
       MAX_TICKET_ACTIONS,
-      `A sign-out carries at most ${MAX_TICKET_ACTIONS} actions.`
+      coded("field.too_many_actions", { count: MAX_TICKET_ACTIONS })
     )
     .optional(),
 });
@@ -71,7 +72,10 @@ export const joinSchema = z.object({
 });
 
 export const passwordChangeSchema = z.object({
-  currentPassword: z.string().min(1, "Enter your current password.").max(256),
+  currentPassword: z
+    .string()
+    .min(1, coded("field.current_password_missing"))
+    .max(256),
   password: passwordSchema,
 });
 

@@ -3,7 +3,7 @@ import { idSchema, instantSchema, requiredTextSchema } from "./common.schema";
 import { nurseCallStateSchema, reasonIconSchema } from "./nurse-call.schema";
 import { prioritySchema } from "./site.schema";
 
-const deviceLabelSchema = requiredTextSchema("The name", 80);
+const deviceLabelSchema = requiredTextSchema("name", 80);
 
 export const newCallPointSchema = z.object({
   label: deviceLabelSchema,

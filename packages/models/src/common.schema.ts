@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { coded, phraseSchema, type EnglishPhrases } from "./phrases/phrase";
 
-export const idSchema = z.uuid("This is not a valid id.");
+export const idSchema = z.uuid(coded("field.id"));
 
 /** A time as the API answers it. The server hands it epoch milliseconds. */
 export const instantSchema = z
@@ -11,7 +12,7 @@ export const instantSchema = z
 export const instantInputSchema = z.iso
   .datetime({
     offset: true,
-    error: "Give the time in ISO 8601, such as 2027-01-06T07:30:00Z.",
+    error: coded("field.instant"),
   })
   .transform(Date.parse);
 
@@ -26,27 +27,26 @@ export function countCodePoints(text: string): number {
 // NUL and half a surrogate pair cannot be stored by both databases.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-/** Trimmed text that may be empty. `what` starts the error: "The note". */
-export function textSchema(what: string, maxLength: number) {
+type TextSubject = keyof EnglishPhrases["text"];
+
+/** Trimmed text that may be empty. `what` is the subject of its errors. */
+export function textSchema(what: TextSubject, maxLength: number) {
   return z
-    .string(`${what} must be text.`)
+    .string(coded(`text.${what}.not_text`))
     .trim()
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      `${what} can be at most ${maxLength} characters.`
+      coded(`text.${what}.too_long`, { count: maxLength })
     )
-    .refine(
-      (text) => !UNSTORABLE.test(text),
-      `${what} has a character that cannot be saved.`
-    );
+    .refine((text) => !UNSTORABLE.test(text), coded(`text.${what}.unstorable`));
 }
 
-export function requiredTextSchema(what: string, maxLength: number) {
-  return textSchema(what, maxLength).min(1, `${what} cannot be empty.`);
+export function requiredTextSchema(what: TextSubject, maxLength: number) {
+  return textSchema(what, maxLength).min(1, coded(`text.${what}.empty`));
 }
 
 /** Blank text becomes null. A field that is left out stays undefined. */
-export function optionalTextSchema(what: string, maxLength: number) {
+export function optionalTextSchema(what: TextSubject, maxLength: number) {
   return textSchema(what, maxLength)
     .transform((text) => (text === "" ? null : text))
     .nullish();
@@ -55,7 +55,7 @@ export function optionalTextSchema(what: string, maxLength: number) {
 export function idListSchema(maxLength: number) {
   return z
     .array(idSchema)
-    .max(maxLength, `Choose at most ${maxLength}.`)
+    .max(maxLength, coded("field.too_many_choices", { count: maxLength }))
     .transform((ids) => [...new Set(ids)]);
 }
 
@@ -70,7 +70,7 @@ export function listOf<Item extends z.ZodType>(item: Item) {
 }
 
 export const pageQuerySchema = z.object({
-  cursor: textSchema("The cursor", 100).optional(),
+  cursor: textSchema("cursor", 100).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
@@ -84,8 +84,11 @@ export const errorSchema = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),
+    /** The message as a code and values, to word in another language. */
+    phrase: phraseSchema.optional(),
     /** On 400: the message for each field, by dotted path. */
     fields: z.record(z.string(), z.string()).optional(),
+    fieldPhrases: z.record(z.string(), phraseSchema).optional(),
     takenBy: personSchema.optional(),
     /** On `ambiguous_room`: the rooms to choose between. */
     roomIds: z.array(z.string()).optional(),

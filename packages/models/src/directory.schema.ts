@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idListSchema, idSchema, requiredTextSchema } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 const recordSchema = z.object({
   id: z.string(),
@@ -10,7 +11,7 @@ const recordSchema = z.object({
 const activeSchema = z.object({ active: z.boolean() });
 
 export const newWardSchema = z.object({
-  name: requiredTextSchema("The ward's name", 60),
+  name: requiredTextSchema("ward_name", 60),
 });
 export const wardChangeSchema = newWardSchema
   .extend(activeSchema.shape)
@@ -19,12 +20,9 @@ export const wardSchema = recordSchema.extend({ name: z.string() });
 export type Ward = z.output<typeof wardSchema>;
 
 export const roomCodeSchema = z
-  .string("Enter a room.")
+  .string(coded("field.room_missing"))
   .trim()
-  .regex(
-    /^[A-Za-z0-9-]{1,8}$/,
-    "A room is 1 to 8 letters, digits or hyphens, such as 12B."
-  );
+  .regex(/^[A-Za-z0-9-]{1,8}$/, coded("field.room_code"));
 
 /** The form in which two room codes are compared. */
 export function roomCodeKey(code: string): string {
@@ -52,8 +50,8 @@ export const roomSchema = recordSchema.extend({
 export type Room = z.output<typeof roomSchema>;
 
 export const newRoleSchema = z.object({
-  name: requiredTextSchema("The role's name", 60),
-  iconKey: requiredTextSchema("The icon", 40),
+  name: requiredTextSchema("role_name", 60),
+  iconKey: requiredTextSchema("icon", 40),
 });
 export const roleChangeSchema = newRoleSchema
   .extend(activeSchema.shape)
@@ -64,19 +62,19 @@ export const roleSchema = recordSchema.extend({
 });
 export type Role = z.output<typeof roleSchema>;
 
-export const usernameSchema = requiredTextSchema("The username", 64).regex(
+export const usernameSchema = requiredTextSchema("username", 64).regex(
   /^\S*$/,
-  "A username has no spaces."
+  coded("field.username_spaces")
 );
 
 export const passwordSchema = z
-  .string("Enter a password.")
-  .min(8, "Use at least 8 characters.")
-  .max(256, "Use at most 256 characters.");
+  .string(coded("field.new_password_missing"))
+  .min(8, coded("field.too_short", { count: 8 }))
+  .max(256, coded("field.too_long", { count: 256 }));
 
-export const displayNameSchema = requiredTextSchema("The name", 80).regex(
+export const displayNameSchema = requiredTextSchema("name", 80).regex(
   /^\P{Cc}*$/u,
-  "The name has a hidden character. Type it again."
+  coded("field.name_hidden_character")
 );
 
 export const newUserSchema = z.object({
@@ -104,7 +102,7 @@ export const invitedUserSchema = userSchema.extend({
 });
 
 export const newAssignmentSchema = z.object({
-  label: requiredTextSchema("The assignment's name", 80),
+  label: requiredTextSchema("assignment_name", 80),
   roomIds: idListSchema(2000),
   roleIds: idListSchema(50).optional(),
   wardId: idSchema.nullish(),
@@ -121,11 +119,11 @@ export const assignmentSchema = recordSchema.extend({
 export type Assignment = z.output<typeof assignmentSchema>;
 
 export const clockTimeSchema = z
-  .string("Enter a time.")
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Give the time as HH:MM, such as 07:30.");
+  .string(coded("field.time_missing"))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, coded("field.time_format"));
 
 export const newShiftSchema = z.object({
-  name: requiredTextSchema("The shift's name", 40),
+  name: requiredTextSchema("shift_name", 40),
   startTime: clockTimeSchema,
   endTime: clockTimeSchema,
 });

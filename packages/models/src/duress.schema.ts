@@ -7,6 +7,7 @@ import {
   personSchema,
   tappedSchema,
 } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 export const DURESS_COUNTDOWN_SEC = 5;
 export const DURESS_CANCEL_WINDOW_SEC = 30;
@@ -76,7 +77,7 @@ export type DuressDetail = z.output<typeof duressDetailSchema>;
 
 const placeSchema = z.object({
   roomId: idSchema.nullish(),
-  locationText: optionalTextSchema("The location", 120),
+  locationText: optionalTextSchema("location", 120),
 });
 export type DuressPlace = z.output<typeof placeSchema>;
 
@@ -100,7 +101,7 @@ export const raiseDuressSchema = tappedSchema.extend(placeSchema.shape).extend({
     .min(0)
     .max(
       DURESS_COUNTDOWN_SEC,
-      `The countdown is at most ${DURESS_COUNTDOWN_SEC} seconds.`
+      coded("field.countdown_too_long", { count: DURESS_COUNTDOWN_SEC })
     )
     .nullish(),
   /** From a phone that knows more than the server: where she last was, or null for no room. */
@@ -110,15 +111,15 @@ export type RaiseDuress = z.output<typeof raiseDuressSchema>;
 
 export const relocateDuressSchema = placeSchema.refine(
   (place) => place.roomId ?? place.locationText,
-  "Choose a room or say where you are."
+  coded("field.place")
 );
 
 export const resolveDuressSchema = z.object({
-  note: optionalTextSchema("The note", 500),
+  note: optionalTextSchema("note", 500),
 });
 
 export const cancelDuressSchema = z.object({
-  reason: optionalTextSchema("The reason", 200),
+  reason: optionalTextSchema("reason", 200),
 });
 
 /** "I'm in": null clears it. */

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { inEnglish } from "./phrases/english";
+import { coded, phraseSchema, type Phrase } from "./phrases/phrase";
 
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
@@ -7,7 +9,7 @@ const MOST_NOTES = 50;
 
 export const importFileSchema = z.object({
   file: z.instanceof(Uint8Array, {
-    error: "Send a CSV or xlsx file in the form field “file”.",
+    error: coded("field.file"),
   }),
 });
 
@@ -23,8 +25,14 @@ const rowNoteSchema = z.object({
   /** As a spreadsheet numbers it. */
   row: z.number(),
   message: z.string(),
+  phrase: phraseSchema.optional(),
 });
-export type RowNote = z.output<typeof rowNoteSchema>;
+
+/** What there is to say of a row, before it is worded. */
+export interface RowNote {
+  row: number;
+  phrase: Phrase;
+}
 
 const rowNotesSchema = z.object({
   count: z.number(),
@@ -33,8 +41,16 @@ const rowNotesSchema = z.object({
 });
 export type RowNotes = z.output<typeof rowNotesSchema>;
 
-export function firstNotes<Note>(notes: readonly Note[]) {
-  return { count: notes.length, items: notes.slice(0, MOST_NOTES) };
+/** Counts every row, and words only the first few. */
+export function firstNotes<Row extends { row: number }>(
+  rows: readonly Row[],
+  phraseOf: (row: Row) => Phrase
+): RowNotes {
+  const items = rows.slice(0, MOST_NOTES).map((one) => {
+    const phrase = phraseOf(one);
+    return { row: one.row, message: inEnglish(phrase), phrase };
+  });
+  return { count: rows.length, items };
 }
 
 export const importResultSchema = z.object({

@@ -24,3 +24,8 @@ export * from "./room-range";
 export * from "./roster.schema";
 export * from "./typed-time";
 export * from "./setup.schema";
+export * from "./phrases/english";
+export * from "./phrases/issues";
+export * from "./phrases/phrase";
+export * from "./phrases/places.en";
+export * from "./phrases/template";

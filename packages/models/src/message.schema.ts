@@ -8,19 +8,20 @@ import {
   requiredTextSchema,
 } from "./common.schema";
 import { roomCodeSchema } from "./directory.schema";
+import { coded } from "./phrases/phrase";
 
 export const MESSAGE_MAX_LENGTH = 500;
 export const MESSAGE_MAX_RECIPIENTS = 20;
 export const MESSAGE_EDIT_WITHIN_MS = 120_000;
 
 export const editMessageSchema = z.object({
-  text: requiredTextSchema("The message", MESSAGE_MAX_LENGTH),
+  text: requiredTextSchema("message", MESSAGE_MAX_LENGTH),
 });
 
 /** What the composer holds. A blank room is no room. */
 export const messageDraftSchema = editMessageSchema.extend({
   roomCode: z
-    .string("Enter a room.")
+    .string(coded("field.room_missing"))
     .trim()
     .transform((code) => (code === "" ? null : code))
     .pipe(roomCodeSchema.nullable())
@@ -37,7 +38,7 @@ export const newMessageSchema = messageDraftSchema
   })
   .refine(({ threadId, toUserIds }) => !threadId !== !toUserIds, {
     path: ["toUserIds"],
-    error: "Give either a thread or the people to send to.",
+    error: coded("field.thread_or_people"),
   });
 export type NewMessage = z.output<typeof newMessageSchema>;
 

@@ -9,6 +9,7 @@ import {
 } from "./common.schema";
 import { roomCodeSchema } from "./directory.schema";
 import { PRIORITIES, prioritySchema, type Priority } from "./site.schema";
+import { coded } from "./phrases/phrase";
 
 export const REASON_ICONS = [
   "toilet",
@@ -21,7 +22,7 @@ export const REASON_ICONS = [
   "comfort",
   "other",
 ] as const;
-export const reasonIconSchema = z.enum(REASON_ICONS, "Choose a reason.");
+export const reasonIconSchema = z.enum(REASON_ICONS, coded("field.reason"));
 export type ReasonIcon = z.output<typeof reasonIconSchema>;
 
 /** The priority that each icon of the bedside page raises. */
@@ -151,7 +152,7 @@ export const nurseCallListQuerySchema = z.object({
   scope: z.enum(["mine", "site"]).default("mine"),
 });
 
-export const patientLabelSchema = optionalTextSchema("The patient's name", 80);
+export const patientLabelSchema = optionalTextSchema("patient_name", 80);
 
 export const raiseNurseCallSchema = tappedSchema
   .extend({
@@ -159,12 +160,12 @@ export const raiseNurseCallSchema = tappedSchema
     roomCode: roomCodeSchema.nullish(),
     priority: prioritySchema,
     reasonIcon: reasonIconSchema,
-    note: optionalTextSchema("The note", 500),
+    note: optionalTextSchema("note", 500),
     patientLabel: patientLabelSchema,
   })
   .refine((call) => call.roomId ?? call.roomCode, {
     path: ["roomCode"],
-    error: "Choose a room.",
+    error: coded("field.room_choice"),
   });
 export type RaiseNurseCall = z.output<typeof raiseNurseCallSchema>;
 
@@ -172,15 +173,15 @@ export const forwardNurseCallSchema = z
   .object({ toUserId: idSchema.nullish(), toRoleId: idSchema.nullish() })
   .refine(
     (target) => Boolean(target.toUserId) !== Boolean(target.toRoleId),
-    "Choose one person or one role."
+    coded("field.forward_target")
   );
 export type ForwardNurseCall = z.output<typeof forwardNurseCallSchema>;
 
 export const completeNurseCallSchema = tappedSchema.extend({
   outcomeCode: z
-    .string("Choose an outcome.")
+    .string(coded("field.outcome_choice"))
     .trim()
-    .min(1, "Choose an outcome."),
+    .min(1, coded("field.outcome_choice")),
   /** As the screen showed it. A press beyond these becomes a new call. */
   pressCount: z.int().min(1).optional(),
 });

@@ -7,6 +7,7 @@ import {
 } from "./common.schema";
 import { reasonIconSchema } from "./nurse-call.schema";
 import { prioritySchema } from "./site.schema";
+import { coded } from "./phrases/phrase";
 
 export const REPORT_TYPES = [
   "nurse_call",
@@ -17,15 +18,15 @@ export const REPORT_TYPES = [
 ] as const;
 const reportTypeSchema = z.enum(
   REPORT_TYPES,
-  `The type is one of ${REPORT_TYPES.join(", ")}.`
+  coded("field.report_type", { types: REPORT_TYPES.join(", ") })
 );
 export type ReportType = z.output<typeof reportTypeSchema>;
 
 const reportDateSchema = z.iso
-  .date({ error: "Give a date such as 2027-01-06.", abort: true })
+  .date({ error: coded("field.report_date"), abort: true })
   .refine(
     (date) => date >= "1970" && date < "2200",
-    "Give a date in the years 1970 to 2199."
+    coded("field.report_year")
   );
 
 /** The site's own dates, both included. */
@@ -33,7 +34,7 @@ export const reportRangeSchema = z
   .object({ from: reportDateSchema, to: reportDateSchema })
   .refine(({ from, to }) => from <= to, {
     path: ["to"],
-    error: "The last day cannot be before the first.",
+    error: coded("field.report_range"),
   });
 export type ReportRange = z.output<typeof reportRangeSchema>;
 
@@ -117,6 +118,6 @@ export type ReportRecord = z.output<typeof reportRecordSchema>;
 export const correctionSchema = z.object({
   type: reportTypeSchema,
   recordId: idSchema,
-  text: requiredTextSchema("The correction", 500),
+  text: requiredTextSchema("correction", 500),
 });
 export type Correction = z.output<typeof correctionSchema>;

@@ -4,10 +4,11 @@ import {
   roomCodeKey,
   roomCodeSchema,
 } from "./directory.schema";
+import { coded, encodePhrase, phrase, type Phrase } from "./phrases/phrase";
 
 export const MAX_RANGE_ROOMS = 500;
 const MAX_RANGE_TEXT = 10_000;
-const TOO_MANY = `Give at most ${MAX_RANGE_ROOMS} rooms at a time.`;
+const TOO_MANY = phrase("field.rooms_too_many", { count: MAX_RANGE_ROOMS });
 
 // Phones and word processors turn a hyphen into a dash.
 const DASH = /\s*[-\u2010-\u2015\u2212]\s*/g;
@@ -52,7 +53,7 @@ function runOf(part: string): Run | undefined {
 export function parseRoomRange(
   text: string,
   isKnown: (code: string) => boolean = () => false
-): { codes: string[] } | { error: string } {
+): { codes: string[] } | { error: Phrase } {
   if (text.length > MAX_RANGE_TEXT) return { error: TOO_MANY };
   const codes = new Map<string, string>();
   const parts = text
@@ -62,7 +63,7 @@ export function parseRoomRange(
   for (const part of parts.filter(Boolean)) {
     const run = part.length > 17 || isKnown(part) ? undefined : runOf(part);
     if (run && run.to < run.from)
-      return { error: `${part} runs backwards. Put the lower room first.` };
+      return { error: phrase("field.rooms_backwards", { text: part }) };
     if (run && run.to - run.from >= MAX_RANGE_ROOMS) return { error: TOO_MANY };
     const listed = run
       ? Array.from({ length: run.to - run.from + 1 }, (_, step) =>
@@ -72,7 +73,7 @@ export function parseRoomRange(
     for (const code of listed) {
       if (!roomCodeSchema.safeParse(code).success)
         return {
-          error: `${part.slice(0, 20)} is not a room. A room is 1 to 8 letters, digits or hyphens, such as 12B.`,
+          error: phrase("field.rooms_not_a_room", { text: part.slice(0, 20) }),
         };
       if (!codes.has(roomCodeKey(code))) codes.set(roomCodeKey(code), code);
     }
@@ -80,15 +81,15 @@ export function parseRoomRange(
   }
   return codes.size > 0
     ? { codes: [...codes.values()] }
-    : { error: "Enter rooms, such as 1-8, 12B." };
+    : { error: phrase("field.rooms_missing") };
 }
 
 export const roomRangeSchema = z
-  .string("Enter rooms, such as 1-8, 12B.")
+  .string(coded("field.rooms_missing"))
   .transform((text, context) => {
     const range = parseRoomRange(text);
     if ("codes" in range) return range.codes;
-    context.addIssue(range.error);
+    context.addIssue(encodePhrase(range.error));
     return z.NEVER;
   });
 

@@ -2,15 +2,16 @@ import { z } from "zod";
 import { idListSchema, idSchema } from "./common.schema";
 import { importQuerySchema, importResultSchema } from "./import.schema";
 import { shiftAssignmentSchema } from "./shift-assignment.schema";
+import { coded } from "./phrases/phrase";
 
 const rosterDateSchema = z.iso
-  .date("Give the date as YYYY-MM-DD, such as 2027-01-06.")
-  .regex(/^2\d{3}-/, "Give a date in the years 2000 to 2999.");
+  .date(coded("field.roster_date"))
+  .regex(/^2\d{3}-/, coded("field.roster_year"));
 
 /** How far ahead a person sees their own roster. */
 export const OWN_ROSTER_DAYS = 28;
 
-const DAYS = "Choose 1 to 7 days.";
+const DAYS = coded("field.roster_days");
 
 export const rosterQuerySchema = z.object({
   from: rosterDateSchema,
@@ -42,7 +43,7 @@ export const copiedRosterSchema = z.object({
 export const moveRoomsSchema = z.object({
   roomIds: idListSchema(2000).refine(
     (ids) => ids.length > 0,
-    "Choose the rooms to move."
+    coded("field.rooms_to_move")
   ),
   /** The ShiftAssignment that gets them. */
   toId: idSchema,

@@ -3,6 +3,7 @@ import { idSchema } from "./common.schema";
 import { roomCodeSchema } from "./directory.schema";
 import { importResultSchema } from "./import.schema";
 import { MAX_RANGE_ROOMS, roomRangeSchema } from "./room-range";
+import { coded } from "./phrases/phrase";
 
 export const MAX_STAFF_ROWS = 5000;
 const BED_LETTERS = "ABCDEFGH";
@@ -20,12 +21,18 @@ function oneRoomPerBed(codes: string[], bedsEach: number): string[] {
 
 export const newRoomsSchema = z
   .object({
-    wardId: z.string("Choose a ward.").min(1, "Choose a ward.").pipe(idSchema),
+    wardId: z
+      .string(coded("field.ward_choice"))
+      .min(1, coded("field.ward_choice"))
+      .pipe(idSchema),
     rooms: roomRangeSchema,
     bedsEach: z
-      .int("Give a number of beds.")
-      .min(1, "Give at least 1 bed.")
-      .max(BED_LETTERS.length, `Give at most ${BED_LETTERS.length} beds.`)
+      .int(coded("field.beds_not_number"))
+      .min(1, coded("field.beds_too_few"))
+      .max(
+        BED_LETTERS.length,
+        coded("field.beds_too_many", { count: BED_LETTERS.length })
+      )
       .default(1),
   })
   .transform(({ wardId, rooms, bedsEach }, context) => {
@@ -35,9 +42,9 @@ export const newRoomsSchema = z
     );
     const refuse = (message: string) =>
       context.addIssue({ code: "custom", path: ["rooms"], message });
-    if (tooLong) refuse(`${tooLong} is longer than 8 characters.`);
+    if (tooLong) refuse(coded("field.bed_code_too_long", { room: tooLong }));
     if (codes.length > MAX_RANGE_ROOMS)
-      refuse(`Add at most ${MAX_RANGE_ROOMS} beds at a time.`);
+      refuse(coded("field.beds_too_many_at_once", { count: MAX_RANGE_ROOMS }));
     return { wardId, codes };
   });
 

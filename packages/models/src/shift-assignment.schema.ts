@@ -6,6 +6,7 @@ import {
   instantSchema,
   optionalTextSchema,
 } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 export const SHIFT_WARNING_MINUTES = 10;
 export const MAX_SHIFT_DAYS = 14;
@@ -50,7 +51,7 @@ export const startShiftSchema = z
   })
   .refine((start) => start.shiftId ?? start.endsAt, {
     path: ["shiftId"],
-    error: "Choose a shift or an end time.",
+    error: coded("field.shift_or_end"),
   });
 export type StartShift = z.output<typeof startShiftSchema>;
 
@@ -58,15 +59,15 @@ export const extendShiftSchema = z.object({ endsAt: instantInputSchema });
 
 export const takeBreakSchema = z.object({
   minutes: z
-    .int("Give the break in whole minutes.")
-    .min(1, "A break is at least 1 minute.")
-    .max(240, "A break is at most 4 hours."),
+    .int(coded("field.break_not_whole"))
+    .min(1, coded("field.break_too_short"))
+    .max(240, coded("field.break_too_long")),
   coverUserId: idSchema.nullish(),
 });
 
 /** A lead's change to one person's copy of an assignment. */
 export const adjustShiftSchema = z.object({
-  label: optionalTextSchema("The assignment's name", 80),
+  label: optionalTextSchema("assignment_name", 80),
   roomIds: idListSchema(2000).optional(),
   roleIds: idListSchema(50).optional(),
   startsAt: instantInputSchema.optional(),

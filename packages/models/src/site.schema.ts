@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { requiredTextSchema } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 /** Most urgent first. */
 export const PRIORITIES = [
@@ -8,18 +9,21 @@ export const PRIORITIES = [
   "assistance",
   "routine",
 ] as const;
-export const prioritySchema = z.enum(PRIORITIES, "Choose a priority.");
+export const prioritySchema = z.enum(PRIORITIES, coded("field.priority"));
 export type Priority = z.output<typeof prioritySchema>;
 
 const secondsSchema = z
-  .int("Give a whole number of seconds.")
-  .min(1, "Give at least 1 second.")
-  .max(86_400, "Give at most 86,400 seconds (one day).");
+  .int(coded("field.seconds_not_whole"))
+  .min(1, coded("field.seconds_too_few"))
+  .max(86_400, coded("field.seconds_too_many"));
 
-export const outcomeCodeSchema = requiredTextSchema("The outcome", 40);
+export const outcomeCodeSchema = requiredTextSchema("outcome", 40);
 
 export const siteSettingsSchema = z.object({
-  maxEscalationLevel: z.int().min(1, "Choose 1 to 3.").max(3, "Choose 1 to 3."),
+  maxEscalationLevel: z
+    .int()
+    .min(1, coded("field.escalation_level"))
+    .max(3, coded("field.escalation_level")),
   escalateAfterSec: z.record(prioritySchema, secondsSchema),
   deliverWithinSec: z.record(prioritySchema, secondsSchema),
   completeWithinSec: z.record(prioritySchema, secondsSchema),
@@ -27,11 +31,11 @@ export const siteSettingsSchema = z.object({
   ringSec: secondsSchema,
   outcomeCodes: z
     .array(outcomeCodeSchema)
-    .min(1, "Keep at least one outcome.")
-    .max(30, "Keep at most 30 outcomes.")
+    .min(1, coded("field.outcomes_too_few"))
+    .max(30, coded("field.outcomes_too_many"))
     .refine(
       (codes) => new Set(codes).size === codes.length,
-      "Each outcome can be listed once."
+      coded("field.outcomes_repeated")
     ),
 });
 export type SiteSettings = z.output<typeof siteSettingsSchema>;
@@ -74,12 +78,12 @@ function isTimeZone(name: string): boolean {
   }
 }
 
-export const timeZoneSchema = requiredTextSchema("The time zone", 64).refine(
+export const timeZoneSchema = requiredTextSchema("time_zone", 64).refine(
   isTimeZone,
-  "Use a time zone name such as Europe/London."
+  coded("field.time_zone")
 );
 
-export const siteNameSchema = requiredTextSchema("The site's name", 80);
+export const siteNameSchema = requiredTextSchema("site_name", 80);
 
 export const siteSchema = siteSettingsSchema.extend({
   id: z.string(),

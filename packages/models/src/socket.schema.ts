@@ -4,6 +4,7 @@ import { secretSchema } from "./auth.schema";
 import { idSchema, instantSchema } from "./common.schema";
 import { duressSchema } from "./duress.schema";
 import { messageSchema } from "./message.schema";
+import { phraseSchema } from "./phrases/phrase";
 import { nurseCallSchema } from "./nurse-call.schema";
 import { voiceClientFrames, voiceServerFrames } from "./voice-socket.schema";
 
@@ -65,7 +66,11 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
     type: z.literal("stale"),
     topic: z.enum(["directory", "shifts", "devices", "ward", "talk"]),
   }),
-  z.object({ type: z.literal("error"), message: z.string() }),
+  z.object({
+    type: z.literal("error"),
+    message: z.string(),
+    phrase: phraseSchema.optional(),
+  }),
   ...voiceServerFrames,
   z.object({ type: z.literal("message.new"), message: messageSchema }),
 ]);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { coded } from "./phrases/phrase";
 
 function clockTime(hours: number, minutes: number): string | undefined {
   if (minutes > 59 || hours * 60 + minutes > 24 * 60) return undefined;
@@ -29,4 +30,4 @@ export function readTime(typed: string): string | undefined {
 export const typedTimeSchema = z
   .string()
   .transform(readTime)
-  .pipe(z.string("Enter a time, such as 07:30."));
+  .pipe(z.string(coded("field.time_typed")));

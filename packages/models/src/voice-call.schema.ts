@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { idSchema, instantSchema, personSchema } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 export const voiceCallTargetSchema = z.object({
   targetType: z.enum(
     ["person", "role", "assignment"],
-    "Call a person, a role or an assignment."
+    coded("field.voice_call_target")
   ),
   targetId: idSchema,
 });

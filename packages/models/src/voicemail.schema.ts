@@ -1,11 +1,15 @@
 import { z } from "zod";
 import { idSchema, instantSchema } from "./common.schema";
+import { coded } from "./phrases/phrase";
 
 export const VOICEMAIL_MIN_SEC = 1;
 export const VOICEMAIL_MAX_SEC = 60;
 export const VOICEMAIL_MAX_BYTES = 2 * 1024 * 1024;
 
-const LENGTH = `A voicemail is ${VOICEMAIL_MIN_SEC} to ${VOICEMAIL_MAX_SEC} seconds long.`;
+const LENGTH = coded("field.voicemail_length", {
+  min: VOICEMAIL_MIN_SEC,
+  count: VOICEMAIL_MAX_SEC,
+});
 
 /** The fields of the multipart upload. */
 export const newVoicemailSchema = z.object({
@@ -15,7 +19,7 @@ export const newVoicemailSchema = z.object({
     .min(VOICEMAIL_MIN_SEC, LENGTH)
     .max(VOICEMAIL_MAX_SEC, LENGTH)
     .transform(Math.round),
-  audio: z.instanceof(Uint8Array, { error: "Attach the recording as a file." }),
+  audio: z.instanceof(Uint8Array, { error: coded("field.voicemail_audio") }),
 });
 export type NewVoicemail = z.output<typeof newVoicemailSchema>;
 

@@ -1,3 +1,4 @@
+import { firstProblem, inEnglish } from "@nurse-call/models";
 import { InvalidArgumentError, Option } from "commander";
 import type { z } from "zod";
 import { locateDatabase, type DatabaseLocation } from "../db/database";
@@ -13,7 +14,7 @@ export function checkedBy<Value>(schema: z.ZodType<Value>) {
   return (text: string): Value => {
     const { success, data, error } = schema.safeParse(text);
     if (!success)
-      throw new InvalidArgumentError(error.issues[0]?.message ?? "");
+      throw new InvalidArgumentError(inEnglish(firstProblem(error)));
     return data;
   };
 }

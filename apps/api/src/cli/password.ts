@@ -1,8 +1,9 @@
 import askPassword from "@inquirer/password";
-import { passwordSchema } from "@nurse-call/models";
+import { firstProblem, inEnglish, passwordSchema } from "@nurse-call/models";
 
 function problemWith(password: string): string | undefined {
-  return passwordSchema.safeParse(password).error?.issues[0]?.message;
+  const { error } = passwordSchema.safeParse(password);
+  return error && inEnglish(firstProblem(error));
 }
 
 /** Never an argument, which other users of the machine could read. */

@@ -1,7 +1,7 @@
 import { idSchema } from "@nurse-call/models";
 import type { Handler, TypedResponse } from "hono";
 import type { z } from "zod";
-import { notFound, notSignedIn, Refusal } from "../rules/refusal";
+import { notFound, notSignedIn } from "../rules/refusal";
 import type {
   Caller,
   Context,
@@ -11,6 +11,7 @@ import type {
 import { idempotencyOf } from "../services/engine/fingerprint";
 import type { AppEnv, Http } from "./http";
 import { readJsonBody } from "./request-body";
+import { validated } from "./validation";
 
 export interface EndpointSpec<
   Body = z.ZodType | undefined,
@@ -61,24 +62,6 @@ type TypedHandler<Body, Query, Answer> = Handler<
 /** Each handler's spec, from which the API's description is generated. */
 export const endpointSpecs = new WeakMap<object, EndpointSpec>();
 
-function parse(schema: z.ZodType, value: unknown): unknown {
-  const { success, data, error } = schema.safeParse(value);
-  if (success) return data;
-  const issues = error.issues.slice(0, 20).map(({ path, message }) => {
-    const field = path.join(".");
-    // The library's own wording does not say which field it means.
-    return [
-      field,
-      field !== "" && /^(Invalid|Too|Unrecognized)/.test(message)
-        ? `Check ${field}. ${message}.`
-        : message,
-    ] as const;
-  });
-  throw new Refusal(400, "invalid", issues[0]?.[1] ?? "That is not valid.", {
-    fields: Object.fromEntries(issues.toReversed()),
-  });
-}
-
 function endpointFor<Who>(callerOf: (caller: Caller | undefined) => Who) {
   return <
     Body extends z.ZodType | undefined = undefined,
@@ -99,8 +82,8 @@ function endpointFor<Who>(callerOf: (caller: Caller | undefined) => Who) {
 
       const body =
         spec.body &&
-        parse(spec.body, await (spec.readBody ?? readJsonBody)(http));
-      const query = spec.query && parse(spec.query, http.req.query());
+        validated(spec.body, await (spec.readBody ?? readJsonBody)(http));
+      const query = spec.query && validated(spec.query, http.req.query());
       const key =
         method === "GET" || caller === null
           ? undefined

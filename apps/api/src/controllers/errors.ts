@@ -1,3 +1,4 @@
+import { inEnglish, phrase } from "@nurse-call/models";
 import { routePath } from "hono/route";
 import {
   isOutOfSpace,
@@ -9,27 +10,10 @@ import type { Http } from "./http";
 
 /** All are 5xx, which tells a phone to keep its action and send it again. */
 export const FAULTS = {
-  full: {
-    status: 507,
-    code: "storage_full",
-    message:
-      "Not sent: the server's disk is full. Tell your lead, and seek help directly if it is urgent.",
-  },
-  unavailable: {
-    status: 503,
-    code: "database_unavailable",
-    message: "The server cannot reach its database. Try again.",
-  },
-  timers: {
-    status: 503,
-    code: "timers_failing",
-    message: "The server's timers are not running as they should.",
-  },
-  unknown: {
-    status: 500,
-    code: "server_error",
-    message: "The server could not do that. Try again.",
-  },
+  full: { status: 507, code: "storage_full" },
+  unavailable: { status: 503, code: "database_unavailable" },
+  timers: { status: 503, code: "timers_failing" },
+  unknown: { status: 500, code: "server_error" },
 } as const;
 
 export function answerWith(
@@ -37,22 +21,26 @@ export function answerWith(
   fault: (typeof FAULTS)[keyof typeof FAULTS],
   status = fault.status
 ): Response {
-  const { code, message } = fault;
-  return http.json({ error: { code, message } }, status);
+  const { code } = fault;
+  const said = phrase(`server.${code}`);
+  return http.json(
+    { error: { code, message: inEnglish(said), phrase: said } },
+    status
+  );
 }
 
 function refuse(
   http: Http,
-  { status, code, message, extras }: Refusal
+  { status, code, message, phrase, extras }: Refusal
 ): Response {
-  return http.json({ error: { code, message, ...extras } }, status);
+  return http.json({ error: { code, message, phrase, ...extras } }, status);
 }
 
 export function answerError(error: Error, http: Http): Response {
   if (error instanceof Refusal) return refuse(http, error);
   // Two sites can race for one username, since each holds only its own lock.
   if (isUniqueViolation(error))
-    return refuse(http, conflict("duplicate", "That already exists."));
+    return refuse(http, conflict("duplicate", "request.duplicate"));
   // The route's pattern, since the path and the query are the caller's own text.
   http.env.engine.log.error(
     { err: error, method: http.req.method, route: routePath(http) },

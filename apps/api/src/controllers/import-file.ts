@@ -1,4 +1,8 @@
-import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from "@nurse-call/models";
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+  phrase,
+} from "@nurse-call/models";
 import { Refusal } from "../rules/refusal";
 import type { Http } from "./http";
 import { limitBody } from "./request-body";
@@ -11,7 +15,7 @@ export async function readImportFile(http: Http): Promise<unknown> {
     throw new Refusal(
       413,
       "too_large",
-      `That file is too large. The limit is ${MAX_IMPORT_MEGABYTES} MB.`
+      phrase("file.too_large", { megabytes: MAX_IMPORT_MEGABYTES })
     );
   });
   const form = await http.req.formData().catch(() => undefined);

@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import { bodyLimit } from "hono/body-limit";
 import { Refusal } from "../rules/refusal";
 import type { Http } from "./http";
@@ -10,7 +11,7 @@ export async function limitBody(http: Http, maxSize: number): Promise<void> {
     throw new Refusal(
       413,
       "too_large",
-      `That is too large. The limit is ${Math.floor(maxSize / 1024)} KB.`
+      phrase("request.too_large", { kilobytes: Math.floor(maxSize / 1024) })
     );
   };
   const declared = http.req.header("Content-Length");
@@ -26,6 +27,6 @@ export async function readJsonBody(http: Http): Promise<unknown> {
   try {
     return JSON.parse((await http.req.text()).trim() || "{}");
   } catch {
-    throw new Refusal(400, "invalid", "The request's body is not valid JSON.");
+    throw new Refusal(400, "invalid", phrase("request.not_json"));
   }
 }

@@ -22,7 +22,7 @@ const UNSATISFIABLE = -1;
 async function readUpload(http: Http): Promise<unknown> {
   await limitBody(http, VOICEMAIL_MAX_BYTES);
   const form = await http.req.formData().catch(() => {
-    throw invalid("audio", "Send the voicemail as multipart/form-data.");
+    throw invalid("audio", "voicemail.not_multipart");
   });
   const audio = form.get("audio");
   return {

@@ -3,6 +3,7 @@ import {
   clientFrameSchema,
   HELLO_WITHIN_MS,
   MAX_FRAME_BYTES,
+  phrase,
   toIso,
   type ClientFrame,
   type ServerFrame,
@@ -143,9 +144,9 @@ export class SocketServer {
     const { caller } = connection;
     if (!caller || frame?.type === "pong") return;
     if (!frame || frame.type === "hello")
-      throw new Refusal(400, "invalid", "That frame was not understood.");
+      throw new Refusal(400, "invalid", phrase("request.bad_frame"));
     if (caller.kind !== "member")
-      throw new Refusal(403, "forbidden", "This key can only listen.");
+      throw new Refusal(403, "forbidden", phrase("access.listen_only"));
     const { engine, switchboard, receipts } = this;
     return handleMemberFrame(frame, {
       engine,
@@ -206,7 +207,11 @@ export class SocketServer {
   #fail(connection: Connection, error: unknown): void {
     if (error instanceof Refusal)
       return connection.send(
-        encodeFrame({ type: "error", message: error.message }),
+        encodeFrame({
+          type: "error",
+          message: error.message,
+          phrase: error.phrase,
+        }),
         this.linkClock.now()
       );
     this.engine.log.error({ err: error }, "A socket's frame failed");

@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import { Hono } from "hono";
 import { guardAudiences } from "../controllers/access";
 import { openEndpoint } from "../controllers/endpoint";
@@ -22,11 +23,7 @@ export interface Operations {
 function monitorsWith(token: string | undefined) {
   const guard = (http: Http, next: () => Promise<void>) => {
     if (!token || digest(bearerOf(http) ?? "") !== digest(token))
-      throw new Refusal(
-        401,
-        "not_signed_in",
-        "Metrics need the server's NURSE_CALL_METRICS_TOKEN as the bearer token."
-      );
+      throw new Refusal(401, "not_signed_in", phrase("access.metrics_token"));
     return next();
   };
   guardAudiences.set(guard, "holders of the metrics token");

@@ -29,7 +29,7 @@ class ReportThread implements ReportLane {
   ): Promise<JobOutput<Job>> {
     return this.#turn.runExclusive(async () => {
       if (signal.aborted || this.#closed)
-        throw conflict("abandoned", "The report was stopped. Try again.");
+        throw conflict("abandoned", "request.report_stopped");
       const worker = this.warmUp();
       worker.postMessage({ job, input } satisfies Order);
       const [answer] = (await once(worker, "message")) as [Answer];

@@ -1,4 +1,9 @@
-import { formatRoomRange, parseRoomRange, readTime } from "@nurse-call/models";
+import {
+  formatRoomRange,
+  inEnglish,
+  parseRoomRange,
+  readTime,
+} from "@nurse-call/models";
 import { provenOrder, readDate } from "../../src/rules/roster/typed-dates";
 
 describe("a range of rooms", () => {
@@ -28,9 +33,8 @@ describe("a range of rooms", () => {
     ["12_B", "12_B is not a room"],
     [" , ", "Enter rooms"],
   ])("%s is refused", (text, reason) => {
-    expect(parseRoomRange(text)).toEqual({
-      error: expect.stringContaining(reason),
-    });
+    const range = parseRoomRange(text);
+    expect("error" in range && inEnglish(range.error)).toContain(reason);
   });
 
   test("what is shown can be typed back", () => {

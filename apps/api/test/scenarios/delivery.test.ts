@@ -216,6 +216,7 @@ test("a socket with no hello in 5 s, or with a frame past the limit, is closed",
   expect(phone.frames.at(-1)).toEqual({
     type: "error",
     message: "That frame was not understood.",
+    phrase: { code: "request.bad_frame", values: {} },
   });
   phone.send("x".repeat(MAX_FRAME_BYTES + 1));
   expect(await phone.closed()).toBe(1009);

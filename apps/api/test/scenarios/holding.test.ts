@@ -36,6 +36,7 @@ test("twenty simultaneous Accepts give one winner, and the others are told who",
   const error = {
     code: "taken",
     message: `Taken by ${displayName}`,
+    phrase: { code: "nurse_call.taken", values: { name: displayName } },
     takenBy: { id, displayName },
   };
   expect(

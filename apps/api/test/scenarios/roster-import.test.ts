@@ -91,7 +91,11 @@ test("a file as Windows or a spreadsheet saves it gives the same result, under i
   for (const file of [windows, sheet]) {
     const { sample } = await send(file);
     expect(sample.items).toEqual(
-      [4, 6, 7].map((row, index) => ({ row, message: READ_AS[index] }))
+      [4, 6, 7].map((row, index) => ({
+        row,
+        message: READ_AS[index],
+        phrase: expect.objectContaining({ code: "roster_row.added" }),
+      }))
     );
   }
 });

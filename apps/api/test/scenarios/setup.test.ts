@@ -127,19 +127,42 @@ test("each bad row is named with its cause, and nothing is half-imported", async
     "Name,Username,Roles,Lead\nFine Person,,,\nBo,,Wizard,\nCy,,,maybe\nDi,ADMIN,,\nFine Person,,,\n,ed,,\nAna,ana,Nurse,\n";
   const result = await importStaff(file, "?save=true");
   expect(result.problems.items).toEqual([
-    { row: 3, message: "There is no role “Wizard”. Add it under Roles first." },
-    { row: 4, message: "Write yes or no under Lead, not “maybe”." },
+    {
+      row: 3,
+      message: "There is no role “Wizard”. Add it under Roles first.",
+      phrase: { code: "staff_row.role_unknown", values: { text: "Wizard" } },
+    },
+    {
+      row: 4,
+      message: "Write yes or no under Lead, not “maybe”.",
+      phrase: {
+        code: "staff_row.not_yes_or_no",
+        values: { title: "Lead", text: "maybe" },
+      },
+    },
     {
       row: 5,
       message:
         "The username ADMIN is taken. Give this person another under Username.",
+      phrase: {
+        code: "staff_row.username_taken",
+        values: { username: "ADMIN" },
+      },
     },
     {
       row: 6,
       message:
         "Row 2 also has the username fine.person. Remove one, or give each its own Username.",
+      phrase: {
+        code: "staff_row.username_repeated",
+        values: { row: 2, username: "fine.person" },
+      },
     },
-    { row: 7, message: "The name is empty." },
+    {
+      row: 7,
+      message: "The name is empty.",
+      phrase: { code: "staff_row.name_empty", values: {} },
+    },
   ]);
   expect([result.saved, messagesOf(result.skipped)]).toEqual([
     false,
@@ -154,6 +177,10 @@ test("a name with control characters in it is refused with its row", async () =>
     "Name,Username\n\u001b[32mBo Chen,bo\n"
   );
   expect(problems.items).toEqual([
-    { row: 2, message: "The name has a hidden character. Type it again." },
+    {
+      row: 2,
+      message: "The name has a hidden character. Type it again.",
+      phrase: { code: "field.name_hidden_character", values: {} },
+    },
   ]);
 });

@@ -4,6 +4,7 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { wordFieldError } from "@/lib/i18n/phrases";
 import { IconButton } from "./Button.component";
 import { Icon } from "./Icon.component";
 import { Text } from "./Text.component";
@@ -19,7 +20,7 @@ export function FieldError({ message }: { message?: string | undefined }) {
         weight="fill"
       />
       <Text variant="captionStrong" colour="dangerText" className="flex-1">
-        {message}
+        {wordFieldError(message)}
       </Text>
     </View>
   );

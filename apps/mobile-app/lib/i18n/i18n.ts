@@ -1,5 +1,7 @@
+import { encodePhrase, phraseOfIssue } from "@nurse-call/models";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { z } from "zod";
 import { en } from "@/locales/en";
 
 declare module "i18next" {
@@ -15,3 +17,6 @@ void i18next.use(initReactI18next).init({
   // React draws every value as text.
   interpolation: { escapeValue: false },
 });
+
+// Where a schema gives no message, a form must not fall back on zod's English.
+z.config({ customError: (issue) => encodePhrase(phraseOfIssue(issue)) });

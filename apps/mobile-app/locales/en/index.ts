@@ -1,3 +1,4 @@
+import { englishPhrases } from "@nurse-call/models";
 import { common } from "./common";
 import { duress } from "./duress";
 import { phone } from "./phone";
@@ -24,6 +25,8 @@ export const en = {
   importing,
   requests,
   reports,
+  /** What the server and the schemas say, by code. */
+  phrases: englishPhrases,
   /** A timeline's wording, by entity type and then action. */
   audit: {
     nurse_call: requests.audit,

@@ -8,6 +8,7 @@ import {
 } from "@nurse-call/models";
 import { t } from "i18next";
 import uuid from "react-native-uuid";
+import { wordAnswer } from "@/lib/i18n/phrases";
 import { pushGateway } from "@/services/alerting/push-gateway";
 import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
@@ -62,10 +63,12 @@ function remove(leaving: Action[]): void {
 }
 
 function refusalText(action: Action, error: Error): string {
-  const takenBy = error instanceof ApiError ? error.body.takenBy : undefined;
-  return takenBy
-    ? t("phone.queue.taken", { name: takenBy.displayName })
-    : t(`phone.queue.refused.${action.kind}`, { reason: error.message });
+  const body = error instanceof ApiError ? error.body : undefined;
+  if (body?.takenBy)
+    return t("phone.queue.taken", { name: body.takenBy.displayName });
+  return t(`phone.queue.refused.${action.kind}`, {
+    reason: wordAnswer(body ?? error),
+  });
 }
 
 function withSubject({ about }: Action, text: string): string {

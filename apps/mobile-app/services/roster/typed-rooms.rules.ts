@@ -1,10 +1,15 @@
-import { parseRoomRange, roomCodeKey, type Room } from "@nurse-call/models";
+import {
+  parseRoomRange,
+  roomCodeKey,
+  type Phrase,
+  type Room,
+} from "@nurse-call/models";
 
 /** One ward's rooms that a typed range names. Blank text names none. */
 export function roomsTyped(
   text: string,
   rooms: readonly Pick<Room, "id" | "code">[]
-): { roomIds: string[] } | { unknown: string[] } | { error: string } {
+): { roomIds: string[] } | { unknown: string[] } | { error: Phrase } {
   if (text.trim() === "") return { roomIds: [] };
   const byCode = new Map(rooms.map(({ id, code }) => [roomCodeKey(code), id]));
   const idOf = (code: string) => byCode.get(roomCodeKey(code));

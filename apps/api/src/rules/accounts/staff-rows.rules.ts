@@ -1,4 +1,9 @@
-import { newUserSchema, type RowNote } from "@nurse-call/models";
+import {
+  firstProblem,
+  newUserSchema,
+  phrase,
+  type RowNote,
+} from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import { foldText } from "../table/fold-text";
 import { union } from "../sets";
@@ -60,7 +65,10 @@ export function staffRowReader(
     if (unclear)
       return {
         row,
-        message: `Write yes or no under ${STAFF_COLUMNS[unclear].titles[0]}, not “${cells[unclear].slice(0, 40)}”.`,
+        phrase: phrase("staff_row.not_yes_or_no", {
+          title: STAFF_COLUMNS[unclear].titles[0] ?? "",
+          text: cells[unclear].slice(0, 40),
+        }),
       };
 
     // A role's own name may hold a comma.
@@ -73,16 +81,19 @@ export function staffRowReader(
     if (unknown)
       return {
         row,
-        message: `There is no role “${unknown.trim().slice(0, 60)}”. Add it under Roles first.`,
+        phrase: phrase("staff_row.role_unknown", {
+          text: unknown.trim().slice(0, 60),
+        }),
       };
 
     const displayName = cells.name.replace(/\s+/g, " ");
-    if (displayName === "") return { row, message: "The name is empty." };
+    if (displayName === "")
+      return { row, phrase: phrase("staff_row.name_empty") };
     const { data, error } = newUserSchema.safeParse({
       displayName,
       username: cells.username || usernameFor(displayName),
     });
-    if (!data) return { row, message: error.issues[0]?.message ?? "" };
+    if (!data) return { row, phrase: firstProblem(error) };
     return {
       row,
       user: {

@@ -68,7 +68,7 @@ function passTime(draft: DuressDraft): void {
 function answerTest(draft: DuressDraft, { userId, sessionId }: Actor): void {
   const { testSessionId = sessionId } = draft.record.routing;
   if (testSessionId !== sessionId)
-    throw forbidden("Answer the test on the device that sent it.");
+    throw forbidden("duress.test_on_other_device");
   close(draft, "resolved", userId, null);
 }
 
@@ -83,17 +83,13 @@ function act(draft: DuressDraft, action: DuressAction, actor: Actor): void {
       return decline(draft, actor.userId);
     case "resolve":
       if (!isRaiser && !event.responderIds.includes(actor.userId))
-        throw forbidden("Respond first, then resolve it.");
+        throw forbidden("duress.respond_first");
       return close(draft, "resolved", actor.userId, action.note);
     case "cancel":
-      if (!isRaiser)
-        throw forbidden("Only the person who raised this alert can cancel it.");
+      if (!isRaiser) throw forbidden("duress.only_raiser_cancels");
       return cancel(draft, action.reason);
     case "relocate":
-      if (!isRaiser)
-        throw forbidden(
-          "Only the person who raised this alert can change where it is."
-        );
+      if (!isRaiser) throw forbidden("duress.only_raiser_moves");
       return relocate(draft, action.location);
   }
 }
@@ -155,7 +151,12 @@ export function decideDuress(
   };
   if (!isUnfinishedDuress(event)) {
     if ("actor" in change)
-      throw conflict("finished", `This alert is already ${event.state}.`);
+      throw conflict(
+        "finished",
+        event.state === "cancelled"
+          ? "duress.already_cancelled"
+          : "duress.already_resolved"
+      );
     return draft;
   }
   apply(draft, change);

@@ -1,6 +1,6 @@
-import { DURESS_CANCEL_WINDOW_SEC } from "@nurse-call/models";
+import { DURESS_CANCEL_WINDOW_SEC, phrase } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
-import { conflict, invalid } from "../refusal";
+import { conflict, refusedField } from "../refusal";
 import { union } from "../sets";
 import { callForHelp, sound, type DuressDraft } from "./alarm.rules";
 import type { DuressLocation } from "./duress-record";
@@ -87,23 +87,17 @@ export function close(
 export function cancel(draft: DuressDraft, reason: string | null): void {
   const { record: event, world } = draft;
   if (event.state === "responding") {
-    throw conflict(
-      "already_responding",
-      "Someone is already on the way. Resolve it when you are safe."
-    );
+    throw conflict("already_responding", "duress.already_responding");
   }
   if (event.alertedAt !== null) {
     if (world.now > secondsFrom(event.alertedAt, DURESS_CANCEL_WINDOW_SEC)) {
-      throw conflict(
-        "too_late",
-        "It is too late to cancel. Resolve it when you are safe."
-      );
+      throw conflict("too_late", "duress.too_late_to_cancel");
     }
     if (reason === null)
-      throw invalid(
+      throw refusedField(
+        "reason_required",
         "reason",
-        "The alert went out. Say why you are cancelling it.",
-        "reason_required"
+        phrase("duress.reason_required")
       );
   }
   close(draft, "cancelled", event.raisedBy, reason);

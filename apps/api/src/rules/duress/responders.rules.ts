@@ -26,8 +26,7 @@ export function respond(
 ): void {
   const { record: event, world } = draft;
   const { routing } = event;
-  if (userId === event.raisedBy)
-    throw forbidden("You cannot respond to your own alert.");
+  if (userId === event.raisedBy) throw forbidden("duress.respond_to_own");
   noteAnswer(draft, userId);
   if (event.responderIds.includes(userId)) return;
 
@@ -77,8 +76,7 @@ export function withdraw(
 export function decline(draft: DuressDraft, userId: string): void {
   const { record: event } = draft;
   const { routing } = event;
-  if (userId === event.raisedBy)
-    throw forbidden("This is your own alert. Cancel or resolve it.");
+  if (userId === event.raisedBy) throw forbidden("duress.decline_own");
   if (event.responderIds.includes(userId))
     return withdraw(draft, [userId], "declined");
   const isRepeat =

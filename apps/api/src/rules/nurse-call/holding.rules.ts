@@ -1,11 +1,12 @@
 import {
   NURSE_CALL_MOVES,
   isWaiting,
+  phrase,
   type NurseCallState,
   type ForwardNurseCall,
 } from "@nurse-call/models";
 import { secondsFrom, type Actor } from "../engine/decision";
-import { conflict, forbidden, invalid } from "../refusal";
+import { conflict, forbidden, invalid, Refusal } from "../refusal";
 import { union, without } from "../sets";
 import { forwardTargets } from "./audience.rules";
 import type { NurseCallDraft } from "./nurse-call-record";
@@ -68,9 +69,14 @@ function restartCompletionTimer({ record: call, world }: NurseCallDraft): void {
 
 export function takenBy({ record: call, world }: NurseCallDraft): Error {
   const holder = world.directory.person(call.assigneeId ?? "");
-  return conflict("taken", `Taken by ${holder.displayName}`, {
-    takenBy: holder,
-  });
+  return new Refusal(
+    409,
+    "taken",
+    phrase("nurse_call.taken", { name: holder.displayName }),
+    {
+      takenBy: holder,
+    }
+  );
 }
 
 function requireHolderOrLead(
@@ -78,11 +84,11 @@ function requireHolderOrLead(
   actor: Actor
 ): void {
   if (isWaiting(call))
-    throw conflict("not_accepted", "Accept this call first.");
+    throw conflict("not_accepted", "nurse_call.not_accepted");
   if (call.assigneeId !== actor.userId && !actor.isLead) {
-    throw forbidden(
-      `${world.directory.nameOf(call.assigneeId)} has this call. Only they or a lead can do that.`
-    );
+    throw forbidden("nurse_call.held_by_other", {
+      name: world.directory.nameOf(call.assigneeId) ?? "",
+    });
   }
 }
 
@@ -142,7 +148,7 @@ export function forward(
     "";
   const giverId = passingOn ? actor.userId : call.assigneeId;
   if (toUserId !== null && toUserId === giverId)
-    throw invalid("toUserId", "Choose someone else to forward it to.");
+    throw invalid("toUserId", "nurse_call.forward_to_other");
   const giverIds = without(union([actor.userId, giverId ?? actor.userId]), [
     toUserId,
   ]);
@@ -155,8 +161,8 @@ export function forward(
   const targets = without(forwardTargets(call, world), giverIds);
   if (targets.length === 0) {
     throw toUserId === null
-      ? conflict("no_holder", `Nobody else who is free holds ${toName} now.`)
-      : conflict("not_on_shift", `${toName} is not on shift.`);
+      ? conflict("no_holder", "nurse_call.no_free_holder", { role: toName })
+      : conflict("not_on_shift", "shift.not_on_shift", { name: toName });
   }
 
   if (!passingOn) {
@@ -224,7 +230,7 @@ export function complete(
   outcomeCode: string
 ): void {
   if (!draft.world.settings.outcomeCodes.includes(outcomeCode)) {
-    throw invalid("outcomeCode", "Choose one of this site's outcomes.");
+    throw invalid("outcomeCode", "nurse_call.unknown_outcome");
   }
   requireHolderOrLead(draft, actor);
   finish(draft, "completed", outcomeCode);

@@ -94,10 +94,7 @@ function decline(draft: NurseCallDraft, userId: string): void {
   const { record: call } = draft;
   const { routing } = call;
   if (call.state === "accepted" && call.assigneeId === userId) {
-    throw conflict(
-      "held_by_you",
-      "You have this call. Forward it to someone else."
-    );
+    throw conflict("held_by_you", "nurse_call.held_by_you");
   }
   if (routing.declined.includes(userId)) return;
   const wasSounding = routing.sounding.includes(userId);
@@ -243,7 +240,7 @@ export function decideNurseCall(
       call.assigneeId !== event.actor.userId;
     throw beatenToIt
       ? takenBy(draft)
-      : conflict("completed", "This call is already completed.");
+      : conflict("completed", "nurse_call.completed");
   }
   apply(draft, event);
   tell(draft, "waiting");

@@ -101,10 +101,6 @@ export function readmitted(
   now: number
 ): OccupantRecord {
   const former = undoable(occupant, now);
-  if (!former)
-    throw conflict(
-      "no_discharge",
-      "A discharge can be undone for 24 hours, while the room stays empty."
-    );
+  if (!former) throw conflict("no_discharge", "occupant.no_discharge");
   return { ...occupant, ...stayOf(former), former: null };
 }

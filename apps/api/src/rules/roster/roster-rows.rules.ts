@@ -1,9 +1,12 @@
 import {
+  phrase,
   readTime,
   shiftOn,
   type DateOrder,
   type Period,
+  type PhraseCode,
   type RowNote,
+  type ValuesFor,
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import { foldText } from "../table/fold-text";
@@ -30,17 +33,20 @@ export interface RosterLine extends NewRosterEntry {
   row: number;
 }
 
-interface RowProblem extends RowNote {
-  needsDateOrder?: boolean;
-}
-
-type Fault = Omit<RowProblem, "row">;
+type Fault = Omit<RowNote, "row">;
 
 const isFault = (value: unknown): value is Fault =>
-  typeof value === "object" && value !== null && "message" in value;
+  typeof value === "object" && value !== null && "phrase" in value;
 
-function quoted(text: string): string {
-  return `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
+function fault<Code extends PhraseCode>(
+  why: Code,
+  ...values: ValuesFor<Code>
+): Fault {
+  return { phrase: phrase(why, ...values) };
+}
+
+function quoting(text: string): { text: string } {
+  return { text: text.length > 60 ? `${text.slice(0, 60)}…` : text };
 }
 
 // A roster says the same few things thousands of times.
@@ -54,10 +60,9 @@ function remembered<Value>(work: (text: string) => Value) {
 }
 
 function finder<Item extends { active: boolean }>(
-  what: string,
+  what: "person" | "assignment" | "shift",
   items: Item[],
-  namesOf: (item: Item) => string[],
-  ifSeveral = "Rename one of them."
+  namesOf: (item: Item) => string[]
 ) {
   const byName = new Map<string, Item[]>();
   for (const item of items)
@@ -65,43 +70,44 @@ function finder<Item extends { active: boolean }>(
       addTo(byName, name, item);
 
   return remembered((text): Item | Fault => {
-    if (text === "") return { message: `The ${what} is missing.` };
+    if (text === "") return fault(`roster_row.${what}.missing`);
     const matches = byName.get(foldText(text)) ?? [];
     const [match, rival] = matches.filter((item) => item.active);
-    if (rival)
-      return {
-        message: `More than one ${what} is called ${quoted(text)}. ${ifSeveral}`,
-      };
+    if (rival) return fault(`roster_row.${what}.several`, quoting(text));
     if (match) return match;
-    return matches.length > 0
-      ? { message: `The ${what} ${quoted(text)} has been deactivated.` }
-      : { message: `There is no ${what} called ${quoted(text)}.` };
+    const why = matches.length > 0 ? "deactivated" : "unknown";
+    return fault(`roster_row.${what}.${why}`, quoting(text));
   });
 }
 
 function dateIn(text: string, order: DateOrder | undefined): string | Fault {
-  if (text === "") return { message: "The date is missing." };
+  if (text === "") return fault("roster_row.date.missing");
   const readings = readDate(text);
   const { day_first: dayFirst, month_first: monthFirst } = readings;
   if (!order && dayFirst && monthFirst && dayFirst !== monthFirst)
-    return {
-      needsDateOrder: true,
-      message: `The date ${quoted(text)} could be ${dayFirst} or ${monthFirst}. Say whether the day or the month comes first, or write it year first.`,
-    };
+    return fault("roster_row.date.ambiguous", {
+      ...quoting(text),
+      dayFirst,
+      monthFirst,
+    });
+  const either = dayFirst ?? monthFirst;
   return (
-    (order ? readings[order] : (dayFirst ?? monthFirst)) ?? {
-      message: `${quoted(text)} is not a date${dayFirst || monthFirst ? " in the order chosen" : ""}. Write it like 2027-01-31.`,
-    }
+    (order ? readings[order] : either) ??
+    fault(
+      `roster_row.date.${either ? "other_order" : "unreadable"}`,
+      quoting(text)
+    )
   );
 }
 
-function timeIn(what: string, text: string, usual?: string): string | Fault {
-  if (text === "")
-    return usual ?? { message: `Give a shift, or the ${what} time.` };
+function timeIn(
+  what: "start" | "end",
+  text: string,
+  usual?: string
+): string | Fault {
+  if (text === "") return usual ?? fault(`roster_row.${what}.missing`);
   return (
-    readTime(text) ?? {
-      message: `The ${what} ${quoted(text)} is not a time. Write it like 07:30.`,
-    }
+    readTime(text) ?? fault(`roster_row.${what}.unreadable`, quoting(text))
   );
 }
 
@@ -109,13 +115,11 @@ function timeIn(what: string, text: string, usual?: string): string | Fault {
 export function rosterRowReader(
   directory: Directory,
   order: DateOrder | undefined
-): (row: RosterRow) => RosterLine | RowProblem {
-  const findPerson = finder(
-    "person",
-    directory.all("users"),
-    (user) => [user.displayName, user.username],
-    "Use their username."
-  );
+): (row: RosterRow) => RosterLine | RowNote {
+  const findPerson = finder("person", directory.all("users"), (user) => [
+    user.displayName,
+    user.username,
+  ]);
   const findAssignment = finder(
     "assignment",
     directory.all("assignments"),
@@ -145,7 +149,7 @@ export function rosterRowReader(
 
     const period = periodOf(`${date} ${start} ${end}`);
     if (period.endsAt <= period.startsAt)
-      return { message: `The clocks skip ${start} on ${date}.` };
+      return fault("roster_row.clocks_skip", { time: start, date });
     const pattern =
       named ??
       patterns.find(

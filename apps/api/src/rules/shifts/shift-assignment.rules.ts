@@ -76,15 +76,10 @@ export function shiftAssignmentDeadlines(
 }
 
 function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
-  if (endsAt <= startsAt)
-    throw invalid("endsAt", "A shift must end after it starts.");
-  if (endsAt <= now)
-    throw invalid("endsAt", "That end time has already passed.");
+  if (endsAt <= startsAt) throw invalid("endsAt", "shift.ends_before_start");
+  if (endsAt <= now) throw invalid("endsAt", "shift.end_passed");
   if (endsAt - startsAt > LONGEST_SHIFT_MS) {
-    throw invalid(
-      "endsAt",
-      `A shift can be at most ${MAX_SHIFT_DAYS} days long.`
-    );
+    throw invalid("endsAt", "shift.too_long", { count: MAX_SHIFT_DAYS });
   }
 }
 
@@ -115,16 +110,16 @@ function takeBreak(
 ): void {
   const { record: shift, world } = draft;
   if (world.now < shift.startsAt)
-    throw conflict("not_started", "This shift has not started yet.");
+    throw conflict("not_started", "shift.not_started");
   const breakEndsAt = world.now + minutes * MINUTE_MS;
   if (coverUserId !== null) {
     const name = world.directory.nameOf(coverUserId) ?? "That person";
     if (coverUserId === shift.userId)
-      throw invalid("coverUserId", "Choose someone else to cover.");
+      throw invalid("coverUserId", "shift.cover_by_other");
     if (!world.staffing.isOnShift(coverUserId))
-      throw conflict("not_on_shift", `${name} is not on shift.`);
+      throw conflict("not_on_shift", "shift.not_on_shift", { name });
     if (world.staffing.isOnBreak(coverUserId))
-      throw conflict("on_break", `${name} is on a break.`);
+      throw conflict("on_break", "shift.on_break", { name });
     notify(draft, "covering", coverUserId, {
       name: world.directory.person(shift.userId).displayName,
       endsAt: toIso(breakEndsAt),
@@ -186,7 +181,7 @@ function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
   if (event.type === "create") return reshape(draft, "created");
   if (isOver && event.type === "end") return;
   if (isOver && !(event.type === "extend" && canStillExtend)) {
-    throw conflict("shift_over", "This shift has ended. Start a new one.");
+    throw conflict("shift_over", "shift.over");
   }
 
   switch (event.type) {
@@ -206,7 +201,7 @@ function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
       });
     case "extend":
       if (event.endsAt <= shift.endsAt)
-        throw invalid("endsAt", "Choose a time after the shift's present end.");
+        throw invalid("endsAt", "shift.extend_later");
       return reshape(draft, "extended", { endsAt: event.endsAt });
     case "break":
       return takeBreak(draft, event.minutes, event.coverUserId);

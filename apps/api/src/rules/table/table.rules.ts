@@ -26,7 +26,7 @@ function positionsIn(cells: readonly string[], columns: Columns) {
     const title = titles.find((one) => keys.includes(titleKey(one)));
     const at = title === undefined ? -1 : keys.indexOf(titleKey(title));
     const isRepeated = at >= 0 && keys.lastIndexOf(keys[at] ?? "") !== at;
-    return { key, title: title ?? titles[0], required, at, isRepeated };
+    return { key, title: title ?? titles[0] ?? "", required, at, isRepeated };
   });
 }
 
@@ -52,26 +52,20 @@ export function rowsUnderHeader(
   const [header, rival] = headers.sort(
     (a, b) => a.missing.length - b.missing.length
   );
-  if (!header) throw invalid("file", "That file is empty.");
+  if (!header) throw invalid("file", "file.empty");
   const { grid, index, positions, missing } = header;
   if (missing.length > 0) {
     const titles = missing.map(({ title }) => title).join(", ");
-    throw invalid(
-      "file",
-      `The header row needs these columns too: ${titles}. The template shows the layout.`
-    );
+    throw invalid("file", "file.missing_columns", { titles });
   }
   if (rival?.missing.length === 0 && rival.grid.length > rival.index + 1)
-    throw invalid(
-      "file",
-      "More than one sheet has these columns. Save each sheet as its own file."
-    );
+    throw invalid("file", "file.several_sheets");
   const repeated = positions.find(({ isRepeated }) => isRepeated);
   if (repeated)
-    throw invalid(
-      "file",
-      `Row ${index + 1} has two columns called ${repeated.title}. Remove one.`
-    );
+    throw invalid("file", "file.repeated_column", {
+      row: index + 1,
+      title: repeated.title,
+    });
 
   const pick = (cells: readonly string[] = []) =>
     positions.map(({ key, at }) => [key, cells[at] ?? ""] as const);

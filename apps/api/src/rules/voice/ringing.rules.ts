@@ -115,7 +115,7 @@ function passDeadline(draft: Draft): void {
 
 function requireTried({ call }: Draft, { userId }: Actor): void {
   if (!call.routing.triedIds.includes(userId))
-    throw forbidden("This call is not for you.");
+    throw forbidden("voice_call.not_for_you");
 }
 
 function answer(draft: Draft, actor: Actor): void {
@@ -125,7 +125,7 @@ function answer(draft: Draft, actor: Actor): void {
   const isRepeat = call.routing.ends[1]?.sessionId === sessionId;
   if (isRepeat && call.endedAt === null) return;
   if (call.ringingId !== userId)
-    throw conflict("not_ringing", "This call is no longer ringing for you.");
+    throw conflict("not_ringing", "voice_call.not_ringing");
   stopRinging(draft);
   call.state = "answered";
   call.answeredBy = userId;
@@ -147,12 +147,11 @@ function decline(draft: Draft, actor: Actor): void {
 
 function tryNext(draft: Draft, { userId }: Actor): void {
   const { call, world } = draft;
-  if (userId !== call.callerId)
-    throw forbidden("Only the caller can try the next holder.");
+  if (userId !== call.callerId) throw forbidden("voice_call.only_caller_skips");
   const { later, earlier } = otherHoldersOf(call);
   const others = [...later, ...earlier];
   if (others.every((id) => world.isBusy(id)))
-    throw conflict("no_other_holder", "There is nobody else free to ring.");
+    throw conflict("no_other_holder", "voice_call.no_other_holder");
   ringFirstFree(draft, others);
 }
 
@@ -175,9 +174,9 @@ function noteAlive({ call, world }: Draft, { sessionId }: Actor): void {
 function leaveVoicemail(draft: Draft): void {
   const { call } = draft;
   if (call.state === "answered")
-    throw conflict("answered", "This call was answered.");
+    throw conflict("answered", "voice_call.answered");
   if (call.state === "voicemail")
-    throw conflict("voicemail_left", "This call already has a voicemail.");
+    throw conflict("voicemail_left", "voicemail.already_left");
   if (call.endedAt === null) end(draft, "hung_up");
   call.state = "voicemail";
   draft.audit.push({ action: "voicemail_left" });

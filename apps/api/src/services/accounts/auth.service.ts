@@ -1,4 +1,10 @@
-import type { Login, Membership, NewSite, SignedIn } from "@nurse-call/models";
+import {
+  phrase,
+  type Login,
+  type Membership,
+  type NewSite,
+  type SignedIn,
+} from "@nurse-call/models";
 import { hashPassword, isRightPassword } from "../../lib/secrets";
 import {
   findPasswordHash,
@@ -31,7 +37,7 @@ function membershipOf(
 async function admit(tx: Tx, userId: string): Promise<SignedIn> {
   const membership = membershipOf(tx, userId);
   if (!membership.user.active || !tx.world.directory.site.active) {
-    throw new Refusal(403, "not_a_member", "Ask your administrator for access");
+    throw new Refusal(403, "not_a_member", phrase("account.not_a_member"));
   }
   return { ...membership, ...(await openSession(tx, userId)) };
 }
@@ -40,7 +46,7 @@ function wrongCredential(): Refusal {
   return new Refusal(
     401,
     "wrong_credential",
-    "That username or password is not right."
+    phrase("account.wrong_credential")
   );
 }
 
@@ -95,10 +101,7 @@ export async function completeFirstRun(
     code
   );
   if (!(await needsSetup(engine)))
-    throw conflict(
-      "already_set_up",
-      "This server is already set up. Sign in instead."
-    );
+    throw conflict("already_set_up", "account.already_set_up");
   return createSite(engine, input, async (tx, adminId) => {
     await spendCode(tx.db, link);
     return admit(tx, adminId);
@@ -136,7 +139,7 @@ export async function changePassword(
     context,
     async (tx) => {
       if (!isRight)
-        throw invalid("currentPassword", "That is not your current password.");
+        throw invalid("currentPassword", "account.wrong_current_password");
       await savePasswordHash(tx.db, caller.userId, hash);
       await closeSessionsOf(
         tx,

@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import type { Db } from "../../db/tables";
 import { digest, newSecret } from "../../lib/secrets";
 import {
@@ -18,11 +19,7 @@ export const CODE_LIFE_MS: Record<CodeRecord["purpose"], number> = {
 };
 
 function spentLink(): Refusal {
-  return new Refusal(
-    401,
-    "link_spent",
-    "This link has been used or has expired. Ask your administrator for a new one."
-  );
+  return new Refusal(401, "link_spent", phrase("account.link_spent"));
 }
 
 /** Makes a one-time secret for a link. Only its hash is kept. */

@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import { Mutex } from "async-mutex";
 import { setTimeout as wait } from "node:timers/promises";
 import { RateLimiterMemory } from "rate-limiter-flexible";
@@ -12,7 +13,7 @@ function tooOften(): Refusal {
   return new Refusal(
     429,
     "too_many_attempts",
-    "Too many wrong passwords. Check it, wait a moment and try again."
+    phrase("account.too_many_attempts")
   );
 }
 

@@ -37,7 +37,7 @@ function replay(
     service: (keyed: Context, parsed: Body) => Promise<unknown>
   ) => {
     const { success, data } = schema.safeParse(body ?? {});
-    if (!success) throw invalid("body", "This action is not valid.");
+    if (!success) throw invalid("body", "account.bad_action");
     return service(
       {
         ...context,
@@ -49,7 +49,7 @@ function replay(
   const [, id = "", action] = CALL_ACTION.exec(path) ?? [];
 
   if (path === "/duress") return run(raiseDuressSchema, raiseDuress);
-  if (onlyDuress) throw forbidden("This sign-in was withdrawn.");
+  if (onlyDuress) throw forbidden("account.sign_in_withdrawn");
   if (path === "/requests") return run(raiseNurseCallSchema, raiseNurseCall);
   if (action === "accept")
     return run(tappedSchema, (keyed, { tappedAt }) =>
@@ -60,7 +60,7 @@ function replay(
       completeNurseCall(keyed, id, seen)
     );
   }
-  throw forbidden("A sign-out cannot carry this action.");
+  throw forbidden("account.action_not_carried");
 }
 
 async function deliverActions(

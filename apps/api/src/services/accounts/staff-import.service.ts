@@ -1,6 +1,9 @@
 import {
   firstNotes,
+  inEnglish,
   MAX_STAFF_ROWS,
+  phrase,
+  type Phrase,
   type RowNote,
   type staffImportResultSchema,
 } from "@nurse-call/models";
@@ -29,17 +32,13 @@ type Person = StaffLine["user"];
 function describe(
   { displayName, username, roleIds, isLead, isAdmin }: Person,
   directory: Directory
-): string {
+): Phrase {
   const roles = roleIds.map((id) => directory.get("roles", id)?.name).sort();
-  return [
-    displayName,
-    username,
-    ...roles,
-    isLead && "Lead",
-    isAdmin && "Administrator",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  const person = [displayName, username, ...roles].filter(Boolean).join(" · ");
+  return phrase(
+    `staff_row.added${isLead ? "_lead" : ""}${isAdmin ? "_admin" : ""}`,
+    { person }
+  );
 }
 
 /** Sorts the rows into new people, those already here, and those that cannot be saved. */
@@ -59,7 +58,7 @@ function judge(
     skipped: [] as RowNote[],
   };
   for (const line of lines) {
-    if ("message" in line) {
+    if ("phrase" in line) {
       verdict.problems.push(line);
       continue;
     }
@@ -68,26 +67,32 @@ function judge(
     const member = members.get(key);
     const isSamePerson =
       member && foldText(member.displayName) === foldText(user.displayName);
-    if (earlierRows.has(key)) {
+    const earlierRow = earlierRows.get(key);
+    if (earlierRow !== undefined) {
       verdict.problems.push({
         row,
-        message: `Row ${earlierRows.get(key)} also has the username ${user.username}. Remove one, or give each its own Username.`,
+        phrase: phrase("staff_row.username_repeated", {
+          row: earlierRow,
+          username: user.username,
+        }),
       });
     } else if (isSamePerson) {
       const isAlike =
         member.active &&
-        foldText(describe(member, directory)) ===
-          foldText(describe(user, directory));
+        foldText(inEnglish(describe(member, directory))) ===
+          foldText(inEnglish(describe(user, directory)));
       if (isAlike) verdict.unchanged += 1;
       else
         verdict.skipped.push({
           row,
-          message: `${member.displayName} is already here with other details, which stay.`,
+          phrase: phrase("staff_row.other_details", {
+            name: member.displayName,
+          }),
         });
     } else if (takenKeys.has(key)) {
       verdict.problems.push({
         row,
-        message: `The username ${user.username} is taken. Give this person another under Username.`,
+        phrase: phrase("staff_row.username_taken", { username: user.username }),
       });
     } else {
       verdict.added.push(line);
@@ -104,13 +109,12 @@ export async function importStaff(
   save: boolean
 ): Promise<z.input<typeof staffImportResultSchema>> {
   const rows = await readTable(file, STAFF_COLUMNS);
-  if (rows.length === 0)
-    throw invalid("file", "That file has no rows under its header.");
+  if (rows.length === 0) throw invalid("file", "file.no_rows");
   if (rows.length > MAX_STAFF_ROWS)
     throw new Refusal(
       413,
       "too_large",
-      `Import at most ${MAX_STAFF_ROWS} people at a time.`
+      phrase("file.too_many_people", { count: MAX_STAFF_ROWS })
     );
   const {
     db,
@@ -124,20 +128,13 @@ export async function importStaff(
   );
 
   const saved = save && problems.length === 0;
-  const sample = firstNotes(added);
   return {
     saved,
     added: added.length,
     unchanged,
-    problems: firstNotes(problems),
-    skipped: firstNotes(skipped),
-    sample: {
-      ...sample,
-      items: sample.items.map(({ row, user }) => ({
-        row,
-        message: describe(user, directory),
-      })),
-    },
+    problems: firstNotes(problems, (note) => note.phrase),
+    skipped: firstNotes(skipped, (note) => note.phrase),
+    sample: firstNotes(added, ({ user }) => describe(user, directory)),
     invitations: saved
       ? await inviteMany(context, "staff_imported", added, (tx, { user }) =>
           addUser(tx, user)

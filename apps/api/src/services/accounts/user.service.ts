@@ -1,4 +1,9 @@
-import type { newUserSchema, User, userChangeSchema } from "@nurse-call/models";
+import {
+  phrase,
+  type newUserSchema,
+  type User,
+  type userChangeSchema,
+} from "@nurse-call/models";
 import type { z } from "zod";
 import { hashPassword } from "../../lib/secrets";
 import {
@@ -8,7 +13,7 @@ import {
 import { findUserByKey } from "../../repositories/directory.repository";
 import { shiftsAhead } from "../../repositories/shift-assignment.repository";
 import { usernameKey, type UserRecord } from "../../rules/engine/directory";
-import { conflict } from "../../rules/refusal";
+import { besideField, conflict, Refusal } from "../../rules/refusal";
 import { issueCode } from "./code.service";
 import {
   addRecord,
@@ -43,13 +48,11 @@ async function checkUser(
   { username, roleIds = [] }: Partial<NewUser>
 ): Promise<void> {
   for (const roleId of roleIds) requireRecord(tx, "roles", roleId);
-  const twin =
-    username === undefined
-      ? undefined
-      : await findUserByKey(tx.db, usernameKey(username));
+  if (username === undefined) return;
+  const twin = await findUserByKey(tx.db, usernameKey(username));
   if (twin && twin.id !== id) {
-    const message = `The username ${username} is taken.`;
-    throw conflict("duplicate", message, { fields: { username: message } });
+    const taken = phrase("account.username_taken", { username });
+    throw new Refusal(409, "duplicate", taken, besideField("username", taken));
   }
 }
 
@@ -124,9 +127,11 @@ export function inviteUser(context: Context, id: string) {
     async (tx) => {
       const user = requireRecord(tx, "users", id);
       if (!user.active)
-        throw conflict("inactive", `Reactivate ${user.displayName} first.`);
+        throw conflict("inactive", "directory.reactivate_first", {
+          name: user.displayName,
+        });
       if (id === context.caller.userId)
-        throw conflict("own_account", "Change your own password in Settings.");
+        throw conflict("own_account", "account.own_password");
       await resetPassword(tx, id, null);
       joinCode = await issueJoinCode(tx, id);
       return id;
@@ -151,10 +156,7 @@ export async function updateUser(
       .all("users")
       .some(({ active, isAdmin }) => active && isAdmin)
   ) {
-    throw conflict(
-      "last_administrator",
-      "This is the last administrator. Make someone else one first."
-    );
+    throw conflict("last_administrator", "account.last_administrator");
   }
   if (before.active && !user.active) {
     await removeCodesFor(tx.db, id);

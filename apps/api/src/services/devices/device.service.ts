@@ -167,7 +167,7 @@ export function issueNewKey(context: Context, kind: Kind, id: string) {
     async (tx) => {
       const device = await requireDevice(tx, id, kind);
       if (!device.active)
-        throw conflict("inactive", "Reactivate it before making a new key.");
+        throw conflict("inactive", "device.reactivate_for_key");
       key = await replaceKey(tx, device, "key_replaced");
       return id;
     },
@@ -182,7 +182,7 @@ export function offerPairing(context: Context, kind: Kind, id: string) {
     async (tx) => {
       const device = await requireDevice(tx, id, kind);
       if (!device.active)
-        throw conflict("inactive", "Reactivate it before pairing.");
+        throw conflict("inactive", "device.reactivate_for_pairing");
       code = await issueCode(tx.db, tx.now, {
         purpose: "pairing",
         subjectId: id,

@@ -10,14 +10,14 @@ import { found } from "../../rules/refusal";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";
 
-const ENTITY_TYPES: Record<DirectoryKind, string> = {
+const ENTITY_TYPES = {
   wards: "ward",
   rooms: "room",
   roles: "role",
   users: "user",
   assignments: "assignment",
   shifts: "shift",
-};
+} as const satisfies Record<DirectoryKind, string>;
 
 // Leads read the audit log, and may not see these.
 const UNAUDITED_FIELDS = [

@@ -1,5 +1,6 @@
 import {
   compareNaturally,
+  phrase,
   type Assignment,
   type Role,
   type Room,
@@ -12,7 +13,7 @@ import type {
   DirectoryKind,
   DirectoryRecords,
 } from "../../rules/engine/directory";
-import { conflict, found } from "../../rules/refusal";
+import { besideField, conflict, found, Refusal } from "../../rules/refusal";
 import { union, without } from "../../rules/sets";
 import {
   addRecord,
@@ -96,10 +97,9 @@ export function changeWard(
         .all("rooms")
         .some((room) => room.wardId === id && room.active)
     ) {
-      throw conflict(
-        "ward_in_use",
-        `Deactivate or move the rooms of ${before.name} first.`
-      );
+      throw conflict("ward_in_use", "directory.ward_has_rooms", {
+        ward: before.name,
+      });
     }
     const ward = await changeRecord(tx, "wards", id, change);
     for (const { id: assignmentId, label, active } of wholeWardAssignments(
@@ -145,15 +145,21 @@ function checkRoom(
 ): void {
   const ward = requireRecord(tx, "wards", wardId);
   if (!ward.active)
-    throw conflict("inactive", `Reactivate ${ward.name} first.`);
+    throw conflict("inactive", "directory.reactivate_first", {
+      name: ward.name,
+    });
   const twin = tx.world.directory
     .roomsCoded(code)
     .find((room) => room.wardId === wardId && room.id !== id);
   if (twin)
-    throw conflict(
+    throw new Refusal(
+      409,
       "duplicate",
-      `${ward.name} already has a room ${twin.code}.`,
-      { fields: { code: "This room already exists." } }
+      phrase("directory.room_exists_in_ward", {
+        ward: ward.name,
+        room: twin.code,
+      }),
+      besideField("code", phrase("directory.room_exists"))
     );
 }
 
@@ -192,10 +198,9 @@ export function changeRoom(
       change.active === false &&
       (await unfinishedNurseCallsIn(tx.db, tx.siteId, id)).length > 0
     ) {
-      throw conflict(
-        "room_in_use",
-        `Room ${before.code} has an unfinished call. Complete it first.`
-      );
+      throw conflict("room_in_use", "directory.room_has_call", {
+        room: before.code,
+      });
     }
     const room = await changeRecord(tx, "rooms", id, change);
     for (const wardId of union([before.wardId, room.wardId]))

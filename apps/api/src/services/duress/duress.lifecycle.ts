@@ -84,7 +84,7 @@ export async function requireDuress(
   { db, siteId }: Scope,
   id: string
 ): Promise<DuressRecord> {
-  return found(await duressStore.find(db, siteId, id), "duress alert");
+  return found(await duressStore.find(db, siteId, id), "duress_alert");
 }
 
 export async function changeDuress(

@@ -151,7 +151,7 @@ function act(context: Context, id: string, actionIn: (tx: Tx) => DuressAction) {
     async (tx) => {
       const event = await requireDuress(tx, id);
       if (isPrivate(event) && event.raisedBy !== caller.userId)
-        throw notFound("duress alert");
+        throw notFound("duress_alert");
       const after = await applyToDuress(tx, event, {
         ...actionIn(tx),
         actor: caller,
@@ -205,7 +205,7 @@ export async function describeDuress(context: Context, id: string) {
     event.raisedBy !== caller.userId &&
     !isSupervisor(caller)
   )
-    throw notFound("duress alert");
+    throw notFound("duress_alert");
   return {
     ...presentDuress(event, scope.world),
     timeline: await timelineOf(scope, id),

@@ -103,11 +103,7 @@ export async function write<Answer>(
     );
     if (earlier?.fingerprint === idempotency.fingerprint)
       return earlier.recordId;
-    if (earlier)
-      throw conflict(
-        "key_reused",
-        "This Idempotency-Key was already used for a different request."
-      );
+    if (earlier) throw conflict("key_reused", "request.key_reused");
     const id = await work(tx);
     await insertIdempotencyKey(tx.db, {
       ...idempotency,

@@ -30,8 +30,7 @@ export function idempotencyOf(
   path: string,
   body: unknown
 ): Idempotency {
-  if (!UUID.test(key))
-    throw invalid("Idempotency-Key", "The Idempotency-Key must be a UUID.");
+  if (!UUID.test(key)) throw invalid("Idempotency-Key", "request.key_not_uuid");
   return {
     key: key.toLowerCase(),
     fingerprint: fingerprintOf(method, path, body),

@@ -12,7 +12,7 @@ export async function pageDown<Stored, Item>(
 ): Promise<{ items: Item[]; nextCursor: string | null }> {
   const before = Number(cursor ?? Number.MAX_SAFE_INTEGER);
   if (!Number.isSafeInteger(before))
-    throw invalid("cursor", "Use the nextCursor of the last page.");
+    throw invalid("cursor", "request.bad_cursor");
   const loaded = await list.load(before, limit + 1);
   const last = loaded.length > limit ? loaded[limit - 1] : undefined;
   return {

@@ -67,8 +67,7 @@ export function sendMessage(context: Context, draft: NewMessage) {
       const hasReader = thread.participantIds.some(
         (id) => id !== userId && world.directory.getActive("users", id)
       );
-      if (!hasReader)
-        throw conflict("no_reader", "Nobody else here is active any more.");
+      if (!hasReader) throw conflict("no_reader", "message.no_reader");
 
       const position = thread.lastPosition + 1;
       const message: MessageRecord = {
@@ -110,13 +109,9 @@ export function editMessage(context: Context, id: string, text: string) {
     context,
     async (tx) => {
       const message = await requireMessage(tx, id);
-      if (message.fromUserId !== userId)
-        throw forbidden("You can edit only your own messages.");
+      if (message.fromUserId !== userId) throw forbidden("message.not_yours");
       if (tx.now - message.createdAt > MESSAGE_EDIT_WITHIN_MS)
-        throw conflict(
-          "too_late",
-          "A message can be edited for 2 minutes. Send a new one instead."
-        );
+        throw conflict("too_late", "message.too_late_to_edit");
       if (text === message.text) return id;
 
       const { participantIds } = await requireOwnThread(

@@ -51,7 +51,7 @@ export async function requireOwnThread(
 ): Promise<ThreadRecord> {
   const thread = found(await threadStore.find(db, siteId, id), "conversation");
   if (!thread.participantIds.includes(userId))
-    throw forbidden("You are not in this conversation.");
+    throw forbidden("message.not_in_thread");
   return thread;
 }
 
@@ -63,11 +63,13 @@ export async function threadBetween(
 ): Promise<ThreadRecord> {
   const participantIds = union([senderId], toUserIds).sort();
   if (participantIds.length < 2)
-    throw invalid("toUserIds", "Choose somebody to send it to.");
+    throw invalid("toUserIds", "message.no_recipient");
   for (const id of toUserIds) {
     const user = found(tx.world.directory.get("users", id), "person");
     if (!user.active)
-      throw invalid("toUserIds", `${user.displayName} is no longer active.`);
+      throw invalid("toUserIds", "directory.no_longer_active", {
+        name: user.displayName,
+      });
   }
   const participantsKey = digest(participantIds.join());
   const shared = await findThreadByKey(tx.db, participantsKey);

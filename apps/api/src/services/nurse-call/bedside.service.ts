@@ -1,5 +1,6 @@
 import {
   compareNurseCalls,
+  phrase,
   roomCodeKey,
   type BedsideCall,
   type bedsideCallViewSchema,
@@ -155,7 +156,7 @@ export function clearCallPoint(
       const reset = own.length > 0 ? own : named;
       const calls = sent.shown ? named.filter(wasShown) : reset;
       if (!calls[0])
-        throw new Refusal(404, "no_call", "There is no call to clear.");
+        throw new Refusal(404, "no_call", phrase("nurse_call.none_to_clear"));
       for (const call of calls)
         await applyToNurseCall(tx, call, { type: "clear" });
       return calls[0].id;

@@ -1,5 +1,6 @@
 import {
   compareNurseCalls,
+  phrase,
   type CompleteNurseCall,
   type RaiseNurseCall,
   type Room,
@@ -28,7 +29,13 @@ import {
   maySeePatientOf,
 } from "../../rules/nurse-call/patient.rules";
 import { stayAt } from "../../rules/nurse-call/occupant.rules";
-import { conflict, forbidden, found, invalid } from "../../rules/refusal";
+import {
+  forbidden,
+  found,
+  invalid,
+  Refusal,
+  refusedField,
+} from "../../rules/refusal";
 import type { World } from "../../rules/engine/roster";
 import { alertRoundsOf, timelineOf } from "../reports/audit.service";
 import { notify } from "../engine/alerting";
@@ -90,9 +97,10 @@ export function roomTypedBy(
     world.staffing.wardsOf(userId)
   );
   if (rooms.length > 1) {
-    throw conflict(
+    throw new Refusal(
+      409,
       "ambiguous_room",
-      `More than one ward has a room ${code}. Choose which one.`,
+      phrase("directory.room_ambiguous", { room: code }),
       { roomIds: rooms.map(({ id }) => id) }
     );
   }
@@ -107,12 +115,17 @@ function roomToRaiseIn(
   if (roomId) {
     const room = found(world.directory.get("rooms", roomId), "room");
     if (!room.active)
-      throw invalid("roomId", `Room ${room.code} is not in use.`);
+      throw invalid("roomId", "directory.room_not_in_use", { room: room.code });
     return room;
   }
-  const room = roomTypedBy(userId, roomCode ?? "", world);
+  const typed = roomCode ?? "";
+  const room = roomTypedBy(userId, typed, world);
   if (!room)
-    throw invalid("roomCode", `There is no room ${roomCode}.`, "unknown_room");
+    throw refusedField(
+      "unknown_room",
+      "roomCode",
+      phrase("directory.room_unknown", { room: typed })
+    );
   return room;
 }
 
@@ -180,7 +193,7 @@ export function actOnNurseCall(
         found(
           tx.world.directory.get("users", toUserId) ??
             tx.world.directory.get("roles", toRoleId),
-          "person or role"
+          "person_or_role"
         );
       }
       await act(tx, context.caller, id, action);
@@ -215,9 +228,7 @@ export function completeNurseCall(
 export async function listNurseCalls(context: Context, which: "mine" | "site") {
   const { caller } = context;
   if (which === "site" && !isSupervisor(caller))
-    throw forbidden(
-      "Only leads and administrators see the whole site's calls."
-    );
+    throw forbidden("access.site_calls");
   const { db, siteId, world } = await read(context);
   const calls = await unfinishedNurseCalls(db, siteId);
   const shown =

@@ -1,8 +1,9 @@
-import type {
-  Occupant,
-  OccupantChange,
-  occupantDetailSchema,
-  SeenStay,
+import {
+  phrase,
+  type Occupant,
+  type OccupantChange,
+  type occupantDetailSchema,
+  type SeenStay,
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import type { z } from "zod";
@@ -32,11 +33,7 @@ import { applyToNurseCall } from "./nurse-call.lifecycle";
 
 function requireAccess({ caller }: Context, { world }: Scope): void {
   if (!maySeePatients(caller.userId, world))
-    throw new Refusal(
-      403,
-      "off_shift",
-      "Start your shift to see or change who is in a room."
-    );
+    throw new Refusal(403, "off_shift", phrase("occupant.off_shift"));
 }
 
 function requireOccupant(context: Context, scope: Scope, roomId: string) {
@@ -76,10 +73,7 @@ function changeStay(
   const work = async (tx: Tx) => {
     const before = await requireOccupant(context, tx, roomId);
     if (seen.stayId !== undefined && seen.stayId !== before.stayId)
-      throw conflict(
-        "occupant_changed",
-        "Somebody has just changed who is in this room. Check it, and try again."
-      );
+      throw conflict("occupant_changed", "occupant.changed");
     const after = decide(before, tx.now);
     await saveOccupant(tx.db, after);
     const { patientLabel, riskFlags } = after;

@@ -49,7 +49,7 @@ export async function readReport(context: ReportContext, query: ReportQuery) {
 function positionOf(cursor: string): Position {
   const [, time, id = ""] = /^(\d{1,15})_(.*)$/.exec(cursor) ?? [];
   if (!idSchema.safeParse(id).success)
-    throw invalid("cursor", "Use the nextCursor of the last page.");
+    throw invalid("cursor", "request.bad_cursor");
   return { createdAt: Number(time), id };
 }
 

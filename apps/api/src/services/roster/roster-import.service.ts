@@ -1,5 +1,6 @@
 import {
   firstNotes,
+  phrase,
   siteClock,
   siteDate,
   type DateOrder,
@@ -21,33 +22,25 @@ import { read, type Context } from "../engine/context";
 import { readTable } from "../table/table.service";
 import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
-const WHY_SKIPPED = {
-  added: "",
-  unchanged: "",
-  past: ". This shift is already over.",
-  other_times: ". They are on the roster for it with other times, which stay.",
-  ended: ". They have already been on this shift, and it was ended.",
-};
-
 function describe(
   judged: Judged<RosterLine>[],
   directory: Directory
 ): RowNotes {
   const { timeZone } = directory.site;
-  const inFileOrder = judged.toSorted((a, b) => a.entry.row - b.entry.row);
-  const { count, items } = firstNotes(inFileOrder);
-  return {
-    count,
-    items: items.map(({ entry, fate }) => {
-      const { row, userId, assignmentId, startsAt, endsAt } = entry;
-      const parts = [
-        directory.nameOf(userId),
-        directory.get("assignments", assignmentId)?.label,
-        `${siteDate(startsAt, timeZone)} ${siteClock(startsAt, timeZone)}–${siteClock(endsAt, timeZone)}`,
-      ];
-      return { row, message: parts.join(" · ") + WHY_SKIPPED[fate] };
-    }),
-  };
+  const inFileOrder = judged
+    .map(({ entry, fate }) => ({ row: entry.row, entry, fate }))
+    .sort((a, b) => a.row - b.row);
+  return firstNotes(
+    inFileOrder,
+    ({ entry: { userId, assignmentId, startsAt, endsAt }, fate }) =>
+      phrase(`roster_row.${fate === "unchanged" ? "added" : fate}`, {
+        name: directory.person(userId).displayName,
+        assignment: directory.get("assignments", assignmentId)?.label ?? "",
+        date: siteDate(startsAt, timeZone),
+        start: siteClock(startsAt, timeZone),
+        end: siteClock(endsAt, timeZone),
+      })
+  );
 }
 
 /** Checks a whole file, and with `save` and no problem in it, rosters what is new. */
@@ -57,21 +50,22 @@ export async function importRoster(
   { save, dateOrder }: { save: boolean; dateOrder?: DateOrder }
 ): Promise<z.input<typeof rosterImportResultSchema>> {
   const rows = await readTable(file, ROSTER_COLUMNS);
-  if (rows.length === 0)
-    throw invalid("file", "That file has no rows under its header.");
+  if (rows.length === 0) throw invalid("file", "file.no_rows");
   const scope = await read(context);
   const { directory } = scope.world;
   const dates = union(rows.map(({ cells }) => cells.date));
   const order = dateOrder ?? provenOrder(await mapInSlices(dates, readDate));
 
   const lines = await mapInSlices(rows, rosterRowReader(directory, order));
-  const problems = lines.filter((line) => "message" in line);
+  const problems = lines.filter((line) => "phrase" in line);
   const judged = await judgeEntries(
     scope,
     lines.filter((line) => "userId" in line)
   );
   const added = judged.filter(({ fate }) => fate === "added");
-  const skipped = judged.filter(({ fate }) => WHY_SKIPPED[fate] !== "");
+  const skipped = judged.filter(
+    ({ fate }) => fate !== "added" && fate !== "unchanged"
+  );
 
   const saved = save && problems.length === 0;
   if (saved)
@@ -87,9 +81,11 @@ export async function importRoster(
     saved,
     added: added.length,
     unchanged: judged.length - added.length - skipped.length,
-    problems: firstNotes(problems),
+    problems: firstNotes(problems, (problem) => problem.phrase),
     skipped: describe(skipped, directory),
     sample: describe(added, directory),
-    needsDateOrder: problems.some((problem) => problem.needsDateOrder),
+    needsDateOrder: problems.some(
+      (problem) => problem.phrase.code === "roster_row.date.ambiguous"
+    ),
   };
 }

@@ -94,8 +94,7 @@ export async function listOwnRoster(context: Context) {
 /** The same people on the same assignments, as those stand now, at the same times by the clock. */
 export async function copyRoster(context: Context, copy: CopyRoster) {
   const days = daysBetween(copy.from, copy.to);
-  if (days < copy.days)
-    throw invalid("to", "Choose a date after the days that you are copying.");
+  if (days < copy.days) throw invalid("to", "roster.copy_to_later");
   const scope = await read(context);
   const { directory } = scope.world;
   const { timeZone } = directory.site;
@@ -166,15 +165,16 @@ export function moveRooms(
     const nameOf = ({ userId }: ShiftAssignmentRecord) =>
       tx.world.directory.person(userId).displayName;
     if (from.userId === to.userId)
-      throw invalid("toId", "Choose someone else to take the rooms.");
+      throw invalid("toId", "roster.move_to_other");
     if (without(roomIds, from.roomIds).length > 0)
-      throw conflict(
-        "not_held",
-        `${nameOf(from)} no longer has all of those rooms.`
-      );
+      throw conflict("not_held", "roster.rooms_not_held", {
+        name: nameOf(from),
+      });
     const movesAt = Math.max(tx.now, from.startsAt);
     if (!to.active || to.startsAt > movesAt || to.endsAt <= movesAt)
-      throw conflict("not_on_shift", `${nameOf(to)} is not on shift then.`);
+      throw conflict("not_on_shift", "roster.not_on_shift_then", {
+        name: nameOf(to),
+      });
 
     const setRooms = (shift: ShiftAssignmentRecord, ids: string[]) =>
       applyToShiftAssignment(

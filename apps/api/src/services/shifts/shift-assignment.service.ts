@@ -79,7 +79,7 @@ export function tellOfRosterChange(tx: Tx, userIds: string[]): Promise<void> {
 
 function requireOwnOrSupervisor(caller: Member, userId: string): void {
   if (userId !== caller.userId && !isSupervisor(caller))
-    throw forbidden("Only a lead can change someone else's shift.");
+    throw forbidden("shift.only_lead_changes");
 }
 
 function periodOf(
@@ -91,7 +91,9 @@ function periodOf(
     ? found(world.directory.get("shifts", shiftId), "shift")
     : undefined;
   if (pattern?.active === false)
-    throw conflict("inactive", `${pattern.name} is no longer in use.`);
+    throw conflict("inactive", "directory.no_longer_in_use", {
+      name: pattern.name,
+    });
   return {
     startsAt: start,
     endsAt:
@@ -145,7 +147,9 @@ export function startShift(context: Context, input: StartShift) {
         "assignment"
       );
       if (!user.active)
-        throw conflict("inactive", `${user.displayName} has been deactivated.`);
+        throw conflict("inactive", "directory.deactivated", {
+          name: user.displayName,
+        });
       const period = periodOf(input, tx);
       const sessionId =
         userId === caller.userId && period.startsAt <= tx.now
@@ -161,7 +165,9 @@ export function startShift(context: Context, input: StartShift) {
 
       const held = await findHeld(tx, entry);
       if (!held && !assignment.active)
-        throw conflict("inactive", `${assignment.label} is no longer in use.`);
+        throw conflict("inactive", "directory.no_longer_in_use", {
+          name: assignment.label,
+        });
       const shift = await (held
         ? applyToShiftAssignment(tx, held, {
             type: "confirm",

@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import { detect } from "chardet";
 import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -7,8 +8,6 @@ import { invalid, Refusal } from "../../rules/refusal";
 
 const MAX_UNPACKED_MEGABYTES = 100;
 const FIRST_REAL_DATE = Date.UTC(1905, 0);
-const NOT_A_TABLE =
-  "That file could not be read. Save it as CSV or as an Excel workbook (.xlsx), without a password.";
 
 /** A workbook's dates and times have no zone. They become `2027-01-06`, `07:30` or both. */
 function cellText(cell: unknown): string {
@@ -37,7 +36,7 @@ async function readSheets(bytes: Uint8Array): Promise<unknown[][][]> {
     throw new Refusal(
       413,
       "too_large",
-      `That workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save the sheet as CSV.`
+      phrase("file.unpacks_too_large", { megabytes: MAX_UNPACKED_MEGABYTES })
     );
   const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
   return sheets.map(({ data }) => data);
@@ -45,7 +44,7 @@ async function readSheets(bytes: Uint8Array): Promise<unknown[][][]> {
 
 function readCsv(bytes: Uint8Array, columnCount: (row: string[]) => number) {
   const text = iconv.decode(Buffer.from(bytes), detect(bytes) ?? "utf8");
-  if (text.includes("\0")) throw invalid("file", NOT_A_TABLE);
+  if (text.includes("\0")) throw invalid("file", "file.unreadable");
   const lines = text.replace(/\r\n?/g, "\n");
   // A title above the header misleads a guess from the first lines, so the header decides.
   const [best] = [",", ";", "\t", "|"]
@@ -59,10 +58,7 @@ function readCsv(bytes: Uint8Array, columnCount: (row: string[]) => number) {
   });
   const [error] = errors;
   if (error)
-    throw invalid(
-      "file",
-      `Row ${(error.row ?? 0) + 1} has a quotation mark that is not closed.`
-    );
+    throw invalid("file", "file.open_quote", { row: (error.row ?? 0) + 1 });
   return data;
 }
 
@@ -80,6 +76,6 @@ export async function readGrids(
       : [readCsv(bytes, columnCount)];
     return sheets.map((sheet) => sheet.map((row) => row.map(cellText)));
   } catch (error) {
-    throw error instanceof Refusal ? error : invalid("file", NOT_A_TABLE);
+    throw error instanceof Refusal ? error : invalid("file", "file.unreadable");
   }
 }

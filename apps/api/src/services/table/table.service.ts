@@ -1,3 +1,4 @@
+import { phrase } from "@nurse-call/models";
 import { Mutex } from "async-mutex";
 import { once } from "node:events";
 import { mapInSlices } from "../../lib/pacing";
@@ -24,11 +25,7 @@ async function askWorker(workerData: TableJob): Promise<TableAnswer> {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== "ABORT_ERR" && code !== "ERR_WORKER_OUT_OF_MEMORY")
       throw error;
-    throw new Refusal(
-      413,
-      "too_large",
-      "That file is too large to read. Split it in two."
-    );
+    throw new Refusal(413, "too_large", phrase("file.too_large_to_read"));
   } finally {
     await worker.terminate();
   }
@@ -41,7 +38,7 @@ export async function readTable<Key extends string>(
 ): Promise<TableRow<Key>[]> {
   const answer = await turn.runExclusive(() => askWorker({ bytes, columns }));
   if (!("pieces" in answer))
-    throw new Refusal(answer.status, answer.code, answer.message);
+    throw new Refusal(answer.status, answer.code, answer.phrase);
   const pieces = await mapInSlices(
     answer.pieces,
     (piece) => JSON.parse(piece) as TableRow<Key>[]

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS } from "@nurse-call/models";
+import { MAX_IMPORT_ROWS, phrase, type Phrase } from "@nurse-call/models";
 import { parentPort, workerData } from "node:worker_threads";
 import { Refusal, type RefusalStatus } from "../../rules/refusal";
 import { chunked } from "../../rules/sets";
@@ -17,7 +17,7 @@ export interface TableJob {
 /** Rows cross as pieces of JSON, which the main thread can take in one at a time. */
 export type TableAnswer =
   | { pieces: string[] }
-  | { status: RefusalStatus; code: string; message: string };
+  | { status: RefusalStatus; code: string; phrase: Phrase };
 
 async function answer({ bytes, columns }: TableJob): Promise<TableAnswer> {
   try {
@@ -27,12 +27,12 @@ async function answer({ bytes, columns }: TableJob): Promise<TableAnswer> {
       throw new Refusal(
         413,
         "too_large",
-        `That file has more than ${MAX_IMPORT_ROWS.toLocaleString("en")} rows. Split it in two.`
+        phrase("file.too_many_rows", { count: MAX_IMPORT_ROWS })
       );
     return { pieces: chunked(rows, 1000).map((some) => JSON.stringify(some)) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { status: error.status, code: error.code, message: error.message };
+    return { status: error.status, code: error.code, phrase: error.phrase };
   }
 }
 

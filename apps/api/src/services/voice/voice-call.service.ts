@@ -56,7 +56,8 @@ function nameOfTarget(
       : "label" in target
         ? target.label
         : target.name;
-  if (!target.active) throw invalid("targetId", `${name} is no longer active.`);
+  if (!target.active)
+    throw invalid("targetId", "directory.no_longer_active", { name });
   return name;
 }
 
@@ -68,7 +69,7 @@ function newCall(
   const { userId, sessionId } = caller;
   const { world, presence } = tx;
   if (target.targetId === userId)
-    throw invalid("targetId", "You cannot call yourself.");
+    throw invalid("targetId", "voice_call.yourself");
   return {
     ...target,
     id: randomUUID(),
@@ -144,7 +145,7 @@ export async function describeVoiceCall(context: Context, id: string) {
   const scope = await read(context);
   const call = await requireVoiceCall(scope, id);
   if (!isSupervisor(caller) && !peopleOf(call).includes(caller.userId))
-    throw forbidden("You were not part of this call.");
+    throw forbidden("voice_call.not_a_party");
   return presentVoiceCall(call, scope.world);
 }
 
@@ -183,7 +184,7 @@ async function otherEndOf(
 ) {
   const { routing, endedAt } = await requireVoiceCall({ db, siteId }, callId);
   if (!routing.ends.some((end) => end.sessionId === sessionId))
-    throw forbidden("This device is not in that call.");
+    throw forbidden("voice_call.other_device");
   return endedAt === null
     ? routing.ends.find((end) => end.sessionId !== sessionId)
     : undefined;

@@ -56,21 +56,17 @@ export async function leaveVoicemail(
   { callRecordId, durationSec, audio }: NewVoicemail
 ) {
   const format = FORMATS[(await fileTypeFromBuffer(audio))?.ext ?? ""];
-  if (!format)
-    throw invalid("audio", "A voicemail is AAC in MP4, or Opus in WebM.");
+  if (!format) throw invalid("audio", "voicemail.wrong_format");
 
   return write(
     context,
     async (tx) => {
       const call = await requireVoiceCall(tx, callRecordId);
       if (call.callerId !== context.caller.userId)
-        throw forbidden("Only the caller can leave a voicemail.");
+        throw forbidden("voicemail.only_caller");
       const [toUserId] = call.routing.holderIds;
       if (!toUserId || !tx.world.directory.getActive("users", toUserId))
-        throw conflict(
-          "no_holder",
-          "There is nobody to leave a voicemail for."
-        );
+        throw conflict("no_holder", "voicemail.no_recipient");
       await applyToVoiceCall(tx, call, { type: "leaveVoicemail" });
 
       const voicemail: VoicemailRecord = {
@@ -117,7 +113,7 @@ export function markPlayed(context: Context, id: string) {
     async (tx) => {
       const voicemail = await requireVoicemail(tx, id);
       if (voicemail.toUserId !== userId)
-        throw forbidden("This voicemail is not in your inbox.");
+        throw forbidden("voicemail.not_in_inbox");
       if (voicemail.played) return id;
       await voicemailStore.update(tx.db, voicemail, {
         ...voicemail,
@@ -136,7 +132,7 @@ export async function voicemailAudio(context: Context, id: string) {
   const scope = await read(context);
   const { fromUserId, toUserId, format } = await requireVoicemail(scope, id);
   if (![fromUserId, toUserId].includes(context.caller.userId))
-    throw forbidden("Only its sender and its recipient can hear a voicemail.");
+    throw forbidden("voicemail.private");
   return {
     mediaType: MEDIA_TYPES[format],
     bytes: await readAudio(scope.db, id),

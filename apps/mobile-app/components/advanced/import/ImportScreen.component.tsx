@@ -17,6 +17,7 @@ import { Loading } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { describeError } from "@/lib/errors";
+import { wordAnswer } from "@/lib/i18n/phrases";
 import { toastError } from "@/lib/toast-error";
 import { saveTemplate, type Template } from "@/services/import/template";
 import { useImport, type ImportOptions } from "@/services/import/useImport";
@@ -28,13 +29,13 @@ function RowList({ title, notes }: { title: string; notes: RowNotes }) {
   return (
     <Section title={title}>
       <Card>
-        {notes.items.map(({ row, message }, index) => (
+        {notes.items.map((note, index) => (
           <View key={index} className="flex-row gap-3">
             <Text variant="captionStrong" className="min-w-14">
-              {t("importing.row", { row })}
+              {t("importing.row", { row: note.row })}
             </Text>
             <Text variant="caption" className="flex-1">
-              {message}
+              {wordAnswer(note)}
             </Text>
           </View>
         ))}

@@ -18,6 +18,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
+import { wordFieldError } from "@/lib/i18n/phrases";
 import { priorityLooks, reasonIcons } from "@/lib/theme/nurse-call-looks";
 import { useTextScale } from "@/lib/theme/display";
 import { useOccupants } from "@/services/nurse-call/useOccupants";
@@ -198,7 +199,12 @@ export function RaiseScreen() {
             <ChosenPriority {...raise} />
           )}
           <FieldError
-            message={problem && t("requests.raise.incomplete", { problem })}
+            message={
+              problem &&
+              t("requests.raise.incomplete", {
+                problem: wordFieldError(problem),
+              })
+            }
           />
           <Button
             size="critical"

@@ -8,6 +8,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { RoomChips } from "@/components/advanced/directory/RoomPicker.component";
 import { Text } from "@/components/basic/Text.component";
 import { TextField } from "@/components/basic/TextField.component";
+import { wordPhrase } from "@/lib/i18n/phrases";
 import {
   useRoomGroups,
   type RoomGroup,
@@ -44,7 +45,7 @@ function WardRooms({
     }
     const error =
       "error" in result
-        ? result.error
+        ? wordPhrase(result.error)
         : t("roster.assignments.unknownRooms", {
             ward: group.title,
             rooms: formatRoomRange(result.unknown),

@@ -1,0 +1,62 @@
+const STAFF_LINE = "{{person}}";
+const ROSTER_LINE = "{{name}} · {{assignment}} · {{date}} {{start}}–{{end}}";
+
+/** What an import says of one row. A column's title is as the file must spell it. */
+export const importPhrases = {
+  staff_row: {
+    added: STAFF_LINE,
+    added_lead: `${STAFF_LINE} · Lead`,
+    added_admin: `${STAFF_LINE} · Administrator`,
+    added_lead_admin: `${STAFF_LINE} · Lead · Administrator`,
+    other_details: "{{name}} is already here with other details, which stay.",
+    name_empty: "The name is empty.",
+    not_yes_or_no: "Write yes or no under {{title}}, not “{{text}}”.",
+    role_unknown: "There is no role “{{text}}”. Add it under Roles first.",
+    username_repeated:
+      "Row {{row}} also has the username {{username}}. Remove one, or give each its own Username.",
+    username_taken:
+      "The username {{username}} is taken. Give this person another under Username.",
+  },
+  roster_row: {
+    added: ROSTER_LINE,
+    past: `${ROSTER_LINE}. This shift is already over.`,
+    other_times: `${ROSTER_LINE}. They are on the roster for it with other times, which stay.`,
+    ended: `${ROSTER_LINE}. They have already been on this shift, and it was ended.`,
+    clocks_skip: "The clocks skip {{time}} on {{date}}.",
+    person: {
+      missing: "The person is missing.",
+      several: "More than one person is called “{{text}}”. Use their username.",
+      deactivated: "The person “{{text}}” has been deactivated.",
+      unknown: "There is no person called “{{text}}”.",
+    },
+    assignment: {
+      missing: "The assignment is missing.",
+      several:
+        "More than one assignment is called “{{text}}”. Rename one of them.",
+      deactivated: "The assignment “{{text}}” has been deactivated.",
+      unknown: "There is no assignment called “{{text}}”.",
+    },
+    shift: {
+      missing: "The shift is missing.",
+      several: "More than one shift is called “{{text}}”. Rename one of them.",
+      deactivated: "The shift “{{text}}” has been deactivated.",
+      unknown: "There is no shift called “{{text}}”.",
+    },
+    date: {
+      missing: "The date is missing.",
+      ambiguous:
+        "The date “{{text}}” could be {{dayFirst}} or {{monthFirst}}. Say whether the day or the month comes first, or write it year first.",
+      unreadable: "“{{text}}” is not a date. Write it like 2027-01-31.",
+      other_order:
+        "“{{text}}” is not a date in the order chosen. Write it like 2027-01-31.",
+    },
+    start: {
+      missing: "Give a shift, or the start time.",
+      unreadable: "The start “{{text}}” is not a time. Write it like 07:30.",
+    },
+    end: {
+      missing: "Give a shift, or the end time.",
+      unreadable: "The end “{{text}}” is not a time. Write it like 07:30.",
+    },
+  },
+} as const;
