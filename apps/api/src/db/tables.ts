@@ -19,7 +19,7 @@ import type {
   SessionRecord,
   WhereaboutsRecord,
 } from "../rules/engine/records";
-import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment-record";
 import type {
   VoiceCallLogRecord,
   VoiceCallRecord,

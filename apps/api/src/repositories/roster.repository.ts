@@ -1,7 +1,7 @@
 import { MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
 import type { Held, RosterBatch } from "../rules/roster/roster-entry.rules";
-import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment-record";
 import { rowDecoder, toRow } from "./record-store";
 import { shiftAssignmentStore } from "./shift-assignment.repository";
 

@@ -1,6 +1,6 @@
 import type { Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
-import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment-record";
 import { recordStore } from "./record-store";
 
 export const shiftAssignmentStore = recordStore<ShiftAssignmentRecord>(

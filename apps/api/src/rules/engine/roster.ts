@@ -1,6 +1,6 @@
 import type { SiteSettings } from "@nurse-call/models";
 import type { Directory } from "./directory";
-import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
 import { Staffing } from "./staffing";
 
 /** Everything that a decision may know beyond its own record. */

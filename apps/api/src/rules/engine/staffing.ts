@@ -1,6 +1,6 @@
 import type { Directory } from "./directory";
 import { addTo, union } from "../sets";
-import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
 
 type Post = { roomId: string } | { roleId: string } | { assignmentId: string };
 

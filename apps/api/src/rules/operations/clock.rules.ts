@@ -1,7 +1,5 @@
-import {
-  phaseAt,
-  type ShiftAssignmentRecord,
-} from "../shifts/shift-assignment.rules";
+import { phaseAt } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
 
 /** Less than this is the noise of reading two clocks, or of two well-kept machines. */
 export const SMALLEST_STEP_MS = 1000;

@@ -7,7 +7,7 @@ import {
   type Period,
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
-import type { ShiftAssignmentRecord } from "../shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
 
 const DAY_MS = 86_400_000;
 

@@ -9,35 +9,13 @@ import {
 import type { Deadlines, Decision, Draft } from "../engine/decision";
 import { conflict, invalid } from "../refusal";
 import type { World } from "../engine/roster";
+import type { Phase, ShiftAssignmentRecord } from "./shift-assignment-record";
 
 const MINUTE_MS = 60_000;
 const WARNING_MS = SHIFT_WARNING_MINUTES * MINUTE_MS;
 const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 24 * 60 * MINUTE_MS;
 // Extending fills the gap in the record, so it is for someone who has just run over.
 const EXTEND_GRACE_MS = 120 * MINUTE_MS;
-
-type Phase = "upcoming" | "running" | "ending" | "over";
-
-/** A ShiftAssignment: one person holding one assignment for a time. */
-export interface ShiftAssignmentRecord extends Period {
-  id: string;
-  siteId: string;
-  userId: string;
-  assignmentId: string;
-  shiftId: string | null;
-  label: string;
-  roomIds: string[];
-  roleIds: string[];
-  wardId: string | null;
-  active: boolean;
-  /** The sign-in that last started or confirmed it. Logging that one out ends it. */
-  sessionId: string | null;
-  breakEndsAt: number | null;
-  coverUserId: string | null;
-  /** The last phase that was acted on. */
-  phase: Phase;
-  createdAt: number;
-}
 
 export type ShiftAssignmentEvent =
   | { type: "create" }

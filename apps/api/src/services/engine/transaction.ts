@@ -13,7 +13,7 @@ import type { Directory } from "../../rules/engine/directory";
 import type { AuditRecord } from "../../rules/engine/records";
 import type { Roster, World } from "../../rules/engine/roster";
 import { union } from "../../rules/sets";
-import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import type { Presence, Publication } from "./ports";
 import { isWithinReach, type LoadedRoster } from "./roster-cache";
 

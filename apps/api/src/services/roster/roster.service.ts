@@ -23,7 +23,7 @@ import {
 } from "../../rules/roster/roster-entry.rules";
 import { conflict, found, invalid } from "../../rules/refusal";
 import { union, without } from "../../rules/sets";
-import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
 import { read, write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";

@@ -7,8 +7,8 @@ import {
   decideShiftAssignment,
   shiftAssignmentDeadlines,
   type ShiftAssignmentEvent,
-  type ShiftAssignmentRecord,
 } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { endRounds, notify } from "../engine/alerting";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";

@@ -8,10 +8,8 @@ import { randomUUID } from "node:crypto";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import { conflict, forbidden, found } from "../../rules/refusal";
 import { without } from "../../rules/sets";
-import type {
-  ShiftAssignmentEvent,
-  ShiftAssignmentRecord,
-} from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentEvent } from "../../rules/shifts/shift-assignment.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
 import {
   isSupervisor,
