@@ -1,4 +1,5 @@
 import type { Db } from "../db/tables";
+import type { DeadlineKind } from "../rules/engine/deadlines";
 import type { DeadlineRecord } from "../rules/engine/records";
 import { groupBy } from "../rules/sets";
 import { inBatches } from "./record-store";
@@ -57,7 +58,7 @@ export function earliestDeadlines(
 
 export async function findDueAt(
   db: Db,
-  kind: string,
+  kind: DeadlineKind,
   subjectId: string
 ): Promise<number | null> {
   const row = await db
@@ -71,7 +72,7 @@ export async function findDueAt(
 
 export async function postponeDeadlines(
   db: Db,
-  kinds: string[],
+  kinds: DeadlineKind[],
   until: number
 ): Promise<void> {
   await db

@@ -1,5 +1,5 @@
 import type { DuressEvent, LocationKind } from "@nurse-call/models";
-import type { Deadlines } from "../engine/decision";
+import type { Deadlines } from "../engine/deadlines";
 
 export interface DuressLocation {
   roomId: string | null;

@@ -30,9 +30,6 @@ export interface Draft<Subject> extends Decision<Subject> {
   world: World;
 }
 
-/** When each of a record's timers falls due, by deadline kind. */
-export type Deadlines = Record<string, number | null>;
-
 export interface Actor {
   userId: string;
   sessionId: string;

@@ -1,4 +1,5 @@
 import type { Alert, Device } from "@nurse-call/models";
+import type { DeadlineKind } from "./deadlines";
 import type { AuditDetails } from "./decision";
 
 /** One round of sounding, with its whole audience in one row. */
@@ -34,7 +35,7 @@ export interface AuditRecord {
 }
 
 export interface DeadlineRecord {
-  kind: string;
+  kind: DeadlineKind;
   subjectId: string;
   siteId: string;
   dueAt: number;

@@ -5,7 +5,8 @@ import type {
   ReasonIcon,
   RiskFlag,
 } from "@nurse-call/models";
-import type { Deadlines, Draft } from "../engine/decision";
+import type { Deadlines } from "../engine/deadlines";
+import type { Draft } from "../engine/decision";
 
 /** Who is being told about a call, and why. */
 export interface NurseCallRouting {

@@ -6,7 +6,8 @@ import {
   type NoticeReason,
   type Period,
 } from "@nurse-call/models";
-import type { Deadlines, Decision, Draft } from "../engine/decision";
+import type { Deadlines } from "../engine/deadlines";
+import type { Decision, Draft } from "../engine/decision";
 import { conflict, invalid } from "../refusal";
 import type { World } from "../engine/roster";
 import type { Phase, ShiftAssignmentRecord } from "./shift-assignment-record";

@@ -1,10 +1,6 @@
 import type { HangUpReason } from "@nurse-call/models";
-import {
-  secondsFrom,
-  type Actor,
-  type AuditEntry,
-  type Deadlines,
-} from "../engine/decision";
+import { secondsFrom, type Actor, type AuditEntry } from "../engine/decision";
+import type { Deadlines } from "../engine/deadlines";
 import { conflict, forbidden } from "../refusal";
 import type { World } from "../engine/roster";
 import { union, without } from "../sets";

@@ -1,3 +1,4 @@
+import type { DeadlineKind } from "../../rules/engine/deadlines";
 import { rerouteAfterStep } from "../operations/clock-step.service";
 import {
   forgetLostPhones,
@@ -15,9 +16,9 @@ import { changeVoiceCall } from "../voice/voice-call.lifecycle";
 import { reviewCoverage } from "../shifts/coverage.service";
 import { resumeRostering } from "../roster/roster-entry.service";
 
-/** What each kind of deadline does. The kinds are stored, so renaming one needs a migration. */
+/** What each kind of deadline does. */
 export const deadlineHandlers: Record<
-  string,
+  DeadlineKind,
   (tx: Tx, subjectId: string) => Promise<void>
 > = {
   "call.step": (tx, id) => changeNurseCall(tx, id, { type: "due" }),

@@ -33,11 +33,8 @@ export function fireDeadlines(
         : await findDueAt(tx.db, kind, subjectId);
       if (dueAt === null || dueAt > tx.now) continue;
 
-      const handler = deadlineHandlers[kind];
-      if (!handler)
-        throw new Error(`Nothing handles deadlines of kind ${kind}`);
       tx.setDeadline(kind, subjectId, null);
-      await handler(tx, subjectId);
+      await deadlineHandlers[kind](tx, subjectId);
       fired.push({ ...deadline, dueAt });
     }
     return fired;

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { RecordStore } from "../../repositories/record-store";
-import type { Deadlines, Decision, Round } from "../../rules/engine/decision";
+import type { Deadlines } from "../../rules/engine/deadlines";
+import type { Decision, Round } from "../../rules/engine/decision";
 import type { World } from "../../rules/engine/roster";
 import { union, within, without } from "../../rules/sets";
 import {

@@ -8,7 +8,12 @@ import {
   deadlineKey,
   type DeadlineChange,
 } from "../../repositories/deadline.repository";
-import type { AuditDetails, Deadlines } from "../../rules/engine/decision";
+import type { AuditDetails } from "../../rules/engine/decision";
+import {
+  eachDeadline,
+  type DeadlineKind,
+  type Deadlines,
+} from "../../rules/engine/deadlines";
 import type { Directory } from "../../rules/engine/directory";
 import type { AuditRecord } from "../../rules/engine/records";
 import type { Roster, World } from "../../rules/engine/roster";
@@ -97,7 +102,11 @@ export class Tx implements Scope {
   }
 
   /** Null clears it. */
-  setDeadline(kind: string, subjectId: string, dueAt: number | null): void {
+  setDeadline(
+    kind: DeadlineKind,
+    subjectId: string,
+    dueAt: number | null
+  ): void {
     this.deadlines.set(deadlineKey({ kind, subjectId }), {
       kind,
       subjectId,
@@ -107,7 +116,7 @@ export class Tx implements Scope {
   }
 
   moveDeadlines(subjectId: string, before: Deadlines, after: Deadlines): void {
-    for (const [kind, dueAt] of Object.entries(after)) {
+    for (const [kind, dueAt] of eachDeadline(after)) {
       if (dueAt !== (before[kind] ?? null))
         this.setDeadline(kind, subjectId, dueAt);
     }

@@ -36,6 +36,7 @@ import {
   liveVoiceCalls,
   voiceCallStore,
 } from "../../repositories/voice-call.repository";
+import { eachDeadline } from "../../rules/engine/deadlines";
 import {
   shiftAfterStep,
   SMALLEST_STEP_MS,
@@ -104,7 +105,7 @@ async function moveShifts({ db, siteId, byMs, now }: Step): Promise<void> {
     await shiftAssignmentStore.update(db, shift, moved);
     await saveDeadlines(
       db,
-      Object.entries(shiftAssignmentDeadlines(moved)).map(([kind, dueAt]) => ({
+      eachDeadline(shiftAssignmentDeadlines(moved)).map(([kind, dueAt]) => ({
         kind,
         subjectId: shift.id,
         siteId,
