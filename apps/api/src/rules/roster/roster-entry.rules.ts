@@ -27,6 +27,7 @@ export interface RosterBatch {
   jobId: string;
   position: number;
   actorId: string;
+  /** Its entries, under their column's name. */
   postings: NewRosterEntry[];
   /** On the last batch: everyone that the job affects. */
   tellIds: string[];

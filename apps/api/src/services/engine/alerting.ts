@@ -15,7 +15,9 @@ const MOST_NAMES = 5;
 const NOTICE_LIFE_MS = 10 * 60_000;
 
 export type AlertFrame = Extract<ServerFrameInput, { type: "alert" }>;
-export type AlertPayload = Pick<AlertFrame, "request" | "duress">;
+/** What sounds until it is dealt with. Its frame carries its record, under the name of its kind. */
+export type AlarmKind = Exclude<AlertFrame["kind"], "notice">;
+export type AlertPayload = Pick<AlertFrame, AlarmKind>;
 
 export function alertFrame(
   alert: AlertHead,

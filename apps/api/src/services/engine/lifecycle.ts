@@ -1,6 +1,4 @@
 import { isDeepStrictEqual } from "node:util";
-import type { RecordStore } from "../../repositories/record-store";
-import type { Deadlines } from "../../rules/engine/deadlines";
 import type { Decision, Round } from "../../rules/engine/decision";
 import type { World } from "../../rules/engine/roster";
 import { union, within, without } from "../../rules/sets";
@@ -9,8 +7,10 @@ import {
   finalRounds,
   firstNames,
   startRound,
+  type AlarmKind,
   type AlertPayload,
 } from "./alerting";
+import { nextVersion, record, type Keeping } from "./recording";
 import type { Tx } from "./transaction";
 
 interface Alarming {
@@ -21,12 +21,9 @@ interface Alarming {
 }
 
 /** What the engine needs to know of something that sounds until it is dealt with. */
-interface Lifecycle<Subject, Event> {
-  entityType: string;
-  alertKind: "request" | "duress";
-  store: RecordStore<Subject>;
+interface Lifecycle<Subject, Event> extends Keeping<Subject> {
+  alertKind: AlarmKind;
   decide: (record: Subject, event: Event, world: World) => Decision<Subject>;
-  deadlinesOf: (record: Subject) => Deadlines;
   payloadOf: (record: Subject, world: World) => AlertPayload;
   /** The silent update, to those whose screens show the record. */
   announce: (tx: Tx, before: Subject, after: Subject, rounds: Round[]) => void;
@@ -36,15 +33,7 @@ interface Lifecycle<Subject, Event> {
 export function applier<Subject extends Alarming, Event>(
   lifecycle: Lifecycle<Subject, Event>
 ) {
-  const {
-    entityType,
-    alertKind,
-    store,
-    decide,
-    deadlinesOf,
-    payloadOf,
-    announce,
-  } = lifecycle;
+  const { entityType, alertKind, decide, payloadOf, announce } = lifecycle;
 
   return async (tx: Tx, before: Subject, event: Event): Promise<Subject> => {
     const { world } = tx;
@@ -55,13 +44,9 @@ export function applier<Subject extends Alarming, Event>(
       isDeepStrictEqual(decision.record, before);
     if (isUnchanged) return before;
 
-    const after = { ...decision.record, version: before.version + 1 };
-    await (before.version === 0
-      ? store.insert(tx.db, after)
-      : store.update(tx.db, before, after));
-    tx.moveDeadlines(after.id, deadlinesOf(before), deadlinesOf(after));
-    for (const { action, details } of decision.audit)
-      tx.audit(entityType, after.id, action, details);
+    const change = nextVersion(before, decision.record, decision.audit);
+    const { after } = change;
+    await record(tx, lifecycle, change);
 
     const rounds = finalRounds(decision.rounds, after.routing.sounding);
     const wasSounding = before.routing.sounding;

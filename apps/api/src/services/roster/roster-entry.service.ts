@@ -6,7 +6,6 @@ import {
   pruneBatches,
   takeBatch,
 } from "../../repositories/roster.repository";
-import { shiftAssignmentStore } from "../../repositories/shift-assignment.repository";
 import type { AuditDetails } from "../../rules/engine/decision";
 import {
   fateOf,
@@ -16,12 +15,11 @@ import {
   type NewRosterEntry,
 } from "../../rules/roster/roster-entry.rules";
 import { addTo, chunked, groupBy, union } from "../../rules/sets";
-import {
-  decideShiftAssignment,
-  shiftAssignmentDeadlines,
-} from "../../rules/shifts/shift-assignment.rules";
+import { decideShiftAssignment } from "../../rules/shifts/shift-assignment.rules";
 import { write, type Context } from "../engine/context";
+import { record } from "../engine/recording";
 import type { Scope, Tx } from "../engine/transaction";
+import { shiftAssignments } from "../shifts/shift-assignment.lifecycle";
 import {
   draftShiftAssignment,
   tellOfRosterChange,
@@ -41,17 +39,17 @@ export interface Judged<Line> {
 
 async function judgeBatch<Line extends NewRosterEntry>(
   { db, now }: Scope,
-  postings: Line[],
+  entries: Line[],
   accepted = new Map<string, Held[]>()
 ): Promise<Judged<Line>[]> {
   const held = groupBy(
-    await heldDuring(db, union(postings.map(({ userId }) => userId)), {
-      startsAt: Math.min(...postings.map(({ startsAt }) => startsAt)) - 1,
-      endsAt: Math.max(...postings.map(({ endsAt }) => endsAt)),
+    await heldDuring(db, union(entries.map(({ userId }) => userId)), {
+      startsAt: Math.min(...entries.map(({ startsAt }) => startsAt)) - 1,
+      endsAt: Math.max(...entries.map(({ endsAt }) => endsAt)),
     }),
     postKey
   );
-  return postings.map((entry) => {
+  return entries.map((entry) => {
     const key = postKey(entry);
     const earlier = (accepted.get(key) ?? []).filter(
       ({ endsAt }) => endsAt > entry.startsAt
@@ -66,11 +64,11 @@ async function judgeBatch<Line extends NewRosterEntry>(
 /** What would become of each entry, soonest first. It changes nothing. */
 export async function judgeEntries<Line extends NewRosterEntry>(
   scope: Scope,
-  postings: Line[]
+  entries: Line[]
 ): Promise<Judged<Line>[]> {
   const accepted = new Map<string, Held[]>();
   const judged: Judged<Line>[] = [];
-  const inOrder = postings.toSorted((a, b) => a.startsAt - b.startsAt);
+  const inOrder = entries.toSorted((a, b) => a.startsAt - b.startsAt);
   for (const batch of chunked(inOrder, BATCH_SIZE)) {
     judged.push(...(await judgeBatch(scope, batch, accepted)));
     await yieldToAlerts();
@@ -78,11 +76,11 @@ export async function judgeEntries<Line extends NewRosterEntry>(
   return judged;
 }
 
-async function createShifts(tx: Tx, postings: NewRosterEntry[]): Promise<void> {
+async function createShifts(tx: Tx, entries: NewRosterEntry[]): Promise<void> {
   const { world } = tx;
   const { directory } = world;
   // The roster may have changed since these were accepted.
-  const decisions = (await judgeBatch(tx, postings)).flatMap(
+  const decisions = (await judgeBatch(tx, entries)).flatMap(
     ({ entry, fate }) => {
       const assignment = directory.get("assignments", entry.assignmentId);
       const isWanted =
@@ -97,16 +95,15 @@ async function createShifts(tx: Tx, postings: NewRosterEntry[]): Promise<void> {
       );
     }
   );
-  await shiftAssignmentStore.insert(
-    tx.db,
-    ...decisions.map(({ record }) => record)
-  );
-  for (const { record, audit } of decisions) {
-    tx.noteShift(record);
-    tx.moveDeadlines(record.id, {}, shiftAssignmentDeadlines(record));
-    for (const { action, details } of audit)
-      tx.audit("shift_assignment", record.id, action, details);
-    if (record.phase !== "upcoming") tx.markStale("shifts", [record.userId]);
+  const changes = decisions.map(({ record: after, audit }) => ({
+    before: null,
+    after,
+    audit,
+  }));
+  await record(tx, shiftAssignments, ...changes);
+  for (const { after } of changes) {
+    tx.noteShift(after);
+    if (after.phase !== "upcoming") tx.markStale("shifts", [after.userId]);
   }
 }
 
@@ -144,14 +141,14 @@ export async function resumeRostering(tx: Tx, jobId: string): Promise<void> {
  */
 export async function rosterAll(
   context: Context,
-  postings: NewRosterEntry[],
+  entries: NewRosterEntry[],
   audit: { action: string; details: AuditDetails }
 ): Promise<void> {
   const { engine, caller } = context;
   const jobId = randomUUID();
   const createdAt = engine.clock.now();
-  const batches = chunked(postings, BATCH_SIZE);
-  const everyone = union(postings.map(({ userId }) => userId));
+  const batches = chunked(entries, BATCH_SIZE);
+  const everyone = union(entries.map(({ userId }) => userId));
 
   await pruneBatches(engine.db, createdAt - PRUNE_AFTER_MS);
   for (const [position, batch] of batches.entries()) {
@@ -177,7 +174,7 @@ export async function rosterAll(
   const acceptedId = await write(
     context,
     (tx) => {
-      if (postings.length > 0) {
+      if (entries.length > 0) {
         tx.audit("roster", jobId, audit.action, audit.details);
         tx.setDeadline(NEXT_BATCH, jobId, tx.now + TAKE_OVER_AFTER_MS);
       }

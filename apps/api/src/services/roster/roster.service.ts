@@ -111,14 +111,14 @@ export async function copyRoster(context: Context, copy: CopyRoster) {
       directory.getActive("users", shift.userId) &&
       directory.getActive("assignments", shift.assignmentId)
   );
-  const postings = await mapInSlices(wanted, ({ shift, planned }) => ({
+  const copies = await mapInSlices(wanted, ({ shift, planned }) => ({
     ...shift,
     startsAt: daysLater(planned.startsAt, days, timeZone),
     endsAt: daysLater(planned.endsAt, days, timeZone),
   }));
   const judged = await judgeEntries(
     scope,
-    postings.filter(({ startsAt, endsAt }) => startsAt < endsAt)
+    copies.filter(({ startsAt, endsAt }) => startsAt < endsAt)
   );
 
   const added = judged.filter(({ fate }) => fate === "added");

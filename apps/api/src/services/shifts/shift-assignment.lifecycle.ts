@@ -11,7 +11,14 @@ import {
 import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { endRounds, notify } from "../engine/alerting";
 import { address } from "../engine/ports";
+import { record, type Keeping } from "../engine/recording";
 import type { Scope, Tx } from "../engine/transaction";
+
+export const shiftAssignments: Keeping<ShiftAssignmentRecord> = {
+  entityType: "shift_assignment",
+  store: shiftAssignmentStore,
+  deadlinesOf: shiftAssignmentDeadlines,
+};
 
 export function presentShiftAssignment(
   shift: ShiftAssignmentRecord,
@@ -45,19 +52,12 @@ export async function applyToShiftAssignment(
     audit,
     rounds,
   } = decideShiftAssignment(before, event, world);
-  const isNew = event.type === "create";
-
-  await (isNew
-    ? shiftAssignmentStore.insert(tx.db, after)
-    : shiftAssignmentStore.update(tx.db, before, after));
+  await record(tx, shiftAssignments, {
+    before: event.type === "create" ? null : before,
+    after,
+    audit,
+  });
   tx.noteShift(after);
-  tx.moveDeadlines(
-    after.id,
-    isNew ? {} : shiftAssignmentDeadlines(before),
-    shiftAssignmentDeadlines(after)
-  );
-  for (const { action, details } of audit)
-    tx.audit("shift_assignment", after.id, action, details);
 
   // What was said of the shift's end or its cover is no longer true.
   if (

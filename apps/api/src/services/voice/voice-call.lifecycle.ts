@@ -18,7 +18,14 @@ import {
   type VoiceCallChange,
 } from "../../rules/voice/ringing.rules";
 import type { VoiceCallRecord } from "../../rules/voice/voice-records";
+import { nextVersion, record, type Keeping } from "../engine/recording";
 import type { Scope, Tx } from "../engine/transaction";
+
+const voiceCalls: Keeping<VoiceCallRecord> = {
+  entityType: "voice_call",
+  store: voiceCallStore,
+  deadlinesOf: voiceCallDeadlines,
+};
 
 export function presentVoiceCall(
   call: VoiceCallRecord,
@@ -46,14 +53,11 @@ export function peopleOf(call: VoiceCallRecord): string[] {
   return call.version === 0 ? [] : [call.callerId, ...call.routing.triedIds];
 }
 
-async function store(
+async function updateRecentCalls(
   { db }: Tx,
   before: VoiceCallRecord,
   after: VoiceCallRecord
 ): Promise<void> {
-  await (before.version === 0
-    ? voiceCallStore.insert(db, after)
-    : voiceCallStore.update(db, before, after));
   await insertVoiceCallLog(
     db,
     without(peopleOf(after), peopleOf(before)).map((userId) => ({
@@ -91,15 +95,10 @@ export async function applyToVoiceCall(
   });
   if (isDeepStrictEqual(call, before)) return;
 
-  const after = { ...call, version: before.version + 1 };
-  await store(tx, before, after);
-  tx.moveDeadlines(
-    after.id,
-    voiceCallDeadlines(before),
-    voiceCallDeadlines(after)
-  );
-  for (const { action, details } of audit)
-    tx.audit("voice_call", after.id, action, details);
+  const stored = nextVersion(before, call, audit);
+  const { after } = stored;
+  await record(tx, voiceCalls, stored);
+  await updateRecentCalls(tx, before, after);
   if (audit.length > 0) announce(tx, before, after);
 }
 
