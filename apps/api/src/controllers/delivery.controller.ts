@@ -1,6 +1,6 @@
 import { instantSchema } from "@nurse-call/models";
 import { z } from "zod";
-import { requestNotificationTest } from "../services/alerting/delivery.service";
+import { requestNotificationTest } from "../services/alerting/notification-test.service";
 import { endpoint } from "./endpoint";
 
 export const deliveryController = {

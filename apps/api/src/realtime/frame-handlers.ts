@@ -1,5 +1,5 @@
 import type { ClientFrame } from "@nurse-call/models";
-import { releaseNurseCallsOf } from "../services/alerting/delivery.service";
+import { releaseNurseCallsOf } from "../services/nurse-call/nurse-call.alarm";
 import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
 import {

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import type { ReceiptRecord } from "../rules/engine/records";
 import { groupBy } from "../rules/sets";
-import { recordReceipts } from "../services/alerting/delivery.service";
+import { recordReceipts } from "../services/alerting/receipt.service";
 import type { Member } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
 

@@ -13,7 +13,7 @@ import type { Duplex } from "node:stream";
 import { WebSocketServer, type WebSocket } from "ws";
 import type { Cancel, Clock } from "../lib/clock";
 import { Refusal } from "../rules/refusal";
-import { alertsSoundingFor } from "../services/alerting/delivery.service";
+import { alertsSoundingFor } from "../services/alerting/sounding.service";
 import type { Caller } from "../services/engine/context";
 import type { Engine } from "../services/engine/engine";
 import type { StoreHealth } from "../services/operations/health.service";

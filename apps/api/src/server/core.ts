@@ -15,10 +15,8 @@ import {
   planFirstCoverageReviews,
   reviewCoverageFor,
 } from "../services/shifts/coverage.service";
-import {
-  allowTimeToReconnect,
-  reviewDeliveryFor,
-} from "../services/alerting/delivery.service";
+import { allowTimeToReconnect } from "../services/alerting/restart.service";
+import { reviewDeliveryFor } from "../services/alerting/lost-phone.service";
 import { Engine } from "../services/engine/engine";
 import type { Presence } from "../services/engine/ports";
 import { StoreHealth } from "../services/operations/health.service";

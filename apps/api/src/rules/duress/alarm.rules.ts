@@ -1,6 +1,7 @@
 import { isUnfinishedDuress, type DuressAlertReason } from "@nurse-call/models";
 import { secondsFrom, type Draft } from "../engine/decision";
 import type { World } from "../engine/roster";
+import { soundFor } from "../engine/sounding";
 import { union, within, without } from "../sets";
 import type { DuressRecord } from "./duress-record";
 
@@ -50,13 +51,8 @@ export function sound(
 ): void {
   const { routing } = draft.record;
   const audience = audienceOf(draft.record, draft.world);
-  const told = without(audience, without(routing.sounding, again));
-  routing.sounding = audience;
-  // Until somebody responds, the raiser must not count on a phone that has gone quiet.
-  if (draft.record.state === "active")
-    routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
-      draft.world.signedIn.has(id)
-    );
+  const isUnanswered = draft.record.state === "active";
+  const told = soundFor(draft, audience, { again, isUnanswered });
   if (told.length === 0) return;
   draft.rounds.push({ reason, audience: told });
   // Whichever round finds them, their news is that they no longer count as coming.

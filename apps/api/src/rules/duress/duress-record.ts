@@ -1,5 +1,6 @@
 import type { DuressEvent, LocationKind } from "@nurse-call/models";
 import type { Deadlines } from "../engine/deadlines";
+import type { Sounding } from "../engine/sounding";
 
 export interface DuressLocation {
   roomId: string | null;
@@ -8,7 +9,7 @@ export interface DuressLocation {
   locationKind: LocationKind;
 }
 
-interface DuressRouting {
+interface DuressRouting extends Sounding {
   /** Every signed-in member is told, not only those on shift. */
   beyondShift: boolean;
   /** True from each round that asks for help until somebody answers it. */
@@ -20,13 +21,10 @@ interface DuressRouting {
   lapsed?: string[];
   /** The sign-in that asked for a self-test. No other can pass it. */
   testSessionId?: string;
-  sounding: string[];
-  receivedBy: string[];
   responses: { userId: string; sessionId: string; at: number }[];
   lastAlertedAt: number | null;
   /** The end of the hold, the next re-alert or the next reminder. */
   stepDueAt: number | null;
-  deliveryDueAt: number | null;
   responderCheckDueAt: number | null;
 }
 

@@ -2,6 +2,7 @@ import { isUnfinishedDuress } from "@nurse-call/models";
 import { secondsFrom, type Actor, type Decision } from "../engine/decision";
 import { conflict, forbidden } from "../refusal";
 import type { World } from "../engine/roster";
+import { draftOf } from "../engine/sounding";
 import { union, within, without } from "../sets";
 import {
   callBeyondShift,
@@ -143,12 +144,7 @@ export function decideDuress(
   change: DuressChange,
   world: World
 ): Decision<DuressRecord> {
-  const draft: DuressDraft = {
-    record: { ...event, routing: { ...event.routing } },
-    audit: [],
-    rounds: [],
-    world,
-  };
+  const draft = draftOf(event, world);
   if (!isUnfinishedDuress(event)) {
     if ("actor" in change)
       throw conflict(

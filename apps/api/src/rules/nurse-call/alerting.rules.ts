@@ -5,6 +5,7 @@ import {
   type NurseCallAlertReason,
 } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
+import { soundFor } from "../engine/sounding";
 import { union, within, without } from "../sets";
 import { audienceOf, helpersAmong } from "./audience.rules";
 import type { NurseCallDraft } from "./nurse-call-record";
@@ -59,18 +60,13 @@ export function tell(
   const { routing } = call;
   const { again = [], aboutIds, confirm = false } = telling;
   const audience = audienceOf(call, world);
-  const told =
-    again === "everyone"
-      ? audience
-      : without(audience, without(routing.sounding, again));
+  const told = soundFor(draft, audience, {
+    again: again === "everyone" ? audience : again,
+    isUnanswered: isWaiting(call),
+  });
 
-  routing.sounding = audience;
   routing.awaiting = within(routing.awaiting, audience);
   if (routing.awaiting.length === 0) stopAwaiting(draft);
-  if (isWaiting(call))
-    routing.receivedBy = within(routing.receivedBy, audience).filter((id) =>
-      world.signedIn.has(id)
-    );
   if (told.length === 0) return;
 
   routing.everAlerted = union(routing.everAlerted, told);

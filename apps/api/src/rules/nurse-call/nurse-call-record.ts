@@ -6,26 +6,24 @@ import type {
   RiskFlag,
 } from "@nurse-call/models";
 import type { Deadlines } from "../engine/deadlines";
+import type { Sounding } from "../engine/sounding";
 import type { Draft } from "../engine/decision";
 
 /** Who is being told about a call, and why. */
-export interface NurseCallRouting {
+export interface NurseCallRouting extends Sounding {
   /** The circles in play. Their members are worked out afresh at each decision. */
   circles: Circle[];
   /** Set aside by Accept or Forward. The next escalation brings them back. */
   earlierCircles: Circle[];
   named: string[];
-  sounding: string[];
   everAlerted: string[];
   declined: string[];
   /** Those who forwarded it. It is off their list until it next escalates. */
   passedOn: string[];
   /** Someone who asked for help. Their own phone is no proof that help is coming. */
   helpSeekerId: string | null;
-  receivedBy: string[];
   /** An acknowledgement from any of these, by `deliveryDueAt`, stops the widening. */
   awaiting: string[];
-  deliveryDueAt: number | null;
   /** What was left of the escalation timer when it was accepted or cleared. */
   pausedMs: number | null;
   forwardedAtLevel: number | null;

@@ -7,6 +7,7 @@ import type { Actor, Decision } from "../engine/decision";
 import type { Stay } from "./occupant.rules";
 import { conflict } from "../refusal";
 import type { World } from "../engine/roster";
+import { draftOf } from "../engine/sounding";
 import { union, within, without } from "../sets";
 import {
   audienceOf,
@@ -226,12 +227,7 @@ export function decideNurseCall(
   event: NurseCallEvent,
   world: World
 ): Decision<NurseCallRecord> {
-  const draft: NurseCallDraft = {
-    record: { ...call, routing: { ...call.routing } },
-    audit: [],
-    rounds: [],
-    world,
-  };
+  const draft = draftOf(call, world);
   if (call.state === "completed") {
     if (!("actor" in event)) return draft;
     const beatenToIt =

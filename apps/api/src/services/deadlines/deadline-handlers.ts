@@ -1,9 +1,7 @@
 import type { DeadlineKind } from "../../rules/engine/deadlines";
 import { rerouteAfterStep } from "../operations/clock-step.service";
-import {
-  forgetLostPhones,
-  sendNotificationTest,
-} from "../alerting/delivery.service";
+import { forgetLostPhones } from "../alerting/lost-phone.service";
+import { sendNotificationTest } from "../alerting/notification-test.service";
 import { markFaulty } from "../devices/device.service";
 import { changeDuress } from "../duress/duress.lifecycle";
 import { expireNotice } from "../engine/alerting";
