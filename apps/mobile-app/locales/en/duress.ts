@@ -45,6 +45,8 @@ export const duress = {
     banner: "Your duress alert is on",
     cancelUnsent: "Cancel not sent – retrying",
     cancelUnsentBody: "Your duress alert may still go out.",
+    notSentAgain:
+      "Your earlier duress alert may not have been sent. Press Duress if you still need help.",
     resolvedByOther: "A responder resolved your duress alert",
   },
   cancel: {

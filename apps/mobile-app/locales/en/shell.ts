@@ -65,6 +65,8 @@ export const shell = {
     unsent_other: "{{count}} requests were not sent. Nobody has been told",
     unsentBody:
       "Get help directly. Sending goes on only when the same person signs in here again.",
+    unsentDuress: "Your duress alert may not have been sent",
+    unsentDuressBody: "Get help directly. Sign in again to send it.",
     demo: "Try the demo as",
   },
 };

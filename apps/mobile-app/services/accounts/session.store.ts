@@ -12,6 +12,8 @@ interface SessionState {
   expired: boolean;
   /** Requests that it left unsent, which wait for the same person's next sign-in. */
   unsentRaises: number;
+  /** It left a duress press that the server is not known to have. */
+  hasUnsentDuress: boolean;
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -21,6 +23,7 @@ export const useSession = create<SessionState>(() => ({
   token: null,
   expired: false,
   unsentRaises: 0,
+  hasUnsentDuress: false,
 }));
 
 /** For signed-in screens. One that is on its way out after Log out keeps its last member. */

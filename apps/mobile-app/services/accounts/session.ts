@@ -10,7 +10,11 @@ import { secrets } from "@/lib/storage/disk";
 import { stored } from "@/lib/storage/stored";
 import { api, onTokenRefused, unwrap } from "@/services/api/api";
 import { wipeSavedCache } from "@/services/api/saved-cache";
-import { savedLaneOf, unsentDuress } from "@/services/duress/duress-lane.store";
+import {
+  laneToKeep,
+  savedLaneOf,
+  unsentDuress,
+} from "@/services/duress/duress-lane.store";
 import { savedQueueOf, toPost } from "@/services/queue/queue.store";
 import { onFrame, onStale } from "@/services/socket/socket";
 import { clearToasts } from "@/lib/toast";
@@ -47,12 +51,13 @@ function run(signedIn: SignedIn): void {
     token,
     expired: false,
     unsentRaises: 0,
+    hasUnsentDuress: false,
   });
   running = { signedIn, stops: work.map((start) => start({ user, site })) };
 }
 
 function halt(expired = false): void {
-  const unsentRaises = expired ? unsentHelp().raises.length : 0;
+  const unsent = expired ? unsentHelp() : null;
   const stops = running?.stops ?? [];
   running = null;
   useSession.setState({
@@ -61,7 +66,8 @@ function halt(expired = false): void {
     site: null,
     token: null,
     expired,
-    unsentRaises,
+    unsentRaises: unsent?.raises.length ?? 0,
+    hasUnsentDuress: unsent?.hasDuress ?? false,
   });
   stopAll(...stops.reverse())();
   clearToasts();
@@ -97,14 +103,16 @@ export function logOut(help: UnsentChoice = "sendLater"): void {
   sendSealedSignOuts();
 }
 
-/** The queue waits for this user's next sign-in. Duress cannot wait, and the ticket still carries it. */
+/** The queue waits for this user's next sign-in. So does duress, which the ticket also carries at once. */
 function expire(): void {
   if (!running) return;
   const { user, signOutTicket } = running.signedIn;
   const duress = unsentDuress();
+  const kept = laneToKeep();
   halt(true);
   if (duress.length > 0) sealSignOut(signOutTicket, duress);
   forget(user.id);
+  if (kept) savedLaneOf(user.id).write(kept);
   sendSealedSignOuts();
 }
 

@@ -1,58 +1,28 @@
-import {
-  duressSchema,
-  sightingSchema,
-  toIso,
-  type QueuedAction,
-} from "@nurse-call/models";
-import { z } from "zod";
+import { toIso, type QueuedAction } from "@nurse-call/models";
 import { create } from "zustand";
 import { stored } from "@/lib/storage/stored";
 import { serverNow } from "@/services/clock/clock";
+import { EMPTY_LANE, unsentPress } from "./duress-lane.rules";
+import {
+  savedLaneSchema,
+  type LaneView,
+  type Press,
+  type SavedLane,
+} from "./duress-lane.types";
 
-const placeSchema = z.object({
-  roomId: z.string().nullish(),
-  locationText: z.string().nullish(),
-});
-export type Place = z.output<typeof placeSchema>;
+/** Signing in for the next shift must not alarm the whole site. */
+const KEEP_FOR_MS = 60 * 60_000;
 
-const pressSchema = z.object({
-  idempotencyKey: z.string(),
-  tappedAt: z.number(),
-  /** When the countdown ends, on the server's clock. */
-  holdEndsAt: z.number(),
-  place: placeSchema,
-  /** Where she was at the press, when the server could not know. */
-  lastSeen: sightingSchema.nullish(),
-  /** Her event at the press, which says nothing of whether this press arrived. */
-  earlierEventId: z.string().nullish(),
-  withdrawn: z.boolean(),
-  /** Set once the server is known to have it. Only a new place or a cancel can then be left to send. */
-  eventId: z.string().nullable(),
-});
-export type Press = z.output<typeof pressSchema>;
-
-const savedLaneSchema = z.object({
-  /** A press whose raise, place or cancel the server has not confirmed. */
-  pending: pressSchema.nullable(),
-  /** This person's own unfinished event. */
-  event: duressSchema.nullable(),
-});
-
-interface DuressLane extends z.output<typeof savedLaneSchema> {
-  /** The last try failed or is overdue. */
-  failing: boolean;
-  /** The alert went out before the cancel arrived, so cancelling needs a reason. */
-  tooLate: boolean;
+export function viewOf({
+  pending,
+  event,
+  failing,
+  tooLate,
+}: LaneView): LaneView {
+  return { pending, event, failing, tooLate };
 }
 
-export const EMPTY_LANE: DuressLane = {
-  pending: null,
-  event: null,
-  failing: false,
-  tooLate: false,
-};
-
-export const useDuressLane = create<DuressLane>(() => EMPTY_LANE);
+export const useDuressLane = create(() => viewOf(EMPTY_LANE));
 
 export function savedLaneOf(userId: string) {
   return stored(`duress.${userId}`, savedLaneSchema);
@@ -88,9 +58,24 @@ export function toRaisePost({
   };
 }
 
+/** The unsent press as it goes once her sign-in has ended, when nobody can cancel its countdown. */
+function pressLeftBehind(): Press | null {
+  const press = unsentPress(useDuressLane.getState());
+  return press && { ...press, holdEndsAt: press.tappedAt };
+}
+
 /** For the sign-out ticket. */
 export function unsentDuress(): QueuedAction[] {
-  const { pending } = useDuressLane.getState();
-  if (!pending || pending.withdrawn || pending.eventId) return [];
-  return [toRaisePost({ ...pending, holdEndsAt: pending.tappedAt })];
+  const press = pressLeftBehind();
+  return press ? [toRaisePost(press)] : [];
+}
+
+/**
+ * For her next sign-in, since the server does not say whether it knew the ticket: after a restore
+ * it may not. Both go under one key, so they make one event.
+ */
+export function laneToKeep(): SavedLane | null {
+  const press = pressLeftBehind();
+  const keptUntil = serverNow() + KEEP_FOR_MS;
+  return press && { pending: { ...press, keptUntil }, event: null };
 }

@@ -1,5 +1,5 @@
 import { DURESS_CANCEL_WINDOW_SEC, type DuressEvent } from "@nurse-call/models";
-import type { Press } from "./duress-lane.store";
+import type { Press } from "./duress-lane.types";
 
 /** When the countdown ends, or 0 once there is none. The sooner of the server's and an unconfirmed press's. */
 export function countdownEnd(

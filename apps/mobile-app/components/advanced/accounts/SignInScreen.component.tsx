@@ -39,6 +39,7 @@ function SignInForm() {
   const welcome = useWelcome();
   const expired = useSession((session) => session.expired);
   const unsentRaises = useSession((session) => session.unsentRaises);
+  const hasUnsentDuress = useSession((session) => session.hasUnsentDuress);
   const form = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { username: "", password: "" },
@@ -93,6 +94,13 @@ function SignInForm() {
           <Text colour="muted">{t("shell.signIn.tagline")}</Text>
         </View>
         {expired && <Banner tone="warning" title={t("shell.signIn.expired")} />}
+        {hasUnsentDuress && (
+          <Banner
+            tone="danger"
+            title={t("shell.signIn.unsentDuress")}
+            body={t("shell.signIn.unsentDuressBody")}
+          />
+        )}
         {unsentRaises > 0 && (
           <Banner
             tone="danger"
