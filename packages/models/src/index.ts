@@ -1,3 +1,4 @@
+export * from "./access";
 export * from "./alert.schema";
 export * from "./audit.schema";
 export * from "./auth.schema";
@@ -20,6 +21,7 @@ export * from "./voicemail.schema";
 export * from "./coverage.schema";
 export * from "./import.schema";
 export * from "./room-calls";
+export * from "./room-code";
 export * from "./room-range";
 export * from "./roster.schema";
 export * from "./typed-time";

@@ -1,11 +1,11 @@
-import type {
-  Occupant,
-  OccupantChange,
-  OccupantDetail,
-  SeenStay,
+import {
+  isLeadOrAdmin,
+  type Occupant,
+  type OccupantChange,
+  type OccupantDetail,
+  type SeenStay,
 } from "@nurse-call/models";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { isLeadOrAdmin } from "@/lib/access";
 import { api, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { useDuty } from "@/services/alerting/duty.store";

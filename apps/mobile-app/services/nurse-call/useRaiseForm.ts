@@ -3,6 +3,7 @@ import {
   PRIORITY_OF_REASON,
   raiseNurseCallSchema,
   roomCodeSchema,
+  roomsMatching,
   type Priority,
   type ReasonIcon,
 } from "@nurse-call/models";
@@ -18,7 +19,6 @@ import {
   type WardRoom,
 } from "@/services/directory/useRoomGroups";
 import { queueRaise } from "@/services/queue/queue";
-import { roomsMatching } from "./room-code.rules";
 
 const formSchema = () =>
   raiseNurseCallSchema.safeExtend({

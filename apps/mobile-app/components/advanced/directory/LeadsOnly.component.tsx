@@ -1,7 +1,7 @@
+import { isLeadOrAdmin } from "@nurse-call/models";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isLeadOrAdmin } from "@/lib/access";
 import { useMember } from "@/services/accounts/session.store";
 import { EmptyState } from "@/components/basic/EmptyState.component";
 import { Screen } from "@/components/basic/Screen.component";

@@ -1,5 +1,9 @@
 import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning";
-import { duressBeganAt, type DuressEvent } from "@nurse-call/models";
+import {
+  duressBeganAt,
+  isLeadOrAdmin,
+  type DuressEvent,
+} from "@nurse-call/models";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +12,6 @@ import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { isLeadOrAdmin } from "@/lib/access";
 import { whoIsComing } from "@/services/duress/duress-wording";
 import { useMember } from "@/services/accounts/session.store";
 

@@ -11,11 +11,10 @@ import { SlidersIcon } from "phosphor-react-native/src/icons/Sliders";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
-import type { User } from "@nurse-call/models";
+import { isLeadOrAdmin, type User } from "@nurse-call/models";
 import type { Href } from "expo-router";
 import type { ParseKeys } from "i18next";
 import type { Icon } from "phosphor-react-native";
-import { isLeadOrAdmin } from "@/lib/access";
 import {
   useOpenCount,
   useSiteOpenCount,

@@ -2,6 +2,7 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { KanbanIcon } from "phosphor-react-native/src/icons/Kanban";
 import {
   groupByRoom,
+  isLeadOrAdmin,
   type DuressEvent,
   type NurseCall,
 } from "@nurse-call/models";
@@ -19,7 +20,6 @@ import { List } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { isLeadOrAdmin } from "@/lib/access";
 import { useTextScale } from "@/lib/theme/display";
 import { useWards } from "@/services/directory/useDirectory";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";

@@ -1,11 +1,10 @@
-import { formatRoomRange, type Alert } from "@nurse-call/models";
+import { formatRoomRange, isLeadOrAdmin, type Alert } from "@nurse-call/models";
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button, IconButton } from "@/components/basic/Button.component";
-import { isLeadOrAdmin } from "@/lib/access";
 import { closeAlert } from "@/services/alerting/alerts.store";
 import { useUncovered } from "@/services/roster/useRoster";
 import { useMember } from "@/services/accounts/session.store";

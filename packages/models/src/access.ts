@@ -1,4 +1,4 @@
-import type { User } from "@nurse-call/models";
+import type { User } from "./directory.schema";
 
 export function isLeadOrAdmin(user: User): boolean {
   return user.isLead || user.isAdmin;

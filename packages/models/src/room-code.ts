@@ -1,4 +1,4 @@
-import { roomCodeKey, type Room } from "@nurse-call/models";
+import { roomCodeKey, type Room } from "./directory.schema";
 
 /**
  * The rooms that a typed code may mean: those in the sender's wards, or else all.

@@ -1,4 +1,4 @@
-import { roomsMatching } from "./room-code.rules";
+import { roomsMatching } from "@nurse-call/models";
 
 const east = { code: "12B", wardId: "east" };
 const west = { code: "12b", wardId: "west" };
