@@ -8,11 +8,12 @@ import {
   tappedSchema,
 } from "./common.schema";
 import { coded } from "./phrases/phrase";
+import { MINUTE_MS } from "./time";
 
 export const DURESS_COUNTDOWN_SEC = 5;
 export const DURESS_CANCEL_WINDOW_SEC = 30;
 export const WHEREABOUTS_MINUTES = 15;
-export const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * 60_000;
+export const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * MINUTE_MS;
 
 /** Where the location came from, so that responders know how far to trust it. */
 const locationKindSchema = z.enum([

@@ -2,7 +2,7 @@ import { roomCodeKey, type Room } from "./directory.schema";
 
 /**
  * The rooms that a typed code may mean: those in the sender's wards, or else all.
- * Decided on the phone, so that a request raised offline is not refused later, when nobody is looking.
+ * The phone decides it too, so that a request raised offline is not refused later, when nobody is looking.
  */
 export function roomsMatching<Candidate extends Pick<Room, "code" | "wardId">>(
   code: string,

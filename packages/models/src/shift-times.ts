@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 import { addDays, format } from "date-fns";
 import type { Shift } from "./directory.schema";
+import { DAY_MS, MINUTE_MS } from "./time";
 
 type Pattern = Pick<Shift, "startTime" | "endTime">;
 
@@ -8,9 +9,6 @@ export interface Period {
   startsAt: number;
   endsAt: number;
 }
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 // Noon is safe from daylight-saving jumps in every zone.
 function noonOn(date: string, timeZone: string): TZDate {

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@nurse-call/models";
 import { X509Certificate } from "node:crypto";
 import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { hostname, networkInterfaces } from "node:os";
@@ -11,7 +12,7 @@ import type { LanCertificates } from "./lan-certificate";
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|podman|vmnet)/;
 const HOST_NAME = /^[a-z0-9]([a-z0-9.-]*[a-z0-9])?$/;
 // Half the overlap, so that a phone whose clock is days out accepts either certificate.
-const CHANGE_OVER_MS = 16 * 86_400_000;
+const CHANGE_OVER_MS = 16 * DAY_MS;
 
 export function lanAddresses(): string[] {
   return Object.entries(networkInterfaces())

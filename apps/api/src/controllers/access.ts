@@ -1,6 +1,7 @@
+import { isLeadOrAdmin } from "@nurse-call/models";
 import type { MiddlewareHandler } from "hono";
 import { forbidden, notSignedIn } from "../rules/refusal";
-import { isSupervisor, type Caller } from "../services/engine/context";
+import type { Caller } from "../services/engine/context";
 import { identify } from "../services/accounts/session.service";
 import { bearerOf, type AppEnv } from "./http";
 
@@ -35,7 +36,7 @@ function guard(
 export const members = guard("members", (caller) => caller.kind === "member");
 export const leads = guard(
   "leads",
-  (caller) => caller.kind === "member" && isSupervisor(caller)
+  (caller) => caller.kind === "member" && isLeadOrAdmin(caller)
 );
 export const admins = guard(
   "admins",

@@ -1,4 +1,4 @@
-import { MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
+import { DAY_MS, MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
 import type { Db } from "../db/tables";
 import type { Held, RosterBatch } from "../rules/roster/roster-entry.rules";
 import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment-record";
@@ -6,7 +6,7 @@ import { rowDecoder, toRow } from "./record-store";
 import { shiftAssignmentStore } from "./shift-assignment.repository";
 
 // Bounds the search by end time, so that a year rostered ahead is not read through.
-const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 86_400_000;
+const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * DAY_MS;
 
 const batchFromRow = rowDecoder<RosterBatch>({
   postings: "json",

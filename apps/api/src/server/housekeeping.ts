@@ -1,6 +1,7 @@
+import { HOUR_MS } from "@nurse-call/models";
 import type { Logger } from "pino";
 
-const EVERY_MS = 3_600_000;
+const EVERY_MS = HOUR_MS;
 
 type Chore = (signal: AbortSignal) => void | Promise<void>;
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@nurse-call/models";
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import { once } from "node:events";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
@@ -11,7 +12,6 @@ import { serve } from "../support/cli-process";
 import { withProcesses } from "../support/with-processes";
 
 const newFolder = withProcesses();
-const DAY_MS = 86_400_000;
 
 async function fetchTrusting(ca: string | undefined, url: string, more = {}) {
   const [answer] = await once(

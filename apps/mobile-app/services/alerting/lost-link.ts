@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@nurse-call/models";
 import { t } from "i18next";
 import { pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
@@ -9,7 +10,7 @@ type Cause = "link" | "server" | null;
 
 // A dead spot often passes. The server has made sure before it says that it is out of order.
 const SOUND_AFTER_MS = { link: 30_000, server: 0 };
-const SNOOZE_MS = 5 * 60_000;
+const SNOOZE_MS = 5 * MINUTE_MS;
 const NOTIFICATION_ID = "lost-link";
 
 let timer: ReturnType<typeof setTimeout> | undefined;

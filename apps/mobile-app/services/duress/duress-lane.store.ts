@@ -1,4 +1,4 @@
-import { toIso, type QueuedAction } from "@nurse-call/models";
+import { HOUR_MS, toIso, type QueuedAction } from "@nurse-call/models";
 import { create } from "zustand";
 import { stored } from "@/lib/storage/stored";
 import { serverNow } from "@/services/clock/clock";
@@ -11,7 +11,7 @@ import {
 } from "./duress-lane.types";
 
 /** Signing in for the next shift must not alarm the whole site. */
-const KEEP_FOR_MS = 60 * 60_000;
+const KEEP_FOR_MS = HOUR_MS;
 
 export function viewOf({
   pending,

@@ -1,6 +1,7 @@
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
+  MINUTE_MS,
   type ImportResult,
 } from "@nurse-call/models";
 import { useMutation } from "@tanstack/react-query";
@@ -12,7 +13,7 @@ import { pickFile } from "@/lib/files/files";
 import type { PickedFile } from "@/lib/files/files.types";
 import { apiFetch, ApiError } from "@/services/api/api";
 
-const IMPORT_WITHIN_MS = 5 * 60_000;
+const IMPORT_WITHIN_MS = 5 * MINUTE_MS;
 // Systems disagree about what a CSV file is.
 const TABLE_TYPES = [
   "text/csv",

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   reportFileName,
   type Correction,
   type RecordFilter,
@@ -14,9 +15,9 @@ import { refetch } from "@/services/api/query-client";
 
 // A year of a large hospital takes the server several seconds.
 const FIGURES_TIMEOUT_MS = 120_000;
-const DOWNLOAD_WITHIN_MS = 15 * 60_000;
+const DOWNLOAD_WITHIN_MS = 15 * MINUTE_MS;
 // There is a report for every choice of filters, so none is kept for long, or on disk.
-const passing = { meta: { persist: false }, gcTime: 5 * 60_000 };
+const passing = { meta: { persist: false }, gcTime: 5 * MINUTE_MS };
 
 export function refreshReports(): void {
   refetch(["reports"]);

@@ -1,4 +1,8 @@
-import type { CopyRoster, RosterQuery } from "@nurse-call/models";
+import {
+  MINUTE_MS,
+  type CopyRoster,
+  type RosterQuery,
+} from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 
@@ -9,7 +13,7 @@ export function useRoster({ from, days, wardId }: RosterQuery) {
     queryFn: async () => (await unwrap(api.roster.$get({ query }))).items,
     // Weeks of a large site would crowd out what a nurse needs in a dead spot.
     meta: { persist: false },
-    gcTime: 10 * 60_000,
+    gcTime: 10 * MINUTE_MS,
   });
 }
 

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   shiftAround,
   type Alert,
   type Assignment,
@@ -6,7 +7,6 @@ import {
   type ShiftAssignment,
 } from "@nurse-call/models";
 
-const MINUTE_MS = 60_000;
 /** Someone who arrives this long before a shift has come for that one. */
 const ARRIVING_MS = 60 * MINUTE_MS;
 /** A rostered shift is offered from this long before it starts. */

@@ -1,5 +1,7 @@
 import {
+  isLeadOrAdmin,
   roomCodeKey,
+  roomsMatching,
   type Assignment,
   type Person,
   type Role,
@@ -105,15 +107,14 @@ export class Directory {
 
   /** The active rooms that a typed code may mean. The sender's own wards come first. */
   resolveRoomCode(code: string, ownWardIds: readonly string[]): Room[] {
-    const matches = this.roomsCoded(code).filter((room) => room.active);
-    const own = matches.filter((room) => ownWardIds.includes(room.wardId));
-    return own.length > 0 ? own : matches;
+    const active = this.roomsCoded(code).filter((room) => room.active);
+    return roomsMatching(code, active, new Set(ownWardIds));
   }
 
   /** Leads and administrators, who see the board. */
   get supervisorIds(): string[] {
     return (this.#supervisorIds ??= this.all("users")
-      .filter((user) => user.active && (user.isLead || user.isAdmin))
+      .filter((user) => user.active && isLeadOrAdmin(user))
       .map((user) => user.id));
   }
 }

@@ -1,6 +1,7 @@
 import {
   CLEARED_AT_BEDSIDE,
   compareNurseCalls,
+  MINUTE_MS,
   outranks,
   type CompleteNurseCall,
 } from "@nurse-call/models";
@@ -15,7 +16,7 @@ import { nudgeHolder } from "./escalation.rules";
 import { finish } from "./holding.rules";
 import { tell } from "./alerting.rules";
 
-export const CARRY_ON_WITHIN_MS = 5 * 60_000;
+export const CARRY_ON_WITHIN_MS = 5 * MINUTE_MS;
 
 type Press = Pick<
   NurseCallOrigin,

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   mayBeSomeoneElse,
   type Occupant,
   type OccupantChange,
@@ -7,7 +8,7 @@ import { conflict } from "../refusal";
 import type { World } from "../engine/roster";
 import { union } from "../sets";
 
-const UNDO_WITHIN_MS = 24 * 3_600_000;
+const UNDO_WITHIN_MS = DAY_MS;
 
 /** One person's time in a room. */
 export type Stay = Omit<Occupant, "roomId">;

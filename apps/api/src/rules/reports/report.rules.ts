@@ -1,5 +1,7 @@
 import {
   addSiteDays,
+  DAY_MS,
+  HOUR_MS,
   siteInstant,
   type Period,
   type Priority,
@@ -50,8 +52,7 @@ export interface SourceRow extends SourceFields, Position {
   corrections: string | null;
 }
 
-const HOUR_MS = 3_600_000;
-const LONGEST_BY_DAY_MS = 367 * 24 * HOUR_MS;
+const LONGEST_BY_DAY_MS = 367 * DAY_MS;
 
 function startOfDay(date: string, timeZone: string): number {
   return siteInstant(date, "00:00", timeZone);

@@ -1,5 +1,6 @@
 import {
   addSiteDays,
+  DAY_MS,
   shiftAround,
   siteClock,
   siteDate,
@@ -8,8 +9,6 @@ import {
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
-
-const DAY_MS = 86_400_000;
 
 /** A line of a roster that is not yet a ShiftAssignment. */
 export interface NewRosterEntry extends Period {

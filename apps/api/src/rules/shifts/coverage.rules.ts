@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   UNCOVERED_NOTICE_MINUTES,
   type CoverageState,
   type Period,
@@ -8,7 +9,7 @@ import { canBeReached, type Reach } from "./reach.rules";
 import type { World } from "../engine/roster";
 import { addTo } from "../sets";
 
-const NOTICE_AFTER_MS = UNCOVERED_NOTICE_MINUTES * 60_000;
+const NOTICE_AFTER_MS = UNCOVERED_NOTICE_MINUTES * MINUTE_MS;
 
 interface Situation {
   world: World;

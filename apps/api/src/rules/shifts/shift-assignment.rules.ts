@@ -1,5 +1,6 @@
 import {
   MAX_SHIFT_DAYS,
+  MINUTE_MS,
   SHIFT_WARNING_MINUTES,
   toIso,
   type AdjustShift,
@@ -12,7 +13,6 @@ import { conflict, invalid } from "../refusal";
 import type { World } from "../engine/roster";
 import type { Phase, ShiftAssignmentRecord } from "./shift-assignment-record";
 
-const MINUTE_MS = 60_000;
 const WARNING_MS = SHIFT_WARNING_MINUTES * MINUTE_MS;
 const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * 24 * 60 * MINUTE_MS;
 // Extending fills the gap in the record, so it is for someone who has just run over.

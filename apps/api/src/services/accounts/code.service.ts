@@ -1,4 +1,4 @@
-import { phrase } from "@nurse-call/models";
+import { DAY_MS, phrase } from "@nurse-call/models";
 import type { Db } from "../../db/tables";
 import { digest, newSecret } from "../../lib/secrets";
 import {
@@ -9,13 +9,11 @@ import {
 import type { CodeRecord } from "../../rules/engine/records";
 import { Refusal } from "../../rules/refusal";
 
-const HOUR_MS = 3_600_000;
-
 export const CODE_LIFE_MS: Record<CodeRecord["purpose"], number> = {
-  first_run: 24 * HOUR_MS,
+  first_run: DAY_MS,
   // Long enough for a printed sheet to reach someone who works once a week.
-  join: 14 * 24 * HOUR_MS,
-  pairing: 24 * HOUR_MS,
+  join: 14 * DAY_MS,
+  pairing: DAY_MS,
 };
 
 function spentLink(): Refusal {

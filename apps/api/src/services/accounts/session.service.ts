@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import { digest, newSecret } from "../../lib/secrets";
 import { findActiveDevice } from "../../repositories/device.repository";
@@ -21,8 +22,8 @@ import { address } from "../engine/ports";
 import type { Tx } from "../engine/transaction";
 import { applyToShiftAssignment } from "../shifts/shift-assignment.lifecycle";
 
-const IDLE_LIMIT_MS = 12 * 3_600_000;
-const TOUCH_EVERY_MS = 5 * 60_000;
+const IDLE_LIMIT_MS = 12 * HOUR_MS;
+const TOUCH_EVERY_MS = 5 * MINUTE_MS;
 
 /** Who a bearer token or key belongs to, if it is still good. */
 export async function identify(

@@ -1,5 +1,7 @@
 import {
+  isLeadOrAdmin,
   latestSighting,
+  wasDelayed,
   WHEREABOUTS_MS,
   type DuressPlace,
   type RaiseDuress,
@@ -34,11 +36,9 @@ import {
 } from "./duress.lifecycle";
 import { notify } from "../engine/alerting";
 import {
-  isSupervisor,
   read,
   timeOfTap,
   urgently,
-  wasDelayed,
   write,
   type Context,
 } from "../engine/context";
@@ -203,7 +203,7 @@ export async function describeDuress(context: Context, id: string) {
   if (
     isPrivate(event) &&
     event.raisedBy !== caller.userId &&
-    !isSupervisor(caller)
+    !isLeadOrAdmin(caller)
   )
     throw notFound("duress_alert");
   return {

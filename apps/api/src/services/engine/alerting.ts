@@ -1,4 +1,4 @@
-import type { ServerFrameInput } from "@nurse-call/models";
+import { MINUTE_MS, type ServerFrameInput } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import {
   alertStore,
@@ -12,7 +12,7 @@ import { union, within, without } from "../../rules/sets";
 import type { Tx } from "./transaction";
 
 const MOST_NAMES = 5;
-const NOTICE_LIFE_MS = 10 * 60_000;
+const NOTICE_LIFE_MS = 10 * MINUTE_MS;
 
 export type AlertFrame = Extract<ServerFrameInput, { type: "alert" }>;
 /** What sounds until it is dealt with. Its frame carries its record, under the name of its kind. */

@@ -1,4 +1,4 @@
-import { toIso } from "@nurse-call/models";
+import { toIso, wasDelayed } from "@nurse-call/models";
 import {
   findIdempotencyKey,
   insertIdempotencyKey,
@@ -41,10 +41,6 @@ export interface Context<Who = Member> {
   isUrgent?: boolean;
 }
 
-export function isSupervisor(member: Member): boolean {
-  return member.isLead || member.isAdmin;
-}
-
 function callerId(caller: Caller): string {
   return caller.kind === "member" ? caller.userId : caller.deviceId;
 }
@@ -67,16 +63,6 @@ export function urgently<Who>(
 
 export function read({ engine, caller }: Context<Caller>): Promise<Scope> {
   return engine.read(caller.siteId);
-}
-
-const LATE_AFTER_MS = 5000;
-
-/** Whether an action waited on a phone for longer than sending takes. */
-export function wasDelayed(
-  tappedAt: number | undefined,
-  now: number
-): tappedAt is number {
-  return tappedAt !== undefined && now - tappedAt > LATE_AFTER_MS;
 }
 
 /**

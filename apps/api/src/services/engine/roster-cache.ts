@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@nurse-call/models";
 import type { Db } from "../../db/tables";
 import { loadDirectory } from "../../repositories/directory.repository";
 import { signedInUserIds } from "../../repositories/session.repository";
@@ -5,7 +6,6 @@ import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import { Directory } from "../../rules/engine/directory";
 import { Roster } from "../../rules/engine/roster";
 
-const HOUR_MS = 3_600_000;
 const RELOAD_AFTER_MS = 6 * HOUR_MS;
 /** A roster knows every shift that starts within this long of its loading. */
 const LOOK_AHEAD_MS = 30 * HOUR_MS;

@@ -1,5 +1,7 @@
 import {
   compareNurseCalls,
+  DAY_MS,
+  isLeadOrAdmin,
   phrase,
   type CompleteNurseCall,
   type RaiseNurseCall,
@@ -40,7 +42,6 @@ import type { World } from "../../rules/engine/roster";
 import { alertRoundsOf, timelineOf } from "../reports/audit.service";
 import { notify } from "../engine/alerting";
 import {
-  isSupervisor,
   read,
   timeOfTap,
   urgently,
@@ -56,7 +57,7 @@ import {
   requireNurseCall,
 } from "./nurse-call.lifecycle";
 
-const PRIOR_CALLS_MS = 24 * 3_600_000;
+const PRIOR_CALLS_MS = DAY_MS;
 
 export type Place = Pick<NurseCallOrigin, "roomId" | "wardId" | "locationText">;
 type Patient = Pick<NurseCallOrigin, "stayId" | "patientLabel" | "riskFlags">;
@@ -227,7 +228,7 @@ export function completeNurseCall(
 
 export async function listNurseCalls(context: Context, which: "mine" | "site") {
   const { caller } = context;
-  if (which === "site" && !isSupervisor(caller))
+  if (which === "site" && !isLeadOrAdmin(caller))
     throw forbidden("access.site_calls");
   const { db, siteId, world } = await read(context);
   const calls = await unfinishedNurseCalls(db, siteId);

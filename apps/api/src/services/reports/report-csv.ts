@@ -1,12 +1,11 @@
 import { tzOffset } from "@date-fns/tz";
-import type { ReportType } from "@nurse-call/models";
+import { MINUTE_MS, type ReportType } from "@nurse-call/models";
 import Papa from "papaparse";
 import type { ReportRow } from "../../rules/reports/report.rules";
 
 type Cell = string | number | null;
 type Column = (row: ReportRow, inSiteTime: (at: number) => string) => Cell;
 
-const MINUTE_MS = 60_000;
 // Where the comma is the decimal sign, Excel starts a new cell at each semicolon and line break.
 const FORMULA_START = /(?<=^|[;\r\n])(?=["\s]*[=+\-@])/g;
 // Excel reads 007 as 7, 3-4 as a date and 1E5 as 100000. It leaves 12 and 12B alone.

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToAlerts } from "node:timers/promises";
 import {
@@ -30,7 +31,7 @@ const BATCH_SIZE = 100;
 const NEXT_BATCH = "roster.batch";
 const TAKE_OVER_AFTER_MS = 5000;
 const BETWEEN_BATCHES_MS = 20;
-const PRUNE_AFTER_MS = 24 * 3_600_000;
+const PRUNE_AFTER_MS = DAY_MS;
 
 export interface Judged<Line> {
   entry: Line;

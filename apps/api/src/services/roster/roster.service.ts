@@ -1,5 +1,6 @@
 import {
   addSiteDays,
+  DAY_MS,
   formatRoomRange,
   isOfWard,
   OWN_ROSTER_DAYS,
@@ -84,7 +85,7 @@ export async function listOwnRoster(context: Context) {
   const shifts = await shiftsDuring(
     db,
     { userId: context.caller.userId },
-    { startsAt: now, endsAt: now + OWN_ROSTER_DAYS * 86_400_000 }
+    { startsAt: now, endsAt: now + OWN_ROSTER_DAYS * DAY_MS }
   );
   return shifts
     .filter((shift) => shift.active)

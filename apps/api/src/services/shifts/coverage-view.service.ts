@@ -2,6 +2,8 @@ import {
   compareNaturally,
   COVERAGE_HOURS_AHEAD,
   COVERAGE_STATES,
+  HOUR_MS,
+  MINUTE_MS,
   type coverageSchema,
   type Room,
 } from "@nurse-call/models";
@@ -19,7 +21,7 @@ import type { Scope } from "../engine/transaction";
 
 type CoverageAnswer = z.input<typeof coverageSchema>;
 
-const minuteOf = (at: number) => Math.floor(at / 60_000);
+const minuteOf = (at: number) => Math.floor(at / MINUTE_MS);
 
 function codesOf(items: { room: Room }[]): string[] {
   return items.map(({ room }) => room.code).sort(compareNaturally);
@@ -40,7 +42,7 @@ function describeWards(scope: Scope, wardId?: string): CoverageAnswer["wards"] {
   const { directory, staffing } = scope.world;
   const window = {
     startsAt: now,
-    endsAt: now + COVERAGE_HOURS_AHEAD * 3_600_000,
+    endsAt: now + COVERAGE_HOURS_AHEAD * HOUR_MS,
   };
   const coverage = roomCoverage(scope).filter(
     ({ room }) => !wardId || room.wardId === wardId

@@ -1,4 +1,7 @@
 import {
+  DAY_MS,
+  HOUR_MS,
+  isLeadOrAdmin,
   shiftAround,
   type Assignment,
   type Period,
@@ -11,21 +14,13 @@ import { without } from "../../rules/sets";
 import type { ShiftAssignmentEvent } from "../../rules/shifts/shift-assignment.rules";
 import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
-import {
-  isSupervisor,
-  read,
-  write,
-  type Context,
-  type Member,
-} from "../engine/context";
+import { read, write, type Context, type Member } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import {
   applyToShiftAssignment,
   presentShiftAssignment,
   requireShiftAssignment,
 } from "./shift-assignment.lifecycle";
-
-const HOUR_MS = 3_600_000;
 
 interface NewRosterEntry extends Period {
   userId: string;
@@ -76,7 +71,7 @@ export function tellOfRosterChange(tx: Tx, userIds: string[]): Promise<void> {
 }
 
 function requireOwnOrSupervisor(caller: Member, userId: string): void {
-  if (userId !== caller.userId && !isSupervisor(caller))
+  if (userId !== caller.userId && !isLeadOrAdmin(caller))
     throw forbidden("shift.only_lead_changes");
 }
 
@@ -231,7 +226,7 @@ export async function listShiftAssignments(
   which: "on_shift" | "mine"
 ) {
   const { db, now, world } = await read(context);
-  const around = { startsAt: now - 12 * HOUR_MS, endsAt: now + 24 * HOUR_MS };
+  const around = { startsAt: now - 12 * HOUR_MS, endsAt: now + DAY_MS };
   const shifts =
     which === "mine"
       ? await shiftsDuring(db, { userId: context.caller.userId }, around)

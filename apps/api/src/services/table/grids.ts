@@ -1,4 +1,4 @@
-import { phrase } from "@nurse-call/models";
+import { MINUTE_MS, phrase } from "@nurse-call/models";
 import { detect } from "chardet";
 import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -15,7 +15,7 @@ function cellText(cell: unknown): string {
   if (typeof cell === "number" || typeof cell === "boolean")
     return String(cell);
   if (!(cell instanceof Date)) return "";
-  const at = Math.round(cell.getTime() / 60_000) * 60_000;
+  const at = Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS;
   const [date = "", time = ""] = new Date(at)
     .toISOString()
     .slice(0, 16)

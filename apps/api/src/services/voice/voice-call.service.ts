@@ -1,4 +1,5 @@
 import {
+  isLeadOrAdmin,
   voiceCallSchema,
   type VoiceCallSignal,
   type VoiceCallTarget,
@@ -17,13 +18,7 @@ import { forbidden, found, invalid } from "../../rules/refusal";
 import { ownWardOf, ringingOrder } from "../../rules/voice/holders.rules";
 import { occupies } from "../../rules/voice/ringing.rules";
 import type { VoiceCallRecord } from "../../rules/voice/voice-records";
-import {
-  isSupervisor,
-  read,
-  write,
-  type Context,
-  type Member,
-} from "../engine/context";
+import { read, write, type Context, type Member } from "../engine/context";
 import type { Engine } from "../engine/engine";
 import { pageDown } from "../engine/pagination";
 import { address } from "../engine/ports";
@@ -144,7 +139,7 @@ export async function describeVoiceCall(context: Context, id: string) {
   const { caller } = context;
   const scope = await read(context);
   const call = await requireVoiceCall(scope, id);
-  if (!isSupervisor(caller) && !peopleOf(call).includes(caller.userId))
+  if (!isLeadOrAdmin(caller) && !peopleOf(call).includes(caller.userId))
     throw forbidden("voice_call.not_a_party");
   return presentVoiceCall(call, scope.world);
 }

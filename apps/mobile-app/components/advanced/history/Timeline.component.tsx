@@ -1,4 +1,4 @@
-import type { AuditEvent } from "@nurse-call/models";
+import { wasDelayed, type AuditEvent } from "@nurse-call/models";
 import { t } from "i18next";
 import { View } from "react-native";
 import { wordingFor } from "@/lib/i18n/wording";
@@ -6,7 +6,6 @@ import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { Text } from "@/components/basic/Text.component";
 
-const LATE_FROM_MS = 5_000;
 /** These can happen to any kind of record. */
 const COMMON_ACTIONS = ["corrected", "clock_stepped"];
 
@@ -44,7 +43,7 @@ function wordEvent(
 /** When an action that waited on a phone was really tapped. */
 function lateTapOf({ at, details: { tappedAt } }: AuditEvent): string | null {
   return typeof tappedAt === "string" &&
-    Date.parse(at) - Date.parse(tappedAt) > LATE_FROM_MS
+    wasDelayed(Date.parse(tappedAt), Date.parse(at))
     ? tappedAt
     : null;
 }

@@ -1,4 +1,4 @@
-import type { ShiftAssignment } from "@nurse-call/models";
+import { DAY_MS, type ShiftAssignment } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconBadge } from "@/components/basic/Icon.component";
@@ -16,7 +16,7 @@ export function ShiftSummary({ shift }: { shift: ShiftAssignment }) {
   const summarise = useRoomSummary();
   const pattern = useShifts().data?.find(({ id }) => id === shift.shiftId);
   const { startsAt, endsAt } = shift;
-  const endsWithinADay = Date.parse(endsAt) - serverNow() < 86_400_000;
+  const endsWithinADay = Date.parse(endsAt) - serverNow() < DAY_MS;
   const times =
     Date.parse(startsAt) > serverNow()
       ? `${when(startsAt)}–${time(endsAt)}`

@@ -1,8 +1,8 @@
-import type { ReasonIcon } from "@nurse-call/models";
+import { HOUR_MS, type ReasonIcon } from "@nurse-call/models";
 
 const SLOT = "nurse-call.ward.unsent-presses";
 /** A tablet that is switched on the next day must not call a nurse. */
-const KEEP_MS = 60 * 60_000;
+const KEEP_MS = HOUR_MS;
 
 export interface Press {
   /** A screen that is paired again may be in another room. */

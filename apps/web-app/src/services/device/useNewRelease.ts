@@ -1,8 +1,9 @@
+import { MINUTE_MS } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { renewKeptPage } from "../../lib/kept-page";
 
-const CHECK_MS = 5 * 60_000;
+const CHECK_MS = 5 * MINUTE_MS;
 const RELOADED_FOR = "nurse-call.ward.reloaded-for";
 
 interface Moment {

@@ -1,5 +1,6 @@
 import {
   compareNurseCalls,
+  MINUTE_MS,
   needsSomeone,
   type WallCall,
 } from "@nurse-call/models";
@@ -59,7 +60,7 @@ export function useWallSound(calls: WallCall[], linkLost: boolean) {
 
   useEffect(() => {
     if (!hushedIds) return;
-    const hush = setTimeout(() => setHushedIds(null), HUSH_MINUTES * 60_000);
+    const hush = setTimeout(() => setHushedIds(null), HUSH_MINUTES * MINUTE_MS);
     return () => clearTimeout(hush);
   }, [hushedIds]);
 
