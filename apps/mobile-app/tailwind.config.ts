@@ -1,16 +1,15 @@
-import { palettes, radii } from "@nurse-call/config";
+import {
+  colourSchemeStyles,
+  colourVariable,
+  palettes,
+  radii,
+} from "@nurse-call/config";
 import type { Config } from "tailwindcss";
 import defaultTheme from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
 import nativewind from "nativewind/preset";
 
 const colourNames = Object.keys(palettes.light);
-
-function variablesOf(palette: Record<string, string>) {
-  return Object.fromEntries(
-    Object.entries(palette).map(([name, value]) => [`--colour-${name}`, value])
-  );
-}
 
 export default {
   content: ["./{app,components}/**/*.{ts,tsx}"],
@@ -30,7 +29,7 @@ export default {
         // Tailwind's reset paints placeholders in this grey, whose own value is too faint to read.
         gray: { 400: "var(--colour-muted)" },
         ...Object.fromEntries(
-          colourNames.map((name) => [name, `var(--colour-${name})`])
+          colourNames.map((name) => [name, `var(${colourVariable(name)})`])
         ),
       },
       borderRadius: Object.fromEntries(
@@ -46,12 +45,7 @@ export default {
   },
   plugins: [
     plugin((tailwind) => {
-      tailwind.addBase({
-        ":root": variablesOf(palettes.light),
-        "@media (prefers-color-scheme: dark)": {
-          ":root": variablesOf(palettes.dark),
-        },
-      });
+      tailwind.addBase(colourSchemeStyles(palettes));
     }),
   ],
 } satisfies Config;

@@ -1,4 +1,10 @@
-import { alarmColours, radii, themes } from "@nurse-call/config";
+import {
+  alarmColours,
+  colourSchemeStyles,
+  colourVariable,
+  radii,
+  themes,
+} from "@nurse-call/config";
 import type { Config } from "tailwindcss";
 import plugin from "tailwindcss/plugin";
 
@@ -6,36 +12,31 @@ const kebab = (name: string) => name.replace(/[A-Z]/g, "-$&").toLowerCase();
 
 function mapEntries<Value>(
   tokens: Record<string, Value>,
-  toEntry: (name: string, value: Value) => [string, string]
+  valueOf: (name: string, value: Value) => string
 ) {
   return Object.fromEntries(
-    Object.entries(tokens).map(([name, value]) => toEntry(kebab(name), value))
+    Object.entries(tokens).map(([name, value]) => [
+      kebab(name),
+      valueOf(name, value),
+    ])
   );
 }
-
-const variablesOf = (theme: Record<string, string>) =>
-  mapEntries(theme, (name, colour) => [`--${name}`, colour]);
 
 export default {
   theme: {
     extend: {
       colors: {
-        ...mapEntries(themes.light, (name) => [name, `var(--${name})`]),
+        ...mapEntries(themes.light, (name) => `var(${colourVariable(name)})`),
         alarm: "var(--alarm)",
         "on-alarm": "var(--on-alarm)",
       },
-      borderRadius: mapEntries(radii, (name, radius) => [name, `${radius}px`]),
+      borderRadius: mapEntries(radii, (_name, radius) => `${radius}px`),
       fontFamily: { sans: '"DM Sans", sans-serif', title: "Lato, sans-serif" },
     },
   },
   plugins: [
     plugin((api) => {
-      api.addBase({
-        ":root": variablesOf(themes.light),
-        "@media (prefers-color-scheme: dark)": {
-          ":root": variablesOf(themes.dark),
-        },
-      });
+      api.addBase(colourSchemeStyles(themes));
       // Inside `data-alarm="urgent"`, the colours `alarm` and `on-alarm` are that priority's.
       for (const [name, { fill, text }] of Object.entries(alarmColours)) {
         api.addBase({

@@ -1,3 +1,7 @@
+export * from "./css-variables";
+export * from "./i18n";
+export * from "./icons";
+
 /** The calm ground, so that the alarm colours are the only loud thing on a screen. */
 export const themes = {
   light: {

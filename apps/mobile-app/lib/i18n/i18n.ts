@@ -1,3 +1,4 @@
+import { i18nOptions } from "@nurse-call/config";
 import { encodePhrase, phraseOfIssue } from "@nurse-call/models";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -10,13 +11,7 @@ declare module "i18next" {
   }
 }
 
-void i18next.use(initReactI18next).init({
-  lng: "en",
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React draws every value as text.
-  interpolation: { escapeValue: false },
-});
+void i18next.use(initReactI18next).init(i18nOptions(en));
 
 // Where a schema gives no message, a form must not fall back on zod's English.
 z.config({ customError: (issue) => encodePhrase(phraseOfIssue(issue)) });

@@ -1,4 +1,4 @@
-import type { Colour } from "@nurse-call/config";
+import { nurseCallIconsFrom, type Colour } from "@nurse-call/config";
 import type { Priority, ReasonIcon, RiskFlag } from "@nurse-call/models";
 import type { Icon } from "phosphor-react-native";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
@@ -29,27 +29,41 @@ import { ToiletIcon } from "phosphor-react-native/src/icons/Toilet";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WindIcon } from "phosphor-react-native/src/icons/Wind";
 
+const icons = nurseCallIconsFrom({
+  BandaidsIcon,
+  BedIcon,
+  BellIcon,
+  ChatCircleDotsIcon,
+  DropIcon,
+  HandPalmIcon,
+  LightningIcon,
+  PillIcon,
+  PintGlassIcon,
+  SirenIcon,
+  ToiletIcon,
+  WarningIcon,
+  WindIcon,
+});
+
 export const priorityLooks: Record<
   Priority,
   { icon: Icon; fill: Colour; text: Colour }
 > = {
-  emergency: { icon: SirenIcon, fill: "emergency", text: "onEmergency" },
-  urgent: { icon: WarningIcon, fill: "urgent", text: "onUrgent" },
-  assistance: { icon: HandPalmIcon, fill: "assistance", text: "onAssistance" },
-  routine: { icon: BellIcon, fill: "routine", text: "onRoutine" },
+  emergency: {
+    icon: icons.priority.emergency,
+    fill: "emergency",
+    text: "onEmergency",
+  },
+  urgent: { icon: icons.priority.urgent, fill: "urgent", text: "onUrgent" },
+  assistance: {
+    icon: icons.priority.assistance,
+    fill: "assistance",
+    text: "onAssistance",
+  },
+  routine: { icon: icons.priority.routine, fill: "routine", text: "onRoutine" },
 };
 
-export const reasonIcons: Record<ReasonIcon, Icon> = {
-  toilet: ToiletIcon,
-  pain: LightningIcon,
-  medication: PillIcon,
-  drink: PintGlassIcon,
-  fall: BandaidsIcon,
-  iv: DropIcon,
-  breathing: WindIcon,
-  comfort: BedIcon,
-  other: ChatCircleDotsIcon,
-};
+export const reasonIcons: Record<ReasonIcon, Icon> = icons.reason;
 
 export const riskIcons: Record<RiskFlag, Icon> = {
   falls: PersonSimpleWalkIcon,

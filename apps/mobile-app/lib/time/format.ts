@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
+import { durationOf } from "@nurse-call/models";
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 import { format } from "date-fns/format";
-import { secondsToHours } from "date-fns/secondsToHours";
 import { secondsToMinutes } from "date-fns/secondsToMinutes";
 import { t } from "i18next";
 
@@ -22,13 +22,8 @@ export function formatInZone(
 
 /** "45 s", "12 min", "1 h 5 min". */
 export function formatDuration(ms: number): string {
-  const seconds = millisecondsToSeconds(Math.max(0, ms));
-  const minutes = secondsToMinutes(seconds);
-  const hours = secondsToHours(seconds);
-  if (hours > 0)
-    return t("common.duration.hours", { hours, minutes: minutes % 60 });
-  if (minutes > 0) return t("common.duration.minutes", { minutes });
-  return t("common.duration.seconds", { seconds });
+  const { unit, ...parts } = durationOf(ms);
+  return t(`common.duration.${unit}`, parts);
 }
 
 /** "1:05". */

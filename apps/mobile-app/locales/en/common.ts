@@ -1,4 +1,4 @@
-import { nurseCallWords } from "@nurse-call/config";
+import { durationWords, nurseCallWords } from "@nurse-call/config";
 
 export const common = {
   tapToOpen: "Tap to open it.",
@@ -45,11 +45,7 @@ export const common = {
     noneAtAll: "There is nobody else to choose.",
     more: "{{count}} more. Search to find them.",
   },
-  duration: {
-    seconds: "{{seconds}} s",
-    minutes: "{{minutes}} min",
-    hours: "{{hours}} h {{minutes}} min",
-  },
+  duration: durationWords,
   timeline: {
     system: "The system",
     corrected: "{{actor}} added a correction: {{correction}}",

@@ -1,4 +1,4 @@
-import { nurseCallWords } from "@nurse-call/config";
+import { durationWords, nurseCallWords } from "@nurse-call/config";
 
 export const en = {
   retry: "Try again",
@@ -104,6 +104,7 @@ export const en = {
       },
     },
   },
+  duration: durationWords,
   wall: {
     title: "Wall board",
     live: "Live",
@@ -112,8 +113,6 @@ export const en = {
     calls: "Calls",
     unknownPlace: "Location unknown",
     justNow: "Just now",
-    minutes: "{{minutes}} min",
-    hours: "{{hours}} h {{minutes}} min",
     waiting: "Waiting",
     forwarded: "Passed to {{name}}",
     taken: "{{name}} has it",

@@ -1,3 +1,4 @@
+import { i18nOptions } from "@nurse-call/config";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { en } from "./en";
@@ -8,9 +9,4 @@ declare module "i18next" {
   }
 }
 
-void i18next.use(initReactI18next).init({
-  lng: "en",
-  resources: { en: { translation: en } },
-  // React escapes what it renders.
-  interpolation: { escapeValue: false },
-});
+void i18next.use(initReactI18next).init(i18nOptions(en));

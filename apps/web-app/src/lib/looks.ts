@@ -1,3 +1,4 @@
+import { nurseCallIconsFrom } from "@nurse-call/config";
 import type { Priority, ReasonIcon } from "@nurse-call/models";
 import {
   BandaidsIcon,
@@ -16,21 +17,21 @@ import {
   type Icon,
 } from "@phosphor-icons/react";
 
-export const PRIORITY_GLYPHS: Record<Priority, Icon> = {
-  emergency: SirenIcon,
-  urgent: WarningIcon,
-  assistance: HandPalmIcon,
-  routine: BellIcon,
-};
+const icons = nurseCallIconsFrom({
+  BandaidsIcon,
+  BedIcon,
+  BellIcon,
+  ChatCircleDotsIcon,
+  DropIcon,
+  HandPalmIcon,
+  LightningIcon,
+  PillIcon,
+  PintGlassIcon,
+  SirenIcon,
+  ToiletIcon,
+  WarningIcon,
+  WindIcon,
+});
 
-export const REASON_GLYPHS: Record<ReasonIcon, Icon> = {
-  fall: BandaidsIcon,
-  breathing: WindIcon,
-  pain: LightningIcon,
-  iv: DropIcon,
-  toilet: ToiletIcon,
-  medication: PillIcon,
-  drink: PintGlassIcon,
-  comfort: BedIcon,
-  other: ChatCircleDotsIcon,
-};
+export const PRIORITY_GLYPHS: Record<Priority, Icon> = icons.priority;
+export const REASON_GLYPHS: Record<ReasonIcon, Icon> = icons.reason;

@@ -28,7 +28,7 @@ export function StaleCover({ wall, outOfOrder }: Props) {
       })
     : t("wall.neverLive");
   return (
-    <div className="flex min-h-0 flex-1 rounded-sheet bg-[repeating-linear-gradient(-45deg,var(--ink)_0_1em,var(--page)_1em_2em)] p-[1em]">
+    <div className="flex min-h-0 flex-1 rounded-sheet bg-[repeating-linear-gradient(-45deg,var(--colour-ink)_0_1em,var(--colour-page)_1em_2em)] p-[1em]">
       <div
         role="alert"
         className="flex min-w-0 flex-1 flex-col items-center justify-center gap-[0.5em] rounded-card bg-ink p-[1em] text-center text-page"

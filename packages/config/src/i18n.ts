@@ -1,0 +1,17 @@
+/** What both apps start i18next with. */
+export function i18nOptions<Catalogue>(en: Catalogue) {
+  return {
+    lng: "en",
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React draws every value as text.
+    interpolation: { escapeValue: false },
+  };
+}
+
+/** By the unit that `durationOf` picks. */
+export const durationWords = {
+  seconds: "{{seconds}} s",
+  minutes: "{{minutes}} min",
+  hours: "{{hours}} h {{minutes}} min",
+};
