@@ -170,7 +170,7 @@ async function refreshMember(): Promise<void> {
 export function restoreSession(): void {
   onTokenRefused(expire);
   onFrame("ready", () => void refreshMember());
-  onStale(refreshMember, "directory");
+  onStale((topic) => topic === "directory", refreshMember);
   savedMember.watch(restore);
   restore();
   sendSealedSignOuts();

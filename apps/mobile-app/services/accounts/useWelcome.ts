@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys } from "@/services/api/query-keys";
 
 const ASK_AGAIN_MS = 3_000;
 
 /** What the server tells someone who is not signed in. */
 export function useWelcome() {
   return useQuery({
-    queryKey: ["welcome"],
+    queryKey: queryKeys.welcome,
     queryFn: () => unwrap(api.auth.welcome.$get()),
     networkMode: "always",
     retry: false,

@@ -2,6 +2,7 @@ import { QueryObserver, queryOptions } from "@tanstack/react-query";
 import { every, stopAll, type Stop } from "@/lib/stop";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
+import { queryKeys } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
 import { OFF_DUTY, useDuty } from "./duty.store";
 
@@ -9,7 +10,7 @@ const CHECK_EVERY_MS = 5_000;
 
 /** Ended in the last 12 hours, running, or starting in the next 24. */
 export const myShiftsQuery = queryOptions({
-  queryKey: ["shifts", "mine"],
+  queryKey: queryKeys.myShifts,
   queryFn: async () =>
     (await unwrap(api["shift-assignments"].$get({ query: { scope: "mine" } })))
       .items,

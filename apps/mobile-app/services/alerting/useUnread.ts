@@ -1,9 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys } from "@/services/api/query-keys";
 
 function useUnread() {
   return useQuery({
-    queryKey: ["talk", "unread"],
+    queryKey: queryKeys.unread,
     queryFn: () => unwrap(api.unread.$get()),
   }).data;
 }

@@ -32,8 +32,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Resolves once whatever is on screen under `queryKey` has been fetched again. */
-export function refetched(queryKey: QueryKey): Promise<void> {
+function refetchMatching(queryKey?: QueryKey): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     // Invalidating does not restart a first fetch, whose answer may predate the change.
     if (
@@ -53,7 +52,16 @@ export function refetched(queryKey: QueryKey): Promise<void> {
   return queryClient.invalidateQueries({ queryKey });
 }
 
-/** Refetches what starts with `queryKey`, or everything, because the server has changed. */
-export function refetch(queryKey: QueryKey = []): void {
-  void refetched(queryKey);
+/** Resolves once whatever is on screen under `keys` has been fetched again. */
+export async function refetched(keys: readonly QueryKey[]): Promise<void> {
+  await Promise.all(keys.map(refetchMatching));
+}
+
+/** Fetches them again, because the server has changed. */
+export function refetch(keys: readonly QueryKey[]): void {
+  void refetched(keys);
+}
+
+export function refetchEverything(): void {
+  void refetchMatching();
 }

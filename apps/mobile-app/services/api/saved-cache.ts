@@ -1,6 +1,7 @@
 import {
   dehydrate,
   hydrate,
+  matchQuery,
   type DehydratedState,
   type Query,
 } from "@tanstack/react-query";
@@ -11,6 +12,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { stored } from "@/lib/storage/stored";
 import { onNewRun, useConnection } from "@/services/socket/useOnline";
 import { queryClient } from "./query-client";
+import { DIRECTORY_QUERIES } from "./query-keys";
 
 const SAVE_AFTER_MS = 1_000;
 const MAX_UNWATCHED_QUERIES = 40;
@@ -66,14 +68,18 @@ function save(): void {
 
 /** What is on a screen is fetched again. The directory stays too, since an offline raise needs its rooms. */
 function forgetUnwatched(): void {
+  const kept = (query: Query) =>
+    DIRECTORY_QUERIES.some((queryKey) => matchQuery({ queryKey }, query));
   queryClient.removeQueries({
     fetchStatus: "idle",
-    predicate: (query) =>
-      query.getObserversCount() === 0 && query.queryKey[0] !== "directory",
+    predicate: (query) => query.getObserversCount() === 0 && !kept(query),
   });
 }
 
-/** Keeps the last known data on disk, for a cold start with no link. */
+/**
+ * Keeps the last known data on disk, for a cold start with no link. TanStack's persister restores only
+ * after an `await`, and the services that start next read the cache at once.
+ */
 export function startSavedCache(): Stop {
   queryClient.clear();
   const earlier = saved.read();

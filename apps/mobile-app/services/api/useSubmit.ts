@@ -5,6 +5,7 @@ import {
 } from "react-hook-form";
 import { showFormError } from "@/lib/errors";
 import { refetch } from "./query-client";
+import { DIRECTORY_QUERIES, queryKeys } from "./query-keys";
 
 export interface Submission<Values extends FieldValues, Output, Saved> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -26,8 +27,7 @@ export function useSubmit<Values extends FieldValues, Output, Saved>({
       return showFormError(form, error);
     }
     // The socket says so too, but a list must show the change on a poor link as well.
-    refetch(["directory"]);
-    refetch(["devices"]);
+    refetch([...DIRECTORY_QUERIES, queryKeys.devices.all]);
   };
   return {
     submit: () => void form.handleSubmit(send)(),

@@ -1,15 +1,16 @@
 import { compareNaturally } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys, type QueryKey } from "@/services/api/query-keys";
 
 // Each list is whole, inactive records too, since old records still name them.
 function useList<Item>(
-  name: string,
+  queryKey: QueryKey,
   load: () => Promise<{ items: Item[] }>,
   sortKey: (item: Item) => string
 ) {
   return useQuery({
-    queryKey: ["directory", name],
+    queryKey,
     queryFn: async () =>
       (await load()).items.sort((left, right) =>
         compareNaturally(sortKey(left), sortKey(right))
@@ -19,7 +20,7 @@ function useList<Item>(
 
 export function useWards() {
   return useList(
-    "wards",
+    queryKeys.wards,
     () => unwrap(api.wards.$get()),
     (ward) => ward.name
   );
@@ -27,7 +28,7 @@ export function useWards() {
 
 export function useRooms() {
   return useList(
-    "rooms",
+    queryKeys.rooms,
     () => unwrap(api.rooms.$get()),
     (room) => room.code
   );
@@ -35,7 +36,7 @@ export function useRooms() {
 
 export function useRoles() {
   return useList(
-    "roles",
+    queryKeys.roles,
     () => unwrap(api.roles.$get()),
     (role) => role.name
   );
@@ -43,7 +44,7 @@ export function useRoles() {
 
 export function useUsers() {
   return useList(
-    "users",
+    queryKeys.users,
     () => unwrap(api.users.$get()),
     (user) => user.displayName
   );
@@ -51,7 +52,7 @@ export function useUsers() {
 
 export function useAssignments() {
   return useList(
-    "assignments",
+    queryKeys.assignments,
     () => unwrap(api.assignments.$get()),
     (assignment) => assignment.label
   );
@@ -59,7 +60,7 @@ export function useAssignments() {
 
 export function useShifts() {
   return useList(
-    "shifts",
+    queryKeys.shifts,
     () => unwrap(api.shifts.$get()),
     (shift) => shift.startTime
   );

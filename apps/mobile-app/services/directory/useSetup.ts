@@ -1,12 +1,13 @@
 import type { Device } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys } from "@/services/api/query-keys";
 
 const WATCH_EVERY_MS = 3000;
 
 export function useSetupProgress() {
   return useQuery({
-    queryKey: ["directory", "setup"],
+    queryKey: queryKeys.setupProgress,
     queryFn: () => unwrap(api.setup.$get()),
     refetchInterval: ({ state }) =>
       state.data?.hasAcceptedNurseCall ? false : WATCH_EVERY_MS,
@@ -20,7 +21,7 @@ export const deviceRoutes = {
 
 export function useDevices(kind: Device["kind"]) {
   return useQuery({
-    queryKey: ["devices", kind],
+    queryKey: queryKeys.devices(kind),
     queryFn: async () => (await unwrap(deviceRoutes[kind].$get())).items,
   });
 }

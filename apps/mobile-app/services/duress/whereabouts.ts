@@ -15,6 +15,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { stored } from "@/lib/storage/stored";
 import { api, unwrap } from "@/services/api/api";
 import { queryClient } from "@/services/api/query-client";
+import { queryKeys } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
 import { amendDuress } from "./duress-lane";
 import { isRaisingDuress } from "./duress-lane.store";
@@ -39,7 +40,7 @@ export const useUnsentCheckIn = create<{ unsent: CheckIn | null }>(() => ({
 }));
 
 export const whereaboutsQuery = queryOptions({
-  queryKey: ["whereabouts"],
+  queryKey: queryKeys.whereabouts,
   queryFn: () => unwrap(api.whereabouts.$get()),
 });
 

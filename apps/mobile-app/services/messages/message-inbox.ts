@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { stopAll, type Stop } from "@/lib/stop";
 import { announceArrival } from "@/services/alerting/arrival";
 import { refetch } from "@/services/api/query-client";
+import { MESSAGE_QUERIES } from "@/services/api/query-keys";
 import { onFrame } from "@/services/socket/socket";
 import { pushGateway } from "@/services/alerting/push-gateway";
 import { useSession } from "@/services/accounts/session.store";
@@ -20,7 +21,7 @@ export function watchThread(threadId: string): Stop {
 }
 
 function noteMessage({ threadId, fromUserId, fromName }: Message): void {
-  refetch(["talk"]);
+  refetch(MESSAGE_QUERIES);
   const isOwn = fromUserId === useSession.getState().user?.id;
   if (isOwn || threadId === threadInView) return;
   const title = t("messages.from", { name: fromName });

@@ -10,6 +10,7 @@ import { useForm } from "react-hook-form";
 import { showFormError } from "@/lib/errors";
 import { api, ApiError, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
+import { MESSAGE_QUERIES } from "@/services/api/query-keys";
 import { keepDraft, useDrafts } from "./drafts.store";
 
 export type Recipients = { threadId: string } | { toUserIds: string[] };
@@ -28,7 +29,7 @@ async function send(
   const headers = { "Idempotency-Key": lastAttempt.key };
   const message = await unwrap(api.messages.$post({ json }, { headers }));
   lastAttempt = undefined;
-  refetch(["talk"]);
+  refetch(MESSAGE_QUERIES);
   return message;
 }
 

@@ -10,8 +10,7 @@ import { api, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { useDuty } from "@/services/alerting/duty.store";
 import { useMember } from "@/services/accounts/session.store";
-
-const OCCUPANTS_KEY = ["directory", "occupants"];
+import { queryKeys, OCCUPANT_QUERIES } from "@/services/api/query-keys";
 
 export function useMaySeePatients(): boolean {
   const { user } = useMember();
@@ -22,7 +21,7 @@ export function useMaySeePatients(): boolean {
 export function useOccupants() {
   const maySee = useMaySeePatients();
   return useQuery({
-    queryKey: OCCUPANTS_KEY,
+    queryKey: queryKeys.occupants,
     enabled: maySee,
     select: (occupants) => (maySee ? occupants : []),
     queryFn: async (): Promise<Occupant[]> =>
@@ -32,7 +31,7 @@ export function useOccupants() {
 
 export function useOccupant(roomId: string) {
   return useQuery({
-    queryKey: [...OCCUPANTS_KEY, roomId],
+    queryKey: queryKeys.occupant(roomId),
     // A form must not open on whoever was there last time.
     gcTime: 0,
     meta: { persist: false },
@@ -42,7 +41,7 @@ export function useOccupant(roomId: string) {
 }
 
 export function refetchOccupant(roomId: string): void {
-  refetch([...OCCUPANTS_KEY, roomId]);
+  refetch([queryKeys.occupant(roomId)]);
 }
 
 function useRoomWrite<Body>(
@@ -54,7 +53,7 @@ function useRoomWrite<Body>(
 ) {
   return useMutation({
     mutationFn: (json: Body) => send({ param: { id: roomId }, json }),
-    onSettled: () => refetch(OCCUPANTS_KEY),
+    onSettled: () => refetch(OCCUPANT_QUERIES),
   });
 }
 

@@ -1,9 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
-import { nurseCallListQuery } from "./nurse-call-cache";
+import { useNurseCalls } from "./nurse-call-cache";
 
 function useCount(scope: "mine" | "site"): number {
-  const { data: calls = [] } = useQuery(nurseCallListQuery(scope));
+  const { data: calls = [] } = useNurseCalls(scope);
   const { data: duressEvents = [] } = useDuressEvents();
   return calls.length + duressEvents.length;
 }

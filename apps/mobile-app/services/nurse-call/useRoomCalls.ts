@@ -1,7 +1,6 @@
 import { groupByRoom, type NurseCall } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { useMember } from "@/services/accounts/session.store";
-import { nurseCallListQuery } from "./nurse-call-cache";
+import { useNurseCalls } from "./nurse-call-cache";
 import { isFreeFor, isHeldBy } from "./room-calls.rules";
 import { useQueuedSteps } from "./useNurseCallActions";
 
@@ -9,7 +8,7 @@ import { useQueuedSteps } from "./useNurseCallActions";
 export function useRoomCalls(call: NurseCall) {
   const { user } = useMember();
   const queuedSteps = useQueuedSteps();
-  const { data: listed = [] } = useQuery(nurseCallListQuery("mine"));
+  const { data: listed = [] } = useNurseCalls("mine");
   const [room] = groupByRoom([call, ...listed]);
   const all = room?.filter(({ id }) => id !== call.id) ?? [];
   const those = (matches: typeof isFreeFor) =>

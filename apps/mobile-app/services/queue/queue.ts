@@ -12,6 +12,7 @@ import { wordAnswer } from "@/lib/i18n/phrases";
 import { pushGateway } from "@/services/alerting/push-gateway";
 import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
+import { NURSE_CALL_QUERIES } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
 import { nameOfCalls, nameOfRaise } from "@/services/nurse-call/wording";
 import {
@@ -122,7 +123,7 @@ function drop(action: Action, error: Error): void {
       (wasTaken && action.kind === "complete")
   );
   for (const other of later) tellCaller(other, { status: "refused", error });
-  refetch(["requests"]);
+  refetch(NURSE_CALL_QUERIES);
 }
 
 /**

@@ -12,6 +12,7 @@ import { toastError } from "@/lib/toast-error";
 import { saveDownload } from "@/lib/files/files";
 import { api, apiFetch, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
+import { queryKeys, RECORD_QUERIES } from "@/services/api/query-keys";
 
 // A year of a large hospital takes the server several seconds.
 const FIGURES_TIMEOUT_MS = 120_000;
@@ -20,13 +21,13 @@ const DOWNLOAD_WITHIN_MS = 15 * MINUTE_MS;
 const passing = { meta: { persist: false }, gcTime: 5 * MINUTE_MS };
 
 export function refreshReports(): void {
-  refetch(["reports"]);
+  refetch([queryKeys.report.all, ...RECORD_QUERIES]);
 }
 
 export function useReport(query: ReportQuery) {
   return useQuery({
     ...passing,
-    queryKey: ["reports", "figures", query],
+    queryKey: queryKeys.report(query),
     queryFn: ({ signal }) => {
       const init = { signal, timeoutMs: FIGURES_TIMEOUT_MS };
       return unwrap(api.reports.$get({ query }, { init }));
@@ -37,7 +38,7 @@ export function useReport(query: ReportQuery) {
 export function useReportRecords(query: ReportQuery, only?: RecordFilter) {
   return useInfiniteQuery({
     ...passing,
-    queryKey: ["reports", "records", query, only],
+    queryKey: queryKeys.reportRecords(query, only),
     queryFn: ({ pageParam: cursor }) =>
       unwrap(api.reports.records.$get({ query: { ...query, only, cursor } })),
     initialPageParam: undefined as string | undefined,
@@ -49,7 +50,7 @@ export function useReportRecords(query: ReportQuery, only?: RecordFilter) {
 export function useRecordTimeline(entityId: string) {
   return useQuery({
     ...passing,
-    queryKey: ["reports", "records", "timeline", entityId],
+    queryKey: queryKeys.recordTimeline(entityId),
     queryFn: async () =>
       (await unwrap(api.audit.$get({ query: { entityId } }))).items,
   });
@@ -65,7 +66,7 @@ export function useAddCorrection() {
       const headers = { "Idempotency-Key": key };
       return unwrap(api.corrections.$post({ json }, { headers }));
     },
-    onSuccess: () => refetch(["reports", "records"]),
+    onSuccess: () => refetch(RECORD_QUERIES),
   });
 }
 

@@ -5,11 +5,12 @@ import {
 } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys } from "@/services/api/query-keys";
 
 export function useRoster({ from, days, wardId }: RosterQuery) {
   const query = { from, days: String(days), ...(wardId && { wardId }) };
   return useQuery({
-    queryKey: ["shifts", "roster", query],
+    queryKey: queryKeys.roster(query),
     queryFn: async () => (await unwrap(api.roster.$get({ query }))).items,
     // Weeks of a large site would crowd out what a nurse needs in a dead spot.
     meta: { persist: false },
@@ -19,7 +20,7 @@ export function useRoster({ from, days, wardId }: RosterQuery) {
 
 export function useOwnRoster() {
   return useQuery({
-    queryKey: ["shifts", "own-roster"],
+    queryKey: queryKeys.ownRoster,
     queryFn: async () => (await unwrap(api.roster.mine.$get())).items,
   });
 }
@@ -27,14 +28,14 @@ export function useOwnRoster() {
 export function useCoverage(wardId: string | undefined) {
   const query = wardId ? { wardId } : {};
   return useQuery({
-    queryKey: ["ward", "coverage", query],
+    queryKey: queryKeys.coverage(query),
     queryFn: () => unwrap(api.coverage.$get({ query })),
   });
 }
 
 export function useUncovered() {
   return useQuery({
-    queryKey: ["ward", "uncovered"],
+    queryKey: queryKeys.uncovered,
     queryFn: async () => (await unwrap(api.coverage.uncovered.$get())).items,
   });
 }

@@ -1,14 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
+import { refetch } from "@/services/api/query-client";
+import { queryKeys } from "@/services/api/query-keys";
 
 /** Every shift assignment running now. A person may have several. */
 export function useOnShift() {
   return useQuery({
-    queryKey: ["shifts", "on-shift"],
+    queryKey: queryKeys.onShift,
     queryFn: async () =>
       (await unwrap(api["shift-assignments"].$get({ query: {} }))).items,
   });
+}
+
+export function refetchOnShift(): void {
+  refetch([queryKeys.onShift]);
 }
 
 export function useOwnShifts() {

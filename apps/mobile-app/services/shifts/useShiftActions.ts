@@ -10,7 +10,8 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import type { z } from "zod";
 import { toastError } from "@/lib/toast-error";
 import { api, unwrap } from "@/services/api/api";
-import { queryClient } from "@/services/api/query-client";
+import { queryClient, refetched } from "@/services/api/query-client";
+import { SHIFT_QUERIES } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
 import { useNow } from "@/services/clock/useNow";
 import { myShiftsQuery } from "@/services/alerting/on-shift";
@@ -40,7 +41,7 @@ export function useShiftChange<Answer, Input = void>(
     mutationFn: change,
     onError,
     async onSuccess(answer) {
-      await queryClient.invalidateQueries({ queryKey: ["shifts"] });
+      await refetched(SHIFT_QUERIES);
       onDone?.(answer);
     },
   });

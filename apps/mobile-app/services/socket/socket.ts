@@ -1,9 +1,14 @@
-import { coalesced, type FrameOf, type LiveLink } from "@nurse-call/api-client";
+import { coalesced, type LiveLink } from "@nurse-call/api-client";
 import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
 import { stopAll, type Stop } from "@/lib/stop";
 import { api } from "@/services/api/api";
-import { queryClient, refetch, refetched } from "@/services/api/query-client";
+import {
+  queryClient,
+  refetched,
+  refetchEverything,
+} from "@/services/api/query-client";
+import { REFRESHED_BY, type StaleTopic } from "@/services/api/query-keys";
 import { setClockOffset } from "@/services/clock/clock";
 import { useSession } from "@/services/accounts/session.store";
 import { link } from "./link";
@@ -12,26 +17,30 @@ import { onOnlineChange, useConnection } from "./useOnline";
 const REOPEN_AFTER_MS = 1_000;
 const REST_BETWEEN_REFETCHES_MS = 1_000;
 
-type Topic = FrameOf<"stale">["topic"];
-
 export const onFrame: LiveLink["onFrame"] = (type, handler) =>
   link.onFrame(type, handler);
 
 export const sendFrame: LiveLink["send"] = (frame) => link.send(frame);
 
-/** A shift change sends hundreds of `stale` frames, so each topic refreshes at most once a second. */
+/** A shift change sends hundreds of `stale` frames, so `refresh` runs at most once a second. */
 export function onStale(
-  refresh: (topic: Topic) => Promise<unknown>,
-  only?: Topic
+  isWanted: (topic: StaleTopic) => boolean,
+  refresh: () => Promise<unknown>
 ): Stop {
-  const refreshers: Partial<Record<Topic, () => void>> = {};
+  const run = coalesced(refresh, REST_BETWEEN_REFETCHES_MS);
   return onFrame("stale", ({ topic }) => {
-    if (only && topic !== only) return;
-    (refreshers[topic] ??= coalesced(
-      () => refresh(topic),
-      REST_BETWEEN_REFETCHES_MS
-    ))();
+    if (isWanted(topic)) run();
   });
+}
+
+/** Each query keeps its own pace, so that a slow roster holds up no list of nurse calls. */
+function refetchStaleQueries(): Stop[] {
+  return [...new Set(Object.values(REFRESHED_BY).flat())].map((key) =>
+    onStale(
+      (topic) => REFRESHED_BY[topic].includes(key),
+      () => refetched([key])
+    )
+  );
 }
 
 export function openLink(): void {
@@ -85,9 +94,9 @@ export function startSocket(): Stop {
     onFrame("ready", ({ takingCalls, runId }) => {
       syncClock();
       useConnection.setState({ takingCalls, runId });
-      refetch();
+      refetchEverything();
     }),
-    onStale((topic) => refetched([topic])),
+    ...refetchStaleQueries(),
     () => {
       clearTimeout(reopening);
       link.close();

@@ -1,25 +1,26 @@
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
+import { queryKeys } from "@/services/api/query-keys";
 import { usePages } from "@/services/api/usePages";
 
 /** Nothing announces a phone coming or going, so an open Contacts screen asks. */
 const CONTACTS_EVERY_MS = 10_000;
 
 export function useRecentVoiceCalls() {
-  return usePages(["talk", "calls"], (query) =>
+  return usePages(queryKeys.voiceCalls, (query) =>
     unwrap(api.calls.$get({ query }))
   );
 }
 
 export function useVoicemail() {
-  return usePages(["talk", "voicemail"], (query) =>
+  return usePages(queryKeys.voicemail, (query) =>
     unwrap(api.voicemail.$get({ query }))
   );
 }
 
 export function useContacts(isShown: boolean) {
   return useQuery({
-    queryKey: ["directory", "contacts"],
+    queryKey: queryKeys.contacts,
     queryFn: () => unwrap(api.contacts.$get()),
     refetchInterval: isShown && CONTACTS_EVERY_MS,
   });
@@ -27,7 +28,7 @@ export function useContacts(isShown: boolean) {
 
 export function useVoiceCallRecord(id: string) {
   return useQuery({
-    queryKey: ["talk", "call", id],
+    queryKey: queryKeys.voiceCall(id),
     queryFn: () => unwrap(api.calls[":id"].$get({ param: { id } })),
   });
 }

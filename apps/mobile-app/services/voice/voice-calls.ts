@@ -6,6 +6,7 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { epochOf } from "@/lib/time/format";
 import { holdTone } from "@/services/alerting/sound";
 import { refetch } from "@/services/api/query-client";
+import { VOICE_QUERIES } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
 import { setInVoiceCall } from "@/services/alerting/duty.store";
 import { onFrame } from "@/services/socket/socket";
@@ -82,7 +83,7 @@ export function startVoiceCalls(): Stop {
     onFrame("call.incoming", ({ call }) => ring(call)),
     onFrame("call.changed", ({ call }) => {
       session?.hear(call);
-      if (call.state !== "ringing") refetch(["talk"]);
+      if (call.state !== "ringing") refetch(VOICE_QUERIES);
     }),
     onFrame("call.signal", ({ callId, signal }) =>
       session?.receive(callId, signal)

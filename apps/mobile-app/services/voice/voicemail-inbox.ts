@@ -3,12 +3,13 @@ import { t } from "i18next";
 import { stopAll, type Stop } from "@/lib/stop";
 import { announceArrival } from "@/services/alerting/arrival";
 import { refetch } from "@/services/api/query-client";
+import { VOICE_QUERIES } from "@/services/api/query-keys";
 import { onFrame } from "@/services/socket/socket";
 import { useUnsentClips } from "./unsent-clips.store";
 import { discardClip } from "./voicemail";
 
 function noteVoicemail({ id, fromName }: Voicemail): void {
-  refetch(["talk"]);
+  refetch(VOICE_QUERIES);
   announceArrival(
     id,
     t("voice.voicemail.from", { name: fromName }),

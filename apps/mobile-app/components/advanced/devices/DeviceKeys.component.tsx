@@ -11,6 +11,7 @@ import { Text } from "@/components/basic/Text.component";
 import { toastError } from "@/lib/toast-error";
 import { unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
+import { queryKeys } from "@/services/api/query-keys";
 import { serverUrl } from "@/services/api/server-address";
 import { deviceRoutes } from "@/services/directory/useSetup";
 import { LinkCode } from "@/components/basic/LinkCode.component";
@@ -77,7 +78,7 @@ export function NewKey({ device: { id, kind, hasKey }, onMade }: NewKeyProps) {
     mutationFn: () =>
       unwrap(deviceRoutes[kind][":id"].key.$post({ param: { id } })),
     onSuccess(keyed) {
-      refetch(["devices"]);
+      refetch([queryKeys.devices.all]);
       onMade(keyed);
     },
     onError: toastError,

@@ -5,7 +5,6 @@ import {
   isUnfinishedDuress,
   type DuressEvent,
 } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,11 +22,13 @@ import { Timeline } from "@/components/advanced/history/Timeline.component";
 import { toastError } from "@/lib/toast-error";
 import { epochOf, formatDuration } from "@/lib/time/format";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { duressDetailQuery } from "@/services/duress/duress-cache";
 import { timelineValues } from "@/services/duress/duress-wording";
 import { showOwnDuress } from "@/services/duress/own-duress";
 import { useDecline, useRespond } from "@/services/duress/useDuressActions";
-import { useDuressEvents } from "@/services/duress/useDuressEvents";
+import {
+  useDuressEvent,
+  useDuressEvents,
+} from "@/services/duress/useDuressEvents";
 import { useMember } from "@/services/accounts/session.store";
 import { useOnline } from "@/services/socket/useOnline";
 import { Raiser } from "./Raiser.component";
@@ -115,7 +116,7 @@ export function DuressDetailScreen() {
   const { t } = useTranslation();
   const siteTime = useSiteTime();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(duressDetailQuery(id));
+  const query = useDuressEvent(id);
   // The list's copy is enough to run on, with no connection or no time to wait.
   const listed = useDuressEvents().data?.find((event) => event.id === id);
   const event = query.data ?? listed;

@@ -11,6 +11,7 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { showFormError } from "@/lib/errors";
 import { api } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
+import { MESSAGE_QUERIES } from "@/services/api/query-keys";
 
 interface EditSheetProps {
   message: Message;
@@ -26,7 +27,7 @@ export function EditSheet({ message: { id, text }, onClose }: EditSheetProps) {
   const save = form.handleSubmit(async (json) => {
     try {
       await api.messages[":id"].$patch({ param: { id }, json });
-      refetch(["talk"]);
+      refetch(MESSAGE_QUERIES);
       onClose();
     } catch (error) {
       showFormError(form, error);

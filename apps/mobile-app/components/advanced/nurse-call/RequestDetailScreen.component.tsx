@@ -5,7 +5,6 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +22,7 @@ import {
 import { placeOf } from "@/services/nurse-call/wording";
 import {
   findCachedNurseCall,
-  nurseCallDetailQuery,
+  useNurseCall,
 } from "@/services/nurse-call/nurse-call-cache";
 import {
   useNurseCallSignal,
@@ -150,7 +149,7 @@ function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
 export function RequestDetailScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(nurseCallDetailQuery(id));
+  const query = useNurseCall(id);
   const call = query.data ?? findCachedNurseCall(id);
   const history = (
     <QueryState query={query}>

@@ -1,7 +1,6 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { groupByRoom } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,7 +13,7 @@ import { Screen } from "@/components/basic/Screen.component";
 import { useOwnShifts } from "@/services/shifts/useOnShift";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
 import { useQueuedActions } from "@/services/queue/queue.store";
-import { nurseCallListQuery } from "@/services/nurse-call/nurse-call-cache";
+import { useNurseCalls } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { QueuedRaises } from "./QueuedRaises.component";
 import { RoomCard } from "./RoomCard.component";
@@ -41,7 +40,7 @@ function NoRequests() {
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const calls = useQuery(nurseCallListQuery("mine"));
+  const calls = useNurseCalls("mine");
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
   const hasUnsentRaise = useQueuedActions().some(

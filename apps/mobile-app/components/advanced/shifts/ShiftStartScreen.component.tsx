@@ -11,12 +11,12 @@ import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { every } from "@/lib/stop";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { refetch } from "@/services/api/query-client";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";
 import { allLoaded } from "@/services/shifts/all-loaded";
 import { shiftChoices } from "@/services/shifts/shift-choice.rules";
+import { refetchOnShift } from "@/services/shifts/useOnShift";
 import {
   confirmShifts,
   shiftApi,
@@ -124,10 +124,7 @@ function Choose() {
   });
   const start = useShiftChange(shiftApi.start, { onDone: goHome });
   const [picked, pick] = useState<{ assignment?: string; shift?: string }>({});
-  useEffect(
-    () => every(REFRESH_HOLDERS_MS, () => refetch(["shifts", "on-shift"])),
-    []
-  );
+  useEffect(() => every(REFRESH_HOLDERS_MS, refetchOnShift), []);
 
   const { patterns = [], assignments = [] } = lists.data ?? {};
   const offered = assignments.filter(({ active }) => active);

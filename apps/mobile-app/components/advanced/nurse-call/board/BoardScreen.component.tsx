@@ -6,7 +6,6 @@ import {
   type DuressEvent,
   type NurseCall,
 } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -28,7 +27,7 @@ import {
   narrowToWard,
   type BoardWard,
 } from "@/services/nurse-call/board.rules";
-import { nurseCallListQuery } from "@/services/nurse-call/nurse-call-cache";
+import { useNurseCalls } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
 import { BoardFigures, FaultyCallPoints } from "./BoardSummary.component";
@@ -86,7 +85,7 @@ function Board() {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
-  const calls = useQuery(nurseCallListQuery("site"));
+  const calls = useNurseCalls("site");
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
   const [wardId, setWardId] = useState<string | null>(null);

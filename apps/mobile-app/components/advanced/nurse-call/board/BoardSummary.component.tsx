@@ -1,12 +1,11 @@
 import { isWaiting, type NurseCall } from "@nurse-call/models";
-import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isUndelivered } from "@/components/advanced/nurse-call/NurseCallMarks.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Grid } from "@/components/basic/Grid.component";
 import { Text } from "@/components/basic/Text.component";
-import { api, unwrap } from "@/services/api/api";
+import { useDevices } from "@/services/directory/useSetup";
 
 const FIGURES = [
   { name: "waiting", counts: isWaiting, alarming: false },
@@ -56,10 +55,7 @@ export function BoardFigures({ calls }: { calls: readonly NurseCall[] }) {
 
 export function FaultyCallPoints() {
   const { t } = useTranslation();
-  const { data: callPoints = [] } = useQuery({
-    queryKey: ["devices", "board"],
-    queryFn: async () => (await unwrap(api["call-points"].$get())).items,
-  });
+  const { data: callPoints = [] } = useDevices("call_point");
   const labels = callPoints
     .filter(({ active, faulty }) => active && faulty)
     .map(({ label }) => label);
