@@ -87,6 +87,7 @@ export function aDuress(
     wardId: null,
     wardName: null,
     locationText: "Ward B, room 3",
+    locationParts: null,
     locationKind: "chosen",
     state: "active",
     responderIds: [],

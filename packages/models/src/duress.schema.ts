@@ -7,6 +7,7 @@ import {
   personSchema,
   tappedSchema,
 } from "./common.schema";
+import { locationPartsSchema } from "./duress-location";
 import { coded } from "./phrases/phrase";
 import { MINUTE_MS } from "./time";
 
@@ -38,6 +39,8 @@ export const duressSchema = z.object({
   wardName: z.string().nullable(),
   /** Whole on its own: "Ward B, room 12A". */
   locationText: z.string(),
+  /** The same, to word in another language. Null on an event that 0.1.0 stored. */
+  locationParts: locationPartsSchema.nullable().default(null),
   locationKind: locationKindSchema,
   state: z.enum(["active", "responding", "resolved", "cancelled"]),
   responderIds: z.array(z.string()),

@@ -6,6 +6,7 @@ export * from "./bedside.schema";
 export * from "./common.schema";
 export * from "./directory.schema";
 export * from "./duress.schema";
+export * from "./duress-location";
 export * from "./nurse-call.schema";
 export * from "./nurse-call-policy";
 export * from "./occupant.schema";

@@ -7,6 +7,7 @@ import {
 } from "./common.schema";
 import { reasonIconSchema } from "./nurse-call.schema";
 import { prioritySchema } from "./site.schema";
+import { locationPartsSchema } from "./duress-location";
 import { coded } from "./phrases/phrase";
 
 export const REPORT_TYPES = [
@@ -96,6 +97,7 @@ export const reportRecordSchema = z.object({
   wardName: z.string().nullable(),
   roomCode: z.string().nullable(),
   locationText: z.string().nullable(),
+  locationParts: locationPartsSchema.nullable().default(null),
   priority: prioritySchema.nullable(),
   reasonIcon: reasonIconSchema.nullable(),
   state: z.string(),

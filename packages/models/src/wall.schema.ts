@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { instantSchema } from "./common.schema";
+import { locationPartsSchema } from "./duress-location";
 import { duressSchema } from "./duress.schema";
 import { isWaiting, nurseCallSchema } from "./nurse-call.schema";
 
@@ -31,7 +32,10 @@ export function needsSomeone(
 
 const wallDuressSchema = duressSchema
   .pick({ id: true, state: true, pressedAt: true, createdAt: true })
-  .extend({ place: z.string().nullable() });
+  .extend({
+    place: z.string().nullable(),
+    placeParts: locationPartsSchema.nullable().default(null),
+  });
 export type WallDuress = z.output<typeof wallDuressSchema>;
 
 export const wallSchema = z.object({

@@ -5,6 +5,7 @@ import { recordStore } from "./record-store";
 
 export const duressStore = recordStore<DuressRecord>("duressEvents", {
   isTest: "boolean",
+  locationParts: "json",
   responderIds: "json",
   routing: "json",
 });

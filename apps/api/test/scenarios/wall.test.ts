@@ -88,6 +88,11 @@ test("duress shows on every ward's board by place, without a name or what was ty
     null,
     "Float",
   ]);
+  expect(wall.duress.map((event) => event.placeParts)).toEqual([
+    { wards: [{ wardName: "Ward A", roomCodes: ["3"] }], text: null },
+    null,
+    { wards: [], text: "Float" },
+  ]);
   expect(JSON.stringify(wall)).not.toMatch(
     new RegExp(`Hale|Ana|Ben|Cat|${ana.id}`)
   );

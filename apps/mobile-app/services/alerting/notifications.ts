@@ -10,6 +10,7 @@ import { create } from "zustand";
 import { describeError } from "@/lib/errors";
 import { notifier } from "@/lib/push/notifier";
 import type { PushMessage, PushResponse } from "@/lib/push/notifier.types";
+import { locationOf } from "@/services/duress/duress-wording";
 import { inTurn, pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { snoozeLostLink } from "./lost-link";
@@ -59,7 +60,7 @@ function messageOf(alert: Alert): PushMessage {
       id,
       channel: "duress",
       title: t(duressTitleKey(alert), { name: duress.raisedByName }),
-      body: duress.locationText,
+      body: locationOf(duress),
       action: canRespond
         ? { name: "respond", subjectId: duress.id }
         : undefined,

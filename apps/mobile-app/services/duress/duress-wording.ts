@@ -1,6 +1,22 @@
-import type { AuditEvent, DuressEvent } from "@nurse-call/models";
-import { t } from "i18next";
+import {
+  locationPartsSchema,
+  translateLocation,
+  type AuditEvent,
+  type DuressEvent,
+  type LocationParts,
+} from "@nurse-call/models";
+import i18next, { t } from "i18next";
 import { wordingFor } from "@/lib/i18n/wording";
+
+/** An event that has no parts reads as it was stored. */
+export function locationOf<Text extends string | null>(event: {
+  locationText: Text;
+  locationParts: LocationParts | null;
+}): string | Text {
+  return event.locationParts
+    ? translateLocation(i18next, event.locationParts)
+    : event.locationText;
+}
 
 export function whoIsComing(
   { responders }: DuressEvent,
@@ -19,8 +35,10 @@ export function whoIsComing(
 
 export function timelineValues({
   action,
-  details: { why, note, reason, inHold, names, count },
+  details: { why, note, reason, inHold, names, count, locationParts },
 }: AuditEvent): Record<string, string> {
+  const parts = locationPartsSchema.safeParse(locationParts).data;
+  if (parts) return { locationText: translateLocation(i18next, parts) };
   if (action === "alerted" && Array.isArray(names)) {
     const unnamed = Number(count) - names.length;
     const named = names.filter((name) => typeof name === "string").join(", ");

@@ -9,7 +9,10 @@ import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 import { outcomeLabel, wordingFor } from "@/lib/i18n/wording";
 import { formatDuration } from "@/lib/time/format";
-import { timelineValues as duressValues } from "@/services/duress/duress-wording";
+import {
+  locationOf,
+  timelineValues as duressValues,
+} from "@/services/duress/duress-wording";
 import {
   placeOf,
   timelineValues as callValues,
@@ -61,7 +64,7 @@ export function recordTitle(type: ReportType, record: ReportRecord): string {
   const { reasonIcon, fromName, toName } = record;
   if (reasonIcon)
     return joinParts(placeOf(record), t(`common.reason.${reasonIcon}`));
-  if (type === "duress") return joinParts(fromName, record.locationText);
+  if (type === "duress") return joinParts(fromName, locationOf(record));
   return joinParts(
     t("reports.records.between", { from: fromName, to: toName }),
     record.roomCode && placeOf(record)

@@ -1,9 +1,12 @@
 import { durationWords, nurseCallWords } from "@nurse-call/config";
+import { placePhrases } from "@nurse-call/models";
 
 export const en = {
   retry: "Try again",
   room: "Room {{code}}",
   ...nurseCallWords,
+  /** These pages show no refusal, so they need only the places. */
+  phrases: placePhrases,
   page: {
     connecting: { title: "Connecting", body: "This takes a moment." },
     unpaired: {

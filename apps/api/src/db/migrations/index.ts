@@ -9,6 +9,7 @@ import { addNeeds } from "./006-needs.migration";
 import { retireDeviceKeys } from "./007-device-keys.migration";
 import { addDuressPressTime } from "./008-duress-press.migration";
 import { createServerState } from "./009-server-state.migration";
+import { addDuressLocationParts } from "./010-duress-location.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -24,4 +25,5 @@ export const migrations: Record<
   "007-device-keys": retireDeviceKeys,
   "008-duress-press": addDuressPressTime,
   "009-server-state": createServerState,
+  "010-duress-location": addDuressLocationParts,
 };

@@ -12,6 +12,7 @@ import { fromRecords, reportSources } from "./report-sources";
 const ABSENT: Record<keyof SourceFields, null> = {
   roomCode: null,
   locationText: null,
+  locationParts: null,
   patientLabel: null,
   priority: null,
   reasonIcon: null,

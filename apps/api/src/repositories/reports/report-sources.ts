@@ -51,7 +51,7 @@ export const reportSources: Record<ReportType, ReportSource> = {
     unfinished: sql`r."resolvedAt" is null`,
     escalations: sql`r."realertCount"`,
     fields: {
-      ...columns("locationText", "state"),
+      ...columns("locationText", "locationParts", "state"),
       roomCode,
       note: sql`r."closingNote"`,
       acceptedAt: sql`r."respondedAt"`,

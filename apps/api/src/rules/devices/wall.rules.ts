@@ -1,19 +1,24 @@
-import { compareNaturally, type Room, type Wall } from "@nurse-call/models";
+import {
+  compareNaturally,
+  type Room,
+  type Wall,
+  type WallDuress,
+} from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import type { DuressLocation } from "../duress/duress-record";
-import { describeRooms } from "../duress/location.rules";
+import { describePlace } from "../duress/location.rules";
 import { groupBy } from "../sets";
 
 /** What the raiser typed stays off the wall, since it may name someone. */
 export function publicPlaceOf(
   location: DuressLocation,
   directory: Directory
-): string | null {
+): Pick<WallDuress, "place" | "placeParts"> {
   const room = directory.get("rooms", location.roomId);
-  if (room) return describeRooms([room], directory);
-  return location.locationKind === "assigned_area"
-    ? location.locationText
-    : null;
+  if (!room && location.locationKind !== "assigned_area")
+    return { place: null, placeParts: null };
+  const shown = room ? describePlace([room], null, directory) : location;
+  return { place: shown.locationText, placeParts: shown.locationParts };
 }
 
 export function roomCodesByWard(

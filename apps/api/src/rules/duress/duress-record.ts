@@ -1,4 +1,8 @@
-import type { DuressEvent, LocationKind } from "@nurse-call/models";
+import type {
+  DuressEvent,
+  LocationKind,
+  LocationParts,
+} from "@nurse-call/models";
 import type { Deadlines } from "../engine/deadlines";
 import type { Sounding } from "../engine/sounding";
 
@@ -6,6 +10,8 @@ export interface DuressLocation {
   roomId: string | null;
   wardId: string | null;
   locationText: string;
+  /** Null on an event that 0.1.0 stored. */
+  locationParts: LocationParts | null;
   locationKind: LocationKind;
 }
 

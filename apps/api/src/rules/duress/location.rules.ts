@@ -1,5 +1,7 @@
 import {
   compareNaturally,
+  inEnglish,
+  wordLocation,
   type DuressPlace,
   type LocationKind,
   type Room,
@@ -26,28 +28,39 @@ export function isAsSure(place: DuressLocation, as: DuressLocation): boolean {
   return SURENESS[place.locationKind] >= SURENESS[as.locationKind];
 }
 
-export function describeRooms(rooms: Room[], directory: Directory): string {
+/** A place as it is stored: its parts, and its English. */
+export function describePlace(
+  rooms: Room[],
+  text: string | null,
+  directory: Directory
+): Pick<DuressLocation, "locationText" | "locationParts"> {
   const wards = [...groupBy(rooms, (room) => room.wardId)].map(
-    ([wardId, wardRooms]) => {
-      const wardName = directory.get("wards", wardId)?.name ?? "";
-      const codes = wardRooms.map((room) => room.code).sort(compareNaturally);
-      if (codes.length > MOST_ROOMS_LISTED) return wardName;
-      return `${wardName}, ${codes.length === 1 ? "room" : "rooms"} ${codes.join(", ")}`;
-    }
+    ([wardId, wardRooms]) => ({
+      wardName: directory.get("wards", wardId)?.name ?? "",
+      roomCodes:
+        wardRooms.length > MOST_ROOMS_LISTED
+          ? []
+          : wardRooms.map((room) => room.code).sort(compareNaturally),
+    })
   );
-  return wards.join("; ");
+  const locationParts = { wards, text };
+  return {
+    locationParts,
+    locationText: wordLocation(locationParts, inEnglish),
+  };
 }
 
 function inRoom(
   room: Room,
   locationKind: LocationKind,
-  directory: Directory
+  directory: Directory,
+  text: string | null = null
 ): DuressLocation {
   return {
     roomId: room.id,
     wardId: room.wardId,
     locationKind,
-    locationText: describeRooms([room], directory),
+    ...describePlace([room], text, directory),
   };
 }
 
@@ -63,21 +76,13 @@ export function chosenLocation(
   world: World
 ): DuressLocation | null {
   const room = world.directory.get("rooms", place.roomId);
-  if (room) {
-    const location = inRoom(room, "chosen", world.directory);
-    return place.locationText
-      ? {
-          ...location,
-          locationText: `${location.locationText}, ${place.locationText}`,
-        }
-      : location;
-  }
+  if (room) return inRoom(room, "chosen", world.directory, place.locationText);
   if (!place.locationText) return null;
   return {
     roomId: null,
     wardId: onlyWardOf(userId, world),
     locationKind: "chosen",
-    locationText: place.locationText,
+    ...describePlace([], place.locationText, world.directory),
   };
 }
 
@@ -104,14 +109,21 @@ export function likelyLocation(
       roomId: null,
       wardId,
       locationKind: "unknown",
-      locationText: "Location unknown",
+      ...describePlace([], null, directory),
     };
   const ward = directory.get("wards", wardId);
   const labels = union(
     ward ? [ward.name] : [],
     shifts.map((shift) => shift.label)
   );
-  const locationText =
-    rooms.length > 0 ? describeRooms(rooms, directory) : labels.join(", ");
-  return { roomId: null, wardId, locationKind: "assigned_area", locationText };
+  return {
+    roomId: null,
+    wardId,
+    locationKind: "assigned_area",
+    ...describePlace(
+      rooms,
+      rooms.length > 0 ? null : labels.join(", "),
+      directory
+    ),
+  };
 }

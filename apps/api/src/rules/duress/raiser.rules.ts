@@ -15,6 +15,7 @@ export function raise(draft: DuressDraft, holdSec: number): void {
     details: {
       holdSec,
       locationText: event.locationText,
+      locationParts: event.locationParts,
       isTest: event.isTest,
     },
   });
@@ -30,7 +31,10 @@ export function relocate(draft: DuressDraft, location: DuressLocation): void {
   Object.assign(event, location);
   draft.audit.push({
     action: "relocated",
-    details: { locationText: location.locationText },
+    details: {
+      locationText: location.locationText,
+      locationParts: location.locationParts,
+    },
   });
   if (!hasMoved) return;
   // Someone who is running does not look at a silent phone.

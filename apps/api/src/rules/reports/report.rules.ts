@@ -3,6 +3,7 @@ import {
   DAY_MS,
   HOUR_MS,
   siteInstant,
+  type LocationParts,
   type Period,
   type Priority,
   type ReasonIcon,
@@ -26,6 +27,8 @@ export interface Position {
 export interface SourceFields {
   roomCode: string | null;
   locationText: string | null;
+  /** JSON. */
+  locationParts: string | null;
   patientLabel: string | null;
   priority: Priority | null;
   reasonIcon: ReasonIcon | null;
@@ -110,6 +113,9 @@ export function describeRow(row: SourceRow, names: Map<string, string>) {
   }[];
   return {
     ...row,
+    locationParts: JSON.parse(
+      row.locationParts ?? "null"
+    ) as LocationParts | null,
     toName: toNames.length > 0 ? toNames.join(", ") : row.toName,
     acceptSec: secondsTo(row.acceptedAt, row),
     completeSec: secondsTo(row.completedAt, row),

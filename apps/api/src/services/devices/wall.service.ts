@@ -42,7 +42,7 @@ export async function describeWall(
     calls: calls.map((call) => presentNurseCall(call, world)),
     duress: duress.map((event) => ({
       ...event,
-      place: publicPlaceOf(event, directory),
+      ...publicPlaceOf(event, directory),
     })),
     uncovered: roomCodesByWard(
       uncoveredRooms(scope).filter(belongs),

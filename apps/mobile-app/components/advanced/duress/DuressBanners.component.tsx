@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
-import { whoIsComing } from "@/services/duress/duress-wording";
+import { locationOf, whoIsComing } from "@/services/duress/duress-wording";
 import { showOwnDuress, useOwnDuressView } from "@/services/duress/own-duress";
 import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
@@ -72,13 +72,13 @@ export function DuressBanners() {
         ({ id, responderIds }) =>
           responderIds.includes(user.id) && pathname !== `/duress/${id}`
       )
-      .map(({ id, raisedByName: name, locationText }) => ({
-        id,
-        title: t("duress.respondingTo", { name }),
+      .map((event) => ({
+        id: event.id,
+        title: t("duress.respondingTo", { name: event.raisedByName }),
         body: online
-          ? locationText
-          : `${locationText}. ${t("duress.responderOffline")}`,
-        open: () => router.push(`/duress/${id}`),
+          ? locationOf(event)
+          : `${locationOf(event)}. ${t("duress.responderOffline")}`,
+        open: () => router.push(`/duress/${event.id}`),
       })),
   ];
   return reminders.map(({ id, open, ...text }) => (

@@ -22,7 +22,7 @@ import { Timeline } from "@/components/advanced/history/Timeline.component";
 import { toastError } from "@/lib/toast-error";
 import { epochOf, formatDuration } from "@/lib/time/format";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { timelineValues } from "@/services/duress/duress-wording";
+import { locationOf, timelineValues } from "@/services/duress/duress-wording";
 import { showOwnDuress } from "@/services/duress/own-duress";
 import { useDecline, useRespond } from "@/services/duress/useDuressActions";
 import {
@@ -53,7 +53,7 @@ function Summary({ event }: { event: DuressEvent }) {
     <ListRow
       leading={<Avatar name={event.raisedByName} />}
       title={event.raisedByName}
-      subtitle={event.locationText}
+      subtitle={locationOf(event)}
     >
       <Badge
         tone={event.state === "resolved" ? "success" : "neutral"}

@@ -12,7 +12,7 @@ import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { whoIsComing } from "@/services/duress/duress-wording";
+import { locationOf, whoIsComing } from "@/services/duress/duress-wording";
 import { useMember } from "@/services/accounts/session.store";
 
 export function DuressRow({ event }: { event: DuressEvent }) {
@@ -41,7 +41,7 @@ export function DuressRow({ event }: { event: DuressEvent }) {
         />
       </View>
       <Text variant="title" colour="onDuress" className="text-2xl">
-        {event.locationText}
+        {locationOf(event)}
       </Text>
       <Text variant="captionStrong" colour="onDuress">
         {event.state === "active" && `${t("duress.state.active")} · `}

@@ -7,6 +7,7 @@ import { Card } from "@/components/basic/Card.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { useRooms } from "@/services/directory/useDirectory";
+import { locationOf } from "@/services/duress/duress-wording";
 import { confirmedEvent } from "@/services/duress/own-duress.rules";
 import { lastSighting } from "@/services/duress/whereabouts";
 import { useDuty } from "@/services/alerting/duty.store";
@@ -50,7 +51,7 @@ function usePlaceWording(): Wording {
         ? "duress.own.whereRoughly"
         : "duress.own.where"
     ),
-    place: sent.locationText,
+    place: locationOf(sent),
   };
 }
 

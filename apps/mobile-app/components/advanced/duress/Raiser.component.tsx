@@ -8,7 +8,7 @@ import { Avatar } from "@/components/basic/Avatar.component";
 import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
-import { whoIsComing } from "@/services/duress/duress-wording";
+import { locationOf, whoIsComing } from "@/services/duress/duress-wording";
 import { useMember } from "@/services/accounts/session.store";
 
 /** Longer than this, a place in the largest type would push the buttons off a small phone. */
@@ -26,7 +26,8 @@ export function Raiser({
   const { user } = useMember();
   const type = { colour: "onDuress", maxFontSizeMultiplier: 1.4 } as const;
   const centred = large ? "text-center" : "";
-  const isShort = event.locationText.length <= SHORT_PLACE_LENGTH;
+  const location = locationOf(event);
+  const isShort = location.length <= SHORT_PLACE_LENGTH;
   return (
     <View className={large ? "gap-4" : "gap-2"}>
       <View className={`items-center gap-3 ${large ? "" : "flex-row"}`}>
@@ -52,7 +53,7 @@ export function Raiser({
           variant={large && isShort ? "display" : "title"}
           className={`${centred} ${large && isShort ? "text-4xl leading-tight" : ""}`}
         >
-          {event.locationText}
+          {location}
         </Text>
         <View
           className={`flex-row items-center gap-1 ${large ? "justify-center" : ""}`}

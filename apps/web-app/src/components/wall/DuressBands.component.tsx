@@ -1,6 +1,7 @@
 import { duressBeganAt, type WallDuress } from "@nurse-call/models";
 import { ShieldWarningIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
+import { placeOfDuress } from "./duress-place";
 import { formatAge } from "./wall-times";
 
 const MOST_BANDS = 3;
@@ -36,9 +37,9 @@ export function DuressBands({
             {t("wall.duress")}
           </span>
           <span
-            className={`line-clamp-3 grow font-title leading-tight font-black wrap-anywhere ${(event.place ?? "").length > SHORT_PLACE_LENGTH ? "text-[1.1em]" : "text-[1.6em]"}`}
+            className={`line-clamp-3 grow font-title leading-tight font-black wrap-anywhere ${(placeOfDuress(event) ?? "").length > SHORT_PLACE_LENGTH ? "text-[1.1em]" : "text-[1.6em]"}`}
           >
-            {event.place ?? t("wall.placeOnPhone")}
+            {placeOfDuress(event) ?? t("wall.placeOnPhone")}
           </span>
           <span className="shrink-0">
             {t(

@@ -1,6 +1,7 @@
 import type { Wall } from "@nurse-call/models";
 import { WarningIcon, WifiSlashIcon } from "@phosphor-icons/react";
 import { useTranslation } from "react-i18next";
+import { placeOfDuress } from "./duress-place";
 import { formatClock } from "./wall-times";
 
 interface Props {
@@ -16,7 +17,7 @@ export function StaleCover({ wall, outOfOrder }: Props) {
     wall?.calls.map((call) => call.roomCode ?? call.locationText) ?? [];
   const lastPlaces = [
     ...(wall?.duress.map((event) =>
-      [t("wall.duress"), event.place].filter(Boolean).join(": ")
+      [t("wall.duress"), placeOfDuress(event)].filter(Boolean).join(": ")
     ) ?? []),
     // Once for each room, however many calls it had.
     ...new Set(lastCalls),
