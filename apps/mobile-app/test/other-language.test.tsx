@@ -1,9 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { ApiError } from "@nurse-call/api-client";
 import {
+  coded,
   englishByCode,
+  firstRunSchema,
   inEnglish,
-  loginSchema,
   type Phrase,
 } from "@nurse-call/models";
 import { act, render, screen } from "@testing-library/react-native";
@@ -11,17 +12,18 @@ import i18next from "i18next";
 import { useForm } from "react-hook-form";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { describeError, showFormError } from "@/lib/errors";
-import { wordPhrase } from "@/lib/i18n/phrases";
+import { wordFieldError, wordPhrase } from "@/lib/i18n/phrases";
 import { locationOf, timelineValues } from "@/services/duress/duress-wording";
 
 const STAND_IN = {
   directory: { room_exists_in_ward: "«{{room}} in {{ward}} twice»" },
   account: { username_taken: "«{{username}} taken»" },
   field: {
-    username_missing: "«no username»",
+    too_short: "«{{count}} letters»",
     too_long_one: "«one letter»",
     too_long_other: "«{{count}} letters»",
   },
+  text: { username: { empty: "«no username»" } },
   place: { room: "«{{room}} of {{ward}}»", unknown: "«nowhere»" },
 };
 
@@ -50,6 +52,10 @@ test("a count chooses the language's plural form", () => {
   ).toEqual(["«one letter»", "«8 letters»"]);
 });
 
+test("a code that the language lacks reads in English, never as a code", () => {
+  expect(wordFieldError(coded("field.priority"))).toBe("Choose a priority.");
+});
+
 test.each([
   ["a code from a newer server", refusal("directory.newer")],
   ["a code that names a group", refusal("directory")],
@@ -66,10 +72,10 @@ test("a form words its schema's messages, zod's own and the server's", async () 
   let form;
   function Form() {
     form = useForm({
-      resolver: zodResolver(loginSchema),
-      defaultValues: { username: "", password: "x".repeat(257) },
+      resolver: zodResolver(firstRunSchema),
+      defaultValues: { username: "", code: "x".repeat(201), password: "" },
     });
-    return ["username", "password"].map((name) => (
+    return ["username", "code", "password"].map((name) => (
       <FormTextField
         key={name}
         control={form.control}
@@ -81,7 +87,8 @@ test("a form words its schema's messages, zod's own and the server's", async () 
   render(<Form />);
   await act(() => form.trigger());
   expect(screen.getByText("«no username»")).toBeTruthy();
-  expect(screen.getByText("«256 letters»")).toBeTruthy();
+  expect(screen.getByText("«200 letters»")).toBeTruthy();
+  expect(screen.getByText("«8 letters»")).toBeTruthy();
 
   const taken = { code: "account.username_taken", values: { username: "bo" } };
   const error = new ApiError(409, {

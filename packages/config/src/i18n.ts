@@ -2,6 +2,7 @@
 export function i18nOptions<Catalogue>(en: Catalogue) {
   return {
     lng: "en",
+    fallbackLng: "en",
     resources: { en: { translation: en } },
     initAsync: false,
     // React draws every value as text.
