@@ -13,7 +13,7 @@ import { unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { queryKeys } from "@/services/api/query-keys";
 import { serverUrl } from "@/services/api/server-address";
-import { deviceRoutes } from "@/services/directory/useSetup";
+import { deviceRoutes } from "@/services/devices/useDevices";
 import { LinkCode } from "@/components/basic/LinkCode.component";
 
 export type KeyedDevice = Device & { key: string | null };

@@ -21,7 +21,7 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { api, unwrap } from "@/services/api/api";
 import { useWards } from "@/services/directory/useDirectory";
-import { deviceRoutes, needsKey } from "@/services/directory/useSetup";
+import { deviceRoutes, needsKey } from "@/services/devices/useDevices";
 import { showToast } from "@/lib/toast";
 import { ActiveSwitch } from "@/components/advanced/directory/ActiveSwitch.component";
 import {

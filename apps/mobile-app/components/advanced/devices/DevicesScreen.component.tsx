@@ -8,7 +8,7 @@ import {
   type EditorProps,
 } from "@/components/basic/RecordList.component";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
-import { needsKey, useDevices } from "@/services/directory/useSetup";
+import { needsKey, useDevices } from "@/services/devices/useDevices";
 import type { KeyedDevice } from "./DeviceKeys.component";
 import {
   DeviceKeySheet,

@@ -1,7 +1,7 @@
 import type { Alert } from "@nurse-call/models";
 import { useEffect } from "react";
 import { closeAlert } from "@/services/alerting/alerts.store";
-import { useDevices } from "@/services/directory/useSetup";
+import { useDevices } from "@/services/devices/useDevices";
 
 /** Closes the notice once its call point is back, out of use or no longer watched. */
 export function FaultyCallPointNotice({ alert }: { alert: Alert }) {

@@ -5,7 +5,7 @@ import { isUndelivered } from "@/components/advanced/nurse-call/NurseCallMarks.c
 import { Banner } from "@/components/basic/Banner.component";
 import { Grid } from "@/components/basic/Grid.component";
 import { Text } from "@/components/basic/Text.component";
-import { useDevices } from "@/services/directory/useSetup";
+import { useDevices } from "@/services/devices/useDevices";
 
 const FIGURES = [
   { name: "waiting", counts: isWaiting, alarming: false },
