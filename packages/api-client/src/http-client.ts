@@ -70,10 +70,24 @@ export function createApiClient(options: ApiClientOptions) {
   }
 
   // With no base, `hc` always hands over a path.
-  const api = hc<AppType>("", {
-    fetch: (path: unknown, init?: RequestInit) => apiFetch(String(path), init),
-  });
-  return { api, apiFetch };
+  const clientOver = (send: typeof apiFetch) =>
+    hc<AppType>("", {
+      fetch: (path: unknown, init?: RequestInit) => send(String(path), init),
+    });
+
+  /** A client that asks `keyOf` for each write's idempotency key. Equal requests are named alike. */
+  const apiKeyedBy = (keyOf: (request: string) => string) =>
+    clientOver((path, init = {}) => {
+      const { method = "GET", body } = init;
+      if (method === "GET" || body instanceof FormData)
+        return apiFetch(path, init);
+      const headers = new Headers(init.headers);
+      const request = JSON.stringify([method, path, body]);
+      headers.set("Idempotency-Key", keyOf(request));
+      return apiFetch(path, { ...init, headers });
+    });
+
+  return { api: clientOver(apiFetch), apiKeyedBy, apiFetch };
 }
 
 type SuccessBody<Answer> =

@@ -1,45 +1,34 @@
 import type { ReactNode } from "react";
-import type { FieldValues } from "react-hook-form";
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useSubmit, type Submission } from "@/services/api/useSubmit";
-import { showToast } from "@/lib/toast";
 import { Button } from "./Button.component";
 import { FormError } from "./FormFields.component";
 import { Sheet } from "./Sheet.component";
 
-interface FormSheetProps<
-  Values extends FieldValues,
-  Output,
-  Saved,
-> extends Omit<Submission<Values, Output, Saved>, "onSaved"> {
+interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  save: { submit: () => void; busy: boolean };
   onClose: () => void;
-  /** In place of saying "Saved" and closing. */
-  onSaved?: (saved: Saved) => void;
   disabled?: boolean;
   children: ReactNode;
 }
 
 /** A form in a sheet, with Save. A failure stays beside its field and loses nothing. */
-export function FormSheet<Values extends FieldValues, Output, Saved>({
+export function FormSheet<Values extends FieldValues, Output>({
   title,
   form,
-  save,
+  save: { submit, busy },
   onClose,
-  onSaved,
   disabled,
   children,
-}: FormSheetProps<Values, Output, Saved>) {
+}: FormSheetProps<Values, Output>) {
   const { t } = useTranslation();
-  const sayAndClose = () => {
-    showToast(t("common.saved"), "success");
-    onClose();
-  };
-  const { submit, busy, isDirty } = useSubmit({
-    form,
-    save,
-    onSaved: onSaved ?? sayAndClose,
-  });
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet
       open

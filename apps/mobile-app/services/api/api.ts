@@ -10,8 +10,10 @@ export function onTokenRefused(handler: () => void): void {
   tokenRefused = handler;
 }
 
-export const { api, apiFetch } = createApiClient({
+export const { api, apiKeyedBy, apiFetch } = createApiClient({
   getBaseUrl: serverUrl,
   getToken: () => useSession.getState().token,
   onUnauthorised: () => tokenRefused?.(),
 });
+
+export type Api = typeof api;

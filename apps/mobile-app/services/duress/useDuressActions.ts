@@ -1,15 +1,13 @@
 import type { DuressEvent } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/lib/toast-error";
 import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
-import { api, unwrap } from "@/services/api/api";
+import { unwrap } from "@/services/api/api";
 import { showToast } from "@/lib/toast";
+import { FRESH_KEYS } from "@/services/api/idempotency-keys";
+import { useWrite, type Write } from "@/services/api/useWrite";
 import { applyDuress } from "./duress-cache";
 
 // None of these is queued: a response that arrives late would promise help that is not coming.
-
-const actions = api.duress[":id"];
 
 function closeAlertsAbout(id: string): void {
   for (const { alertId, duress } of useAlerts.getState().alerts)
@@ -18,45 +16,60 @@ function closeAlertsAbout(id: string): void {
 
 /** A failure is the caller's to show, since a toast would lie under the alert. */
 export function useRespond(id: string) {
-  return useMutation({
-    mutationFn: () => unwrap(actions.respond.$post({ param: { id } })),
-    onSuccess: (event: DuressEvent) => {
-      applyDuress(event);
-      closeAlertsAbout(id);
+  return useWrite<void, DuressEvent>(
+    {
+      send: (_none, { api }) =>
+        unwrap(api.duress[":id"].respond.$post({ param: { id } })),
+      // An earlier response may have lapsed or been withdrawn.
+      keys: FRESH_KEYS,
     },
-  });
+    {
+      onDone(event) {
+        applyDuress(event);
+        closeAlertsAbout(id);
+      },
+      onError: null,
+    }
+  );
 }
 
 export function useDecline(id: string) {
-  return useMutation({
-    mutationFn: () => unwrap(actions.decline.$post({ param: { id } })),
-    onMutate: () => closeAlertsAbout(id),
-    onSuccess: applyDuress,
-    onError: toastError,
-  });
+  return useWrite<void, DuressEvent>(
+    {
+      send(_none, { api }) {
+        closeAlertsAbout(id);
+        return unwrap(api.duress[":id"].decline.$post({ param: { id } }));
+      },
+      keys: FRESH_KEYS,
+    },
+    { onDone: applyDuress }
+  );
 }
 
-export function useResolve(id: string) {
-  const { t } = useTranslation();
-  return useMutation({
-    mutationFn: (json: { note?: string | null }) =>
-      unwrap(actions.resolve.$post({ param: { id }, json })),
-    onSuccess: (event: DuressEvent) => {
-      applyDuress(event);
-      showToast(t("duress.resolve.done"), "success");
+export function resolveDuress(id: string): Write<{ note?: string | null }> {
+  return {
+    async send(json, { api }) {
+      applyDuress(
+        await unwrap(api.duress[":id"].resolve.$post({ param: { id }, json }))
+      );
     },
-  });
+  };
 }
 
 export function useCancel(id: string) {
   const { t } = useTranslation();
-  return useMutation({
-    mutationFn: (reason: string) =>
-      unwrap(actions.cancel.$post({ param: { id }, json: { reason } })),
-    onSuccess: (event: DuressEvent) => {
-      applyDuress(event);
-      showToast(t("duress.cancel.done"), "success");
+  return useWrite<string, DuressEvent>(
+    {
+      send: (reason, { api }) =>
+        unwrap(
+          api.duress[":id"].cancel.$post({ param: { id }, json: { reason } })
+        ),
     },
-    onError: toastError,
-  });
+    {
+      onDone(event) {
+        applyDuress(event);
+        showToast(t("duress.cancel.done"), "success");
+      },
+    }
+  );
 }

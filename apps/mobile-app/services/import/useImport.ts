@@ -4,7 +4,6 @@ import {
   MINUTE_MS,
   type ImportResult,
 } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useState } from "react";
 import type { z } from "zod";
@@ -12,6 +11,7 @@ import { toastError } from "@/lib/toast-error";
 import { pickFile } from "@/lib/files/files";
 import type { PickedFile } from "@/lib/files/files.types";
 import { apiFetch, ApiError } from "@/services/api/api";
+import { useWrite } from "@/services/api/useWrite";
 
 const IMPORT_WITHIN_MS = 5 * MINUTE_MS;
 // Systems disagree about what a CSV file is.
@@ -51,8 +51,8 @@ export function useImport<Result extends ImportResult>(
   }
 
   const [upload, setUpload] = useState<Upload>();
-  const preview = useMutation({ mutationFn: send });
-  const saving = useMutation({ mutationFn: send });
+  const preview = useWrite({ send }, { onError: null });
+  const saving = useWrite({ send }, { onError: null });
   const check = (next: Upload) => {
     setUpload(next);
     saving.reset();

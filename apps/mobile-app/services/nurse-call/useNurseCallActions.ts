@@ -1,8 +1,8 @@
 import type { ForwardNurseCall, NurseCall } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { toastError } from "@/lib/toast-error";
-import { api, unwrap } from "@/services/api/api";
+import { unwrap } from "@/services/api/api";
+import { FRESH_KEYS } from "@/services/api/idempotency-keys";
+import { useWrite } from "@/services/api/useWrite";
 import { useQueuedActions } from "@/services/queue/queue.store";
 import { showToast } from "@/lib/toast";
 import type { QueuedStep } from "./actions.rules";
@@ -10,42 +10,45 @@ import { applyNurseCall } from "./nurse-call-cache";
 
 // These are not queued: each changes who is told now, which cannot wait for a connection.
 
+type Signal = "escalate" | "decline" | "keep";
+
 export function useNurseCallSignal(callIds: readonly string[]) {
   const { t } = useTranslation();
-  return useMutation({
-    mutationFn: (signal: "escalate" | "decline" | "keep") =>
-      Promise.all(
-        callIds.map(async (id) =>
-          applyNurseCall(
-            await unwrap(api.requests[":id"][signal].$post({ param: { id } }))
+  return useWrite<Signal>(
+    {
+      send: (signal, { api }) =>
+        Promise.all(
+          callIds.map(async (id) =>
+            applyNurseCall(
+              await unwrap(api.requests[":id"][signal].$post({ param: { id } }))
+            )
           )
-        )
-      ),
-    onSuccess: (_done, signal) => {
-      showToast(t(`requests.done.${signal}`), "success");
+        ),
+      // A second Escalate may be meant, and must never be taken for the first.
+      keys: FRESH_KEYS,
     },
-    onError: toastError,
-  });
+    {
+      onDone: (_answer, signal) =>
+        showToast(t(`requests.done.${signal}`), "success"),
+    }
+  );
 }
 
-export function useForwardNurseCall(callId: string) {
+export function useForwardNurseCall(id: string) {
   const { t } = useTranslation();
-  return useMutation({
-    mutationFn: (json: ForwardNurseCall) =>
-      unwrap(
-        api.requests[":id"].forward.$post({ param: { id: callId }, json })
-      ),
-    onSuccess: (call: NurseCall) => {
-      applyNurseCall(call);
-      showToast(
-        t("requests.done.forward", {
-          name: call.assigneeName ?? call.toRoleName,
-        }),
-        "success"
-      );
+  return useWrite<ForwardNurseCall, NurseCall>(
+    {
+      send: (json, { api }) =>
+        unwrap(api.requests[":id"].forward.$post({ param: { id }, json })),
     },
-    onError: toastError,
-  });
+    {
+      onDone(call) {
+        applyNurseCall(call);
+        const name = call.assigneeName ?? call.toRoleName;
+        showToast(t("requests.done.forward", { name }), "success");
+      },
+    }
+  );
 }
 
 /** The latest unsent action on each call, by its id. */

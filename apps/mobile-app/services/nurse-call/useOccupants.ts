@@ -1,16 +1,14 @@
 import {
   isLeadOrAdmin,
   type Occupant,
-  type OccupantChange,
   type OccupantDetail,
-  type SeenStay,
 } from "@nurse-call/models";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { useDuty } from "@/services/alerting/duty.store";
 import { useMember } from "@/services/accounts/session.store";
-import { queryKeys, OCCUPANT_QUERIES } from "@/services/api/query-keys";
+import { queryKeys } from "@/services/api/query-keys";
 
 export function useMaySeePatients(): boolean {
   const { user } = useMember();
@@ -42,35 +40,4 @@ export function useOccupant(roomId: string) {
 
 export function refetchOccupant(roomId: string): void {
   refetch([queryKeys.occupant(roomId)]);
-}
-
-function useRoomWrite<Body>(
-  roomId: string,
-  send: (request: {
-    param: { id: string };
-    json: Body;
-  }) => Promise<OccupantDetail>
-) {
-  return useMutation({
-    mutationFn: (json: Body) => send({ param: { id: roomId }, json }),
-    onSettled: () => refetch(OCCUPANT_QUERIES),
-  });
-}
-
-export function useSaveOccupant(roomId: string) {
-  return useRoomWrite<OccupantChange>(roomId, (request) =>
-    unwrap(api.rooms[":id"].occupant.$patch(request))
-  );
-}
-
-export function useDischarge(roomId: string) {
-  return useRoomWrite<SeenStay>(roomId, (request) =>
-    unwrap(api.rooms[":id"].discharge.$post(request))
-  );
-}
-
-export function useUndoDischarge(roomId: string) {
-  return useRoomWrite<SeenStay>(roomId, (request) =>
-    unwrap(api.rooms[":id"]["undo-discharge"].$post(request))
-  );
 }

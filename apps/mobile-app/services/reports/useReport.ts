@@ -5,14 +5,12 @@ import {
   type RecordFilter,
   type ReportQuery,
 } from "@nurse-call/models";
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
-import { newIdempotencyKey } from "@nurse-call/api-client";
-import { toastError } from "@/lib/toast-error";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { saveDownload } from "@/lib/files/files";
 import { api, apiFetch, unwrap } from "@/services/api/api";
 import { refetch } from "@/services/api/query-client";
 import { queryKeys, RECORD_QUERIES } from "@/services/api/query-keys";
+import { useWrite, type Write } from "@/services/api/useWrite";
 
 // A year of a large hospital takes the server several seconds.
 const FIGURES_TIMEOUT_MS = 120_000;
@@ -56,23 +54,15 @@ export function useRecordTimeline(entityId: string) {
   });
 }
 
-export function useAddCorrection() {
-  // Saving again after a lost answer must not write the same correction twice.
-  const [keys] = useState(() => new Map<string, string>());
-  return useMutation({
-    mutationFn: (json: Correction) => {
-      const key = keys.get(json.text) ?? newIdempotencyKey();
-      keys.set(json.text, key);
-      const headers = { "Idempotency-Key": key };
-      return unwrap(api.corrections.$post({ json }, { headers }));
-    },
-    onSuccess: () => refetch(RECORD_QUERIES),
-  });
-}
+export const addCorrection: Write<Correction> = {
+  send: (json, submission) =>
+    unwrap(submission.api.corrections.$post({ json })),
+  refreshes: RECORD_QUERIES,
+};
 
 export function useExportReport() {
-  return useMutation({
-    mutationFn: async (query: ReportQuery) => {
+  return useWrite({
+    send: async (query: ReportQuery) => {
       const { ward, ...rest } = query;
       const search = new URLSearchParams({ ...rest, ...(ward && { ward }) });
       return saveDownload({
@@ -83,6 +73,5 @@ export function useExportReport() {
         mimeType: "text/csv",
       });
     },
-    onError: toastError,
   });
 }

@@ -1,8 +1,4 @@
-import {
-  MINUTE_MS,
-  type CopyRoster,
-  type RosterQuery,
-} from "@nurse-call/models";
+import { MINUTE_MS, type RosterQuery } from "@nurse-call/models";
 import { useQuery } from "@tanstack/react-query";
 import { api, unwrap } from "@/services/api/api";
 import { queryKeys } from "@/services/api/query-keys";
@@ -38,8 +34,4 @@ export function useUncovered() {
     queryKey: queryKeys.uncovered,
     queryFn: async () => (await unwrap(api.coverage.uncovered.$get())).items,
   });
-}
-
-export function copyRoster(json: CopyRoster) {
-  return unwrap(api.roster.copy.$post({ json }));
 }

@@ -7,8 +7,9 @@ import { useForm } from "react-hook-form";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { ListRow } from "@/components/basic/ListRow.component";
-import { api, unwrap } from "@/services/api/api";
+import { changePassword } from "@/services/accounts/account-writes";
 import { showToast } from "@/lib/toast";
+import { useFormWrite } from "@/services/api/useWrite";
 import { NewPasswordFields, typedTwice } from "./NewPasswordFields.component";
 
 function PasswordSheet({ onClose }: { onClose: () => void }) {
@@ -16,16 +17,15 @@ function PasswordSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(typedTwice(passwordChangeSchema)),
     defaultValues: { currentPassword: "", password: "", again: "" },
   });
-  const onSaved = () => {
+  const save = useFormWrite(form, changePassword, () => {
     showToast(t("setup.password.changed"), "success");
     onClose();
-  };
+  });
   return (
     <FormSheet
       title={t("setup.password.title")}
       form={form}
-      save={(json) => unwrap(api.auth.password.$post({ json }))}
-      onSaved={onSaved}
+      save={save}
       onClose={onClose}
     >
       <FormTextField

@@ -3,7 +3,7 @@ import { newSiteSchema } from "@nurse-call/models";
 import { t } from "i18next";
 import { useForm } from "react-hook-form";
 import { FormTextField } from "@/components/basic/FormFields.component";
-import { api, unwrap } from "@/services/api/api";
+import { createSite } from "@/services/accounts/account-writes";
 import { LinkForm } from "./LinkForm.component";
 import { NewPasswordFields, typedTwice } from "./NewPasswordFields.component";
 
@@ -22,14 +22,7 @@ export function FirstRunScreen() {
   });
   const { control } = form;
   return (
-    <LinkForm
-      name="firstRun"
-      form={form}
-      leadsTo="/"
-      send={(site, code) =>
-        unwrap(api.auth["first-run"].$post({ json: { ...site, code } }))
-      }
-    >
+    <LinkForm name="firstRun" form={form} leadsTo="/" writeFor={createSite}>
       <FormTextField
         control={control}
         name="siteName"

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { joinSchema } from "@nurse-call/models";
 import { t } from "i18next";
 import { useForm } from "react-hook-form";
-import { api, unwrap } from "@/services/api/api";
+import { join } from "@/services/accounts/account-writes";
 import { LinkForm } from "./LinkForm.component";
 import { NewPasswordFields, typedTwice } from "./NewPasswordFields.component";
 
@@ -12,14 +12,7 @@ export function JoinScreen() {
     defaultValues: { password: "", again: "" },
   });
   return (
-    <LinkForm
-      name="join"
-      form={form}
-      leadsTo="/shift-start"
-      send={({ password }, code) =>
-        unwrap(api.auth.join.$post({ json: { password, code } }))
-      }
-    >
+    <LinkForm name="join" form={form} leadsTo="/shift-start" writeFor={join}>
       <NewPasswordFields
         control={form.control}
         label={t("setup.password.label")}

@@ -9,14 +9,14 @@ import { Button } from "@/components/basic/Button.component";
 import { FormError } from "@/components/basic/FormFields.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
-import { useSubmit } from "@/services/api/useSubmit";
 import { beginSession } from "@/services/accounts/session";
 import { showToast } from "@/lib/toast";
+import { useFormWrite, type Write } from "@/services/api/useWrite";
 
 interface LinkFormProps<Values extends FieldValues, Output> {
   name: "firstRun" | "join";
   form: UseFormReturn<Values, unknown, Output>;
-  send: (values: Output, code: string) => Promise<SignedIn>;
+  writeFor: (code: string) => Write<NoInfer<Output>, SignedIn>;
   leadsTo: Href;
   children: ReactNode;
 }
@@ -25,23 +25,19 @@ interface LinkFormProps<Values extends FieldValues, Output> {
 export function LinkForm<Values extends FieldValues, Output>({
   name,
   form,
-  send,
+  writeFor,
   leadsTo,
   children,
 }: LinkFormProps<Values, Output>) {
   const code = useLocalSearchParams<{ "#"?: string }>()["#"] ?? "";
   const [isIn, setIn] = useState(false);
-  const { submit, busy } = useSubmit({
-    form,
-    save: (values) => send(values, code),
-    onSaved(signedIn) {
-      beginSession(signedIn);
-      showToast(
-        t("setup.join.joined", { username: signedIn.user.username }),
-        "success"
-      );
-      setIn(true);
-    },
+  const { submit, busy } = useFormWrite(form, writeFor(code), (signedIn) => {
+    beginSession(signedIn);
+    showToast(
+      t("setup.join.joined", { username: signedIn.user.username }),
+      "success"
+    );
+    setIn(true);
   });
   if (isIn) return <Redirect href={leadsTo} />;
 

@@ -1,12 +1,12 @@
 import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { ApiError, UnreachableError } from "@nurse-call/api-client";
-import { loginSchema, type Login } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
+import { loginSchema } from "@nurse-call/models";
 import { Redirect } from "expo-router";
 import { t } from "i18next";
 import { useForm } from "react-hook-form";
 import { ScrollView, View } from "react-native";
+import { useWrite } from "@/services/api/useWrite";
 import { ChangeServerButton } from "./ServerSettings.component";
 import { SignedOutFrame } from "@/components/advanced/shell/SignedOutFrame.component";
 import { Avatar } from "@/components/basic/Avatar.component";
@@ -44,11 +44,7 @@ function SignInForm() {
     resolver: zodResolver(loginSchema),
     defaultValues: { username: "", password: "" },
   });
-  const attempt = useMutation({
-    mutationFn: (login: Login) => signIn(login),
-    networkMode: "always",
-    gcTime: 0,
-  });
+  const attempt = useWrite({ send: signIn }, { onError: null });
   const submit = () =>
     void form.handleSubmit((login) => attempt.mutate(login))();
   const unreachable = attempt.error instanceof UnreachableError;

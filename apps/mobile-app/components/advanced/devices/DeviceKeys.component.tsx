@@ -1,5 +1,4 @@
 import type { Device } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 import { KeyIcon } from "phosphor-react-native/src/icons/Key";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
@@ -8,25 +7,19 @@ import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
 import { Text } from "@/components/basic/Text.component";
-import { toastError } from "@/lib/toast-error";
-import { unwrap } from "@/services/api/api";
-import { refetch } from "@/services/api/query-client";
-import { queryKeys } from "@/services/api/query-keys";
 import { serverUrl } from "@/services/api/server-address";
-import { deviceRoutes } from "@/services/devices/useDevices";
+import { useWrite } from "@/services/api/useWrite";
+import {
+  offerPairing,
+  replaceKey,
+  type KeyedDevice,
+} from "@/services/devices/device-writes";
 import { LinkCode } from "@/components/basic/LinkCode.component";
 
-export type KeyedDevice = Device & { key: string | null };
-
 /** A gateway has no screen to pair. */
-export function Pairing({ device: { id, kind, roomId } }: { device: Device }) {
-  const pairing = useMutation({
-    mutationFn: () =>
-      unwrap(deviceRoutes[kind][":id"].pairing.$post({ param: { id } })),
-    onError: toastError,
-    gcTime: 0,
-  });
-  if (kind === "call_point" && roomId === null) return null;
+export function Pairing({ device }: { device: Device }) {
+  const pairing = useWrite(offerPairing);
+  if (device.kind === "call_point" && device.roomId === null) return null;
   if (!pairing.data) {
     return (
       <Button
@@ -34,7 +27,7 @@ export function Pairing({ device: { id, kind, roomId } }: { device: Device }) {
         icon={QrCodeIcon}
         label={t("setup.devices.pair")}
         busy={pairing.isPending}
-        onPress={() => pairing.mutate()}
+        onPress={() => pairing.mutate(device)}
       />
     );
   }
@@ -72,18 +65,9 @@ interface NewKeyProps {
 }
 
 /** It asks first, since the device cannot call until it has been given the new one. */
-export function NewKey({ device: { id, kind, hasKey }, onMade }: NewKeyProps) {
+export function NewKey({ device, onMade }: NewKeyProps) {
   const [isAsking, setAsking] = useState(false);
-  const newKey = useMutation({
-    mutationFn: () =>
-      unwrap(deviceRoutes[kind][":id"].key.$post({ param: { id } })),
-    onSuccess(keyed) {
-      refetch([queryKeys.devices.all]);
-      onMade(keyed);
-    },
-    onError: toastError,
-    gcTime: 0,
-  });
+  const newKey = useWrite(replaceKey, { onDone: onMade });
   if (!isAsking)
     return (
       <Button
@@ -91,7 +75,9 @@ export function NewKey({ device: { id, kind, hasKey }, onMade }: NewKeyProps) {
         icon={KeyIcon}
         label={t("setup.devices.newKey")}
         busy={newKey.isPending}
-        onPress={() => (hasKey ? setAsking(true) : newKey.mutate())}
+        onPress={() =>
+          device.hasKey ? setAsking(true) : newKey.mutate(device)
+        }
       />
     );
   return (
@@ -110,7 +96,7 @@ export function NewKey({ device: { id, kind, hasKey }, onMade }: NewKeyProps) {
         icon={KeyIcon}
         label={t("setup.devices.replaceKey")}
         busy={newKey.isPending}
-        onPress={() => newKey.mutate()}
+        onPress={() => newKey.mutate(device)}
       />
     </Banner>
   );

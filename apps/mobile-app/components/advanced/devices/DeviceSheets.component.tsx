@@ -19,17 +19,18 @@ import { RecordChips } from "@/components/basic/RecordChips.component";
 import { RoomPicker } from "@/components/advanced/directory/RoomPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { FieldError } from "@/components/basic/TextField.component";
-import { api, unwrap } from "@/services/api/api";
-import { useWards } from "@/services/directory/useDirectory";
-import { deviceRoutes, needsKey } from "@/services/devices/useDevices";
-import { showToast } from "@/lib/toast";
-import { ActiveSwitch } from "@/components/advanced/directory/ActiveSwitch.component";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
 import {
-  KeyCard,
-  NewKey,
-  Pairing,
+  addCallPoint,
+  addDisplay,
+  changeDevice,
   type KeyedDevice,
-} from "./DeviceKeys.component";
+} from "@/services/devices/device-writes";
+import { useWards } from "@/services/directory/useDirectory";
+import { needsKey } from "@/services/devices/useDevices";
+import { ActiveSwitch } from "@/components/advanced/directory/ActiveSwitch.component";
+import { KeyCard, NewKey, Pairing } from "./DeviceKeys.component";
 
 interface NewDeviceProps {
   onSaved: (device: KeyedDevice) => void;
@@ -43,7 +44,7 @@ const callPointFormSchema = newCallPointSchema
     error: () => t("setup.devices.call_point.needsRoom"),
   });
 
-export function NewCallPointSheet(props: NewDeviceProps) {
+export function NewCallPointSheet({ onSaved, onClose }: NewDeviceProps) {
   const form = useForm({
     resolver: zodResolver(callPointFormSchema),
     defaultValues: { label: "", roomId: null, isGateway: false },
@@ -54,18 +55,13 @@ export function NewCallPointSheet(props: NewDeviceProps) {
     name: "roomId",
   });
   const isGateway = useWatch({ control, name: "isGateway" });
+  const save = useFormWrite(form, addCallPoint, onSaved);
   return (
     <FormSheet
-      {...props}
       title={t("setup.devices.call_point.add")}
       form={form}
-      save={({ label, roomId }) =>
-        unwrap(
-          api["call-points"].$post({
-            json: { label, roomId: isGateway ? null : roomId },
-          })
-        )
-      }
+      save={save}
+      onClose={onClose}
     >
       <FormTextField
         control={control}
@@ -97,7 +93,7 @@ export function NewCallPointSheet(props: NewDeviceProps) {
   );
 }
 
-export function NewDisplaySheet(props: NewDeviceProps) {
+export function NewDisplaySheet({ onSaved, onClose }: NewDeviceProps) {
   const form = useForm({
     resolver: zodResolver(newDisplaySchema),
     defaultValues: { label: "", wardId: null },
@@ -106,12 +102,13 @@ export function NewDisplaySheet(props: NewDeviceProps) {
     control: form.control,
     name: "wardId",
   });
+  const save = useFormWrite(form, addDisplay, onSaved);
   return (
     <FormSheet
-      {...props}
       title={t("setup.devices.display.add")}
       form={form}
-      save={(json) => unwrap(api.displays.$post({ json }))}
+      save={save}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -132,9 +129,11 @@ export function NewDisplaySheet(props: NewDeviceProps) {
 /** Shows a key that has just been made, which is never shown again. */
 export function DeviceKeySheet({
   device,
+  onKeyMade,
   onClose,
 }: {
   device: KeyedDevice;
+  onKeyMade: (device: KeyedDevice) => void;
   onClose: () => void;
 }) {
   return (
@@ -145,8 +144,13 @@ export function DeviceKeySheet({
       onClose={onClose}
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
-      <Pairing device={device} />
-      {device.kind === "call_point" && <KeyCard device={device} />}
+      <Pairing key={device.key} device={device} />
+      {device.kind === "call_point" &&
+        (device.key === null ? (
+          <NewKey device={device} onMade={onKeyMade} />
+        ) : (
+          <KeyCard device={device} />
+        ))}
     </Sheet>
   );
 }
@@ -170,8 +174,14 @@ export function DeviceSheet({
     defaultValues: device,
   });
   const { control } = form;
-  const { isDirty, dirtyFields } = form.formState;
-  const param = { id: device.id };
+  const { isDirty } = form.formState;
+  const save = useFormWrite(
+    form,
+    changeDevice(device),
+    saySavedThen((saved: Device) =>
+      needsKey(saved) && !device.active ? onReactivated(saved) : onClose()
+    )
+  );
   const keyActions = (
     <>
       <Pairing device={device} />
@@ -180,25 +190,7 @@ export function DeviceSheet({
     </>
   );
   return (
-    <FormSheet
-      title={device.label}
-      form={form}
-      save={({ label, active, watched }) => {
-        // Only what was changed here, so that a sheet left open cannot undo another administrator's work.
-        const json = {
-          ...(dirtyFields.label && { label }),
-          ...(dirtyFields.active && { active }),
-          ...(dirtyFields.watched && { watched }),
-        };
-        return unwrap(deviceRoutes[device.kind][":id"].$patch({ param, json }));
-      }}
-      onSaved={(saved) => {
-        showToast(t("common.saved"), "success");
-        if (needsKey(saved) && !device.active) onReactivated(saved);
-        else onClose();
-      }}
-      onClose={onClose}
-    >
+    <FormSheet title={device.label} form={form} save={save} onClose={onClose}>
       {needsKey(device) && (
         <>
           <Banner

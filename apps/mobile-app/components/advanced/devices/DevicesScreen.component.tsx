@@ -7,9 +7,9 @@ import {
   RecordList,
   type EditorProps,
 } from "@/components/basic/RecordList.component";
+import type { KeyedDevice } from "@/services/devices/device-writes";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
 import { needsKey, useDevices } from "@/services/devices/useDevices";
-import type { KeyedDevice } from "./DeviceKeys.component";
 import {
   DeviceKeySheet,
   DeviceSheet,
@@ -22,7 +22,10 @@ type Kind = Pick<Device, "kind">;
 function DeviceEditor({ kind, record, onClose }: Kind & EditorProps<Device>) {
   const [device, setDevice] = useState(record);
   const [keyed, setKeyed] = useState<KeyedDevice>();
-  if (keyed) return <DeviceKeySheet device={keyed} onClose={onClose} />;
+  if (keyed)
+    return (
+      <DeviceKeySheet device={keyed} onKeyMade={setKeyed} onClose={onClose} />
+    );
   if (device)
     return (
       <DeviceSheet

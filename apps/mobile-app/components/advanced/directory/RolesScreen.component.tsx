@@ -9,9 +9,10 @@ import {
   RecordList,
   type EditorProps,
 } from "@/components/basic/RecordList.component";
+import { saySavedThen } from "@/lib/say-saved";
 import { roleIcon, roleIcons } from "@/lib/theme/role-icons";
-import { api } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { useFormWrite } from "@/services/api/useWrite";
+import { saveRole } from "@/services/directory/directory-writes";
 import { useRoles } from "@/services/directory/useDirectory";
 import { ACTIVE, ActiveSwitch } from "./ActiveSwitch.component";
 
@@ -29,11 +30,12 @@ function RoleSheet({ record, onClose }: EditorProps<Role>) {
     icon,
     label: t(`setup.roles.icons.${key}`),
   }));
+  const save = useFormWrite(form, saveRole(record), saySavedThen(onClose));
   return (
     <FormSheet
       title={record?.name ?? t("setup.roles.add")}
       form={form}
-      save={(role) => saveRecord(api.roles, record, role)}
+      save={save}
       onClose={onClose}
     >
       <FormTextField

@@ -22,8 +22,9 @@ import {
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { RecordChips } from "@/components/basic/RecordChips.component";
 import { RecordList } from "@/components/basic/RecordList.component";
-import { api, unwrap } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
+import { addRooms, changeRoom } from "@/services/directory/directory-writes";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
 import { ACTIVE, ActiveSwitch } from "./ActiveSwitch.component";
 
@@ -60,11 +61,12 @@ function AddRoomsSheet({ onClose }: { onClose: () => void }) {
   });
   const { control } = form;
   const codes = newRoomsSchema.safeParse(useWatch({ control })).data?.codes;
+  const save = useFormWrite(form, addRooms, saySavedThen(onClose));
   return (
     <FormSheet
       title={t("setup.rooms.add")}
       form={form}
-      save={(json) => unwrap(api.rooms.range.$post({ json }))}
+      save={save}
       disabled={wards.length === 0}
       onClose={onClose}
     >
@@ -104,11 +106,12 @@ function RoomSheet({ record, onClose }: { record: Room; onClose: () => void }) {
     resolver: zodResolver(newRoomSchema.extend(ACTIVE)),
     defaultValues: record,
   });
+  const save = useFormWrite(form, changeRoom(record.id), saySavedThen(onClose));
   return (
     <FormSheet
       title={t("common.room", { code: record.code })}
       form={form}
-      save={(room) => saveRecord(api.rooms, record, room)}
+      save={save}
       onClose={onClose}
     >
       <FormTextField

@@ -10,8 +10,9 @@ import {
   RecordList,
   type EditorProps,
 } from "@/components/basic/RecordList.component";
-import { api } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
+import { saveShift } from "@/services/directory/directory-writes";
 import { useShifts } from "@/services/directory/useDirectory";
 import { ACTIVE, ActiveSwitch } from "./ActiveSwitch.component";
 
@@ -31,11 +32,12 @@ function ShiftPatternSheet({ record, onClose }: EditorProps<Shift>) {
     keyboardType: "numbers-and-punctuation",
     className: "flex-1",
   } as const;
+  const save = useFormWrite(form, saveShift(record), saySavedThen(onClose));
   return (
     <FormSheet
       title={record?.name ?? t("setup.shifts.add")}
       form={form}
-      save={(shift) => saveRecord(api.shifts, record, shift)}
+      save={save}
       onClose={onClose}
     >
       <FormTextField

@@ -4,6 +4,7 @@ import {
   siteNameSchema,
   siteSettingsSchema,
   timeZoneSchema,
+  type Site,
 } from "@nurse-call/models";
 import { t } from "i18next";
 import { useState } from "react";
@@ -20,10 +21,10 @@ import { Grid } from "@/components/basic/Grid.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { outcomeLabel } from "@/lib/i18n/wording";
-import { api, unwrap } from "@/services/api/api";
-import { useSubmit } from "@/services/api/useSubmit";
+import { saySavedThen } from "@/lib/say-saved";
 import { useMember } from "@/services/accounts/session.store";
-import { showToast } from "@/lib/toast";
+import { useFormWrite } from "@/services/api/useWrite";
+import { changeSite } from "@/services/directory/directory-writes";
 import { OutcomesField } from "./OutcomesField.component";
 
 const formSchema = siteSettingsSchema.extend({
@@ -48,15 +49,12 @@ export function SiteScreen() {
     name: "outcomeCodes",
   });
   const [draft, setDraft] = useState("");
-  const { submit, busy, isDirty } = useSubmit({
+  const { isDirty } = form.formState;
+  const { submit, busy } = useFormWrite(
     form,
-    save: (json) =>
-      unwrap(api.sites[":id"].$patch({ param: { id: site.id }, json })),
-    onSaved(saved) {
-      form.reset(saved);
-      showToast(t("common.saved"), "success");
-    },
-  });
+    changeSite(site.id),
+    saySavedThen((saved: Site) => form.reset(saved))
+  );
 
   const addDraft = () => {
     const code = draft.trim();

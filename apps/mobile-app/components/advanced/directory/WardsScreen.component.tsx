@@ -9,8 +9,9 @@ import {
   RecordList,
   type EditorProps,
 } from "@/components/basic/RecordList.component";
-import { api } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
+import { saveWard } from "@/services/directory/directory-writes";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
 import { ACTIVE, ActiveSwitch } from "./ActiveSwitch.component";
 
@@ -19,11 +20,12 @@ function WardSheet({ record, onClose }: EditorProps<Ward>) {
     resolver: zodResolver(newWardSchema.extend(ACTIVE)),
     defaultValues: record ?? { name: "", active: true },
   });
+  const save = useFormWrite(form, saveWard(record), saySavedThen(onClose));
   return (
     <FormSheet
       title={record?.name ?? t("setup.wards.add")}
       form={form}
-      save={(ward) => saveRecord(api.wards, record, ward)}
+      save={save}
       onClose={onClose}
     >
       <FormTextField

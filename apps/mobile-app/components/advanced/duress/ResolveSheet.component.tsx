@@ -11,8 +11,9 @@ import {
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import type { PortalLayer } from "@/components/ui/Portal.component";
-import { showFormError } from "@/lib/errors";
-import { useResolve } from "@/services/duress/useDuressActions";
+import { showToast } from "@/lib/toast";
+import { useFormWrite } from "@/services/api/useWrite";
+import { resolveDuress } from "@/services/duress/useDuressActions";
 
 interface ResolveSheetProps {
   eventId: string;
@@ -24,17 +25,14 @@ interface ResolveSheetProps {
 
 export function ResolveSheet({ eventId, ...sheet }: ResolveSheetProps) {
   const { t } = useTranslation();
-  const resolve = useResolve(eventId);
   const form = useForm({
     resolver: zodResolver(resolveDuressSchema),
     defaultValues: { note: "" },
   });
-  const submit = form.handleSubmit((values) =>
-    resolve.mutate(values, {
-      onSuccess: sheet.onClose,
-      onError: (error) => showFormError(form, error),
-    })
-  );
+  const { submit, busy } = useFormWrite(form, resolveDuress(eventId), () => {
+    showToast(t("duress.resolve.done"), "success");
+    sheet.onClose();
+  });
   return (
     <Sheet
       {...sheet}
@@ -45,8 +43,8 @@ export function ResolveSheet({ eventId, ...sheet }: ResolveSheetProps) {
             size="critical"
             icon={CheckCircleIcon}
             label={t("duress.resolve.confirm")}
-            busy={resolve.isPending}
-            onPress={() => void submit()}
+            busy={busy}
+            onPress={submit}
           />
           {/* Lowest, so that a thumb that misses the Duress button twice resolves nothing. */}
           <Button

@@ -17,7 +17,8 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError, TextField } from "@/components/basic/TextField.component";
 import { useRooms, useWards } from "@/services/directory/useDirectory";
-import { useComposer, type Recipients } from "@/services/messages/useComposer";
+import type { Recipients } from "@/services/messages/message-writes";
+import { useComposer } from "@/services/messages/useComposer";
 
 const COUNT_FROM = 400;
 
@@ -52,8 +53,11 @@ interface ComposerProps {
 /** The room's line lies between Send and the Duress button, to keep a thumb off the wrong one. */
 export function Composer({ to, onSent }: ComposerProps) {
   const { t } = useTranslation();
-  const { form, submit, roomChoices, dropChoices } = useComposer(to, onSent);
-  const { control, formState } = form;
+  const { form, submit, busy, roomChoices, dropChoices } = useComposer(
+    to,
+    onSent
+  );
+  const { control } = form;
   const text = useWatch({ control, name: "text" }).trim();
   const room = useController({ control, name: "roomCode" });
   const length = countCodePoints(text);
@@ -72,7 +76,7 @@ export function Composer({ to, onSent }: ComposerProps) {
         <Button
           icon={PaperPlaneRightIcon}
           label={t("messages.send")}
-          busy={formState.isSubmitting}
+          busy={busy}
           onPress={() => submit()}
           className="mt-[26px]"
         />

@@ -8,10 +8,8 @@ import {
   FormTextField,
 } from "@/components/basic/FormFields.component";
 import { Sheet } from "@/components/basic/Sheet.component";
-import { showFormError } from "@/lib/errors";
-import { api } from "@/services/api/api";
-import { refetch } from "@/services/api/query-client";
-import { MESSAGE_QUERIES } from "@/services/api/query-keys";
+import { useFormWrite } from "@/services/api/useWrite";
+import { editMessage } from "@/services/messages/message-writes";
 
 interface EditSheetProps {
   message: Message;
@@ -24,28 +22,14 @@ export function EditSheet({ message: { id, text }, onClose }: EditSheetProps) {
     resolver: zodResolver(editMessageSchema),
     defaultValues: { text },
   });
-  const save = form.handleSubmit(async (json) => {
-    try {
-      await api.messages[":id"].$patch({ param: { id }, json });
-      refetch(MESSAGE_QUERIES);
-      onClose();
-    } catch (error) {
-      showFormError(form, error);
-    }
-  });
+  const { submit, busy } = useFormWrite(form, editMessage(id), onClose);
   return (
     <Sheet
       open
       unsaved={form.formState.isDirty}
       title={t("messages.editTitle")}
       onClose={onClose}
-      footer={
-        <Button
-          label={t("common.save")}
-          busy={form.formState.isSubmitting}
-          onPress={() => void save()}
-        />
-      }
+      footer={<Button label={t("common.save")} busy={busy} onPress={submit} />}
     >
       <FormTextField
         control={form.control}

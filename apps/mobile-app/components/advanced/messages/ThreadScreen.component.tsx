@@ -6,9 +6,9 @@ import { Button } from "@/components/basic/Button.component";
 import { List, type ListHandle } from "@/components/basic/List.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
-import { api } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
 import { watchThread } from "@/services/messages/message-inbox";
+import { markRead } from "@/services/messages/message-writes";
 import { useIsShown } from "@/services/messages/useIsShown";
 import { useMessages, useThread } from "@/services/messages/useThreads";
 import { Bubble } from "./Bubble.component";
@@ -26,10 +26,7 @@ function useReading(id: string, position: number | undefined) {
   const isShown = useIsShown();
   useEffect(() => (isShown ? watchThread(id) : undefined), [id, isShown]);
   useEffect(() => {
-    if (isShown && position !== undefined)
-      api.threads[":id"].read
-        .$post({ param: { id }, json: { position } })
-        .catch(() => undefined);
+    if (isShown && position !== undefined) markRead(id, position);
   }, [id, isShown, position]);
 }
 

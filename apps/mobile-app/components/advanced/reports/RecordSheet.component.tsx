@@ -15,17 +15,14 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { Timeline } from "@/components/advanced/history/Timeline.component";
-import { showFormError } from "@/lib/errors";
 import { formatInZone } from "@/lib/time/format";
+import { useFormWrite } from "@/services/api/useWrite";
 import {
   joinParts,
   recordTimelineValues,
   recordTitle,
 } from "@/services/reports/report-wording";
-import {
-  useAddCorrection,
-  useRecordTimeline,
-} from "@/services/reports/useReport";
+import { addCorrection, useRecordTimeline } from "@/services/reports/useReport";
 import { useMember } from "@/services/accounts/session.store";
 import {
   RecordBadges,
@@ -37,18 +34,12 @@ type RecordSheetProps = RecordProps & { onClose: () => void };
 
 function CorrectionSheet({ type, record, onClose }: RecordSheetProps) {
   const { t } = useTranslation();
-  const save = useAddCorrection();
   const form = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: { type, recordId: record.id, text: "" },
   });
   const { isDirty } = form.formState;
-  const submit = form.handleSubmit((correction) =>
-    save.mutate(correction, {
-      onSuccess: onClose,
-      onError: (error) => showFormError(form, error),
-    })
-  );
+  const { submit, busy } = useFormWrite(form, addCorrection, onClose);
 
   return (
     <Sheet
@@ -61,8 +52,8 @@ function CorrectionSheet({ type, record, onClose }: RecordSheetProps) {
           <FormError control={form.control} />
           <Button
             label={t("reports.correction.save")}
-            busy={save.isPending}
-            onPress={() => void submit()}
+            busy={busy}
+            onPress={submit}
           />
         </>
       }

@@ -6,9 +6,10 @@ import { PersonPicker } from "@/components/advanced/directory/PersonPicker.compo
 import { toggled } from "@/components/basic/picking";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
+import { useWrite } from "@/services/api/useWrite";
 import { serverNow } from "@/services/clock/clock";
 import { dayLabel } from "@/services/roster/roster-layout.rules";
-import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
+import { addToRoster } from "@/services/shifts/shift-writes";
 import type { Cell } from "./RosterCell.component";
 
 export function AddPeopleSheet({
@@ -19,19 +20,14 @@ export function AddPeopleSheet({
   const { t } = useTranslation();
   const [userIds, setUserIds] = useState<string[]>([]);
   const { pattern, date, startsAt, endsAt, entries } = slot;
-  const add = useShiftChange(
-    async () => {
-      for (const userId of userIds)
-        await shiftApi.start({
-          userId,
-          assignmentId: assignment.id,
-          shiftId: pattern.id,
-          startsAt: startsAt > serverNow() ? toIso(startsAt) : null,
-          endsAt: toIso(endsAt),
-        });
-    },
-    { onDone: onClose }
-  );
+  const add = useWrite(addToRoster, { onDone: onClose });
+  const entryFor = (userId: string) => ({
+    userId,
+    assignmentId: assignment.id,
+    shiftId: pattern.id,
+    startsAt: startsAt > serverNow() ? toIso(startsAt) : null,
+    endsAt: toIso(endsAt),
+  });
 
   return (
     <Sheet
@@ -43,7 +39,7 @@ export function AddPeopleSheet({
           label={t("roster.add.submit", { count: userIds.length })}
           disabled={userIds.length === 0}
           busy={add.isPending}
-          onPress={() => add.mutate()}
+          onPress={() => add.mutate(userIds.map(entryFor))}
         />
       }
     >

@@ -17,8 +17,9 @@ import {
   RecordList,
   type EditorProps,
 } from "@/components/basic/RecordList.component";
-import { api } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
+import { saveAssignment } from "@/services/directory/directory-writes";
 import {
   useAssignments,
   useRoles,
@@ -47,11 +48,16 @@ function AssignmentSheet({ record, onClose }: EditorProps<Assignment>) {
   const { field: roleIds } = useController({ control, name: "roleIds" });
   const { field: ward } = useController({ control, name: "wardId" });
 
+  const save = useFormWrite(
+    form,
+    saveAssignment(record),
+    saySavedThen(onClose)
+  );
   return (
     <FormSheet
       title={record?.label ?? t("roster.assignments.add")}
       form={form}
-      save={(draft) => saveRecord(api.assignments, record, draft)}
+      save={save}
       disabled={!areRoomsValid}
       onClose={onClose}
     >

@@ -10,10 +10,10 @@ import { DateField } from "@/components/basic/DateField.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { describeError } from "@/lib/errors";
+import { useWrite } from "@/services/api/useWrite";
 import { mondayOf, spanLabel } from "@/services/roster/roster-layout.rules";
-import { copyRoster } from "@/services/roster/useRoster";
-import { useShiftChange } from "@/services/shifts/useShiftActions";
 import { showToast } from "@/lib/toast";
+import { copyRoster } from "@/services/shifts/shift-writes";
 
 interface CopySheetProps {
   span: RosterQuery;
@@ -34,7 +34,7 @@ export function CopySheet({
   const [error, setError] = useState<string>();
   const isDate = copyRosterSchema.shape.to.safeParse(date).success;
   const to = isDate && days > 1 ? mondayOf(date) : date;
-  const copy = useShiftChange(() => copyRoster({ ...span, to }), {
+  const copy = useWrite(copyRoster, {
     onError: (failure) => setError(describeError(failure)),
     onDone({ added, unchanged, skipped }) {
       const parts = [
@@ -62,7 +62,7 @@ export function CopySheet({
           }
           disabled={!isDate}
           busy={copy.isPending}
-          onPress={() => copy.mutate()}
+          onPress={() => copy.mutate({ ...span, to })}
         />
       }
     >

@@ -6,13 +6,14 @@ import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWrite } from "@/services/api/useWrite";
+import { adjustShift, endShifts } from "@/services/shifts/shift-writes";
 import { RoomsField } from "./RoomsField.component";
 import { ShiftSummary } from "@/components/advanced/shifts/ShiftSummary.component";
 import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { ConfirmSheet, Sheet } from "@/components/basic/Sheet.component";
 import { serverNow } from "@/services/clock/clock";
-import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 import { MoveRoomsSheet } from "./MoveRoomsSheet.component";
 import { TimesSheet } from "./TimesSheet.component";
 
@@ -23,11 +24,13 @@ interface StepProps {
 
 function RoomsSheet({ entry, onClose }: StepProps) {
   const { t } = useTranslation();
-  const [roomIds, setRoomIds] = useState(entry.roomIds);
+  const [opened] = useState({ roomIds: entry.roomIds });
+  const [roomIds, setRoomIds] = useState(opened.roomIds);
   const [isValid, setValid] = useState(true);
-  const save = useShiftChange(() => shiftApi.adjust(entry.id, { roomIds }), {
-    onDone: onClose,
-  });
+  const save = useWrite(
+    adjustShift<typeof opened>(entry.id, (_all, changed) => changed),
+    { opened, onDone: onClose }
+  );
   return (
     <Sheet
       open
@@ -39,7 +42,7 @@ function RoomsSheet({ entry, onClose }: StepProps) {
           label={t("common.save")}
           disabled={!isValid}
           busy={save.isPending}
-          onPress={() => save.mutate()}
+          onPress={() => save.mutate({ roomIds })}
         />
       }
     >
@@ -56,7 +59,7 @@ export function EntrySheet({
   const { t } = useTranslation();
   const { entry, onClose } = props;
   const [step, setStep] = useState<"move" | "rooms" | "times" | "end">();
-  const end = useShiftChange(shiftApi.end, { onDone: onClose });
+  const end = useWrite(endShifts, { onDone: onClose });
   const ending = Date.parse(entry.startsAt) <= serverNow() ? "end" : "remove";
   const name = entry.userName;
 
@@ -72,7 +75,7 @@ export function EntrySheet({
         body={t(`roster.${ending}.body`, { name, label: entry.label })}
         confirmLabel={t(`roster.${ending}.action`)}
         busy={end.isPending}
-        onConfirm={() => end.mutate(entry.id)}
+        onConfirm={() => end.mutate([entry])}
         onClose={() => setStep(undefined)}
       />
     );

@@ -13,12 +13,13 @@ import { matchesSearch, toggled } from "@/components/basic/picking";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { SearchField } from "@/components/basic/TextField.component";
+import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
+import { moveRooms } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomsById, useWardRoomIds } from "@/services/shifts/useRoomSummary";
-import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 import { showToast } from "@/lib/toast";
 
 const SEARCH_FROM = 8;
@@ -44,16 +45,12 @@ export function MoveRoomsSheet({
   const [picked, setPicked] = useState<string[]>([]);
   const [search, setSearch] = useState("");
   const roomIds = picked.filter((id) => entry.roomIds.includes(id));
-  const move = useShiftChange(
-    (to: ShiftAssignment) =>
-      shiftApi.moveRooms(entry.id, { roomIds, toId: to.id }).then(() => to),
-    {
-      onDone({ userName: name }) {
-        showToast(t("roster.move.done", { name }), "success");
-        onClose();
-      },
-    }
-  );
+  const move = useWrite(moveRooms(entry.id, roomIds), {
+    onDone(_answer, { userName: name }) {
+      showToast(t("roster.move.done", { name }), "success");
+      onClose();
+    },
+  });
 
   const rooms = entry.roomIds
     .flatMap((id) => roomsById.get(id) ?? [])

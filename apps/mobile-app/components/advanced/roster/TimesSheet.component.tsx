@@ -6,6 +6,7 @@ import {
   typedTimeSchema,
   type RosterEntry,
 } from "@nurse-call/models";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,10 +14,12 @@ import { z } from "zod";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { Text } from "@/components/basic/Text.component";
+import { saySavedThen } from "@/lib/say-saved";
+import { useFormWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useMember } from "@/services/accounts/session.store";
-import { shiftApi } from "@/services/shifts/useShiftActions";
+import { adjustShift } from "@/services/shifts/shift-writes";
 
 const timesSchema = z.object({
   startsAt: typedTimeSchema,
@@ -35,25 +38,30 @@ export function TimesSheet({ entry, onClose }: TimesSheetProps) {
   const startedAt = Date.parse(entry.startsAt);
   // When someone really started is a record, not a plan.
   const hasStarted = startedAt <= serverNow() && entry.confirmed;
+  const [opened] = useState({
+    startsAt: time(entry.startsAt),
+    endsAt: time(entry.endsAt),
+  });
   const form = useForm({
     resolver: zodResolver(timesSchema),
-    defaultValues: {
-      startsAt: time(entry.startsAt),
-      endsAt: time(entry.endsAt),
-    },
+    defaultValues: opened,
   });
-  const save = (times: z.output<typeof timesSchema>) => {
-    const period = shiftOn(
-      { startTime: times.startsAt, endTime: times.endsAt },
+  const periodOf = ({ startsAt, endsAt }: typeof opened) =>
+    shiftOn(
+      { startTime: startsAt, endTime: endsAt },
       siteDate(startedAt, timeZone),
       timeZone
     );
-    const keepsStart = times.startsAt === time(startedAt);
-    return shiftApi.adjust(entry.id, {
-      startsAt: keepsStart ? undefined : toIso(period.startsAt),
-      endsAt: toIso(period.endsAt),
-    });
-  };
+  const retime = adjustShift<typeof opened>(entry.id, (times, changed) => {
+    const { startsAt, endsAt } = periodOf(times);
+    // A new start can move the same end to another day.
+    const movesEnd = changed.endsAt || endsAt !== periodOf(opened).endsAt;
+    return {
+      startsAt: changed.startsAt ? toIso(startsAt) : undefined,
+      endsAt: movesEnd ? toIso(endsAt) : undefined,
+    };
+  });
+  const save = useFormWrite(form, retime, saySavedThen(onClose));
   const field = (name: "startsAt" | "endsAt") => (
     <FormTextField
       control={form.control}

@@ -8,10 +8,11 @@ import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { PersonPicker } from "@/components/advanced/directory/PersonPicker.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
+import { useWrite } from "@/services/api/useWrite";
+import { takeBreak } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
-import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
 
 const LENGTHS = [15, 30, 45, 60];
 
@@ -27,10 +28,7 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
   const { data: onShift = [] } = useOnShift();
   const heldCount = useHeldNurseCalls().calls.length;
   const nearRoomIds = useWardRoomIds(shift.roomIds);
-  const start = useShiftChange(
-    () => shiftApi.takeBreak(shift.id, minutes, cover?.id),
-    { onDone: onClose }
-  );
+  const start = useWrite(takeBreak(shift.id), { onDone: onClose });
   const resting = onShift.filter((other) => other.breakEndsAt !== null);
 
   return (
@@ -42,7 +40,7 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
         <Button
           label={t("shifts.break.submit", { minutes })}
           busy={start.isPending}
-          onPress={() => start.mutate()}
+          onPress={() => start.mutate({ minutes, coverUserId: cover?.id })}
         />
       }
     >

@@ -5,8 +5,9 @@ import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
+import { useWrite } from "@/services/api/useWrite";
 import { useAssignments } from "@/services/directory/useDirectory";
-import { shiftApi, useShiftChange } from "@/services/shifts/useShiftActions";
+import { endShifts, startShift } from "@/services/shifts/shift-writes";
 import { AssignmentChoice } from "./AssignmentChoice.component";
 
 interface ChangeRoomsSheetProps {
@@ -21,8 +22,8 @@ export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
   const [ownId, setOwnId] = useState<string>();
   const own = shifts.find(({ id }) => id === ownId) ?? shifts[0];
   const { endsAt, shiftId, label } = own;
-  const take = useShiftChange(shiftApi.start, { onDone: onClose });
-  const drop = useShiftChange(shiftApi.end, { onDone: onClose });
+  const take = useWrite(startShift, { onDone: onClose });
+  const drop = useWrite(endShifts, { onDone: onClose });
   const takeOn = (replacesId?: string) =>
     assignmentId && take.mutate({ assignmentId, endsAt, shiftId, replacesId });
   const isHeld = (id: string) =>
@@ -54,7 +55,7 @@ export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
               variant="danger"
               label={t("shifts.change.drop", { label })}
               busy={drop.isPending}
-              onPress={() => drop.mutate(own.id)}
+              onPress={() => drop.mutate([own])}
             />
           )
         )

@@ -3,21 +3,19 @@ import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwi
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
+import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { closeAlert } from "@/services/alerting/alerts.store";
 import { serverNow } from "@/services/clock/clock";
 import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
-import {
-  extendShift,
-  useMyShifts,
-  useShiftChange,
-} from "@/services/shifts/useShiftActions";
+import { extendShift } from "@/services/shifts/shift-writes";
+import { useMyShifts } from "@/services/shifts/useShiftActions";
 import { showToast } from "@/lib/toast";
 
 export function useExtendShift() {
   const { t } = useTranslation();
   const { time } = useSiteTime();
-  return useShiftChange(extendShift, {
+  return useWrite(extendShift, {
     onDone(endsAt) {
       if (endsAt)
         showToast(t("shifts.extended", { time: time(endsAt) }), "success");

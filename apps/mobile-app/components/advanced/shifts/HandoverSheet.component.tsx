@@ -1,4 +1,4 @@
-import type { ShiftAssignment, User } from "@nurse-call/models";
+import type { ShiftAssignment } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,16 +12,13 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { Tick } from "@/components/basic/Tick.component";
+import { useWrite } from "@/services/api/useWrite";
+import { endShifts, handOver } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { placeOf } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
-import {
-  handOver,
-  shiftApi,
-  useShiftChange,
-} from "@/services/shifts/useShiftActions";
 import { showToast } from "@/lib/toast";
 
 function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
@@ -30,15 +27,12 @@ function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
   const { calls } = useHeldNurseCalls();
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const chosen = calls.filter(({ id }) => !keptIds.includes(id));
-  const forward = useShiftChange(
-    (to: User) => handOver(chosen, to.id).then(() => to.displayName),
-    {
-      onDone(name) {
-        setKeptIds([]);
-        showToast(t("shifts.handover.done", { name }), "success");
-      },
-    }
-  );
+  const forward = useWrite(handOver(chosen), {
+    onDone(_answer, { displayName: name }) {
+      setKeptIds([]);
+      showToast(t("shifts.handover.done", { name }), "success");
+    },
+  });
   if (calls.length === 0)
     return <Banner tone="success" title={t("shifts.handover.none")} />;
 
@@ -86,10 +80,7 @@ export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
   const { query, calls } = useHeldNurseCalls();
   const { data: onShift } = useOnShift();
   const summarise = useRoomSummary();
-  const end = useShiftChange(
-    () => Promise.all(shifts.map(({ id }) => shiftApi.end(id))),
-    { onDone: onClose }
-  );
+  const end = useWrite(endShifts, { onDone: onClose });
   const roomIds = [...new Set(shifts.flatMap((shift) => shift.roomIds))];
   const stillHeld = new Set(
     onShift?.flatMap((other) => (other.userId === user.id ? [] : other.roomIds))
@@ -114,7 +105,7 @@ export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
             variant={calls.length > 0 ? "danger" : "primary"}
             label={t("shifts.handover.end")}
             busy={end.isPending}
-            onPress={() => end.mutate()}
+            onPress={() => end.mutate(shifts)}
           />
         </>
       }

@@ -17,16 +17,13 @@ import {
   SpringPressable,
   type SpringPressableProps,
 } from "@/components/ui/SpringPressable.component";
+import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
+import { confirmShifts, resumeShift } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useMember } from "@/services/accounts/session.store";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
-import {
-  confirmShifts,
-  shiftApi,
-  useMyShifts,
-  useShiftChange,
-} from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useShiftActions";
 import { BreakSheet } from "./BreakSheet.component";
 import { ChangeRoomsSheet } from "./ChangeRoomsSheet.component";
 import { ExtendButton, useExtendShift } from "./ExtendShift.component";
@@ -66,7 +63,7 @@ function OnBreak({
 }) {
   const { t } = useTranslation();
   const { time } = useSiteTime();
-  const resume = useShiftChange(shiftApi.resume);
+  const resume = useWrite(resumeShift);
   const { data: onShift = [] } = useOnShift();
   // A cover counts only while on shift and not on a break.
   const covers = onShift.filter(({ userId }) => userId === shift.coverUserId);
@@ -120,7 +117,7 @@ function OnShift({
 }) {
   const { t } = useTranslation();
   const extend = useExtendShift();
-  const confirm = useShiftChange(confirmShifts);
+  const confirm = useWrite(confirmShifts);
   const holdsCalls = useHeldNurseCalls().calls.length > 0;
   const [sheet, setSheet] = useState<"rooms" | "break" | "handover">();
   const close = () => setSheet(undefined);

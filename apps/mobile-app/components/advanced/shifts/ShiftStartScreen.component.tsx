@@ -10,19 +10,16 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { every } from "@/lib/stop";
+import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";
 import { allLoaded } from "@/services/shifts/all-loaded";
 import { shiftChoices } from "@/services/shifts/shift-choice.rules";
+import { confirmShifts, startShift } from "@/services/shifts/shift-writes";
 import { refetchOnShift } from "@/services/shifts/useOnShift";
-import {
-  confirmShifts,
-  shiftApi,
-  useMyShifts,
-  useShiftChange,
-} from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useShiftActions";
 import { AssignmentChoice } from "./AssignmentChoice.component";
 import { ShiftPatternChoice } from "./ShiftPatternChoice.component";
 import { ShiftSummary } from "./ShiftSummary.component";
@@ -76,7 +73,7 @@ interface ConfirmProps {
 
 function Confirm({ expected, isOnShift, onChooseOther }: ConfirmProps) {
   const { t } = useTranslation();
-  const confirm = useShiftChange(confirmShifts, { onDone: goHome });
+  const confirm = useWrite(confirmShifts, { onDone: goHome });
   const isResuming = expected.every((shift) => shift.confirmed);
   return (
     <Frame
@@ -122,7 +119,7 @@ function Choose() {
     assignments: useAssignments(),
     patterns: useShifts(),
   });
-  const start = useShiftChange(shiftApi.start, { onDone: goHome });
+  const start = useWrite(startShift, { onDone: goHome });
   const [picked, pick] = useState<{ assignment?: string; shift?: string }>({});
   useEffect(() => every(REFRESH_HOLDERS_MS, refetchOnShift), []);
 

@@ -1,6 +1,5 @@
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,6 +11,7 @@ import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { describeError } from "@/lib/errors";
 import { formatStopwatch } from "@/lib/time/format";
+import { useWrite } from "@/services/api/useWrite";
 import { stopPlaying } from "@/services/voice/playback";
 import type { Clip } from "@/services/voice/unsent-clips.store";
 import { discardClip, sendClip } from "@/services/voice/voicemail";
@@ -27,14 +27,16 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
   const { t } = useTranslation();
   const [discarding, setDiscarding] = useState(false);
   const name = clip.toName;
-  const send = useMutation({
-    mutationFn: sendClip,
-    onMutate: stopPlaying,
-    onSuccess: () => {
-      showToast(t("voice.voicemail.sent", { name }), "success");
-      onSent?.();
-    },
-  });
+  const send = useWrite(
+    { send: sendClip },
+    {
+      onDone() {
+        showToast(t("voice.voicemail.sent", { name }), "success");
+        onSent?.();
+      },
+      onError: null,
+    }
+  );
 
   return (
     <Card>
@@ -50,7 +52,10 @@ export function UnsentClip({ clip, onSent }: UnsentClipProps) {
         icon={PaperPlaneRightIcon}
         label={t(send.isError ? "common.retry" : "voice.voicemail.send")}
         busy={send.isPending}
-        onPress={() => send.mutate(clip)}
+        onPress={() => {
+          stopPlaying();
+          send.mutate(clip);
+        }}
       />
       <View className="flex-row flex-wrap gap-2">
         <PlayButton

@@ -4,7 +4,6 @@ import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDiscon
 import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import { VoicemailIcon } from "phosphor-react-native/src/icons/Voicemail";
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +11,7 @@ import { Button } from "@/components/basic/Button.component";
 import { IconBadge, type Glyph } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { SpringPressable } from "@/components/ui/SpringPressable.component";
-import { toastError } from "@/lib/toast-error";
+import { useWrite } from "@/services/api/useWrite";
 import type { VoiceCallView } from "@/services/voice/voice-call.store";
 import {
   currentVoiceCall,
@@ -123,10 +122,7 @@ export function VoiceCallOffers({
   view: VoiceCallView;
 }) {
   const { t } = useTranslation();
-  const tryNext = useMutation({
-    mutationFn: async () => currentVoiceCall()?.tryNext(),
-    onError: toastError,
-  });
+  const tryNext = useWrite({ send: async () => currentVoiceCall()?.tryNext() });
   const isEnded = phase === "ended";
   const isWaiting = phase === "ringing" && record?.wasMissed === true;
   const recipient =

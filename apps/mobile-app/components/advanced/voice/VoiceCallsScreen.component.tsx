@@ -12,8 +12,8 @@ import { IconBadge } from "@/components/basic/Icon.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { epochOf, formatStopwatch } from "@/lib/time/format";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { api } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
+import { markVoiceCallsSeen } from "@/services/voice/receipts";
 import { callerOf } from "@/services/voice/voice-call.store";
 import { useIsShown } from "@/services/messages/useIsShown";
 import { useMissedVoiceCallCount } from "@/services/alerting/useUnread";
@@ -66,7 +66,7 @@ export function VoiceCallsScreen() {
   const unseen = useMissedVoiceCallCount();
   const isSeen = useIsShown() && calls.isSuccess && !calls.isFetching;
   useEffect(() => {
-    if (isSeen && unseen > 0) api.calls.seen.$post().catch(() => undefined);
+    if (isSeen && unseen > 0) markVoiceCallsSeen();
   }, [isSeen, unseen]);
 
   return (

@@ -3,6 +3,7 @@ import { VoicemailIcon } from "phosphor-react-native/src/icons/Voicemail";
 import type { Voicemail } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { markPlayed } from "@/services/voice/receipts";
 import { ListWarning } from "./MicrophoneWarning.component";
 import { PaginatedList } from "@/components/basic/PaginatedList.component";
 import { Avatar } from "@/components/basic/Avatar.component";
@@ -12,7 +13,6 @@ import { ListRow } from "@/components/basic/ListRow.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { formatStopwatch } from "@/lib/time/format";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { api } from "@/services/api/api";
 import { dial } from "@/services/voice/voice-calls";
 import { useHasMicrophone } from "@/services/voice/microphone.store";
 import { usePlaybackWhileShown } from "@/services/voice/playback";
@@ -26,10 +26,7 @@ function VoicemailCard({ voicemail }: { voicemail: Voicemail }) {
   const { when } = useSiteTime();
   const hasMicrophone = useHasMicrophone();
   const { id, audioRef, fromName: name, played } = voicemail;
-  const onHeard = () =>
-    void api.voicemail[":id"].played
-      .$post({ param: { id } })
-      .catch(() => undefined);
+  const onHeard = () => markPlayed(id);
   return (
     <View testID="voicemail" className="rounded-card bg-card">
       <ListRow

@@ -1,5 +1,4 @@
 import type { User } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { t } from "i18next";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
@@ -9,9 +8,9 @@ import { useState } from "react";
 import { Button } from "@/components/basic/Button.component";
 import { RecordList } from "@/components/basic/RecordList.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/lib/toast-error";
 import { roleIcon } from "@/lib/theme/role-icons";
-import { api, unwrap } from "@/services/api/api";
+import { renewInvitations } from "@/services/accounts/account-writes";
+import { useWrite } from "@/services/api/useWrite";
 import { useRoles, useUsers } from "@/services/directory/useDirectory";
 import { useSetupProgress } from "@/services/directory/useSetup";
 import { InvitationsSheet } from "./Invitations.component";
@@ -24,11 +23,7 @@ function RenewLinks({
   count: number;
   onClose: () => void;
 }) {
-  const renew = useMutation({
-    mutationFn: () => unwrap(api.users.invitations.$post()),
-    onError: toastError,
-    gcTime: 0,
-  });
+  const renew = useWrite(renewInvitations);
   if (renew.data)
     return (
       <InvitationsSheet

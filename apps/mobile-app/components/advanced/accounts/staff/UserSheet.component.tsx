@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { newUserSchema, type Invitation, type User } from "@nurse-call/models";
-import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { useState } from "react";
@@ -16,9 +15,13 @@ import { toggled } from "@/components/basic/picking";
 import { RecordChips } from "@/components/basic/RecordChips.component";
 import type { EditorProps } from "@/components/basic/RecordList.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/lib/toast-error";
-import { api, unwrap } from "@/services/api/api";
-import { saveRecord } from "@/services/directory/save-record";
+import { saySavedThen } from "@/lib/say-saved";
+import {
+  inviteUser,
+  saveUser,
+  type InvitedUser,
+} from "@/services/accounts/account-writes";
+import { useFormWrite, useWrite } from "@/services/api/useWrite";
 import { useRoles } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";
 import {
@@ -55,25 +58,16 @@ export function UserSheet({
   const { control } = form;
   const { field: roleIds } = useController({ control, name: "roleIds" });
 
-  const showLink = ({
-    displayName,
-    username,
-    joinCode,
-  }: User & { joinCode: string | null }) =>
+  const showLink = ({ displayName, username, joinCode }: InvitedUser) =>
     username && joinCode
       ? setInvitation({ displayName, username, joinCode })
       : onClose();
-  const invite = useMutation({
-    mutationFn: (id: string) =>
-      unwrap(api.users[":id"].invite.$post({ param: { id } })),
-    onSuccess: showLink,
-    onError: toastError,
-    gcTime: 0,
-  });
-  const save = async (json: z.output<typeof formSchema>) =>
-    record
-      ? saveRecord(api.users, record, json)
-      : showLink(await unwrap(api.users.$post({ json })));
+  const invite = useWrite(inviteUser, { onDone: showLink });
+  const save = useFormWrite(
+    form,
+    saveUser(record),
+    record ? saySavedThen(onClose) : showLink
+  );
 
   if (invitation)
     return <InvitationsSheet invitations={[invitation]} onClose={onClose} />;
@@ -96,7 +90,6 @@ export function UserSheet({
       title={record?.displayName ?? t("setup.users.add")}
       form={form}
       save={save}
-      onSaved={record ? undefined : () => null}
       onClose={onClose}
     >
       <FormTextField

@@ -5,13 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { ConfirmSheet } from "@/components/basic/Sheet.component";
-import { toastError } from "@/lib/toast-error";
+import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import {
-  refetchOccupant,
-  useDischarge,
-  useUndoDischarge,
-} from "@/services/nurse-call/useOccupants";
+import { changeStay } from "@/services/nurse-call/occupant-writes";
+import { refetchOccupant } from "@/services/nurse-call/useOccupants";
 
 interface DischargeProps {
   code: string;
@@ -26,7 +23,7 @@ export function DischargeSheet({
   onClose,
 }: DischargeProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const discharge = useDischarge(roomId);
+  const discharge = useWrite(changeStay(roomId, "discharge"));
   // The patient may have called since the room was opened.
   useEffect(() => refetchOccupant(roomId), [roomId]);
   return (
@@ -42,7 +39,6 @@ export function DischargeSheet({
           { stayId },
           {
             onSuccess: () => onDone(t("requests.rooms.discharged", { code })),
-            onError: toastError,
           }
         )
       }
@@ -66,7 +62,7 @@ export function UndoDischarge({
 }: DischargeProps) {
   const { t } = useTranslation();
   const { when } = useSiteTime();
-  const undo = useUndoDischarge(roomId);
+  const undo = useWrite(changeStay(roomId, "undo-discharge"));
   if (!discharged) return null;
   return (
     <Banner
@@ -85,7 +81,6 @@ export function UndoDischarge({
             { stayId },
             {
               onSuccess: () => onDone(t("requests.rooms.undone", { code })),
-              onError: toastError,
             }
           )
         }

@@ -23,7 +23,8 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { showFormError } from "@/lib/errors";
 import { riskIcons } from "@/lib/theme/nurse-call-looks";
-import { useSaveOccupant } from "@/services/nurse-call/useOccupants";
+import { useWrite } from "@/services/api/useWrite";
+import { changeOccupant } from "@/services/nurse-call/occupant-writes";
 import { showToast } from "@/lib/toast";
 import { DischargeSheet, UndoDischarge } from "./Discharge.component";
 
@@ -74,7 +75,6 @@ export function OccupantForm({
   onClose,
 }: OccupantFormProps) {
   const { t } = useTranslation();
-  const save = useSaveOccupant(room.id);
   const [discharging, setDischarging] = useState(false);
   const [answer, setAnswer] = useState<boolean>();
   // A colleague's change shows in whatever is not yet touched, so that saving does not undo it.
@@ -96,13 +96,17 @@ export function OccupantForm({
     showToast(message, "success");
     onClose();
   };
+  const save = useWrite(changeOccupant(occupant), {
+    opened: {
+      patientLabel: occupant.patientLabel,
+      riskFlags: RISK_FLAGS.filter((flag) => occupant.riskFlags.includes(flag)),
+    },
+    onError: (error) => showFormError(form, error),
+  });
   const submit = form.handleSubmit(({ patientLabel }) =>
     save.mutate(
-      { stayId: occupant.stayId, patientLabel, riskFlags, samePerson },
-      {
-        onSuccess: () => finish(t("common.saved")),
-        onError: (error) => showFormError(form, error),
-      }
+      { patientLabel: patientLabel ?? "", riskFlags, samePerson },
+      { onSuccess: () => finish(t("common.saved")) }
     )
   );
   const discharge = { code: room.code, occupant, onDone: finish };
