@@ -7,7 +7,7 @@ import { useNow } from "@/services/clock/useNow";
 import { logOut } from "@/services/accounts/session";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
-import { useMyShifts } from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { useAskBeforeLogOut } from "./UnsentHelpSheet.component";
 
 function WhatIsLeft() {

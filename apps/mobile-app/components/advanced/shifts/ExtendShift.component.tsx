@@ -9,7 +9,7 @@ import { closeAlert } from "@/services/alerting/alerts.store";
 import { serverNow } from "@/services/clock/clock";
 import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
 import { extendShift } from "@/services/shifts/shift-writes";
-import { useMyShifts } from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { showToast } from "@/lib/toast";
 
 export function useExtendShift() {

@@ -23,7 +23,7 @@ import { confirmShifts, resumeShift } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useMember } from "@/services/accounts/session.store";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
-import { useMyShifts } from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { BreakSheet } from "./BreakSheet.component";
 import { ChangeRoomsSheet } from "./ChangeRoomsSheet.component";
 import { ExtendButton, useExtendShift } from "./ExtendShift.component";

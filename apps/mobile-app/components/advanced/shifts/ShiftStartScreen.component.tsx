@@ -19,7 +19,7 @@ import { allLoaded } from "@/services/shifts/all-loaded";
 import { shiftChoices } from "@/services/shifts/shift-choice.rules";
 import { confirmShifts, startShift } from "@/services/shifts/shift-writes";
 import { refetchOnShift } from "@/services/shifts/useOnShift";
-import { useMyShifts } from "@/services/shifts/useShiftActions";
+import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { AssignmentChoice } from "./AssignmentChoice.component";
 import { ShiftPatternChoice } from "./ShiftPatternChoice.component";
 import { ShiftSummary } from "./ShiftSummary.component";
