@@ -136,7 +136,7 @@ test("saving again after a lost answer adds one record, and still gives its secr
   await loseAnswerTo(/^POST \/call-points\/\S+\/key /, "Replace the key");
   await button(admin, "Replace the key").click();
   const key = await admin.getByTestId("call-point-key").innerText();
-  await ward.client(key).post("/call-points/heartbeat");
+  await ward.client(key).post("/bedside/heartbeat");
   expect(await named("/call-points", "Wired")).toHaveLength(1);
   proxy.close();
 });
