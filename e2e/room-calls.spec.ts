@@ -75,6 +75,33 @@ test("a room's calls stand together, are accepted in one tap and completed in tw
   });
 });
 
+test("Accept leaves her own emergency sounding, and Duplicate closes only the call that it was chosen for", async ({
+  openWard,
+  phoneOf,
+}) => {
+  const ward = await openWard({ ana: "1-4", lee: "lead" });
+  await ward.configure({ escalateAfterSec: { emergency: 600 } });
+  const ana = await phoneOf(ward, "ana");
+  const pain = await ward.bedside("3").press("urgent", "pain");
+  const drink = await ward.bedside("3").press("routine", "drink");
+  const fall = await ward.people.ana.raise("3", "emergency", {
+    reasonIcon: "fall",
+  });
+  await expect(alertOn(ana)).toHaveText(/Fall.*Pain.*Drink/);
+
+  await button(alertOn(ana), "Accept all").click();
+  await button(ana, "Mark complete").click();
+  await expect(ana.getByRole("checkbox", { name: /Drink/ })).toBeChecked();
+  await button(ana, "Duplicate").click();
+  await expect(ana.getByText("Room 3 · Pain completed")).toBeVisible();
+  expect(await statesOf(ward, fall, pain, drink)).toEqual([
+    "open",
+    "completed",
+    "accepted",
+  ]);
+  await ward.expectSounding(fall, ["lee"]);
+});
+
 test("what was tapped offline takes no call and no press that came after it", async ({
   openWard,
   phoneOf,

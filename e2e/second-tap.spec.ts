@@ -112,6 +112,24 @@ test("Responding tapped twice does not withdraw, and Duress takes a tap at once"
   await expect.poll(() => posted("duress")).toBeGreaterThan(0);
 });
 
+test("a button that counts down takes a tap just after its number changes", async ({
+  openWard,
+  phoneOf,
+}) => {
+  const ward = await openWard({ ana: "1-4", ben: "5-8" });
+  const ana = await phoneOf(ward, "ana", byFinger);
+  await ward.people.ana.post("/duress");
+  const cancel = ana.getByRole("button", { name: /^Cancel alert/ });
+  await aimAt(cancel);
+  const before = await cancel.textContent();
+  while ((await cancel.textContent()) === before) await ana.clock.runFor(50);
+  await touch(cancel);
+  await letTimeRun(ana);
+  await expect(
+    ana.getByRole("dialog", { name: "Why are you cancelling?" })
+  ).toBeVisible();
+});
+
 test("Accept on a card's second line tapped twice leaves the third, and a card that goes takes its tap with it", async ({
   openWard,
   phoneOf,

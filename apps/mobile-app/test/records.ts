@@ -45,6 +45,7 @@ export function aNurseCall(
     wardId: "ward",
     wardName: "Ward B",
     locationText: null,
+    stayId: null,
     patientLabel: "Mrs Okafor",
     riskFlags: [],
     priority: "urgent",

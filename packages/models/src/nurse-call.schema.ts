@@ -91,6 +91,8 @@ export const nurseCallSchema = z.object({
   wardName: z.string().nullable(),
   /** What a gateway sent, when it matched no room. */
   locationText: z.string().nullable(),
+  /** The same for all of one patient's calls from a room. */
+  stayId: z.string().nullable(),
   patientLabel: z.string(),
   riskFlags: z.array(riskFlagSchema),
   /** The name, flags and note are blank because this reader may not see them. */

@@ -183,6 +183,7 @@ describe("a member who is off shift", () => {
       await off.get(`/requests/${own.id}`),
       await off.get(`/requests/${other.id}`),
       await off.onCall(other, "decline"),
+      await off.onCall(own, "accept"),
       off.phone.frames,
     ];
     expect(JSON.stringify(seen)).not.toMatch(/Doyle|falls/);

@@ -61,7 +61,7 @@ export function Button({
     <SpringPressable
       aria-label={label}
       aria-busy={busy}
-      subject={[label, press["aria-label"], subject].join()}
+      subject={[press["aria-label"] ?? label, subject].join()}
       disabled={busy || disabled}
       className={`max-w-full ${className}`}
       surfaceClassName={surface({ variant, size, disabled: disabled === true })}

@@ -53,6 +53,7 @@ export const requests = {
     title: "Choose an outcome",
     prompt: "A request cannot be completed without an outcome code.",
     also: "Complete these too",
+    alsoWithCare: "Care given completes these too",
   },
   forward: {
     title: "Forward {{place}}",

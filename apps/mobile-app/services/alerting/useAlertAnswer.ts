@@ -3,6 +3,7 @@ import { router, usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { queueAccept } from "@/services/queue/queue";
 import { actionsFor } from "@/services/nurse-call/actions.rules";
+import { isOwnCallForHelp } from "@/services/nurse-call/room-calls.rules";
 import { placeOf } from "@/services/nurse-call/wording";
 import { useNurseCallSignal } from "@/services/nurse-call/useNurseCallActions";
 import { useMember } from "@/services/accounts/session.store";
@@ -29,9 +30,11 @@ export function useAlertAnswer(
     ...call,
     ...actionsFor(call, { user, alerted: true, queued: undefined }),
   }));
-  const takeable = offers.filter(
+  const waiting = offers.filter(
     ({ main }) => main === "accept" || main === "takeOver"
   );
+  const ordinary = waiting.filter((call) => !isOwnCallForHelp(call, user.id));
+  const takeable = ordinary.length > 0 ? ordinary : waiting;
   const other = (["decline", "keep"] as const).find((action) =>
     offers.some(({ others }) => others.includes(action))
   );

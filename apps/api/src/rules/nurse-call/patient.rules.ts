@@ -42,7 +42,8 @@ export function maySeePatientOf(
 ): boolean {
   return (
     maySeePatients(userId, world) ||
-    call.assigneeId === userId ||
+    // Raising a call and taking it must not open any room to someone off shift.
+    (call.assigneeId === userId && call.raisedBy !== userId) ||
     call.routing.everAlerted.includes(userId)
   );
 }

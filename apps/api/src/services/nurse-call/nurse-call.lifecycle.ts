@@ -10,6 +10,7 @@ import {
   decideNurseCall,
   type NurseCallEvent,
 } from "../../rules/nurse-call/nurse-call.rules";
+import { stayIdOf } from "../../rules/nurse-call/occupant.rules";
 import { maySeePatientOf } from "../../rules/nurse-call/patient.rules";
 import { found } from "../../rules/refusal";
 import type { World } from "../../rules/engine/roster";
@@ -24,6 +25,7 @@ export function presentNurseCall(
 ): z.input<typeof nurseCallSchema> {
   return {
     ...call,
+    stayId: stayIdOf(call),
     roomCode: directory.get("rooms", call.roomId)?.code ?? null,
     wardName: directory.get("wards", call.wardId)?.name ?? null,
     assigneeName: directory.nameOf(call.assigneeId),

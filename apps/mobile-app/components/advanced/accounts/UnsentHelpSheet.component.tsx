@@ -58,7 +58,6 @@ function UnsentHelpSheet({
       footer={
         <>
           <View className="flex-row gap-2">
-            {" "}
             <Button
               variant="secondary"
               icon={CloudArrowUpIcon}

@@ -19,6 +19,8 @@ import { useMember } from "@/services/accounts/session.store";
 import { showToast } from "@/lib/toast";
 import { Need } from "./Need.component";
 
+const CARE_GIVEN = "care_given";
+
 interface OutcomeSheetProps {
   call: NurseCall;
   /** The room's other calls that this person holds. */
@@ -39,20 +41,14 @@ export function OutcomeSheet({
   const others = alsoHeld.filter(({ id }) =>
     live.alsoHeld.some((held) => held.id === id)
   );
+  const [chosen, setChosen] = useState<Record<string, boolean>>({});
   // Finishing the drink says nothing about the fall, or about another patient.
-  const [left, setLeft] = useState(() =>
-    alsoHeld.filter(
-      (other) =>
-        outranks(other.priority, call.priority) ||
-        other.patientLabel !== call.patientLabel
-    )
-  );
-  const toggle = (other: NurseCall) =>
-    setLeft(
-      left.includes(other)
-        ? left.filter((kept) => kept !== other)
-        : [...left, other]
-    );
+  const goesWithIt = (other: NurseCall) =>
+    outcomeCodes.includes(CARE_GIVEN) &&
+    !outranks(other.priority, call.priority) &&
+    other.stayId === call.stayId &&
+    other.patientLabel === call.patientLabel;
+  const isTicked = (other: NurseCall) => chosen[other.id] ?? goesWithIt(other);
   // That one is the room's own button's to record, unless the site lists no other.
   const offered = outcomeCodes.filter(
     (code) => code !== CLEARED_AT_BEDSIDE || outcomeCodes.length === 1
@@ -60,7 +56,10 @@ export function OutcomeSheet({
 
   const complete = async (code: string) => {
     onChosen();
-    const ticked = others.filter((other) => !left.includes(other));
+    // That one call was a duplicate or a false alarm says nothing about the others.
+    const ticked = others.filter((other) =>
+      code === CARE_GIVEN ? isTicked(other) : chosen[other.id]
+    );
     const results = await Promise.all(
       [call, ...ticked].map(({ id, pressCount }) =>
         queueComplete(id, code, pressCount)
@@ -79,16 +78,22 @@ export function OutcomeSheet({
         <View className="gap-2">
           <Need call={call} />
           <Text variant="captionStrong" colour="muted">
-            {t("requests.outcome.also")}
+            {t(
+              others.some(goesWithIt)
+                ? "requests.outcome.alsoWithCare"
+                : "requests.outcome.also"
+            )}
           </Text>
           {others.map((other) => (
             <ListRow
               key={other.id}
               title=""
               role="checkbox"
-              aria-checked={!left.includes(other)}
-              trailing={<Tick checked={!left.includes(other)} />}
-              onPress={() => toggle(other)}
+              aria-checked={isTicked(other)}
+              trailing={<Tick checked={isTicked(other)} />}
+              onPress={() =>
+                setChosen({ ...chosen, [other.id]: !isTicked(other) })
+              }
             >
               <Need
                 call={other}
