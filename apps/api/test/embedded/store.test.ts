@@ -47,6 +47,7 @@ test("a full disk refuses a write as not sent and fails /health, until there is 
     status: 507,
     code: "storage_full",
     message: expect.stringMatching(/^Not sent/),
+    phrase: { code: "server.storage_full", values: {} },
   });
   expect(await health()).toMatchObject({
     status: 503,
