@@ -14,6 +14,8 @@ export const NURSE_CALL_ALERT_REASONS = [
   "declined",
   /** Widened: `names` asked for help and nobody new would have heard. */
   "help_needed",
+  /** `names` asked for a hand or for the emergency team. */
+  "help_asked",
   /** Its holder, in `names`, left. */
   "handed_back",
   /** It was already waiting when this person became responsible for it. */
@@ -74,6 +76,8 @@ export const NOTICE_REASONS = [
   "call_closed",
   /** name, by. To a responder who may still be on the way. */
   "duress_resolved",
+  /** room, by. The help that this person was bringing is not needed. */
+  "help_ended",
   /** No values. */
   "notification_test",
 ] as const;

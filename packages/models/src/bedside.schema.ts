@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idSchema, instantSchema, requiredTextSchema } from "./common.schema";
-import { nurseCallStateSchema, reasonIconSchema } from "./nurse-call.schema";
+import { nurseCallStateSchema } from "./nurse-call.schema";
+import { reasonIconSchema } from "./reason.schema";
 import { prioritySchema } from "./site.schema";
 
 const deviceLabelSchema = requiredTextSchema("name", 80);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idListSchema, idSchema, requiredTextSchema } from "./common.schema";
 import { coded } from "./phrases/phrase";
+import { REASON_ICONS, reasonIconSchema } from "./reason.schema";
 
 const recordSchema = z.object({
   id: z.string(),
@@ -49,9 +50,23 @@ export const roomSchema = recordSchema.extend({
 });
 export type Room = z.output<typeof roomSchema>;
 
+const dutiesSchema = z.object({
+  /** A room's holders in this role hear these calls before its other holders. */
+  firstFor: z.array(reasonIconSchema).max(REASON_ICONS.length),
+  emergencyTeam: z.boolean(),
+  duressTeam: z.boolean(),
+});
+
+export const NO_DUTIES: z.output<typeof dutiesSchema> = {
+  firstFor: [],
+  emergencyTeam: false,
+  duressTeam: false,
+};
+
 export const newRoleSchema = z.object({
   name: requiredTextSchema("role_name", 60),
   iconKey: requiredTextSchema("icon", 40),
+  ...dutiesSchema.partial().shape,
 });
 export const roleChangeSchema = newRoleSchema
   .extend(activeSchema.shape)
@@ -59,6 +74,7 @@ export const roleChangeSchema = newRoleSchema
 export const roleSchema = recordSchema.extend({
   name: z.string(),
   iconKey: z.string(),
+  ...dutiesSchema.shape,
 });
 export type Role = z.output<typeof roleSchema>;
 

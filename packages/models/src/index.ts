@@ -10,6 +10,7 @@ export * from "./duress-location";
 export * from "./nurse-call.schema";
 export * from "./nurse-call-policy";
 export * from "./occupant.schema";
+export * from "./reason.schema";
 export * from "./shift-assignment.schema";
 export * from "./site.schema";
 export * from "./socket.schema";

@@ -8,22 +8,9 @@ import {
   tappedSchema,
 } from "./common.schema";
 import { roomCodeSchema } from "./directory.schema";
+import { reasonIconSchema, type ReasonIcon } from "./reason.schema";
 import { PRIORITIES, prioritySchema, type Priority } from "./site.schema";
 import { coded } from "./phrases/phrase";
-
-export const REASON_ICONS = [
-  "toilet",
-  "pain",
-  "medication",
-  "drink",
-  "fall",
-  "iv",
-  "breathing",
-  "comfort",
-  "other",
-] as const;
-export const reasonIconSchema = z.enum(REASON_ICONS, coded("field.reason"));
-export type ReasonIcon = z.output<typeof reasonIconSchema>;
 
 /** The priority that each icon of the bedside page raises. */
 export const PRIORITY_OF_REASON: Record<ReasonIcon, Priority> = {
@@ -37,6 +24,16 @@ export const PRIORITY_OF_REASON: Record<ReasonIcon, Priority> = {
   comfort: "routine",
   // An unknown need should not wait as long as a drink.
   other: "assistance",
+};
+
+/** A colleague's pair of hands, or the emergency team. */
+export const helpKindSchema = z.enum(["hand", "team"]);
+export type HelpKind = z.output<typeof helpKindSchema>;
+
+/** A call on which help is asked has at least this priority. */
+export const PRIORITY_OF_HELP: Record<HelpKind, Priority> = {
+  hand: "urgent",
+  team: "emergency",
 };
 
 export const RISK_FLAGS = [
@@ -112,12 +109,18 @@ export const nurseCallSchema = z.object({
   escalationLevel: z.number(),
   overdue: z.boolean(),
   pressCount: z.number(),
+  help: helpKindSchema.nullable(),
+  helpAskedBy: personSchema.nullable(),
+  /** Nobody has said "I'm coming" since help was last asked for. */
+  awaitsHelp: z.boolean(),
+  helpers: z.array(personSchema),
   /** How many people's phones have it. */
   deliveredCount: z.number(),
   /** When it next escalates or, once accepted, reminds or goes overdue. */
   nextDueAt: instantSchema.nullable(),
   createdAt: instantSchema,
   acceptedAt: instantSchema.nullable(),
+  arrivedAt: instantSchema.nullable(),
   completedAt: instantSchema.nullable(),
   outcomeCode: z.string().nullable(),
 });
@@ -156,20 +159,60 @@ export const nurseCallListQuerySchema = z.object({
 
 export const patientLabelSchema = optionalTextSchema("patient_name", 80);
 
-export const raiseNurseCallSchema = tappedSchema
-  .extend({
-    roomId: idSchema.nullish(),
-    roomCode: roomCodeSchema.nullish(),
-    priority: prioritySchema,
-    reasonIcon: reasonIconSchema,
-    note: optionalTextSchema("note", 500),
-    patientLabel: patientLabelSchema,
-  })
+const raisedSchema = tappedSchema.extend({
+  roomId: idSchema.nullish(),
+  roomCode: roomCodeSchema.nullish(),
+  priority: prioritySchema,
+  reasonIcon: reasonIconSchema,
+  note: optionalTextSchema("note", 500),
+  patientLabel: patientLabelSchema,
+});
+
+export const raiseNurseCallSchema = raisedSchema
+  .extend({ help: z.null().optional() })
   .refine((call) => call.roomId ?? call.roomCode, {
     path: ["roomCode"],
     error: coded("field.room_choice"),
   });
 export type RaiseNurseCall = z.output<typeof raiseNurseCallSchema>;
+
+/** Nothing else is needed: with no room, it says where its asker probably is. */
+const callForHelpSchema = raisedSchema
+  .partial({ priority: true, reasonIcon: true })
+  .extend({ help: helpKindSchema });
+
+export const newNurseCallSchema = z.discriminatedUnion("help", [
+  raiseNurseCallSchema,
+  callForHelpSchema,
+]);
+export type NewNurseCall = z.output<typeof newNurseCallSchema>;
+
+/** Null calls the help off, and leaves the call. */
+export const askForHelpSchema = tappedSchema.extend({
+  kind: helpKindSchema.nullable(),
+});
+
+export const routingQuerySchema = z.object({
+  roomId: idSchema,
+  reasonIcon: reasonIconSchema,
+  priority: prioritySchema,
+});
+export type RoutingQuery = z.output<typeof routingQuerySchema>;
+
+/** Who would be told of a call raised now, if nobody accepted it. */
+export const routingPreviewSchema = z.object({
+  levels: z.array(
+    z.object({
+      level: z.number(),
+      afterSec: z.number(),
+      /** Everyone for whom it sounds at this level. */
+      told: z.array(personSchema),
+      /** Those who see it in their list, without a sound. */
+      silent: z.array(personSchema),
+    })
+  ),
+});
+export type RoutingPreview = z.output<typeof routingPreviewSchema>;
 
 export const forwardNurseCallSchema = z
   .object({ toUserId: idSchema.nullish(), toRoleId: idSchema.nullish() })

@@ -5,7 +5,7 @@ import {
   pageQuerySchema,
   requiredTextSchema,
 } from "./common.schema";
-import { reasonIconSchema } from "./nurse-call.schema";
+import { reasonIconSchema } from "./reason.schema";
 import { prioritySchema } from "./site.schema";
 import { locationPartsSchema } from "./duress-location";
 import { coded } from "./phrases/phrase";

@@ -18,16 +18,18 @@ const wallCallSchema = nurseCallSchema.pick({
   assigneeName: true,
   escalationLevel: true,
   overdue: true,
+  help: true,
+  awaitsHelp: true,
   deliveredCount: true,
   createdAt: true,
 });
 export type WallCall = z.output<typeof wallCallSchema>;
 
-/** Nobody has taken it, or whoever did has held it too long. */
+/** Nobody has taken it, or whoever did needs help or has held it too long. */
 export function needsSomeone(
-  call: Pick<WallCall, "state" | "overdue">
+  call: Pick<WallCall, "state" | "overdue" | "awaitsHelp">
 ): boolean {
-  return isWaiting(call) || call.overdue;
+  return isWaiting(call) || call.overdue || call.awaitsHelp;
 }
 
 const wallDuressSchema = duressSchema

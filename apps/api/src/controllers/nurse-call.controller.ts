@@ -5,16 +5,24 @@ import {
   listOf,
   nurseCallDetailSchema,
   nurseCallSchema,
-  raiseNurseCallSchema,
+  askForHelpSchema,
+  newNurseCallSchema,
+  routingPreviewSchema,
+  routingQuerySchema,
   tappedSchema,
 } from "@nurse-call/models";
 import {
   actOnNurseCall,
+  askForHelpOn,
+  noteArrival,
   completeNurseCall,
+} from "../services/nurse-call/acting.service";
+import {
   describeNurseCall,
   listNurseCalls,
-  raiseNurseCall,
+  previewRouting,
 } from "../services/nurse-call/nurse-call.service";
+import { raiseNurseCall } from "../services/nurse-call/raising.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = nurseCallSchema;
@@ -43,8 +51,8 @@ export const nurseCallController = {
   ),
   raise: endpoint(
     {
-      summary: "Raise a call for a patient",
-      body: raiseNurseCallSchema,
+      summary: "Raise a call for a patient, or call for help",
+      body: newNurseCallSchema,
       answer,
       status: 201,
     },
@@ -75,6 +83,31 @@ export const nurseCallController = {
       answer,
     },
     ({ context, id, body }) => completeNurseCall(context, id, body)
+  ),
+  help: endpoint(
+    {
+      summary: "Ask for a hand or the emergency team on a call",
+      body: askForHelpSchema,
+      answer,
+    },
+    ({ context, id, body }) => askForHelpOn(context, id, body)
+  ),
+  join: endpoint(
+    { summary: "I'm coming", body: tappedSchema, answer },
+    ({ context, id, body }) =>
+      actOnNurseCall(context, id, { type: "join" }, body.tappedAt)
+  ),
+  arrive: endpoint(
+    { summary: "I'm here", body: tappedSchema, answer },
+    ({ context, id, body }) => noteArrival(context, id, body.tappedAt)
+  ),
+  preview: endpoint(
+    {
+      summary: "See who would be told of a call, at each level",
+      query: routingQuerySchema,
+      answer: routingPreviewSchema,
+    },
+    ({ context, query }) => previewRouting(context, query)
   ),
   escalate: plainAction("escalate", "Escalate a call now"),
   decline: plainAction("decline", "Can't attend"),

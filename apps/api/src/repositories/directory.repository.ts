@@ -20,7 +20,12 @@ export const directoryStores: {
 } = {
   wards: recordStore<Ward>("wards", { active: "boolean" }),
   rooms: recordStore<Room>("rooms", { active: "boolean" }),
-  roles: recordStore<Role>("roles", { active: "boolean" }),
+  roles: recordStore<Role>("roles", {
+    active: "boolean",
+    firstFor: "json",
+    emergencyTeam: "boolean",
+    duressTeam: "boolean",
+  }),
   shifts: recordStore<Shift>("shifts", { active: "boolean" }),
   users: recordStore<UserRecord>("users", {
     active: "boolean",

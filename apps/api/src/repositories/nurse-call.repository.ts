@@ -1,3 +1,4 @@
+import { CLEARED_AT_BEDSIDE } from "@nurse-call/models";
 import type { Db } from "../db/tables";
 import type { NurseCallRecord } from "../rules/nurse-call/nurse-call-record";
 import { recordStore } from "./record-store";
@@ -57,7 +58,6 @@ export async function unfinishedNurseCallsIn(
   return rows.map(nurseCallStore.fromRow);
 }
 
-/** Only a clear in the room completes a call that nobody accepted. */
 export async function callsClearedUnanswered(
   db: Db,
   callPointId: string,
@@ -69,6 +69,7 @@ export async function callsClearedUnanswered(
     .where("callPointId", "=", callPointId)
     .where("acceptedAt", "is", null)
     .where("completedAt", ">=", since)
+    .where("outcomeCode", "=", CLEARED_AT_BEDSIDE)
     // Once somebody has answered a later call from that bell, the patient has been heard.
     .where(({ not, exists, selectFrom }) =>
       not(
@@ -82,6 +83,22 @@ export async function callsClearedUnanswered(
         )
       )
     )
+    .execute();
+  return rows.map(nurseCallStore.fromRow);
+}
+
+/** The calls that these people hold, and every unfinished call for help. */
+export async function callsOccupying(
+  db: Db,
+  siteId: string,
+  userIds: string[]
+): Promise<NurseCallRecord[]> {
+  const rows = await db
+    .selectFrom("nurseCalls")
+    .selectAll()
+    .where("assigneeId", "in", userIds)
+    .where("heldSince", "is not", null)
+    .unionAll(unfinished(db, siteId).where("help", "is not", null))
     .execute();
   return rows.map(nurseCallStore.fromRow);
 }

@@ -1,5 +1,5 @@
 import { Hono } from "hono";
-import { members } from "../controllers/access";
+import { leads, members } from "../controllers/access";
 import type { AppEnv } from "../controllers/http";
 import { nurseCallController as call } from "../controllers/nurse-call.controller";
 import { occupantController as occupant } from "../controllers/occupant.controller";
@@ -14,6 +14,10 @@ export const nurseCallRoutes = new Hono<AppEnv>()
   .post("/requests/:id/escalate", members, call.escalate)
   .post("/requests/:id/decline", members, call.decline)
   .post("/requests/:id/keep", members, call.keep)
+  .post("/requests/:id/help", members, call.help)
+  .post("/requests/:id/join", members, call.join)
+  .post("/requests/:id/arrive", members, call.arrive)
+  .get("/routing-preview", leads, call.preview)
   .get("/occupants", members, occupant.list)
   .get("/rooms/:id/occupant", members, occupant.get)
   .patch("/rooms/:id/occupant", members, occupant.change)

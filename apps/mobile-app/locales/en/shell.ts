@@ -22,6 +22,7 @@ export const shell = {
     rooms_uncovered: "Nobody can be reached for {{ward}}: {{rooms}}",
     call_reassigned: "{{by}} gave your call in room {{room}} to {{name}}",
     call_taken_over: "{{by}} took over your call in room {{room}}",
+    help_ended: "Help is no longer needed in room {{room}}, says {{by}}",
     call_closed: "{{by}} completed your call in room {{room}}",
     notification_test: "Test alert received",
     duress_resolved:

@@ -95,6 +95,11 @@ export const refusalPhrases = {
     no_free_holder: "Nobody else who is free holds {{role}} now.",
     unknown_outcome: "Choose one of this site's outcomes.",
     completed: "This call is already completed.",
+    no_help_asked: "Nobody has asked for help with this call.",
+    own_help: "You asked for this help.",
+    help_not_yours: "Only whoever asked for help, or a lead, can call it off.",
+    help_asked_since:
+      "{{name}} has asked for help with this call since. It is still open.",
     none_to_clear: "There is no call to clear.",
   },
   occupant: {

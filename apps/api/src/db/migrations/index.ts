@@ -10,6 +10,7 @@ import { retireDeviceKeys } from "./007-device-keys.migration";
 import { addDuressPressTime } from "./008-duress-press.migration";
 import { createServerState } from "./009-server-state.migration";
 import { addDuressLocationParts } from "./010-duress-location.migration";
+import { addDuties } from "./011-duties.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -26,4 +27,5 @@ export const migrations: Record<
   "008-duress-press": addDuressPressTime,
   "009-server-state": createServerState,
   "010-duress-location": addDuressLocationParts,
+  "011-duties": addDuties,
 };

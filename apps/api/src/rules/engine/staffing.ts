@@ -1,3 +1,4 @@
+import type { Role } from "@nurse-call/models";
 import type { Directory } from "./directory";
 import { addTo, union } from "../sets";
 import type { ShiftAssignmentRecord } from "../shifts/shift-assignment-record";
@@ -87,6 +88,35 @@ export class Staffing {
     return own.some((id) => !this.isOnBreak(id))
       ? own
       : this.onShiftAmong(this.#leadIds, breaks);
+  }
+
+  /** As `leads`, but never another ward's: it falls back only to those who have no ward. */
+  wardLeads(wardId: string | null, breaks: Breaks): string[] {
+    return this.leads(wardId, breaks).filter((id) => {
+      const wardIds = this.wardsOf(id);
+      return wardIds.length === 0 || wardIds.includes(wardId ?? "");
+    });
+  }
+
+  /** Those on shift in any role that has this duty. */
+  withDuty(hasDuty: (role: Role) => boolean, breaks: Breaks): string[] {
+    return union(
+      ...this.directory
+        .all("roles")
+        .filter((role) => role.active && hasDuty(role))
+        .map(({ id }) => this.holders({ roleId: id }, breaks))
+    );
+  }
+
+  hasDuty(userId: string, hasDuty: (role: Role) => boolean): boolean {
+    const roleIds = union(
+      this.directory.get("users", userId)?.roleIds ?? [],
+      ...this.shiftsOf(userId).map((shift) => shift.roleIds)
+    );
+    return roleIds.some((id) => {
+      const role = this.directory.getActive("roles", id);
+      return role !== undefined && hasDuty(role);
+    });
   }
 
   everyone(breaks: Breaks): string[] {

@@ -7,8 +7,8 @@ import {
 import { secondsFrom } from "../engine/decision";
 import { soundFor } from "../engine/sounding";
 import { union, within, without } from "../sets";
-import { audienceOf, helpersAmong } from "./audience.rules";
-import type { NurseCallDraft } from "./nurse-call-record";
+import { audienceOf, helpersAmong, membersOf } from "./audience.rules";
+import { isUnanswered, type NurseCallDraft } from "./nurse-call-record";
 
 interface Telling {
   /** Who hears it afresh although it is already sounding for them. */
@@ -62,7 +62,7 @@ export function tell(
   const audience = audienceOf(call, world);
   const told = soundFor(draft, audience, {
     again: again === "everyone" ? audience : again,
-    isUnanswered: isWaiting(call),
+    isUnanswered: isUnanswered(call),
   });
 
   routing.awaiting = within(routing.awaiting, audience);
@@ -79,18 +79,43 @@ export function hasReachedHelper({ record: call }: NurseCallDraft): boolean {
   return helpersAmong(within(receivedBy, sounding), call).length > 0;
 }
 
+/** It may still sound for the rest of a team, but it needs nobody further away. */
+export function isHelpComing({ record: call }: NurseCallDraft): boolean {
+  const { summons, helpSeekerId } = call.routing;
+  return (
+    summons !== undefined &&
+    !isUnanswered(call) &&
+    !call.overdue &&
+    helpSeekerId === null
+  );
+}
+
 /** A call for help that no helper's phone has is always on its way to the next circle. */
 export function watchUnreceived(draft: NurseCallDraft): void {
   const { routing } = draft.record;
+  if (isHelpComing(draft)) return;
   if (routing.deliveryDueAt === null && !hasReachedHelper(draft))
     awaitDelivery(draft, routing.sounding);
+}
+
+/** Those whose job it is hear it alone, unless none of them could come now. */
+export function tryPreferred(draft: NurseCallDraft): void {
+  const { record: call, world } = draft;
+  const { preferred } = policyOf(call);
+  const free = helpersAmong(membersOf(preferred, call, world), call);
+  if (without(free, call.routing.unavailable ?? []).length > 0)
+    addCircles(draft, preferred);
 }
 
 /** Falls back, circle by circle, until somebody not on a break would hear. */
 export function findSomebody(draft: NurseCallDraft): void {
   const { first, withNobody } = policyOf(draft.record);
+  const { record: call, world } = draft;
+  const holderId = isWaiting(call) ? null : call.assigneeId;
+  const hasSomebody = () =>
+    without(audienceOf(call, world, "skipBreaks"), [holderId]).length > 0;
   for (const circles of [first, ...withNobody.map((circle) => [circle])]) {
-    if (audienceOf(draft.record, draft.world, "skipBreaks").length > 0) return;
+    if (hasSomebody()) return;
     addCircles(draft, circles);
   }
 }
@@ -111,10 +136,10 @@ export function widen(
   why: WideningReason,
   telling: Telling
 ): void {
-  const { first, widening, overdue } = policyOf(draft.record);
-  const further = why === "overdue" ? overdue : widening;
+  const { first, widening, overdueWidening } = policyOf(draft.record);
+  const further = draft.record.overdue ? overdueWidening : widening;
   // A forward has set the first circles aside.
-  const circles = isWaiting(draft.record) ? [...first, ...further] : further;
+  const circles = isUnanswered(draft.record) ? [...first, ...further] : further;
   draft.record.routing.deliveryDueAt = null;
   const wasExhausted = draft.record.routing.circles.includes("signedIn");
   const circle = circles.find((next) => {

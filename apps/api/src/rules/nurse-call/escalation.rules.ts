@@ -1,21 +1,33 @@
-import { isWaiting, levelsClimbed, policyOf } from "@nurse-call/models";
+import { levelsClimbed, policyOf, type Priority } from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
 import { union, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
-import type { NurseCallDraft, NurseCallRecord } from "./nurse-call-record";
+import {
+  isUnanswered,
+  type NurseCallDraft,
+  type NurseCallRecord,
+} from "./nurse-call-record";
 import {
   addCircles,
   findSomebody,
+  hasHelpers,
   newHelpers,
   tell,
   widen,
 } from "./alerting.rules";
 
+/** The priority whose timers it follows now. */
+export function timedAs(call: NurseCallRecord): Priority {
+  return isUnanswered(call)
+    ? call.priority
+    : (policyOf(call).heldAs ?? call.priority);
+}
+
 export function afterOnePeriod({
   record: call,
   world,
 }: NurseCallDraft): number {
-  return secondsFrom(world.now, world.settings.escalateAfterSec[call.priority]);
+  return secondsFrom(world.now, world.settings.escalateAfterSec[timedAs(call)]);
 }
 
 function riseTo(draft: NurseCallDraft, level: number): "everyone" {
@@ -36,6 +48,13 @@ function riseTo(draft: NurseCallDraft, level: number): "everyone" {
     passedOn: [],
   });
   return "everyone";
+}
+
+/** Tells those whom a waiting call's level has reached, and nobody else. */
+export function resumeLevel(draft: NurseCallDraft): void {
+  const { escalationLevel } = draft.record;
+  if (escalationLevel > 0) riseTo(draft, escalationLevel);
+  findSomebody(draft);
 }
 
 /** Clearing a bell unanswered does not send its caller to the back of the queue. */
@@ -99,7 +118,7 @@ export function escalate(draft: NurseCallDraft, byUserId: string | null): void {
     call.routing.helpSeekerId = byUserId;
     call.helpAskedAt = world.now;
   }
-  if (isWaiting(call)) {
+  if (isUnanswered(call)) {
     call.nextDueAt = afterOnePeriod(draft);
     findSomebody(draft);
   } else if (byUserId !== call.assigneeId) {
@@ -125,28 +144,29 @@ export function remindHolder(draft: NurseCallDraft): void {
   tell(draft, "reminder", { again: call.assigneeId ? [call.assigneeId] : [] });
 }
 
-/** One more circle each period. */
+/** Somebody accepted it, so it stays on the ward while the ward has anybody to tell. */
 export function goOverdue(draft: NurseCallDraft): void {
-  const { record: call } = draft;
-  const wasOverdue = call.overdue;
+  const { record: call, world } = draft;
+  const { routing } = call;
   const aboutIds = call.assigneeId ? [call.assigneeId] : [];
+  const periods = routing.holder?.overduePeriods ?? Number(call.overdue);
+  const { overdue } = policyOf(call);
+  const circles = overdue[periods] ?? overdue.at(-1) ?? [];
+  routing.holder &&= { ...routing.holder, overduePeriods: periods + 1 };
+  routing.summons &&= { ...routing.summons, isOver: true };
   call.overdue = true;
   call.nextDueAt = afterOnePeriod(draft);
-  call.routing.declined = [];
-  call.routing.passedOn = [];
+  Object.assign(routing, { declined: [], passedOn: [] });
+  // Those whom Escalate now reached are not stood down.
+  if (routing.helpSeekerId === null) routing.circles = [];
+  addCircles(draft, circles);
   draft.audit.push({ action: "overdue" });
 
-  const nearest = policyOf(call).overdue.slice(0, 1);
-  if (!wasOverdue) addCircles(draft, nearest);
-  const others = without(call.routing.sounding, aboutIds);
-  const helpers = without(membersOf(nearest, call, draft.world), aboutIds);
-  if (!wasOverdue && helpers.length > 0) {
-    return tell(draft, "overdue", { again: others, aboutIds, confirm: true });
-  }
-  // Whoever declined earlier is back in the audience, and must not pass for someone new.
-  tell(draft, "overdue", { again: others, aboutIds });
+  const again = without(membersOf(circles, call, world), aboutIds);
+  tell(draft, "overdue", { again, aboutIds, confirm: true });
+  if (hasHelpers(draft)) return;
   widen(draft, "overdue", { aboutIds });
-  if (without(call.routing.sounding, aboutIds).length === 0) {
+  if (!hasHelpers(draft)) {
     nudgeHolder(draft);
     tell(draft, "overdue", { again: "everyone", aboutIds });
   }

@@ -8,9 +8,9 @@ import {
 import { secondsFrom, type Actor } from "../engine/decision";
 import { conflict, forbidden, invalid, Refusal } from "../refusal";
 import { union, without } from "../sets";
-import { forwardTargets } from "./audience.rules";
-import type { NurseCallDraft } from "./nurse-call-record";
-import { afterOnePeriod } from "./escalation.rules";
+import { forwardTargets, nearestInRole } from "./audience.rules";
+import { awaitsHelp, type NurseCallDraft } from "./nurse-call-record";
+import { afterOnePeriod, timedAs } from "./escalation.rules";
 import { findSomebody, stopAwaiting, tell } from "./alerting.rules";
 
 /** Makes legal moves only, and returns them for the audit log. */
@@ -52,7 +52,10 @@ function pauseEscalation({ record: call, world }: NurseCallDraft): void {
   );
 }
 
-function restartCompletionTimer({ record: call, world }: NurseCallDraft): void {
+export function restartCompletionTimer({
+  record: call,
+  world,
+}: NurseCallDraft): void {
   const wasOnShift =
     call.assigneeId !== null && world.staffing.isOnShift(call.assigneeId);
   call.routing.holder = {
@@ -63,7 +66,7 @@ function restartCompletionTimer({ record: call, world }: NurseCallDraft): void {
   };
   call.nextDueAt = secondsFrom(
     world.now,
-    world.settings.completeWithinSec[call.priority]
+    world.settings.completeWithinSec[timedAs(call)]
   );
 }
 
@@ -123,6 +126,7 @@ export function accept(draft: NurseCallDraft, actor: Actor): void {
 export function keep(draft: NurseCallDraft, actor: Actor): void {
   const { record: call } = draft;
   requireHolderOrLead(draft, actor);
+  if (awaitsHelp(call)) return;
   if (call.overdue) {
     call.overdue = false;
     if (call.routing.helpSeekerId === null) call.routing.circles = [];
@@ -158,6 +162,10 @@ export function forward(
     : move(draft, "forwarded");
   changeHands(draft, toUserId);
   call.toRoleId = toRoleId;
+  if (toRoleId !== null)
+    routing.roleCircle = nearestInRole(call, world, {
+      except: giverIds,
+    })?.circle;
   const targets = without(forwardTargets(call, world), giverIds);
   if (targets.length === 0) {
     throw toUserId === null
@@ -227,11 +235,19 @@ export function finish(
 export function complete(
   draft: NurseCallDraft,
   actor: Actor,
-  outcomeCode: string
+  outcomeCode: string,
+  tappedAt = Infinity
 ): void {
   if (!draft.world.settings.outcomeCodes.includes(outcomeCode)) {
     throw invalid("outcomeCode", "nurse_call.unknown_outcome");
   }
-  requireHolderOrLead(draft, actor);
+  const { helpAskedAt, routing } = draft.record;
+  const { askerId, helperIds = [] } = routing.summons ?? {};
+  if (askerId && askerId !== actor.userId && tappedAt < (helpAskedAt ?? 0))
+    throw conflict("help_asked", "nurse_call.help_asked_since", {
+      name: draft.world.directory.person(askerId).displayName,
+    });
+  if (![askerId, ...helperIds].includes(actor.userId))
+    requireHolderOrLead(draft, actor);
   finish(draft, "completed", outcomeCode);
 }

@@ -1,13 +1,26 @@
-import type {
-  NurseCallState,
-  Circle,
-  Priority,
-  ReasonIcon,
-  RiskFlag,
+import {
+  isWaiting,
+  type HelpKind,
+  type NurseCallState,
+  type Circle,
+  type Priority,
+  type ReasonIcon,
+  type RiskFlag,
 } from "@nurse-call/models";
 import type { Deadlines } from "../engine/deadlines";
 import type { Sounding } from "../engine/sounding";
 import type { Draft } from "../engine/decision";
+
+/** A call for help, from its asking until the call ends or it is called off. */
+export interface Summons {
+  askerId: string;
+  helperIds: string[];
+  /** Somebody has said "I'm coming" since it was last asked. */
+  isAnswered: boolean;
+  /** Each of those who must answer for themselves has done so. */
+  isOver: boolean;
+  priorityBefore: Priority;
+}
 
 /** Who is being told about a call, and why. */
 export interface NurseCallRouting extends Sounding {
@@ -27,6 +40,11 @@ export interface NurseCallRouting extends Sounding {
   /** What was left of the escalation timer when it was accepted or cleared. */
   pausedMs: number | null;
   forwardedAtLevel: number | null;
+  /** How far from the room a forward to a role had to look. */
+  roleCircle?: Circle;
+  /** Who was unreachable or already with a call, when it was raised or help was asked. */
+  unavailable?: string[];
+  summons?: Summons;
   holder: {
     wasOnShift: boolean;
     /** Their phone is sounding about it. */
@@ -34,6 +52,7 @@ export interface NurseCallRouting extends Sounding {
     nudgedAt: number | null;
     /** The reminder has gone, so the next step is overdue. */
     reminded: boolean;
+    overduePeriods?: number;
   } | null;
 }
 
@@ -59,6 +78,7 @@ export interface NurseCallRecord {
   pressedAgainAt: number | null;
   /** When staff last asked for help with it. A clear in the room then no longer ends it. */
   helpAskedAt: number | null;
+  help: HelpKind | null;
   state: NurseCallState;
   assigneeId: string | null;
   toRoleId: string | null;
@@ -69,6 +89,7 @@ export interface NurseCallRecord {
   nextDueAt: number | null;
   createdAt: number;
   acceptedAt: number | null;
+  arrivedAt: number | null;
   /** When its present holder took it. */
   heldSince: number | null;
   completedAt: number | null;
@@ -108,6 +129,8 @@ export function unroutedNurseCall(
     pressCount: 1,
     pressedAgainAt: null,
     helpAskedAt: null,
+    help: null,
+    arrivedAt: null,
     state: "open",
     assigneeId: null,
     toRoleId: null,
@@ -137,6 +160,15 @@ export function unroutedNurseCall(
       holder: null,
     },
   };
+}
+
+export function awaitsHelp({ state, routing }: NurseCallRecord): boolean {
+  return state !== "completed" && routing.summons?.isAnswered === false;
+}
+
+/** It escalates: nobody has taken it, or brought the help that was asked for. */
+export function isUnanswered(call: NurseCallRecord): boolean {
+  return isWaiting(call) || awaitsHelp(call);
 }
 
 export function nurseCallDeadlines(call: NurseCallRecord): Deadlines {

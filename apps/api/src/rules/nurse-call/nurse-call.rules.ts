@@ -1,21 +1,21 @@
-import {
-  isWaiting,
-  type ForwardNurseCall,
-  type NurseCallDetail,
-} from "@nurse-call/models";
+import { type ForwardNurseCall, type HelpKind } from "@nurse-call/models";
 import type { Actor, Decision } from "../engine/decision";
 import type { Stay } from "./occupant.rules";
 import { conflict } from "../refusal";
 import type { World } from "../engine/roster";
 import { draftOf } from "../engine/sounding";
-import { union, within, without } from "../sets";
+import { without } from "../sets";
 import {
   audienceOf,
   forwardTargets,
   reachesBeyondRoom,
 } from "./audience.rules";
 import { clearAtBedside, pressAgain } from "./bedside.rules";
-import type { NurseCallDraft, NurseCallRecord } from "./nurse-call-record";
+import {
+  isUnanswered,
+  type NurseCallDraft,
+  type NurseCallRecord,
+} from "./nurse-call-record";
 import {
   afterOnePeriod,
   carryOn,
@@ -23,48 +23,59 @@ import {
   goOverdue,
   remindHolder,
 } from "./escalation.rules";
-import {
-  accept,
-  complete,
-  forward,
-  handBack,
-  keep,
-  takenBy,
-} from "./holding.rules";
+import { complete, forward, handBack, keep, takenBy } from "./holding.rules";
 import {
   findSomebody,
   hasHelpers,
-  hasReachedHelper,
-  stopAwaiting,
+  isHelpComing,
+  tryPreferred,
   tell,
   watchUnreceived,
   widen,
 } from "./alerting.rules";
+import {
+  acceptOrJoin,
+  arrive,
+  askForHelp,
+  callOffHelp,
+  endSummonsIfAllAnswered,
+  join,
+  withdraw,
+  type HelpRequest,
+} from "./help.rules";
+import { forgetPhones, losePhone, receive } from "./delivery.rules";
 import { followPatient } from "./patient.rules";
 
 export type NurseCallAction =
-  | { type: "accept" | "escalate" | "decline" | "keep" }
+  | {
+      type: "accept" | "escalate" | "decline" | "keep" | "join" | "callOffHelp";
+    }
+  | { type: "askForHelp"; kind: HelpKind; unavailable: string[] }
+  | { type: "arrive"; tappedAt?: number }
   | { type: "forward"; target: ForwardNurseCall }
-  | { type: "complete"; outcomeCode: string };
+  | { type: "complete"; outcomeCode: string; tappedAt?: number };
 
-/** The finished call that a new one comes of, if any. */
-export interface Forerunner {
-  /** It was cleared in the room, with nobody having accepted it. */
+/** What a new call comes with, beyond its record. */
+export interface Raising {
+  help?: HelpRequest;
+  /** Those near it who are unreachable or already with a call. */
+  unavailable?: string[];
+  /** The call that was cleared in the room, with nobody having accepted it. */
   carriesOn?: NurseCallRecord;
-  /** It was completed by someone who had not seen its last press. */
+  /** The call that was completed by someone who had not seen its last press. */
   pressMissedOn?: NurseCallRecord;
 }
 
 export type NurseCallEvent =
   | (NurseCallAction & { actor: Actor })
   | { type: "press" | "clear" | "due" | "undelivered" | "rosterChanged" }
-  | ({ type: "raise" } & Forerunner)
+  | ({ type: "raise" } & Raising)
   | { type: "patientChanged"; formerLabel: string; stay: Stay }
   | { type: "received"; userIds: string[] }
   | { type: "phonesLost"; userIds: string[] }
   | { type: "phoneLeft"; userId: string };
 
-function raise(draft: NurseCallDraft, forerunner: Forerunner): void {
+function raise(draft: NurseCallDraft, raising: Raising): void {
   const { record: call } = draft;
   const { priority, reasonIcon, source, raisedBy } = call;
   draft.audit.push({
@@ -72,7 +83,9 @@ function raise(draft: NurseCallDraft, forerunner: Forerunner): void {
     details: { priority, reasonIcon, source },
   });
   call.nextDueAt = afterOnePeriod(draft);
-  const { carriesOn, pressMissedOn } = forerunner;
+  const { carriesOn, pressMissedOn, help, unavailable } = raising;
+  if (unavailable) call.routing.unavailable = unavailable;
+  if (help) return askForHelp(draft, help);
   if (carriesOn) carryOn(draft, carriesOn);
   if (pressMissedOn)
     draft.audit.push({
@@ -80,6 +93,7 @@ function raise(draft: NurseCallDraft, forerunner: Forerunner): void {
       details: { fromId: pressMissedOn.id },
     });
   if (priority === "emergency") call.routing.helpSeekerId = raisedBy;
+  tryPreferred(draft);
   findSomebody(draft);
   tell(draft, "raised", { confirm: true });
   widenForHelpSeeker(draft);
@@ -94,6 +108,8 @@ function widenForHelpSeeker(draft: NurseCallDraft): void {
 function decline(draft: NurseCallDraft, userId: string): void {
   const { record: call } = draft;
   const { routing } = call;
+  if (routing.summons?.helperIds.includes(userId))
+    return withdraw(draft, userId);
   if (call.state === "accepted" && call.assigneeId === userId) {
     throw conflict("held_by_you", "nurse_call.held_by_you");
   }
@@ -110,41 +126,15 @@ function decline(draft: NurseCallDraft, userId: string): void {
     details: lostTarget ? { lostTarget } : {},
   });
   tell(draft, "waiting");
-  if (wasSounding && !hasHelpers(draft))
+  if (wasSounding && !hasHelpers(draft) && !isHelpComing(draft))
     widen(draft, "declined", { aboutIds: routing.declined });
-}
-
-function receive(draft: NurseCallDraft, userIds: string[]): void {
-  const { routing } = draft.record;
-  routing.receivedBy = union(
-    routing.receivedBy,
-    within(userIds, routing.sounding)
-  );
-  if (within(userIds, routing.awaiting).length > 0) stopAwaiting(draft);
-}
-
-/** A dropped link may be back in a moment, so the call waits for delivery before it widens. */
-function forgetPhones(
-  { record: { routing } }: NurseCallDraft,
-  userIds: string[]
-): void {
-  routing.receivedBy = without(
-    routing.receivedBy,
-    within(userIds, routing.sounding)
-  );
-}
-
-function losePhone(draft: NurseCallDraft, userId: string): void {
-  const { routing } = draft.record;
-  if (!isWaiting(draft.record) || !routing.receivedBy.includes(userId)) return;
-  routing.receivedBy = without(routing.receivedBy, [userId]);
-  if (userId !== routing.helpSeekerId && !hasReachedHelper(draft))
-    widen(draft, "undelivered", { aboutIds: [userId] });
 }
 
 /** Takes the call back from anyone who has gone, and finds it somebody else. */
 function followRoster(draft: NurseCallDraft): void {
   const { record: call, world } = draft;
+  for (const id of call.routing.summons?.helperIds ?? [])
+    if (!world.signedIn.has(id)) withdraw(draft, id);
   const { routing, assigneeId } = call;
 
   if (routing.holder && assigneeId !== null) {
@@ -176,7 +166,7 @@ function followRoster(draft: NurseCallDraft): void {
 
 function passTime(draft: NurseCallDraft): void {
   const { record: call } = draft;
-  if (isWaiting(call)) escalate(draft, null);
+  if (isUnanswered(call)) escalate(draft, null);
   else if (call.overdue || call.routing.holder?.reminded) goOverdue(draft);
   else remindHolder(draft);
 }
@@ -186,11 +176,20 @@ function apply(draft: NurseCallDraft, event: NurseCallEvent): void {
     case "raise":
       return raise(draft, event);
     case "accept":
-      return accept(draft, event.actor);
+      return acceptOrJoin(draft, event.actor);
+    case "askForHelp":
+      draft.record.routing.unavailable = event.unavailable;
+      return askForHelp(draft, { ...event, askerId: event.actor.userId });
+    case "callOffHelp":
+      return callOffHelp(draft, event.actor);
+    case "join":
+      return join(draft, event.actor);
+    case "arrive":
+      return arrive(draft, event.actor, event.tappedAt ?? draft.world.now);
     case "forward":
       return forward(draft, event.actor, event.target);
     case "complete":
-      return complete(draft, event.actor, event.outcomeCode);
+      return complete(draft, event.actor, event.outcomeCode, event.tappedAt);
     case "keep":
       return keep(draft, event.actor);
     case "decline":
@@ -218,7 +217,7 @@ function apply(draft: NurseCallDraft, event: NurseCallEvent): void {
     case "rosterChanged":
       followRoster(draft);
       tell(draft, "waiting");
-      if (isWaiting(draft.record)) widenForHelpSeeker(draft);
+      if (isUnanswered(draft.record)) widenForHelpSeeker(draft);
   }
 }
 
@@ -239,26 +238,9 @@ export function decideNurseCall(
       : conflict("completed", "nurse_call.completed");
   }
   apply(draft, event);
+  endSummonsIfAllAnswered(draft);
   tell(draft, "waiting");
   watchUnreceived(draft);
   draft.record.reachesBeyondRoom = reachesBeyondRoom(draft.record);
   return draft;
-}
-
-/** What the call's next deadline would do as the ward stands now. */
-export function foresee(
-  call: NurseCallRecord,
-  world: World
-): NurseCallDetail["next"] {
-  if (call.nextDueAt === null) return null;
-  const { record, rounds } = decideNurseCall(call, { type: "due" }, world);
-  const waitingStep =
-    record.escalationLevel > call.escalationLevel ? "escalation" : "repeat";
-  const heldStep = record.overdue ? "overdue" : "reminder";
-  return {
-    step: isWaiting(call) ? waitingStep : heldStep,
-    reaches: union(...rounds.map((round) => round.audience)).map((id) =>
-      world.directory.person(id)
-    ),
-  };
 }

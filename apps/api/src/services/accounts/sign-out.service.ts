@@ -1,6 +1,7 @@
 import {
   completeNurseCallSchema,
-  raiseNurseCallSchema,
+  askForHelpSchema,
+  newNurseCallSchema,
   raiseDuressSchema,
   tappedSchema,
   type QueuedAction,
@@ -19,12 +20,15 @@ import type { Engine } from "../engine/engine";
 import { idempotencyOf } from "../engine/fingerprint";
 import {
   actOnNurseCall,
+  askForHelpOn,
+  noteArrival,
   completeNurseCall,
-  raiseNurseCall,
-} from "../nurse-call/nurse-call.service";
+} from "../nurse-call/acting.service";
+import { raiseNurseCall } from "../nurse-call/raising.service";
 import { closeSession } from "./session.service";
 
-const CALL_ACTION = /^\/requests\/([0-9a-f-]{36})\/(accept|complete)$/;
+const CALL_ACTION =
+  /^\/requests\/([0-9a-f-]{36})\/(accept|complete|help|join|arrive)$/;
 
 /** Runs an action as its own route would have, under the same idempotency key. */
 function replay(
@@ -50,10 +54,18 @@ function replay(
 
   if (path === "/duress") return run(raiseDuressSchema, raiseDuress);
   if (onlyDuress) throw forbidden("account.sign_in_withdrawn");
-  if (path === "/requests") return run(raiseNurseCallSchema, raiseNurseCall);
-  if (action === "accept")
+  if (path === "/requests") return run(newNurseCallSchema, raiseNurseCall);
+  if (action === "accept" || action === "join")
     return run(tappedSchema, (keyed, { tappedAt }) =>
-      actOnNurseCall(keyed, id, { type: "accept" }, tappedAt)
+      actOnNurseCall(keyed, id, { type: action }, tappedAt)
+    );
+  if (action === "help")
+    return run(askForHelpSchema, (keyed, asked) =>
+      askForHelpOn(keyed, id, asked)
+    );
+  if (action === "arrive")
+    return run(tappedSchema, (keyed, { tappedAt }) =>
+      noteArrival(keyed, id, tappedAt)
     );
   if (action === "complete") {
     return run(completeNurseCallSchema, (keyed, seen) =>

@@ -25,6 +25,10 @@ export async function describeWall(
 
   const calls = (await unfinishedNurseCalls(db, siteId))
     .filter(belongs)
+    .map((call) => ({
+      ...presentNurseCall(call, world),
+      createdAt: call.createdAt,
+    }))
     .sort(
       (a, b) =>
         Number(needsSomeone(b)) - Number(needsSomeone(a)) ||
@@ -39,7 +43,7 @@ export async function describeWall(
     wholeSite: !ward,
     timeZone: directory.site.timeZone,
     serverTime: world.now,
-    calls: calls.map((call) => presentNurseCall(call, world)),
+    calls,
     duress: duress.map((event) => ({
       ...event,
       ...publicPlaceOf(event, directory),

@@ -2,6 +2,7 @@ import {
   compareNaturally,
   phrase,
   type Assignment,
+  NO_DUTIES,
   type Role,
   type Room,
   type Shift,
@@ -209,8 +210,13 @@ export function changeRoom(
   });
 }
 
-export function createRole(context: Context, role: NewRecord<"roles">) {
-  return save(context, "roles", (tx) => addRecord(tx, "roles", role));
+export function createRole(
+  context: Context,
+  role: Pick<Role, "name" | "iconKey"> & Partial<Role>
+) {
+  return save(context, "roles", (tx) =>
+    addRecord(tx, "roles", { ...NO_DUTIES, ...role })
+  );
 }
 
 export function changeRole(

@@ -68,7 +68,7 @@ async function lastSeenByServer(
 }
 
 /** A room that we do not know never holds up a call for help. */
-async function locate(
+export async function locate(
   tx: Tx,
   userId: string,
   { lastSeen, ...place }: RaiseDuress

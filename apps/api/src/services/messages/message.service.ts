@@ -20,7 +20,7 @@ import type { MessageRecord } from "../../rules/messages/message-records";
 import { read, write, type Context } from "../engine/context";
 import { pageDown } from "../engine/pagination";
 import type { Scope } from "../engine/transaction";
-import { roomTypedBy } from "../nurse-call/nurse-call.service";
+import { roomTypedBy } from "../nurse-call/raising.service";
 import {
   presentMessage,
   requireOwnThread,

@@ -29,7 +29,7 @@ import {
 } from "../engine/context";
 import type { Scope } from "../engine/transaction";
 import { applyToNurseCall, requireNurseCall } from "./nurse-call.lifecycle";
-import { openNurseCall, patientIn, type Place } from "./nurse-call.service";
+import { openNurseCall, patientIn, type Place } from "./raising.service";
 
 /** Anything that is not exactly one room in use is passed on as the text that came. */
 function locate(

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { nurseCallStore } from "../../repositories/nurse-call.repository";
 import { listedFor } from "../../rules/nurse-call/audience.rules";
 import {
+  awaitsHelp,
   nurseCallDeadlines,
   type NurseCallRecord,
 } from "../../rules/nurse-call/nurse-call-record";
@@ -15,6 +16,7 @@ import { maySeePatientOf } from "../../rules/nurse-call/patient.rules";
 import { found } from "../../rules/refusal";
 import type { World } from "../../rules/engine/roster";
 import { union, within, without } from "../../rules/sets";
+import type { Context } from "../engine/context";
 import { applier } from "../engine/lifecycle";
 import { address } from "../engine/ports";
 import type { Scope, Tx } from "../engine/transaction";
@@ -23,6 +25,7 @@ export function presentNurseCall(
   call: NurseCallRecord,
   { directory }: World
 ): z.input<typeof nurseCallSchema> {
+  const { summons } = call.routing;
   return {
     ...call,
     stayId: stayIdOf(call),
@@ -30,6 +33,9 @@ export function presentNurseCall(
     wardName: directory.get("wards", call.wardId)?.name ?? null,
     assigneeName: directory.nameOf(call.assigneeId),
     toRoleName: directory.get("roles", call.toRoleId)?.name ?? null,
+    helpAskedBy: summons ? directory.person(summons.askerId) : null,
+    awaitsHelp: awaitsHelp(call),
+    helpers: summons?.helperIds.map((id) => directory.person(id)) ?? [],
     deliveredCount: call.routing.receivedBy.length,
   };
 }
@@ -58,7 +64,6 @@ function announce(
   after: NurseCallRecord
 ): void {
   const { world } = tx;
-  const { raisedBy } = after;
   const listedIds = after.state === "completed" ? [] : listedFor(after, world);
   const send = (to: string[], request: z.input<typeof nurseCallSchema>) => {
     const type = "request.changed";
@@ -70,9 +75,13 @@ function announce(
     listedFor(before, world),
     world.directory.supervisorIds
   );
-  // Of these, only its raiser can be off shift without having been told of it.
-  send(without(watchers, [raisedBy]), presentNurseCall(after, world));
-  if (raisedBy) send([raisedBy], presentNurseCallTo(raisedBy, after, world));
+  // Of these, only those who raised it or asked for help can be off shift without having been told.
+  const askers = union(
+    [after, before].flatMap(({ routing }) => routing.summons?.askerId ?? []),
+    after.raisedBy ? [after.raisedBy] : []
+  );
+  send(without(watchers, askers), presentNurseCall(after, world));
+  for (const id of askers) send([id], presentNurseCallTo(id, after, world));
   tx.markStale("ward", [
     address.walls(tx.siteId),
     ...(after.roomId ? [address.bedside(after.roomId)] : []),
@@ -103,4 +112,13 @@ export async function changeNurseCall(
   event: NurseCallEvent
 ): Promise<void> {
   await applyToNurseCall(tx, await requireNurseCall(tx, id), event);
+}
+
+export function answerWithCall({ caller }: Context) {
+  return async (scope: Scope, id: string) =>
+    presentNurseCallTo(
+      caller.userId,
+      await requireNurseCall(scope, id),
+      scope.world
+    );
 }
