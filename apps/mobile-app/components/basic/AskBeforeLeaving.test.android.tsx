@@ -15,10 +15,9 @@ const pressBack = () => act(() => DeviceEventEmitter.emit("hardwareBackPress"));
 test("the back button asks before it leaves unsaved text, and closes the question", () => {
   renderRouter({
     _layout: () => (
-      <>
+      <PortalHost>
         <Stack />
-        <PortalHost layer="screen" />
-      </>
+      </PortalHost>
     ),
     index: () => null,
     raise: () => <AskBeforeLeaving title="Leave it?" body="It is not sent." />,

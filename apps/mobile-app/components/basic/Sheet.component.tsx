@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { HoldScreen } from "@/components/ui/HoldScreen.component";
-import { Portal, type PortalLayer } from "@/components/ui/Portal.component";
+import { Portal } from "@/components/ui/Portal.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { useDismiss } from "@/components/ui/useDismiss";
 import { Button, IconButton } from "./Button.component";
@@ -20,7 +20,6 @@ interface SheetProps {
   unsaved?: boolean;
   /** For what is shown only once, so that a stray tap outside loses nothing. */
   keepOnOutsideTap?: boolean;
-  layer?: PortalLayer;
   children?: ReactNode;
 }
 
@@ -95,14 +94,13 @@ function Panel({
   onClose,
   footer,
   keepOnOutsideTap,
-  layer = "screen",
   children,
 }: Omit<SheetProps, "open" | "unsaved">) {
   const { t } = useTranslation();
   useDismiss(onClose);
 
   return (
-    <Portal layer={layer}>
+    <Portal>
       <View className="absolute inset-0 items-center justify-end p-2 md:justify-center">
         <Pressable
           aria-hidden
@@ -148,7 +146,7 @@ function Panel({
 
 interface ConfirmSheetProps extends Pick<
   SheetProps,
-  "open" | "title" | "onClose" | "layer" | "children"
+  "open" | "title" | "onClose" | "children"
 > {
   body: string;
   confirmLabel: string;

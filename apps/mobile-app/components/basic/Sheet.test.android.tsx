@@ -10,14 +10,13 @@ jest.mock("expo-router", () => ({ useIsFocused: () => mockFocused }));
 function Example() {
   const [open, setOpen] = useState(true);
   return (
-    <>
+    <PortalHost>
       <Sheet
         open={open}
         title="Choose an outcome"
         onClose={() => setOpen(false)}
       />
-      <PortalHost layer="screen" />
-    </>
+    </PortalHost>
   );
 }
 

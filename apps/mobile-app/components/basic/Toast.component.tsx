@@ -1,6 +1,8 @@
+import { Overlay, OverlayProvider } from "@gluestack-ui/core/overlay/creator";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useToasts } from "@/lib/toast";
 import { Icon } from "./Icon.component";
@@ -13,12 +15,13 @@ const toastIcons = {
 };
 
 /** Clear of a screen's main button, and taps pass through to the rest. */
-export function ToastHost() {
+function Toasts() {
   const toasts = useToasts((state) => state.toasts);
   return (
     <View
       role="status"
-      className="pointer-events-none absolute inset-x-4 bottom-24 items-center gap-2"
+      pointerEvents="none"
+      className="absolute inset-x-4 bottom-24 items-center gap-2"
     >
       {toasts.map(({ message, tone }) => {
         const colour = tone === "danger" ? "onEmergency" : "page";
@@ -40,5 +43,17 @@ export function ToastHost() {
         );
       })}
     </View>
+  );
+}
+
+/** Shows toasts over its children. gluestack's own list is fixed to the window's foot, where Duress is. */
+export function ToastHost({ children }: { children: ReactNode }) {
+  return (
+    <OverlayProvider>
+      {children}
+      <Overlay isOpen isKeyboardDismissable={false}>
+        <Toasts />
+      </Overlay>
+    </OverlayProvider>
   );
 }

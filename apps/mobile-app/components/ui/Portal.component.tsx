@@ -1,47 +1,77 @@
-import { useId, useLayoutEffect, type ReactNode } from "react";
+import { Overlay, OverlayProvider } from "@gluestack-ui/core/overlay/creator";
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from "react";
+import { View } from "react-native";
 import { create } from "zustand";
-import { Layer } from "./Layer.component";
+import { Layer, type LayerName } from "./Layer.component";
 
-/** `screen` lies under incoming calls and alerts, and `top` over them. */
-export type PortalLayer = "screen" | "top";
+const HostLayer = createContext<LayerName>("sheet");
 
-const usePortals = create<Record<PortalLayer, ReadonlyMap<string, ReactNode>>>(
-  () => ({
-    screen: new Map(),
-    top: new Map(),
-  })
-);
+/**
+ * What each open portal shows, oldest first. gluestack hands content to its host a moment late,
+ * which would throw a text field's caret to the end and leave a closed sheet to be tapped.
+ */
+const useContents = create<
+  Partial<Record<LayerName, ReadonlyMap<string, ReactNode>>>
+>(() => ({}));
 
-function place(layer: PortalLayer, id: string, content: ReactNode) {
-  const contents = new Map(usePortals.getState()[layer]);
+function place(layer: LayerName, id: string, content: ReactNode) {
+  const contents = new Map(useContents.getState()[layer]);
   if (content === null) contents.delete(id);
   else contents.set(id, content);
-  usePortals.setState({ [layer]: contents });
+  useContents.setState({ [layer]: contents });
 }
 
-/** Draws its children in the layer's host. They see the host's React context, not the caller's. */
-export function Portal({
-  layer,
-  children,
-}: {
-  layer: PortalLayer;
-  children: ReactNode;
-}) {
+function Content({ layer, id }: { layer: LayerName; id: string }) {
+  const contents = useContents((layers) => layers[layer]);
+  if (!contents?.has(id)) return null;
+  return (
+    <Layer name={layer} index={[...contents.keys()].indexOf(id)}>
+      {contents.get(id)}
+    </Layer>
+  );
+}
+
+/**
+ * Draws its children over the nearest host. They see the host's React context, not the caller's.
+ * gluestack's Modal and Actionsheet would hide Duress from the keyboard and from screen readers.
+ */
+export function Portal({ children }: { children: ReactNode }) {
   const id = useId();
+  const layer = use(HostLayer);
   useLayoutEffect(() => place(layer, id, children), [layer, id, children]);
   useLayoutEffect(() => () => place(layer, id, null), [layer, id]);
-  return null;
+  return (
+    <Overlay isOpen isKeyboardDismissable={false}>
+      <Content layer={layer} id={id} />
+    </Overlay>
+  );
 }
 
-export function PortalHost({ layer }: { layer: PortalLayer }) {
-  const contents = usePortals((portals) => portals[layer]);
-  return Array.from(contents, ([id, content], index) => (
-    <Layer key={id} name={layer === "top" ? "topSheet" : "sheet"} index={index}>
-      {content}
-    </Layer>
-  ));
+/** A portal opened among its children covers them, and nothing else. */
+export function PortalHost({
+  layer = "sheet",
+  children,
+}: {
+  layer?: LayerName;
+  children: ReactNode;
+}) {
+  return (
+    <View className="flex-1" collapsable={false}>
+      <HostLayer value={layer}>
+        <OverlayProvider>{children}</OverlayProvider>
+      </HostLayer>
+    </View>
+  );
 }
 
 export function useHasPortal(): boolean {
-  return usePortals(({ screen, top }) => screen.size + top.size > 0);
+  return useContents((layers) =>
+    Object.values(layers).some((contents) => contents.size > 0)
+  );
 }

@@ -28,8 +28,9 @@ function openLink(address: string, status: "signedIn" | "signedOut") {
       server: ServerScreen,
       "change-server": () => (
         <QueryClientProvider client={queryClient}>
-          <ChangeServerScreen />
-          <PortalHost layer="screen" />
+          <PortalHost>
+            <ChangeServerScreen />
+          </PortalHost>
         </QueryClientProvider>
       ),
     },

@@ -44,7 +44,6 @@ export function CancelSheet({
     return (
       <Sheet
         open
-        layer="top"
         title={t("duress.cancel.stillOn")}
         onClose={onClose}
         footer={keep}
@@ -66,7 +65,6 @@ export function CancelSheet({
   return (
     <Sheet
       open
-      layer="top"
       title={t("duress.cancel.title")}
       onClose={onClose}
       footer={keep}

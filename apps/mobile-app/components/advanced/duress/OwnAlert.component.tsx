@@ -95,7 +95,6 @@ export function OwnAlert() {
 
       <Sheet
         open={sheet === "room"}
-        layer="top"
         title={t("duress.own.chooseRoom")}
         onClose={closeSheet}
       >
@@ -109,7 +108,6 @@ export function OwnAlert() {
       </Sheet>
       <Sheet
         open={sheet === "cancel" && !event}
-        layer="top"
         title={t("duress.cancel.unsentTitle")}
         onClose={closeSheet}
       >
@@ -136,7 +134,6 @@ export function OwnAlert() {
         <ResolveSheet
           eventId={event.id}
           open={resolvingId === event.id}
-          layer="top"
           onClose={closeSheet}
         />
       )}

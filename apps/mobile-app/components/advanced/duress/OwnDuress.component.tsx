@@ -52,7 +52,7 @@ function OwnScreen() {
 export function OwnDuress() {
   if (useOwnDuressView() !== "shown") return null;
   return (
-    <Portal layer="top">
+    <Portal>
       <OwnScreen />
     </Portal>
   );

@@ -10,7 +10,6 @@ import {
 } from "@/components/basic/FormFields.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
-import type { PortalLayer } from "@/components/ui/Portal.component";
 import { showToast } from "@/lib/toast";
 import { useFormWrite } from "@/services/api/useWrite";
 import { resolveDuress } from "@/services/duress/useDuressActions";
@@ -19,7 +18,6 @@ interface ResolveSheetProps {
   eventId: string;
   /** It stays mounted while closed, and so keeps a half-typed note. */
   open: boolean;
-  layer?: PortalLayer;
   onClose: () => void;
 }
 

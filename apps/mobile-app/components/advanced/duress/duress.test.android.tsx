@@ -47,9 +47,10 @@ beforeEach(async () => {
   ui.render(
     <GestureHandlerRootView>
       <QueryClientProvider client={phone.queryClient}>
-        <RequestsScreen />
-        <OwnDuress />
-        <PortalHost layer="top" />
+        <PortalHost layer="topSheet">
+          <RequestsScreen />
+          <OwnDuress />
+        </PortalHost>
         <DuressButton />
         <DuressAlerts />
       </QueryClientProvider>

@@ -39,19 +39,18 @@ export function SignedInFrame({ children }: { children: ReactNode }) {
           <OfflineBanner />
           <TopBanners />
           <View role="main" className="flex-1 overflow-hidden">
-            <Coverable covered={covered}>{children}</Coverable>
-            <PortalHost layer="screen" />
-            <Layer name="alert" index={0}>
-              <VoiceCallOverlay />
-            </Layer>
-            <Layer name="alert" index={1}>
-              <RequestAlerts />
-            </Layer>
-            <Layer name="alert" index={2}>
-              <OwnDuress />
-            </Layer>
-            <PortalHost layer="top" />
-            <ToastHost />
+            <ToastHost>
+              <PortalHost layer="topSheet">
+                <PortalHost layer="sheet">
+                  <Coverable covered={covered}>{children}</Coverable>
+                  <VoiceCallOverlay />
+                </PortalHost>
+                <Layer name="alert">
+                  <RequestAlerts />
+                </Layer>
+                <OwnDuress />
+              </PortalHost>
+            </ToastHost>
           </View>
           <View className={covered ? "bg-black/60" : "bg-transparent"}>
             <Layer name="bar">

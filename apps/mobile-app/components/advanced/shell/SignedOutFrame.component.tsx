@@ -9,9 +9,9 @@ export function SignedOutFrame({ children }: { children: ReactNode }) {
   return (
     <Frame>
       <View role="main" className="flex-1">
-        {children}
-        <PortalHost layer="screen" />
-        <ToastHost />
+        <ToastHost>
+          <PortalHost>{children}</PortalHost>
+        </ToastHost>
       </View>
     </Frame>
   );

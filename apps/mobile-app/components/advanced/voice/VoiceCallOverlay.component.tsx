@@ -108,7 +108,7 @@ export function VoiceCallOverlay() {
   useEffect(() => putVoiceCallAway, [pathname]);
   if (!view || view.hidden) return null;
   return (
-    <Portal layer="screen">
+    <Portal>
       <VoiceCallPanel view={view} />
     </Portal>
   );
