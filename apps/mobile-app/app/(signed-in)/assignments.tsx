@@ -1,1 +1,3 @@
-export { AssignmentsScreen as default } from "@/components/advanced/roster/AssignmentsScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("AssignmentsScreen", "roster.title");

@@ -1,1 +1,3 @@
-export { BoardScreen as default } from "@/components/advanced/nurse-call/board/BoardScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("BoardScreen", "requests.board.title");

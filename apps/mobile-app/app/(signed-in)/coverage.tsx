@@ -1,1 +1,3 @@
-export { CoverageScreen as default } from "@/components/advanced/shifts/coverage/CoverageScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("CoverageScreen", "roster.coverage.title");

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from "@/components/advanced/reports/ReportsScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("ReportsScreen", "reports.title");

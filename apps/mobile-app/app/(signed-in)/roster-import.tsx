@@ -1,1 +1,3 @@
-export { RosterImportScreen as default } from "@/components/advanced/roster/RosterImportScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("RosterImportScreen", "roster.title");

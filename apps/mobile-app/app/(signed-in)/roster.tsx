@@ -1,1 +1,3 @@
-export { RosterScreen as default } from "@/components/advanced/roster/RosterScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("RosterScreen", "roster.title");

@@ -5,6 +5,8 @@ export const shell = {
   offline: "Offline – showing last known data",
   notTakingCalls: "Out of order – calls cannot be taken",
   withBadge: "{{label}}, {{count}} waiting",
+  screenMissing:
+    "Try again. If Nurse Call has just been updated, reload this page.",
   crashed: {
     title: "This screen could not be shown",
     body: "Try again. If it keeps happening, tell your administrator.",

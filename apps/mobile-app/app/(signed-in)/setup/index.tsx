@@ -1,1 +1,3 @@
-export { SetupScreen as default } from "@/components/advanced/directory/SetupScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("SetupScreen", "setup.title");

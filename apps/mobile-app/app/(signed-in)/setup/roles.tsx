@@ -1,1 +1,3 @@
-export { RolesScreen as default } from "@/components/advanced/directory/RolesScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("RolesScreen", "setup.title");

@@ -1,1 +1,3 @@
-export { RoomSetupScreen as default } from "@/components/advanced/directory/RoomSetupScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("RoomSetupScreen", "setup.title");

@@ -1,1 +1,3 @@
-export { ShiftPatternsScreen as default } from "@/components/advanced/directory/ShiftPatternsScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("ShiftPatternsScreen", "setup.title");

@@ -1,1 +1,3 @@
-export { SiteScreen as default } from "@/components/advanced/directory/SiteScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("SiteScreen", "setup.title");

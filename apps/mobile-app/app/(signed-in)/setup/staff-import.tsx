@@ -1,1 +1,3 @@
-export { StaffImportScreen as default } from "@/components/advanced/accounts/staff/StaffImportScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("StaffImportScreen", "setup.title");

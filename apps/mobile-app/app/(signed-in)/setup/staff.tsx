@@ -1,1 +1,3 @@
-export { StaffScreen as default } from "@/components/advanced/accounts/staff/StaffScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("StaffScreen", "setup.title");

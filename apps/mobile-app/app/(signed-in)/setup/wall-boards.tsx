@@ -1,1 +1,3 @@
-export { WallBoardsScreen as default } from "@/components/advanced/devices/DevicesScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("WallBoardsScreen", "setup.title");

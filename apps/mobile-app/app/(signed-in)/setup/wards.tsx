@@ -1,1 +1,3 @@
-export { WardsScreen as default } from "@/components/advanced/directory/WardsScreen.component";
+import { onDemand } from "@/components/advanced/shell/OnDemand.component";
+
+export default onDemand("WardsScreen", "setup.title");

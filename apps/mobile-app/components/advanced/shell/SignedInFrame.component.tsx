@@ -1,3 +1,4 @@
+import { isLeadOrAdmin } from "@nurse-call/models";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DuressAlerts } from "@/components/advanced/duress/DuressAlerts.component";
@@ -7,10 +8,12 @@ import { VoiceCallOverlay } from "@/components/advanced/voice/VoiceCallOverlay.c
 import { ToastHost } from "@/components/basic/Toast.component";
 import { Layer } from "@/components/ui/Layer.component";
 import { PortalHost, useHasPortal } from "@/components/ui/Portal.component";
+import { useMember } from "@/services/accounts/session.store";
 import { useDuressAlerts } from "@/services/duress/useDuressAlerts";
 import { BottomBar } from "./BottomBar.component";
 import { Frame } from "./Frame.component";
 import { OfflineBanner } from "./OfflineBanner.component";
+import { useLoadLeadScreens } from "./OnDemand.component";
 import { TopBanners } from "./TopBanners.component";
 
 /** While `covered`, neither a screen reader nor, through the browser's `inert`, the Tab key gets in. */
@@ -32,6 +35,8 @@ function Coverable({
 export function SignedInFrame({ children }: { children: ReactNode }) {
   const covered = useHasPortal();
   const alarmed = useDuressAlerts().length > 0;
+  // Ahead of need, so that the board opens in a dead spot.
+  useLoadLeadScreens(isLeadOrAdmin(useMember().user));
   return (
     <View className="flex-1">
       <Coverable covered={alarmed}>
