@@ -29,6 +29,7 @@ export * from "./roster.schema";
 export * from "./time";
 export * from "./typed-time";
 export * from "./setup.schema";
+export * from "./phrases/all.en";
 export * from "./phrases/english";
 export * from "./phrases/issues";
 export * from "./phrases/phrase";

@@ -1,17 +1,6 @@
-import { fieldPhrases } from "./fields.en";
-import { importPhrases } from "./imports.en";
+import { englishPhrases } from "./all.en";
 import type { Phrase } from "./phrase";
-import { placePhrases } from "./places.en";
-import { refusalPhrases } from "./refusals.en";
 import { fillTemplate } from "./template";
-
-/** The one English: the server answers with it, and it is the apps' `en` resource. */
-export const englishPhrases = {
-  ...refusalPhrases,
-  ...fieldPhrases,
-  ...importPhrases,
-  ...placePhrases,
-};
 
 interface Catalogue {
   [key: string]: string | Catalogue;

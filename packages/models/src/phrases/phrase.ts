@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { englishPhrases } from "./english";
+import type { englishPhrases } from "./all.en";
 
 export type EnglishPhrases = typeof englishPhrases;
 
