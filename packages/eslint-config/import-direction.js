@@ -46,6 +46,27 @@ const API_LAYERS = {
   rules: { uses: [] },
 };
 
+/** What each folder of the staff app may import. */
+const APP_LAYERS = {
+  app: [
+    "components/advanced",
+    "components/basic",
+    "components/ui",
+    "services",
+    "lib",
+  ],
+  "components/advanced": [
+    "components/basic",
+    "components/ui",
+    "services",
+    "lib",
+  ],
+  "components/basic": ["components/ui", "lib"],
+  "components/ui": ["lib"],
+  services: ["lib"],
+  lib: [],
+};
+
 /** Open to every layer: how to say no to a caller, and set arithmetic. */
 const SHARED_MODULES = "rules/(refusal|sets)";
 
@@ -76,6 +97,10 @@ const onlyModels = {
 const appImports = [
   onlyTypesOfApi,
   {
+    regex: "(^|/)\\.\\.(/|$)",
+    message: "Import from another folder by @/, so that its layer shows.",
+  },
+  {
     regex: "^phosphor-react-native$",
     allowTypeImports: true,
     message: "Import each icon from its own file: the barrel adds 1 MB.",
@@ -94,7 +119,27 @@ const onlyTheKitsPressable = {
     "Use components/ui/Pressable.component: it turns away a tap that was meant for something else.",
 };
 
-function layerConfig([layer, { uses, types = [] }]) {
+const onlyServicesCallTheApi = {
+  regex: "^(@nurse-call/api-client(/|$)|@/services/api/api$)",
+  allowImportNames: ["ApiError", "UnreachableError", "isTransient"],
+  message: "Only services/ calls the API.",
+};
+
+function appLayerImports(layer) {
+  const closed = Object.keys(APP_LAYERS)
+    .filter((other) => other !== layer && !APP_LAYERS[layer].includes(other))
+    .map((other) => ({
+      regex: `^@/${other}(/|$)`,
+      message: `${layer} may not import ${other}.`,
+    }));
+  return [
+    ...appImports,
+    ...closed,
+    ...(layer === "services" ? [] : [onlyServicesCallTheApi]),
+  ];
+}
+
+function apiLayerConfig([layer, { uses, types = [] }]) {
   const closed = Object.keys(API_LAYERS)
     .filter((other) => other !== layer && !uses.includes(other))
     .map((other) => ({
@@ -109,7 +154,7 @@ function layerConfig([layer, { uses, types = [] }]) {
 }
 
 export const importDirection = [
-  ...Object.entries(API_LAYERS).map(layerConfig),
+  ...Object.entries(API_LAYERS).map(apiLayerConfig),
   {
     files: ["apps/api/src/rules/**"],
     ignores: TESTS,
@@ -133,9 +178,19 @@ export const importDirection = [
     onlyTheKitsList,
     onlyTheKitsPressable,
   ]),
+  ...Object.keys(APP_LAYERS).map((layer) =>
+    restrict(`apps/mobile-app/${layer}/**`, [
+      ...appLayerImports(layer),
+      onlyTheKitsList,
+      onlyTheKitsPressable,
+    ])
+  ),
   restrict("apps/mobile-app/components/basic/List.component.tsx", [
-    ...appImports,
+    ...appLayerImports("components/basic"),
     onlyTheKitsPressable,
   ]),
-  restrict("apps/mobile-app/components/ui/Pressable.component.tsx", appImports),
+  restrict(
+    "apps/mobile-app/components/ui/Pressable.component.tsx",
+    appLayerImports("components/ui")
+  ),
 ];
