@@ -64,6 +64,7 @@ export function aNurseCall(
     pressCount: 1,
     help: null,
     helpAskedBy: null,
+    raisedAsHelp: false,
     awaitsHelp: false,
     helpers: [],
     arrivedAt: null,

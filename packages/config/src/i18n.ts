@@ -10,6 +10,8 @@ export function i18nOptions<Catalogue>(en: Catalogue) {
   };
 }
 
+export const helpWords = { hand: "Need a hand", team: "Emergency team" };
+
 /** By the unit that `durationOf` picks. */
 export const durationWords = {
   seconds: "{{seconds}} s",

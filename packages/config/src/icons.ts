@@ -5,6 +5,8 @@ type IconName =
   | "ChatCircleDotsIcon"
   | "DropIcon"
   | "HandPalmIcon"
+  | "HandshakeIcon"
+  | "HeartbeatIcon"
   | "LightningIcon"
   | "PillIcon"
   | "PintGlassIcon"
@@ -22,6 +24,7 @@ export function nurseCallIconsFrom<Icon>(icons: Record<IconName, Icon>) {
       assistance: icons.HandPalmIcon,
       routine: icons.BellIcon,
     },
+    help: { hand: icons.HandshakeIcon, team: icons.HeartbeatIcon },
     reason: {
       toilet: icons.ToiletIcon,
       pain: icons.LightningIcon,

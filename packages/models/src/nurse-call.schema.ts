@@ -73,6 +73,13 @@ export function isWaiting(call: { state: NurseCallState }): boolean {
   return call.state === "open" || call.state === "forwarded";
 }
 
+/** Nobody has taken it, or answered the help that was asked for on it. */
+export function awaitsAnswer(
+  call: Pick<NurseCall, "state" | "awaitsHelp">
+): boolean {
+  return isWaiting(call) || call.awaitsHelp;
+}
+
 export function outranks(priority: Priority, other: Priority): boolean {
   return PRIORITIES.indexOf(priority) < PRIORITIES.indexOf(other);
 }
@@ -111,6 +118,8 @@ export const nurseCallSchema = z.object({
   pressCount: z.number(),
   help: helpKindSchema.nullable(),
   helpAskedBy: personSchema.nullable(),
+  /** There is no patient's call beneath the help, so it ends by being completed. */
+  raisedAsHelp: z.boolean(),
   /** Nobody has said "I'm coming" since help was last asked for. */
   awaitsHelp: z.boolean(),
   helpers: z.array(personSchema),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { instantSchema } from "./common.schema";
 import { locationPartsSchema } from "./duress-location";
 import { duressSchema } from "./duress.schema";
-import { isWaiting, nurseCallSchema } from "./nurse-call.schema";
+import { awaitsAnswer, nurseCallSchema } from "./nurse-call.schema";
 
 /** Visitors walk past a wall board, so it gets no patient's name, risk flag or note. */
 const wallCallSchema = nurseCallSchema.pick({
@@ -29,7 +29,7 @@ export type WallCall = z.output<typeof wallCallSchema>;
 export function needsSomeone(
   call: Pick<WallCall, "state" | "overdue" | "awaitsHelp">
 ): boolean {
-  return isWaiting(call) || call.overdue || call.awaitsHelp;
+  return awaitsAnswer(call) || call.overdue;
 }
 
 const wallDuressSchema = duressSchema

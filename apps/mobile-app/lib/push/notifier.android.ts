@@ -8,6 +8,7 @@ import notifee, {
 } from "react-native-notify-kit";
 import { ANDROID_LOOK, OPEN_APP } from "./android-look";
 import {
+  buttonsFor,
   CHANNELS,
   isInsistent,
   payloadOf,
@@ -98,14 +99,10 @@ export const notifier: Notifier = {
         loopSound: insistent,
         lightUpScreen: insistent,
         ...(WAKES_SCREEN.includes(channel) && { fullScreenAction: OPEN_APP }),
-        actions: action
-          ? [
-              {
-                title: t(`phone.action.${action.name}`),
-                pressAction: { id: action.name },
-              },
-            ]
-          : [],
+        actions: buttonsFor(action?.name).map((name) => ({
+          title: t(`phone.action.${name}`),
+          pressAction: { id: name },
+        })),
       },
     });
   },

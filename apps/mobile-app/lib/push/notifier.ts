@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { t } from "i18next";
 import { Linking } from "react-native";
 import {
+  buttonsFor,
   payloadOf,
   PUSH_ACTIONS,
   responseOf,
@@ -42,14 +43,15 @@ export const notifier: Notifier = {
     if (launchedBy) respond(launchedBy);
 
     for (const action of PUSH_ACTIONS) {
-      await Notifications.setNotificationCategoryAsync(action, [
-        // A suspended app could not send it.
-        {
-          identifier: action,
-          buttonTitle: t(`phone.action.${action}`),
+      await Notifications.setNotificationCategoryAsync(
+        action,
+        buttonsFor(action).map((name) => ({
+          identifier: name,
+          buttonTitle: t(`phone.action.${name}`),
+          // A suspended app could not send it.
           options: { opensAppToForeground: true },
-        },
-      ]);
+        }))
+      );
     }
   },
 

@@ -14,8 +14,20 @@ export const CHANNELS = [
 ] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-export const PUSH_ACTIONS = ["accept", "respond", "snooze"] as const;
+export const PUSH_ACTIONS = [
+  "accept",
+  "join",
+  "decline",
+  "respond",
+  "snooze",
+] as const;
 export type PushAction = (typeof PUSH_ACTIONS)[number];
+
+/** Those who are called to help must be able to say no, or it sounds on. */
+export function buttonsFor(action: PushAction | undefined): PushAction[] {
+  if (action === "join") return ["join", "decline"];
+  return action ? [action] : [];
+}
 
 /** It is shown on a locked screen: give it no patient's name and no note. */
 export interface PushMessage {
@@ -25,7 +37,7 @@ export interface PushMessage {
   body: string;
   /** The screen that a tap opens. */
   path?: string;
-  /** Its one button, and the record that the button is about. */
+  /** Its main button, and the record that the button is about. */
   action?: { name: PushAction; subjectId: string };
 }
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { startServiceWorker } from "@/lib/service-worker";
 import { useSpeaker } from "@/lib/tones/speaker";
 import {
+  buttonsFor,
   isInsistent,
   payloadOf,
   responseOf,
@@ -62,9 +63,10 @@ export const notifier: Notifier = {
       requireInteraction: isInsistent(channel),
       // The page plays the real tone once it may.
       silent: useSpeaker.getState().unlocked,
-      actions: action
-        ? [{ action: action.name, title: t(`phone.action.${action.name}`) }]
-        : [],
+      actions: buttonsFor(action?.name).map((name) => ({
+        action: name,
+        title: t(`phone.action.${name}`),
+      })),
     };
     if (supported && Notification.permission === "granted")
       await (await worker)?.showNotification(title, options);

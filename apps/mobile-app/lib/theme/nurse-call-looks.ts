@@ -1,5 +1,11 @@
 import { nurseCallIconsFrom, type Colour } from "@nurse-call/config";
-import type { Priority, ReasonIcon, RiskFlag } from "@nurse-call/models";
+import type {
+  HelpKind,
+  NurseCall,
+  Priority,
+  ReasonIcon,
+  RiskFlag,
+} from "@nurse-call/models";
 import type { Icon } from "phosphor-react-native";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { BandaidsIcon } from "phosphor-react-native/src/icons/Bandaids";
@@ -19,6 +25,8 @@ import { ForkKnifeIcon } from "phosphor-react-native/src/icons/ForkKnife";
 import { HandFistIcon } from "phosphor-react-native/src/icons/HandFist";
 import { HandHeartIcon } from "phosphor-react-native/src/icons/HandHeart";
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
+import { HandshakeIcon } from "phosphor-react-native/src/icons/Handshake";
+import { HeartbeatIcon } from "phosphor-react-native/src/icons/Heartbeat";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { PersonSimpleWalkIcon } from "phosphor-react-native/src/icons/PersonSimpleWalk";
 import { PillIcon } from "phosphor-react-native/src/icons/Pill";
@@ -36,6 +44,8 @@ const icons = nurseCallIconsFrom({
   ChatCircleDotsIcon,
   DropIcon,
   HandPalmIcon,
+  HandshakeIcon,
+  HeartbeatIcon,
   LightningIcon,
   PillIcon,
   PintGlassIcon,
@@ -64,6 +74,13 @@ export const priorityLooks: Record<
 };
 
 export const reasonIcons: Record<ReasonIcon, Icon> = icons.reason;
+
+export const helpIcons: Record<HelpKind, Icon> = icons.help;
+
+/** What a call needs: the help that was asked for, or else its reason. */
+export function needIcon(call: Pick<NurseCall, "help" | "reasonIcon">): Icon {
+  return call.help ? helpIcons[call.help] : reasonIcons[call.reasonIcon];
+}
 
 export const riskIcons: Record<RiskFlag, Icon> = {
   falls: PersonSimpleWalkIcon,

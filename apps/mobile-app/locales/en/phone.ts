@@ -4,13 +4,22 @@ export const phone = {
     refused: {
       accept: "The call was not accepted. {{reason}}",
       complete: "The call was not completed. {{reason}}",
+      help: "Help was not called, and nobody has been told. {{reason}}",
+      join: "Your answer was not taken. {{reason}}",
+      arrive: "Your arrival was not recorded. {{reason}}",
       raise:
         "Your request was not raised, and nobody has been told. {{reason}}",
     },
     full: "Too many actions are waiting to be sent. Find a connection first.",
     notSaved: "This phone is offline and its storage is full.",
   },
-  action: { accept: "Accept", respond: "Responding", snooze: "Snooze 5 min" },
+  action: {
+    accept: "Accept",
+    join: "I'm coming",
+    decline: "Can't attend",
+    respond: "Responding",
+    snooze: "Snooze 5 min",
+  },
   channel: {
     duress: "Duress",
     emergency: "Emergency calls",

@@ -15,7 +15,11 @@ import {
   savedLaneOf,
   unsentDuress,
 } from "@/services/duress/duress-lane.store";
-import { savedQueueOf, toPost } from "@/services/queue/queue.store";
+import {
+  isSummoning,
+  savedQueueOf,
+  toPost,
+} from "@/services/queue/queue.store";
 import { onFrame, onStale } from "@/services/socket/socket";
 import { clearToasts } from "@/lib/toast";
 import { sealSignOut, sendSealedSignOuts } from "./sealed-sign-out";
@@ -91,7 +95,7 @@ export function logOut(help: UnsentChoice = "sendLater"): void {
   const queue = savedQueueOf(user.id);
   const queued = unsentActionsOf(user.id);
   const sendsHelp = help === "sendLater";
-  const kept = queued.filter(({ kind }) => sendsHelp || kind !== "raise");
+  const kept = queued.filter((action) => sendsHelp || !isSummoning(action));
   const actions = [...(sendsHelp ? unsentDuress() : []), ...kept.map(toPost)];
   halt();
   // Makes room on a full disk.

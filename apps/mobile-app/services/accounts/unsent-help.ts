@@ -5,6 +5,7 @@ import {
   useDuressLane,
 } from "@/services/duress/duress-lane.store";
 import {
+  isSummoning,
   savedQueueOf,
   useQueue,
   type Action,
@@ -22,7 +23,7 @@ export function unsentActionsOf(userId: string): Action[] {
 export function unsentHelp() {
   const { user } = useSession.getState();
   const actions = user ? unsentActionsOf(user.id) : [];
-  const raises = actions.filter((action) => action.kind === "raise");
+  const raises = actions.filter(isSummoning);
   const hasDuress = unsentDuress().length > 0;
   return { raises, hasDuress, isEmpty: !hasDuress && raises.length === 0 };
 }

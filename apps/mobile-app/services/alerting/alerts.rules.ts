@@ -22,9 +22,15 @@ function raisedAt({ request, duress }: Alert): string {
   return request?.createdAt ?? duress?.createdAt ?? "";
 }
 
+/** Within a priority, a colleague who calls for help comes first. */
+function helpRank({ request }: Alert): number {
+  return request?.help ? 0 : 1;
+}
+
 function byUrgency(left: Alert, right: Alert): number {
   return (
     ALERT_TONES.indexOf(toneOf(left)) - ALERT_TONES.indexOf(toneOf(right)) ||
+    helpRank(left) - helpRank(right) ||
     raisedAt(left).localeCompare(raisedAt(right))
   );
 }

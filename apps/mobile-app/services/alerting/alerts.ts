@@ -2,6 +2,7 @@ import type { Alert } from "@nurse-call/models";
 import { pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { isTestRunningHere } from "@/services/duress/self-test";
+import { isAsker, isHelper } from "@/services/nurse-call/help.rules";
 import { callIdOf, useQueue } from "@/services/queue/queue.store";
 import { useSession } from "@/services/accounts/session.store";
 import { onFrame, sendFrame } from "@/services/socket/socket";
@@ -39,19 +40,28 @@ function acknowledge(): void {
   unheard.clear();
 }
 
+const ANSWERS = ["accept", "join", "complete"];
+
 /** The person has answered it, though the server may not know yet. */
 function isAnswered({ request }: Alert): boolean {
   if (!request) return false;
-  // An Accept whose reply is still awaited does not answer what came after it, such as a reminder.
-  const isHeld =
-    request.state === "accepted" &&
-    request.assigneeId === useSession.getState().user?.id;
+  const userId = useSession.getState().user?.id ?? "";
   const last = useQueue
     .getState()
-    .actions.filter((action) => callIdOf(action) === request.id)
+    .actions.filter(
+      (action) =>
+        callIdOf(action) === request.id && ANSWERS.includes(action.kind)
+    )
     .at(-1);
-  if (last?.kind !== "complete") return last !== undefined && !isHeld;
-  // Nor does a Complete answer a later press.
+  if (!last) return false;
+  if (last.kind !== "complete") {
+    // An answer whose reply is still awaited does not answer what came after it, such as a reminder.
+    const holds = request.state === "accepted" && request.assigneeId === userId;
+    const isTaken = last.kind === "accept" && holds;
+    return !isTaken && !isHelper(request, userId);
+  }
+  // Nor does a Complete answer a colleague's call for help, or a later press.
+  if (request.awaitsHelp && !isAsker(request, userId)) return false;
   return request.pressCount <= (last.body.pressCount ?? Infinity);
 }
 

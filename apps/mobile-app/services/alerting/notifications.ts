@@ -1,7 +1,7 @@
 import { isTransient, newIdempotencyKey } from "@nurse-call/api-client";
 import {
   duressSchema,
-  isWaiting,
+  nurseCallSchema,
   type Alert,
   type NurseCall,
 } from "@nurse-call/models";
@@ -14,8 +14,11 @@ import { locationOf } from "@/services/duress/duress-wording";
 import { inTurn, pushGateway } from "./push-gateway";
 import { stopAll, type Stop } from "@/lib/stop";
 import { snoozeLostLink } from "./lost-link";
+import { actionsFor } from "@/services/nurse-call/actions.rules";
+import { applyNurseCall } from "@/services/nurse-call/nurse-call-cache";
+import { reasonsOf, whoNeedsWhat } from "@/services/nurse-call/wording";
 import { post } from "@/services/queue/post";
-import { queueAccept } from "@/services/queue/queue";
+import { queueAccept, queueJoin } from "@/services/queue/queue";
 import { useSession } from "@/services/accounts/session.store";
 import { closeAlert, useAlerts } from "./alerts.store";
 import { noticeText } from "./notice-text";
@@ -38,20 +41,30 @@ function duressTitleKey({ reason, duress }: Alert) {
   return duress?.isTest ? "phone.push.duressTest" : "phone.push.duress";
 }
 
+function buttonOf(call: NurseCall): PushMessage["action"] {
+  const { user } = useSession.getState();
+  if (!user) return undefined;
+  const { main } = actionsFor(call, { user, alerted: true, queued: undefined });
+  if (main === "join") return { name: "join", subjectId: call.id };
+  if (main === "accept" || main === "takeOver")
+    return { name: "accept", subjectId: call.id };
+  return undefined;
+}
+
 function messageOf(alert: Alert): PushMessage {
   const { alertId: id, reason, request, duress } = alert;
   const { user, site } = useSession.getState();
   if (request) {
-    const canAccept =
-      isWaiting(request) ||
-      (request.overdue && request.assigneeId !== user?.id);
+    const what = request.help
+      ? t(`requests.help.kind.${request.help}`)
+      : t(`common.priority.${request.priority}`);
     return {
       id,
       channel: request.priority,
-      title: `${t(`common.priority.${request.priority}`)}: ${placeOf(request)}`,
-      body: t(`common.reason.${request.reasonIcon}`),
+      title: `${what}: ${placeOf(request)}`,
+      body: whoNeedsWhat(request, user?.id ?? "") ?? reasonsOf(request),
       path: `/requests/${request.id}`,
-      action: canAccept ? { name: "accept", subjectId: request.id } : undefined,
+      action: buttonOf(request),
     };
   }
   if (duress) {
@@ -90,6 +103,31 @@ async function accept(callId: string): Promise<void> {
     report(t("phone.push.acceptQueued"), t("phone.push.acceptQueuedBody"));
 }
 
+async function join(callId: string): Promise<void> {
+  const result = await queueJoin(callId);
+  if (result.status === "refused")
+    report(t("phone.push.notResponded"), describeError(result.error));
+  if (result.status === "queued")
+    report(t("phone.push.notResponded"), t("phone.push.goAnyway"));
+}
+
+async function decline(callId: string): Promise<void> {
+  // She has answered, whether or not the server can be told.
+  const alert = useAlerts
+    .getState()
+    .alerts.find(({ request }) => request?.id === callId);
+  if (alert) closeAlert(alert.alertId);
+  try {
+    const path = `/requests/${callId}/decline`;
+    const idempotencyKey = newIdempotencyKey();
+    applyNurseCall(
+      await post({ path, body: {}, idempotencyKey }, nurseCallSchema)
+    );
+  } catch (error) {
+    report(t("phone.push.notResponded"), describeError(error));
+  }
+}
+
 async function respond(duressId: string): Promise<void> {
   try {
     await post(
@@ -118,8 +156,10 @@ async function answer({
   path,
 }: PushResponse): Promise<void> {
   if (useSession.getState().status !== "signedIn") return;
-  if (path) useTappedPath.setState({ path });
+  if (path && action !== "decline") useTappedPath.setState({ path });
   if (action === "accept") await accept(subjectId);
+  if (action === "join") await join(subjectId);
+  if (action === "decline") await decline(subjectId);
   if (action === "respond") await respond(subjectId);
   if (action === "snooze") snoozeLostLink();
 }

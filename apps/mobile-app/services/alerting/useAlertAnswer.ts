@@ -1,7 +1,7 @@
 import type { Alert, NurseCall, RoomCalls } from "@nurse-call/models";
 import { router, usePathname } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { queueAccept } from "@/services/queue/queue";
+import { queueAccept, queueJoin } from "@/services/queue/queue";
 import { actionsFor } from "@/services/nurse-call/actions.rules";
 import { isOwnCallForHelp } from "@/services/nurse-call/room-calls.rules";
 import { placeOf } from "@/services/nurse-call/wording";
@@ -31,7 +31,7 @@ export function useAlertAnswer(
     ...actionsFor(call, { user, alerted: true, queued: undefined }),
   }));
   const waiting = offers.filter(
-    ({ main }) => main === "accept" || main === "takeOver"
+    ({ main }) => main === "accept" || main === "takeOver" || main === "join"
   );
   const ordinary = waiting.filter((call) => !isOwnCallForHelp(call, user.id));
   const takeable = ordinary.length > 0 ? ordinary : waiting;
@@ -50,12 +50,16 @@ export function useAlertAnswer(
       router.push(`/requests/${foremost.id}`);
   };
   const accept = async () => {
-    const sending = takeable.map(({ id }) => queueAccept(id));
+    const sending = takeable.map(({ id, main }) =>
+      main === "join" ? queueJoin(id) : queueAccept(id)
+    );
     // Leaving the screen would close a sheet that may hold typed text.
     if (!inSheet) return open();
     if ((await Promise.all(sending)).every(({ status }) => status === "sent"))
       showToast(
-        t("requests.done.accept", { place: placeOf(foremost) }),
+        t(foremost.help ? "requests.done.join" : "requests.done.accept", {
+          place: placeOf(foremost),
+        }),
         "success"
       );
   };

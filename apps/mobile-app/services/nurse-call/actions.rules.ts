@@ -1,10 +1,13 @@
 import { isWaiting, type NurseCall, type User } from "@nurse-call/models";
+import { isAsker, isHelper, wantsHelpers } from "./help.rules";
 
-export type QueuedStep = "accept" | "complete";
+export type QueuedStep = "accept" | "join" | "complete";
 
 export interface NurseCallActions {
-  main: "accept" | "takeOver" | "complete" | null;
-  others: ("forward" | "escalate" | "decline" | "keep")[];
+  main: "accept" | "takeOver" | "join" | "complete" | null;
+  others: (
+    "forward" | "escalate" | "decline" | "keep" | "turnBack" | "complete"
+  )[];
 }
 
 interface Viewer {
@@ -14,14 +17,54 @@ interface Viewer {
   queued: QueuedStep | undefined;
 }
 
+function those(
+  offers: Partial<Record<NurseCallActions["others"][number], boolean>>
+): NurseCallActions["others"] {
+  return (Object.keys(offers) as NurseCallActions["others"]).filter(
+    (action) => offers[action]
+  );
+}
+
+/** Null where help changes nothing for this person. */
+function helpActionsFor(
+  call: NurseCall,
+  { user, alerted }: Viewer
+): NurseCallActions | null {
+  const isHeld = call.state === "accepted";
+  const holds = isHeld && call.assigneeId === user.id;
+  const answersFor = holds || (isHeld && user.isLead);
+  const usual = { forward: answersFor, escalate: true };
+  const keep = holds && !call.awaitsHelp;
+
+  if (isAsker(call, user.id))
+    return { main: "complete", others: those({ ...usual, keep }) };
+  if (isHelper(call, user.id))
+    return {
+      main: call.raisedAsHelp || answersFor ? "complete" : null,
+      others: those({ turnBack: true, forward: answersFor, keep }),
+    };
+  if (holds ? !call.awaitsHelp : !wantsHelpers(call)) return null;
+  return {
+    main: "join",
+    others: those({
+      decline: alerted && !holds,
+      ...usual,
+      forward: answersFor || !isHeld,
+      complete: answersFor,
+    }),
+  };
+}
+
 /** What to offer. The server still judges each action. */
-export function actionsFor(
-  call: Pick<NurseCall, "state" | "assigneeId" | "overdue">,
-  { user, alerted, queued }: Viewer
-): NurseCallActions {
+export function actionsFor(call: NurseCall, viewer: Viewer): NurseCallActions {
+  const { user, alerted, queued } = viewer;
   if (call.state === "completed" || queued === "complete")
     return { main: null, others: [] };
   if (queued === "accept") return { main: "complete", others: [] };
+  if (queued === "join")
+    return { main: call.raisedAsHelp ? "complete" : null, others: [] };
+  const helping = call.help && helpActionsFor(call, viewer);
+  if (helping) return helping;
   if (isWaiting(call))
     return {
       main: "accept",

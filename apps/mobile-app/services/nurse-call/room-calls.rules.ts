@@ -1,4 +1,10 @@
-import { isWaiting, type NurseCall, type User } from "@nurse-call/models";
+import {
+  groupByRoom,
+  isWaiting,
+  type NurseCall,
+  type RoomCalls,
+  type User,
+} from "@nurse-call/models";
 import type { QueuedStep } from "./actions.rules";
 
 /** She raised it to fetch help, so accepting the room's other calls must not silence it. */
@@ -6,7 +12,7 @@ export function isOwnCallForHelp(call: NurseCall, userId: string): boolean {
   return call.priority === "emergency" && call.raisedBy === userId;
 }
 
-/** Whether accepting another call in its room should take it too: not if it was sent to someone else. */
+/** Whether accepting another call in its room should take it too: not if it was sent to someone else, or calls for help. */
 export function isFreeFor(
   call: NurseCall,
   user: Pick<User, "id" | "roleIds">,
@@ -14,11 +20,22 @@ export function isFreeFor(
 ): boolean {
   return (
     isWaiting(call) &&
+    !call.help &&
     queued === undefined &&
     !isOwnCallForHelp(call, user.id) &&
     (call.assigneeId ?? user.id) === user.id &&
     (call.toRoleId === null || user.roleIds.includes(call.toRoleId))
   );
+}
+
+/** The cards of the calls that are sounding, in their order. Help is answered on its own, never with its room. */
+export function groupIntoCards<Call extends NurseCall>(
+  calls: readonly Call[]
+): RoomCalls<Call>[] {
+  return [
+    ...calls.filter(({ help }) => help).map((call): RoomCalls<Call> => [call]),
+    ...groupByRoom(calls.filter(({ help }) => !help)),
+  ].sort(([left], [right]) => calls.indexOf(left) - calls.indexOf(right));
 }
 
 export function isHeldBy(

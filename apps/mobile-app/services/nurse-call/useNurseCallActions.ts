@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { unwrap } from "@/services/api/api";
 import { FRESH_KEYS } from "@/services/api/idempotency-keys";
 import { useWrite } from "@/services/api/useWrite";
-import { useQueuedActions } from "@/services/queue/queue.store";
+import { isSummoning, useQueuedActions } from "@/services/queue/queue.store";
 import { showToast } from "@/lib/toast";
 import type { QueuedStep } from "./actions.rules";
 import { applyNurseCall } from "./nurse-call-cache";
@@ -51,11 +51,34 @@ export function useForwardNurseCall(id: string) {
   );
 }
 
-/** The latest unsent action on each call, by its id. */
+export function useCallOffHelp(id: string) {
+  const { t } = useTranslation();
+  return useWrite<void, NurseCall>(
+    {
+      send: (_input, { api }) =>
+        unwrap(
+          api.requests[":id"].help.$post({
+            param: { id },
+            json: { kind: null },
+          })
+        ),
+    },
+    {
+      onDone(call) {
+        applyNurseCall(call);
+        showToast(t("requests.help.calledOff"), "success");
+      },
+    }
+  );
+}
+
+/** The latest unsent step on each call, by its id. */
 export function useQueuedSteps(): Map<string, QueuedStep> {
   return new Map(
     useQueuedActions().flatMap((action) =>
-      action.kind === "raise" ? [] : [[action.callId, action.kind]]
+      isSummoning(action) || action.kind === "arrive"
+        ? []
+        : [[action.callId, action.kind]]
     )
   );
 }

@@ -2,12 +2,15 @@ import {
   outranks,
   type Alert,
   type AuditEvent,
+  type HelpKind,
   type NurseCall,
   type Priority,
   type ReasonIcon,
 } from "@nurse-call/models";
 import { t } from "i18next";
 import { wordingFor } from "@/lib/i18n/wording";
+import type { Summoning } from "@/services/queue/queue.store";
+import { isAsker, isHelper, wantsHelpers } from "./help.rules";
 
 /** "Room 12B", or what a gateway sent. */
 export function placeOf(
@@ -17,10 +20,53 @@ export function placeOf(
   return call.locationText || t("requests.unknownRoom");
 }
 
+/** The patient's own reasons. Beside a call for help, "Other" says nothing. */
+export function patientReasonsOf({ reasonIcons, help }: NurseCall): string[] {
+  return reasonIcons
+    .filter((reason) => !help || reason !== "other")
+    .map((reason) => t(`common.reason.${reason}`));
+}
+
+/** "Fall", or "Emergency team, Fall". */
 export function reasonsOf(call: NurseCall): string {
-  return call.reasonIcons
-    .map((reason) => t(`common.reason.${reason}`))
-    .join(", ");
+  const help = call.help ? [t(`requests.help.kind.${call.help}`)] : [];
+  return [...help, ...patientReasonsOf(call)].join(", ");
+}
+
+/** "Ana needs a hand", to anyone but Ana. */
+export function whoNeedsWhat(call: NurseCall, viewerId: string): string | null {
+  if (!call.help || isAsker(call, viewerId) || !wantsHelpers(call)) return null;
+  return t(`requests.help.needs.${call.help}`, {
+    name: call.helpAskedBy?.displayName,
+  });
+}
+
+/** Who has said "I'm coming". Empty while nobody has. */
+export function whoIsComing(call: NurseCall, viewerId: string): string {
+  if (!call.help || call.helpers.length === 0) return "";
+  const others = call.helpers
+    .filter(({ id }) => id !== viewerId)
+    .map(({ displayName }) => displayName);
+  const withViewer = isHelper(call, viewerId);
+  // On a patient's call the arrival may be the asker's own.
+  if (call.arrivedAt && call.raisedAsHelp)
+    return t("requests.help.helping", {
+      names: listNames(
+        withViewer ? [t("requests.detail.you"), ...others] : others
+      ),
+    });
+  const names = listNames(others);
+  if (!withViewer)
+    return t("requests.help.coming", { names, count: others.length });
+  return names
+    ? t("requests.help.youAndOthersComing", { names })
+    : t("requests.help.youAreComing");
+}
+
+export function helpStandingOf(call: NurseCall, viewerId: string): string {
+  const coming = whoIsComing(call, viewerId);
+  if (!coming) return t("requests.help.nobodyComing");
+  return call.awaitsHelp ? t("requests.help.nobodyElseComing") : coming;
 }
 
 /** "Room 3 · Fall, Drink": tells calls from the others in their room, and names no patient. */
@@ -76,6 +122,7 @@ const WORDING_OF_DETAIL = {
   priority: "common.priority",
   reasonIcon: "common.reason",
   outcomeCode: "common.outcome",
+  help: "requests.timeline.help",
   circle: "requests.timeline.circle",
   why: "requests.timeline.why",
 };
@@ -113,6 +160,25 @@ export function nameOfRaise(
   reason: ReasonIcon
 ): string {
   return `${placeOf({ roomCode, locationText: null })} · ${t(`common.reason.${reason}`)}`;
+}
+
+/** "Room 3 · Need a hand", for a call for help that the server has not had. */
+export function nameOfHelp(roomCode: string | null, kind: HelpKind): string {
+  const help = t(`requests.help.kind.${kind}`);
+  return roomCode ? `${t("common.room", { code: roomCode })} · ${help}` : help;
+}
+
+export function nameOfUnsent(
+  action: Summoning,
+  rooms: ReadonlyMap<string, { code: string }>
+): string {
+  if (action.kind === "help")
+    return action.about ?? nameOfHelp(null, action.body.kind);
+  const { body } = action;
+  const code = rooms.get(body.roomId ?? "")?.code ?? null;
+  return body.help
+    ? nameOfHelp(code, body.help)
+    : nameOfRaise(code ?? body.roomCode ?? null, body.reasonIcon);
 }
 
 export function describeQueuedRaise(priority: Priority): string {

@@ -1,13 +1,21 @@
-import type {
-  completeNurseCallSchema,
-  QueuedAction,
-  raiseNurseCallSchema,
+import {
+  helpKindSchema,
+  type completeNurseCallSchema,
+  type HelpKind,
+  type QueuedAction,
+  type raiseNurseCallSchema,
 } from "@nurse-call/models";
 import { z } from "zod";
 import { create } from "zustand";
 import { stored } from "@/lib/storage/stored";
 
 export type RaiseBody = Omit<z.input<typeof raiseNurseCallSchema>, "tappedAt">;
+
+/** A call that is raised only to fetch help. With no room, the server says where she probably is. */
+interface HelpBody {
+  help: HelpKind;
+  roomId?: string;
+}
 
 const tapped = z.object({ tappedAt: z.string() });
 
@@ -20,7 +28,7 @@ const queued = z.object({
 /** A body is kept exactly as tapped: the server compares it with the first one under its key. */
 const actionSchema = z.discriminatedUnion("kind", [
   queued.extend({
-    kind: z.literal("accept"),
+    kind: z.enum(["accept", "join", "arrive"]),
     callId: z.string(),
     body: tapped,
   }),
@@ -32,8 +40,13 @@ const actionSchema = z.discriminatedUnion("kind", [
     >(),
   }),
   queued.extend({
+    kind: z.literal("help"),
+    callId: z.string(),
+    body: z.object({ kind: helpKindSchema, ...tapped.shape }),
+  }),
+  queued.extend({
     kind: z.literal("raise"),
-    body: z.custom<RaiseBody & z.output<typeof tapped>>(),
+    body: z.custom<(RaiseBody | HelpBody) & z.output<typeof tapped>>(),
   }),
 ]);
 export type Action = z.output<typeof actionSchema>;
@@ -52,6 +65,18 @@ export function savedQueueOf(userId: string) {
 
 export function callIdOf(action: Action): string | null {
   return action.kind === "raise" ? null : action.callId;
+}
+
+export function helpKindOf(action: Action): HelpKind | null {
+  if (action.kind === "help") return action.body.kind;
+  return action.kind === "raise" ? (action.body.help ?? null) : null;
+}
+
+export type Summoning = Extract<Action, { kind: "raise" | "help" }>;
+
+/** Until it is sent, somebody needs something and nobody has been told. */
+export function isSummoning(action: Action): action is Summoning {
+  return action.kind === "raise" || action.kind === "help";
 }
 
 export function toPost(action: Action): QueuedAction {

@@ -3,6 +3,7 @@ import {
   MAX_TICKET_ACTIONS,
   nurseCallSchema,
   toIso,
+  type HelpKind,
   type Membership,
   type NurseCall,
 } from "@nurse-call/models";
@@ -14,7 +15,11 @@ import type { Stop } from "@/lib/stop";
 import { queryClient, refetch } from "@/services/api/query-client";
 import { NURSE_CALL_QUERIES } from "@/services/api/query-keys";
 import { serverNow } from "@/services/clock/clock";
-import { nameOfCalls, nameOfRaise } from "@/services/nurse-call/wording";
+import {
+  nameOfCalls,
+  nameOfHelp,
+  nameOfRaise,
+} from "@/services/nurse-call/wording";
 import {
   applyNurseCall,
   findCachedNurseCall,
@@ -25,6 +30,8 @@ import { showToast } from "@/lib/toast";
 import { post } from "./post";
 import {
   callIdOf,
+  helpKindOf,
+  isSummoning,
   savedQueueOf,
   toPost,
   useQueue,
@@ -47,6 +54,18 @@ const waitingCallers = new Map<Action, (result: QueueResult) => void>();
 /** By identity, so that a send left over from an earlier sign-in finds itself dropped. */
 function isQueued(action: Action): boolean {
   return useQueue.getState().actions.includes(action);
+}
+
+/** Calls for help have a lane of their own, so that nothing routine holds them up. */
+function laneOf(action: Action): string {
+  return helpKindOf(action) ? "help-queue" : "action-queue";
+}
+
+/** Two unsent actions with the same answer here are one tap, made twice. */
+function intentOf(action: Action): string {
+  const help = helpKindOf(action);
+  if (action.kind !== "raise") return [action.kind, action.callId, help].join();
+  return help ? [help, action.body.roomId].join() : action.idempotencyKey;
 }
 
 function tellCaller(action: Action, result: QueueResult): boolean {
@@ -92,13 +111,14 @@ function refuse(action: Action, error: Error, dropsComplete = false): void {
   const text = dropsComplete
     ? `${refusal}\n${t("requests.queued.completeDropped")}`
     : refusal;
-  if (action.kind !== "raise" || !callerKnows) showToast(text, "danger");
+  const hasForm = action.kind === "raise" && !action.body.help;
+  if (!hasForm || !callerKnows) showToast(text, "danger");
   if (!callerKnows) leaveNotification(action, text);
 }
 
 function confirm(action: Action, call: NurseCall): void {
   const callerKnows = tellCaller(action, { status: "sent", call });
-  if (callerKnows || action.kind !== "raise") return;
+  if (callerKnows || !isSummoning(action)) return;
   // The last word on it was that nobody had been told.
   const text = withSubject(action, t("requests.queued.raiseSent"));
   showToast(text, "success");
@@ -109,10 +129,15 @@ function drop(action: Action, error: Error): void {
   const callId = callIdOf(action);
   const lostTheCall =
     callId !== null && error instanceof ApiError && error.status === 409;
+  // She needs the help whoever has the call.
   const later = useQueue
     .getState()
     .actions.filter(
-      (other) => lostTheCall && other !== action && callIdOf(other) === callId
+      (other) =>
+        lostTheCall &&
+        other !== action &&
+        !isSummoning(other) &&
+        callIdOf(other) === callId
     );
   remove([action, ...later]);
   const wasTaken = error instanceof ApiError && Boolean(error.body.takenBy);
@@ -132,7 +157,7 @@ function drop(action: Action, error: Error): void {
  */
 function send(action: Action, isOnDisk = true): void {
   const mutation = queryClient.getMutationCache().build(queryClient, {
-    scope: { id: "action-queue" },
+    scope: { id: laneOf(action) },
     networkMode: "always",
     mutationFn: async () =>
       isQueued(action) ? post(toPost(action), nurseCallSchema) : null,
@@ -145,10 +170,10 @@ function send(action: Action, isOnDisk = true): void {
       Math.min(250 * 2 ** failures, 1_000) * (1 + Math.random()),
     onSuccess(call) {
       if (!call || !isQueued(action)) return;
-      applyNurseCall(
-        call,
-        action.kind === "accept" && call.state === "accepted" ? true : undefined
-      );
+      const isHers =
+        helpKindOf(action) !== null ||
+        (["accept", "join"].includes(action.kind) && call.state === "accepted");
+      applyNurseCall(call, isHers ? true : undefined);
       remove([action]);
       confirm(action, call);
     },
@@ -163,14 +188,11 @@ function send(action: Action, isOnDisk = true): void {
 
 function enqueue(action: Action): Promise<QueueResult> {
   const { actions } = useQueue.getState();
-  const callId = callIdOf(action);
   const isDoubleTap = actions.some(
-    (other) =>
-      callId !== null &&
-      callIdOf(other) === callId &&
-      other.kind === action.kind
+    (other) => intentOf(other) === intentOf(action)
   );
   if (isDoubleTap) return Promise.resolve({ status: "queued" });
+  const isBehind = actions.some((other) => laneOf(other) === laneOf(action));
 
   return new Promise((resolve) => {
     waitingCallers.set(action, resolve);
@@ -178,7 +200,7 @@ function enqueue(action: Action): Promise<QueueResult> {
       return refuse(action, new Error(t("phone.queue.full")));
     const onDisk = saved?.write([...(saved.read() ?? []), action]);
     // With a full disk it gets one try at once, and never passes for queued.
-    if (!onDisk && (!isOnline() || actions.length > 0))
+    if (!onDisk && (!isOnline() || isBehind))
       return refuse(action, new Error(t("phone.queue.notSaved")));
 
     useQueue.setState({ actions: [...actions, action] });
@@ -203,12 +225,18 @@ function onCall(callId: string) {
   };
 }
 
-export function queueAccept(callId: string): Promise<QueueResult> {
-  return enqueue({
-    kind: "accept",
-    ...onCall(callId),
-    body: tappedNow(),
-  });
+function queueTap(kind: "accept" | "join" | "arrive") {
+  return (callId: string): Promise<QueueResult> =>
+    enqueue({ kind, ...onCall(callId), body: tappedNow() });
+}
+
+export const queueAccept = queueTap("accept");
+export const queueJoin = queueTap("join");
+export const queueArrive = queueTap("arrive");
+
+/** Drops them unsent. One that reached the server just as the link failed still stands. */
+export function discardQueued(actions: Action[]): void {
+  if (actions.length > 0) remove(actions);
 }
 
 /** `pressCount` is what the screen showed. The server makes a new call of any press beyond it. */
@@ -217,6 +245,14 @@ export function queueComplete(
   outcomeCode: string,
   pressCount: number
 ): Promise<QueueResult> {
+  // It would otherwise fetch people to a call that is over.
+  discardQueued(
+    useQueue
+      .getState()
+      .actions.filter(
+        (action) => action.kind === "help" && action.callId === callId
+      )
+  );
   return enqueue({
     kind: "complete",
     ...onCall(callId),
@@ -233,6 +269,30 @@ export function queueRaise(
     idempotencyKey: uuid.v4(),
     about: nameOfRaise(roomCode, body.reasonIcon),
     body: { ...body, ...tappedNow() },
+  });
+}
+
+export function queueHelpOn(
+  call: NurseCall,
+  kind: HelpKind
+): Promise<QueueResult> {
+  return enqueue({
+    kind: "help",
+    ...onCall(call.id),
+    about: nameOfHelp(call.roomCode, kind),
+    body: { kind, ...tappedNow() },
+  });
+}
+
+export function queueHelpIn(
+  room: { id: string; code: string | null } | null,
+  help: HelpKind
+): Promise<QueueResult> {
+  return enqueue({
+    kind: "raise",
+    idempotencyKey: uuid.v4(),
+    about: nameOfHelp(room?.code ?? null, help),
+    body: { help, ...(room && { roomId: room.id }), ...tappedNow() },
   });
 }
 

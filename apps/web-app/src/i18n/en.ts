@@ -1,4 +1,4 @@
-import { durationWords, nurseCallWords } from "@nurse-call/config";
+import { durationWords, helpWords, nurseCallWords } from "@nurse-call/config";
 import { placePhrases } from "@nurse-call/models";
 
 export const en = {
@@ -120,6 +120,9 @@ export const en = {
     forwarded: "Passed to {{name}}",
     taken: "{{name}} has it",
     overdue: "Overdue: {{name}}",
+    help: helpWords,
+    nobodyComing: "Nobody is coming yet",
+    helpAnswered: "Help has answered",
     undelivered: "Nobody has received this",
     level: "Level {{level}}",
     more: "{{count}} more",

@@ -1,5 +1,5 @@
 import { nurseCallIconsFrom } from "@nurse-call/config";
-import type { Priority, ReasonIcon } from "@nurse-call/models";
+import type { HelpKind, Priority, ReasonIcon } from "@nurse-call/models";
 import {
   BandaidsIcon,
   BedIcon,
@@ -7,6 +7,8 @@ import {
   ChatCircleDotsIcon,
   DropIcon,
   HandPalmIcon,
+  HandshakeIcon,
+  HeartbeatIcon,
   LightningIcon,
   PillIcon,
   PintGlassIcon,
@@ -24,6 +26,8 @@ const icons = nurseCallIconsFrom({
   ChatCircleDotsIcon,
   DropIcon,
   HandPalmIcon,
+  HandshakeIcon,
+  HeartbeatIcon,
   LightningIcon,
   PillIcon,
   PintGlassIcon,
@@ -35,3 +39,4 @@ const icons = nurseCallIconsFrom({
 
 export const PRIORITY_GLYPHS: Record<Priority, Icon> = icons.priority;
 export const REASON_GLYPHS: Record<ReasonIcon, Icon> = icons.reason;
+export const HELP_GLYPHS: Record<HelpKind, Icon> = icons.help;

@@ -45,6 +45,7 @@ export interface NurseCallRouting extends Sounding {
   /** Who was unreachable or already with a call, when it was raised or help was asked. */
   unavailable?: string[];
   summons?: Summons;
+  raisedAsHelp?: boolean;
   holder: {
     wasOnShift: boolean;
     /** Their phone is sounding about it. */

@@ -85,7 +85,10 @@ function raise(draft: NurseCallDraft, raising: Raising): void {
   call.nextDueAt = afterOnePeriod(draft);
   const { carriesOn, pressMissedOn, help, unavailable } = raising;
   if (unavailable) call.routing.unavailable = unavailable;
-  if (help) return askForHelp(draft, help);
+  if (help) {
+    call.routing.raisedAsHelp = true;
+    return askForHelp(draft, help);
+  }
   if (carriesOn) carryOn(draft, carriesOn);
   if (pressMissedOn)
     draft.audit.push({

@@ -34,6 +34,7 @@ export function presentNurseCall(
     assigneeName: directory.nameOf(call.assigneeId),
     toRoleName: directory.get("roles", call.toRoleId)?.name ?? null,
     helpAskedBy: summons ? directory.person(summons.askerId) : null,
+    raisedAsHelp: call.routing.raisedAsHelp ?? false,
     awaitsHelp: awaitsHelp(call),
     helpers: summons?.helperIds.map((id) => directory.person(id)) ?? [],
     deliveredCount: call.routing.receivedBy.length,

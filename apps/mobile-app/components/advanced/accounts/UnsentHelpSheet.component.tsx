@@ -10,7 +10,7 @@ import { Button } from "@/components/basic/Button.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
-import { nameOfRaise } from "@/services/nurse-call/wording";
+import { nameOfUnsent } from "@/services/nurse-call/wording";
 import {
   unsentHelp,
   useUnsentHelp,
@@ -84,15 +84,12 @@ function UnsentHelpSheet({
           title={t("shell.unsent.duress")}
         />
       )}
-      {raises.map(({ idempotencyKey, body }) => (
+      {raises.map((action) => (
         <Banner
-          key={idempotencyKey}
+          key={action.idempotencyKey}
           tone="danger"
           title={t("shell.unsent.request", {
-            name: nameOfRaise(
-              rooms.get(body.roomId ?? "")?.code ?? body.roomCode ?? null,
-              body.reasonIcon
-            ),
+            name: nameOfUnsent(action, rooms),
           })}
         />
       ))}

@@ -10,15 +10,18 @@ import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { useHasPortal } from "@/components/ui/Portal.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { priorityLooks, reasonIcons } from "@/lib/theme/nurse-call-looks";
+import { needIcon, priorityLooks } from "@/lib/theme/nurse-call-looks";
 import {
   useAlertAnswer,
   type SoundingCall,
 } from "@/services/alerting/useAlertAnswer";
 import {
+  patientReasonsOf,
   placeOf,
   reasonsOf,
   standingOf,
+  whoIsComing,
+  whoNeedsWhat,
   whyAlerted,
 } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
@@ -67,6 +70,11 @@ export function AlertCard({ room }: RoomProps) {
       ? standingOf(shown, user.id)
       : null;
   const why = whyAlerted(call.alert, call);
+  const asked = whoNeedsWhat(call, user.id);
+  const news = call.help ? whoIsComing(call, user.id) : colleagueOn(call);
+  const details = [...(asked ? patientReasonsOf(call) : []), call.wardName]
+    .filter(Boolean)
+    .join(" · ");
   const remarkOn = (other: SoundingCall) => {
     const itsWhy = whyAlerted(other.alert, other);
     return [itsWhy !== why && itsWhy, colleagueOn(other)]
@@ -93,7 +101,7 @@ export function AlertCard({ room }: RoomProps) {
           className="gap-1.5 px-4 py-2.5 active:opacity-70"
         >
           <Text variant="captionStrong" colour="muted">
-            {[why, colleagueOn(call)].filter(Boolean).join(" · ")}
+            {[why, news].filter(Boolean).join(" · ")}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-4">
             <Text
@@ -104,14 +112,14 @@ export function AlertCard({ room }: RoomProps) {
             </Text>
             <View className="min-w-[8rem] flex-1">
               <View className="flex-row items-center gap-1.5">
-                <Icon icon={reasonIcons[call.reasonIcon]} weight="fill" />
+                <Icon icon={needIcon(call)} weight="fill" />
                 <Text variant="heading" className="shrink">
-                  {reasonsOf(call)}
+                  {asked ?? reasonsOf(call)}
                 </Text>
               </View>
-              {call.wardName ? (
+              {details ? (
                 <Text colour="muted" numberOfLines={1}>
-                  {call.wardName}
+                  {details}
                 </Text>
               ) : null}
             </View>
@@ -136,7 +144,9 @@ export function AlertCard({ room }: RoomProps) {
         <Button
           size="critical"
           // The longer label needs its room on a narrow phone.
-          icon={takes && rest.length === 0 ? CheckIcon : undefined}
+          icon={
+            takes && rest.length === 0 && !call.help ? CheckIcon : undefined
+          }
           className="grow-[3]"
           {...main}
         />
@@ -167,7 +177,7 @@ export function AlertLine({ room }: RoomProps) {
       </Pressable>
       <Button
         size="critical"
-        icon={takes && room.length === 1 ? CheckIcon : undefined}
+        icon={takes && room.length === 1 && !call.help ? CheckIcon : undefined}
         aria-label={`${main.label}: ${placeOf(call)}`}
         {...main}
       />

@@ -8,7 +8,7 @@ import { IconButton } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { IconBadge } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
-import { reasonIcons } from "@/lib/theme/nurse-call-looks";
+import { needIcon } from "@/lib/theme/nurse-call-looks";
 import { useMaySeePatients } from "@/services/nurse-call/useOccupants";
 import { reasonsOf } from "@/services/nurse-call/wording";
 import { RiskMarks } from "./NurseCallMarks.component";
@@ -30,11 +30,7 @@ export function NurseCallContext({ call }: { call: NurseCall }) {
       <PriorityBand call={call} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <IconBadge
-            icon={reasonIcons[call.reasonIcon]}
-            size={56}
-            weight="fill"
-          />
+          <IconBadge icon={needIcon(call)} size={56} weight="fill" />
           <View className="flex-1">
             <Text variant="heading">{reasonsOf(call)}</Text>
             <Text colour={patientLabel ? "ink" : "muted"}>

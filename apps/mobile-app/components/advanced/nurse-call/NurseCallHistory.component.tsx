@@ -9,7 +9,7 @@ import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
 import { Timeline } from "@/components/advanced/history/Timeline.component";
 import { outcomeLabel } from "@/lib/i18n/wording";
-import { reasonIcons } from "@/lib/theme/nurse-call-looks";
+import { needIcon } from "@/lib/theme/nurse-call-looks";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import {
   reasonsOf,
@@ -26,7 +26,7 @@ function PriorCall({ call }: { call: NurseCall }) {
     : standingOf(call, user.id);
   return (
     <ListRow
-      icon={reasonIcons[call.reasonIcon]}
+      icon={needIcon(call)}
       title={reasonsOf(call)}
       subtitle={`${siteTime.when(call.createdAt)} · ${result}`}
       trailing={

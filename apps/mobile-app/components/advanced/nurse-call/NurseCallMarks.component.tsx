@@ -3,7 +3,11 @@ import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown";
 import { CloudArrowUpIcon } from "phosphor-react-native/src/icons/CloudArrowUp";
 import { HandTapIcon } from "phosphor-react-native/src/icons/HandTap";
-import { isWaiting, type NurseCall, type RiskFlag } from "@nurse-call/models";
+import {
+  awaitsAnswer,
+  type NurseCall,
+  type RiskFlag,
+} from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/basic/Badge.component";
 import { riskIcons } from "@/lib/theme/nurse-call-looks";
@@ -11,10 +15,10 @@ import type { QueuedStep } from "@/services/nurse-call/actions.rules";
 import { useOnline } from "@/services/socket/useOnline";
 
 export function isUndelivered(call: NurseCall): boolean {
-  return isWaiting(call) && call.deliveredCount === 0;
+  return awaitsAnswer(call) && call.deliveredCount === 0;
 }
 
-function QueuedMark({ step }: { step: QueuedStep }) {
+export function QueuedMark({ step }: { step: QueuedStep | "arrive" }) {
   const { t } = useTranslation();
   const online = useOnline();
   return (

@@ -1,18 +1,19 @@
-import type { NurseCall } from "@nurse-call/models";
+import { awaitsAnswer, type NurseCall } from "@nurse-call/models";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PriorityBadge } from "@/components/basic/Badge.component";
+import { Badge, PriorityBadge } from "@/components/basic/Badge.component";
 import { Button } from "@/components/basic/Button.component";
 import { ChipGroup } from "@/components/basic/Chip.component";
 import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
-import { reasonIcons } from "@/lib/theme/nurse-call-looks";
+import { needIcon } from "@/lib/theme/nurse-call-looks";
 import type { QueuedStep } from "@/services/nurse-call/actions.rules";
 import {
+  helpStandingOf,
   nameOfCalls,
   placeOf,
   reasonsOf,
@@ -38,14 +39,14 @@ export const NurseCallRow = memo(function NurseCallRow({
   onReassign,
 }: NurseCallRowProps) {
   const { t } = useTranslation();
-  const accepted = call.state === "accepted";
+  const accepted = !awaitsAnswer(call);
   const standing = (
     <Text
       variant="captionStrong"
       colour={accepted ? "accentText" : "ink"}
       className="shrink"
     >
-      {standingOf(call, viewerId)}
+      {(call.help ? helpStandingOf : standingOf)(call, viewerId)}
     </Text>
   );
 
@@ -69,11 +70,7 @@ export const NurseCallRow = memo(function NurseCallRow({
             </Text>
             <View className="min-w-[7rem] flex-1">
               <View className="flex-row items-center gap-1.5">
-                <Icon
-                  icon={reasonIcons[call.reasonIcon]}
-                  size={20}
-                  weight="fill"
-                />
+                <Icon icon={needIcon(call)} size={20} weight="fill" />
                 <Text variant="label" className="shrink">
                   {reasonsOf(call)}
                 </Text>
@@ -86,6 +83,17 @@ export const NurseCallRow = memo(function NurseCallRow({
           </View>
           <ChipGroup>
             <PriorityBadge priority={call.priority} />
+            {call.helpAskedBy && (
+              <Badge
+                label={
+                  call.helpAskedBy.id === viewerId
+                    ? t("requests.help.askedByYou")
+                    : t("requests.help.askedBy", {
+                        name: call.helpAskedBy.displayName,
+                      })
+                }
+              />
+            )}
             <NurseCallMarks call={call} queued={queued} />
             {!onReassign && (
               <View className="ml-auto max-w-full">{standing}</View>

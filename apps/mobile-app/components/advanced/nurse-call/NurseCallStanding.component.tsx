@@ -23,6 +23,7 @@ import { useSiteTime } from "@/services/clock/useSiteTime";
 import type { QueuedStep } from "@/services/nurse-call/actions.rules";
 import { listNames, standingOf } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
+import { Arrival } from "./Arrival.component";
 import { NurseCallMarks } from "./NurseCallMarks.component";
 
 function describeReach(people: readonly Person[], viewerId: string): string {
@@ -56,7 +57,17 @@ export function NurseCallStanding({
       time: siteTime.when(call.completedAt),
       outcome: outcomeLabel(call.outcomeCode ?? ""),
     });
-    return <Banner tone="success" icon={CheckCircleIcon} title={title} />;
+    const arrived = call.arrivedAt
+      ? t("requests.detail.arrived", { time: siteTime.when(call.arrivedAt) })
+      : undefined;
+    return (
+      <Banner
+        tone="success"
+        icon={CheckCircleIcon}
+        title={title}
+        body={arrived}
+      />
+    );
   }
 
   return (
@@ -72,7 +83,7 @@ export function NurseCallStanding({
             {standingOf(call, user.id)}
           </Text>
           <NurseCallMarks call={call} queued={queued} />
-          {isWaiting(call) && call.deliveredCount > 0 && (
+          {isWaiting(call) && !call.awaitsHelp && call.deliveredCount > 0 && (
             <Badge
               tone="success"
               icon={DeviceMobileIcon}
@@ -81,6 +92,7 @@ export function NurseCallStanding({
               })}
             />
           )}
+          <Arrival call={call} queued={queued} />
         </ChipGroup>
       </View>
       {next && call.nextDueAt && (

@@ -42,9 +42,10 @@ export function OutcomeSheet({
     live.alsoHeld.some((held) => held.id === id)
   );
   const [chosen, setChosen] = useState<Record<string, boolean>>({});
-  // Finishing the drink says nothing about the fall, or about another patient.
+  // Finishing the drink says nothing about the fall, another patient, or a call for help.
   const goesWithIt = (other: NurseCall) =>
     outcomeCodes.includes(CARE_GIVEN) &&
+    !other.help &&
     !outranks(other.priority, call.priority) &&
     other.stayId === call.stayId &&
     other.patientLabel === call.patientLabel;

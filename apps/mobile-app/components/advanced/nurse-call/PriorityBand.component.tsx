@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Elapsed } from "@/components/advanced/clock/Elapsed.component";
 import { Icon } from "@/components/basic/Icon.component";
 import { Text } from "@/components/basic/Text.component";
-import { priorityLooks } from "@/lib/theme/nurse-call-looks";
+import { helpIcons, priorityLooks } from "@/lib/theme/nurse-call-looks";
 
 /** The top of a call's card: its priority, and how long it has waited. */
 export function PriorityBand({
@@ -21,7 +21,12 @@ export function PriorityBand({
     <View
       className={`min-h-12 flex-row flex-wrap content-center items-center gap-x-2 px-4 bg-${fill}`}
     >
-      <Icon icon={icon} colour={text} weight="fill" />
+      {/* The siren is Duress's too, and the two must never be confused. */}
+      <Icon
+        icon={call.help ? helpIcons[call.help] : icon}
+        colour={text}
+        weight="fill"
+      />
       <Text variant="heading" colour={text} className="grow">
         {t(`common.priority.${call.priority}`)}
       </Text>

@@ -1,41 +1,52 @@
 import { CloudArrowUpIcon } from "phosphor-react-native/src/icons/CloudArrowUp";
-import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
-import { useRooms } from "@/services/directory/useDirectory";
-import { useQueuedActions } from "@/services/queue/queue.store";
+import { Button } from "@/components/basic/Button.component";
+import { discardQueued } from "@/services/queue/queue";
+import {
+  helpKindOf,
+  isSummoning,
+  useQueuedActions,
+  type Summoning,
+} from "@/services/queue/queue.store";
 import {
   describeQueuedRaise,
-  nameOfRaise,
+  nameOfUnsent,
 } from "@/services/nurse-call/wording";
+import { useRoomsById } from "@/services/shifts/useRoomSummary";
+import { useOnline } from "@/services/socket/useOnline";
 
-export function QueuedRaises() {
+function QueuedRaise({ action }: { action: Summoning }) {
   const { t } = useTranslation();
-  const { data: rooms } = useRooms();
-  return useQueuedActions()
-    .filter((action) => action.kind === "raise")
-    .map(({ idempotencyKey, body }) => {
-      const roomCode =
-        rooms?.find((room) => room.id === body.roomId)?.code ??
-        body.roomCode ??
-        null;
-      const summary = [
-        nameOfRaise(roomCode, body.reasonIcon),
-        t(`common.priority.${body.priority}`),
-      ];
-      return (
-        <Banner
-          key={idempotencyKey}
-          tone="danger"
-          icon={CloudArrowUpIcon}
-          title={describeQueuedRaise(body.priority)}
-          body={summary.join(" · ")}
+  const online = useOnline();
+  const name = nameOfUnsent(action, useRoomsById());
+  const priority =
+    action.kind === "raise" && !action.body.help ? action.body.priority : null;
+  return (
+    <Banner
+      tone="danger"
+      icon={CloudArrowUpIcon}
+      title={describeQueuedRaise(priority ?? "urgent")}
+      body={priority ? `${name} · ${t(`common.priority.${priority}`)}` : name}
+    >
+      {/* Help that came by shouting must not fetch the team when the link is back. */}
+      {!priority && !online && (
+        <Button
+          variant="secondary"
+          label={t("requests.help.discard")}
+          onPress={() => discardQueued([action])}
         />
-      );
-    });
+      )}
+    </Banner>
+  );
 }
 
-/** Home stays behind every screen, and a screen reader would say each warning twice. */
-export function QueuedRaisesOnHome() {
-  return useIsFocused() ? <QueuedRaises /> : null;
+/** The requests and calls for help that nobody has been told of. */
+export function QueuedRaises({ helpOnly = false }) {
+  return useQueuedActions()
+    .filter(isSummoning)
+    .filter((action) => !helpOnly || helpKindOf(action))
+    .map((action) => (
+      <QueuedRaise key={action.idempotencyKey} action={action} />
+    ));
 }

@@ -1,4 +1,3 @@
-import { groupByRoom } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -7,6 +6,7 @@ import { Text } from "@/components/basic/Text.component";
 import { useTextScale } from "@/lib/theme/display";
 import { useAlerts } from "@/services/alerting/alerts.store";
 import type { SoundingCall } from "@/services/alerting/useAlertAnswer";
+import { groupIntoCards } from "@/services/nurse-call/room-calls.rules";
 import { AlertCard, AlertLine } from "./AlertCard.component";
 
 /** The height, at normal text size, from which there is room for a first and a second line under the card. */
@@ -15,7 +15,7 @@ const BOTTOM_BAR_HEIGHT = 88;
 
 /** A room's buttons are new ones once its calls change, so a tap that was aimed at the old ones takes nothing unseen. */
 function keyOf(room: SoundingCall[]): string {
-  return room.map(({ id }) => id).join();
+  return room.map(({ id, help }) => [id, help].join()).join();
 }
 
 function MoreWaiting({ calls }: { calls: SoundingCall[] }) {
@@ -44,7 +44,7 @@ export function RequestAlerts() {
   const sounding = useAlerts((state) => state.alerts).flatMap((alert) =>
     alert.request ? [{ ...alert.request, alert }] : []
   );
-  const [first, ...rest] = groupByRoom(sounding);
+  const [first, ...rest] = groupIntoCards(sounding);
   if (!first) return null;
   const lines = LINE_FITS_FROM.filter(
     (needed) => height >= needed * textScale

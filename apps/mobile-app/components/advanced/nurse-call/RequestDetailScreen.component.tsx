@@ -1,8 +1,10 @@
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { ArrowFatLinesUpIcon } from "phosphor-react-native/src/icons/ArrowFatLinesUp";
+import { ArrowUUpLeftIcon } from "phosphor-react-native/src/icons/ArrowUUpLeft";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { ClockCountdownIcon } from "phosphor-react-native/src/icons/ClockCountdown";
+import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
 import { useLocalSearchParams } from "expo-router";
@@ -14,7 +16,7 @@ import { Section } from "@/components/basic/Card.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
-import { queueAccept } from "@/services/queue/queue";
+import { queueAccept, queueJoin } from "@/services/queue/queue";
 import {
   actionsFor,
   type NurseCallActions,
@@ -34,6 +36,9 @@ import { NurseCallContext } from "./NurseCallContext.component";
 import { NurseCallHistory } from "./NurseCallHistory.component";
 import { NurseCallStanding } from "./NurseCallStanding.component";
 import { ForwardSheet } from "./ForwardSheet.component";
+import { GetHelp } from "./help/GetHelp.component";
+import { HelpStatus } from "./help/HelpStatus.component";
+import { QueuedRaises } from "./QueuedRaises.component";
 import { Need } from "./Need.component";
 import { OutcomeSheet } from "./OutcomeSheet.component";
 import { RoomCard } from "./RoomCard.component";
@@ -41,6 +46,8 @@ import { RoomCard } from "./RoomCard.component";
 const actionIcons = {
   accept: CheckIcon,
   takeOver: CheckIcon,
+  join: PersonSimpleRunIcon,
+  turnBack: ArrowUUpLeftIcon,
   complete: CheckCircleIcon,
   forward: ArrowBendUpRightIcon,
   escalate: ArrowFatLinesUpIcon,
@@ -48,14 +55,14 @@ const actionIcons = {
   keep: ClockCountdownIcon,
 };
 
-interface VoiceCallScreenProps {
+interface NurseCallScreenProps {
   call: NurseCall;
   /** Missing while only the list's copy of the call is at hand. */
   detail: NurseCallDetail | undefined;
   children: ReactNode;
 }
 
-function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
+function NurseCallScreen({ call, detail, children }: NurseCallScreenProps) {
   const { t } = useTranslation();
   const { user } = useMember();
   const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
@@ -77,17 +84,20 @@ function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
     if (action === "complete" || action === "forward") setSheet(action);
     else if (action === "accept" || action === "takeOver")
       for (const { id } of [call, ...alsoTaken]) void queueAccept(id);
-    else if (!signal.isPending)
-      signal.mutate(action, {
-        onSuccess: action === "decline" ? goBack : undefined,
-      });
+    else if (action === "join") void queueJoin(call.id);
+    else if (signal.isPending) return;
+    else if (action === "decline" || action === "turnBack")
+      signal.mutate("decline", { onSuccess: goBack });
+    else signal.mutate(action);
   };
+  const isOver = call.state === "completed" || queued === "complete";
   const closeSheet = () => setSheet(null);
 
   return (
     <Screen
       title={placeOf(call)}
       subtitle={call.wardName ?? undefined}
+      actions={!isOver && <GetHelp call={call} />}
       footer={
         main && (
           <>
@@ -111,6 +121,8 @@ function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
         )
       }
     >
+      <QueuedRaises helpOnly />
+      {call.help && !isOver && <HelpStatus call={call} />}
       <NurseCallContext call={call} />
       <NurseCallStanding call={call} next={detail?.next} queued={queued} />
       {others.length > 0 && (
@@ -131,7 +143,7 @@ function VoiceCallScreen({ call, detail, children }: VoiceCallScreenProps) {
         </Section>
       )}
       {children}
-      {sheet === "complete" && main === "complete" && (
+      {sheet === "complete" && [main, ...others].includes("complete") && (
         <OutcomeSheet
           call={call}
           alsoHeld={inRoom.held}
@@ -160,8 +172,8 @@ export function RequestDetailScreen() {
   if (!call)
     return <Screen title={t("requests.detailTitle")}>{history}</Screen>;
   return (
-    <VoiceCallScreen call={call} detail={query.data}>
+    <NurseCallScreen call={call} detail={query.data}>
       {history}
-    </VoiceCallScreen>
+    </NurseCallScreen>
   );
 }

@@ -12,7 +12,7 @@ import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
 import { useOwnShifts } from "@/services/shifts/useOnShift";
 import { useDuressEvents } from "@/services/duress/useDuressEvents";
-import { useQueuedActions } from "@/services/queue/queue.store";
+import { isSummoning, useQueuedActions } from "@/services/queue/queue.store";
 import { useNurseCalls } from "@/services/nurse-call/nurse-call-cache";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
 import { QueuedRaises } from "./QueuedRaises.component";
@@ -43,9 +43,7 @@ export function RequestsScreen() {
   const calls = useNurseCalls("mine");
   const { data: duressEvents = [] } = useDuressEvents();
   const queuedSteps = useQueuedSteps();
-  const hasUnsentRaise = useQueuedActions().some(
-    ({ kind }) => kind === "raise"
-  );
+  const hasUnsentRaise = useQueuedActions().some(isSummoning);
   const isCalm = duressEvents.length === 0 && !hasUnsentRaise;
 
   return (

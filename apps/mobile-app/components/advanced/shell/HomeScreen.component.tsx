@@ -6,7 +6,8 @@ import {
 } from "@/components/advanced/alerting/ReadinessCard.component";
 import { SetupChecklist } from "@/components/advanced/directory/SetupChecklist.component";
 import { Whereabouts } from "@/components/advanced/duress/Whereabouts.component";
-import { QueuedRaisesOnHome } from "@/components/advanced/nurse-call/QueuedRaises.component";
+import { GetHelp } from "@/components/advanced/nurse-call/help/GetHelp.component";
+import { OwnCallsOnHome } from "@/components/advanced/nurse-call/help/OwnCallsOnHome.component";
 import { ShiftCard } from "@/components/advanced/shifts/ShiftCard.component";
 import { UncoveredRooms } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
 import { CountBadge } from "@/components/basic/Badge.component";
@@ -51,8 +52,13 @@ export function HomeScreen() {
   const { user, site } = useMember();
   const tiles = homeTiles.filter((tile) => tile.visibleTo?.(user) ?? true);
   return (
-    <Screen title={user.displayName} subtitle={site.name} back={false}>
-      <QueuedRaisesOnHome />
+    <Screen
+      title={user.displayName}
+      subtitle={site.name}
+      back={false}
+      actions={<GetHelp />}
+    >
+      <OwnCallsOnHome />
       <ReadinessWarnings />
       <SetupChecklist />
       <ShiftCard />

@@ -1,11 +1,12 @@
 import {
+  awaitsAnswer,
   isWaiting,
   needsSomeone,
   type RoomCalls,
   type WallCall,
 } from "@nurse-call/models";
 import { t } from "i18next";
-import { PRIORITY_GLYPHS, REASON_GLYPHS } from "../../lib/looks";
+import { HELP_GLYPHS, PRIORITY_GLYPHS, REASON_GLYPHS } from "../../lib/looks";
 
 const SHORT_PLACE_LENGTH = 4;
 const ROOM_CODE_LENGTH = 8;
@@ -24,11 +25,17 @@ function placeSize(place: string): string {
     : "line-clamp-2 text-[1.1em]/tight wrap-anywhere";
 }
 
+function isUndelivered(call: WallCall): boolean {
+  return awaitsAnswer(call) && call.deliveredCount === 0;
+}
+
 function progressOf(call: WallCall): string {
   const name = call.assigneeName ?? "";
   if (call.overdue) return t("wall.overdue", { name });
-  if (!isWaiting(call)) return t("wall.taken", { name });
-  if (call.deliveredCount === 0) return t("wall.undelivered");
+  if (isUndelivered(call)) return t("wall.undelivered");
+  if (call.awaitsHelp) return t("wall.nobodyComing");
+  if (!isWaiting(call))
+    return call.help ? t("wall.helpAnswered") : t("wall.taken", { name });
   return name ? t("wall.forwarded", { name }) : t("wall.waiting");
 }
 
@@ -36,7 +43,8 @@ function progressOf(call: WallCall): string {
 function OtherCalls({ calls }: { calls: WallCall[] }) {
   const shown = calls.length > MOST_LINES ? MOST_LINES - 1 : MOST_LINES;
   const rest = calls.slice(shown);
-  const reasonOf = (call: WallCall) => t(`reason.${call.reasonIcon}`);
+  const reasonOf = (call: WallCall) =>
+    t(call.help ? `wall.help.${call.help}` : `reason.${call.reasonIcon}`);
   const line = (group: RoomCalls<WallCall>, news: string) => {
     const [call] = group;
     const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
@@ -86,19 +94,21 @@ export function NurseCallTile({
   age,
   showWard,
 }: Props) {
-  const PriorityGlyph = PRIORITY_GLYPHS[call.priority];
+  const { help } = call;
+  const HeadGlyph = help ? HELP_GLYPHS[help] : PRIORITY_GLYPHS[call.priority];
   const place = call.roomCode ?? call.locationText ?? t("wall.unknownPlace");
   const ReasonGlyph = REASON_GLYPHS[call.reasonIcon];
-  const inTrouble =
-    call.overdue || (isWaiting(call) && call.deliveredCount === 0);
+  const inTrouble = call.overdue || isUndelivered(call);
   return (
     <li data-alarm={call.priority} className="[container-type:size]">
       <div
         className={`flex h-full flex-col justify-between overflow-hidden rounded-sheet p-[0.55em] font-bold ${TEXT_SIZES[Math.min(others.length, MOST_LINES)]} ${needsSomeone(call) ? "bg-alarm text-on-alarm" : "border-l-[0.5em] border-alarm bg-card"}`}
       >
         <p className="flex items-center gap-[0.3em] whitespace-nowrap">
-          <PriorityGlyph aria-hidden weight="fill" className="shrink-0" />
-          <span className="flex-1">{t(`priority.${call.priority}`)}</span>
+          <HeadGlyph aria-hidden weight="fill" className="shrink-0" />
+          <span className="flex-1 truncate">
+            {t(help ? `wall.help.${help}` : `priority.${call.priority}`)}
+          </span>
           <span className="tabular-nums">{age}</span>
         </p>
         <div className="flex items-center justify-between gap-[0.4em]">
@@ -107,10 +117,14 @@ export function NurseCallTile({
           </h2>
           <div className="max-w-[45%] min-w-[30%] text-right text-[0.85em]">
             {showWard && <p className="truncate">{call.wardName}</p>}
-            <p className="flex items-center justify-end gap-[0.2em]">
-              <ReasonGlyph aria-hidden weight="bold" className="shrink-0" />
-              <span className="truncate">{t(`reason.${call.reasonIcon}`)}</span>
-            </p>
+            {(!help || call.reasonIcon !== "other") && (
+              <p className="flex items-center justify-end gap-[0.2em]">
+                <ReasonGlyph aria-hidden weight="bold" className="shrink-0" />
+                <span className="truncate">
+                  {t(`reason.${call.reasonIcon}`)}
+                </span>
+              </p>
+            )}
             {call.escalationLevel > 0 && (
               <p>{t("wall.level", { level: call.escalationLevel })}</p>
             )}

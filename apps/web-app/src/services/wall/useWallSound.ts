@@ -31,7 +31,13 @@ function causesOf(calls: WallCall[], linkLost: boolean): Cause[] {
     .filter(needsSomeone)
     .sort(compareNurseCalls)
     .map((call) => ({
-      id: [call.id, call.priority, call.escalationLevel, call.overdue].join(),
+      id: [
+        call.id,
+        call.priority,
+        call.escalationLevel,
+        call.overdue,
+        call.help,
+      ].join(),
       tone: call.priority,
     }));
 }

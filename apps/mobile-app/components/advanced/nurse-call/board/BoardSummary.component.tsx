@@ -1,4 +1,4 @@
-import { isWaiting, type NurseCall } from "@nurse-call/models";
+import { awaitsAnswer, type NurseCall } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isUndelivered } from "@/components/advanced/nurse-call/NurseCallMarks.component";
@@ -8,10 +8,10 @@ import { Text } from "@/components/basic/Text.component";
 import { useDevices } from "@/services/devices/useDevices";
 
 const FIGURES = [
-  { name: "waiting", counts: isWaiting, alarming: false },
+  { name: "waiting", counts: awaitsAnswer, alarming: false },
   {
     name: "accepted",
-    counts: (call: NurseCall) => call.state === "accepted",
+    counts: (call: NurseCall) => !awaitsAnswer(call),
     alarming: false,
   },
   {
