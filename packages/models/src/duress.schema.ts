@@ -14,6 +14,8 @@ import { MINUTE_MS } from "./time";
 export const DURESS_COUNTDOWN_SEC = 5;
 export const DURESS_CANCEL_WINDOW_SEC = 30;
 export const WHEREABOUTS_MINUTES = 15;
+/** How long the room of a finished call is still the best guess. */
+export const LAST_IN_ROOM_MS = 5 * MINUTE_MS;
 export const WHEREABOUTS_MS = WHEREABOUTS_MINUTES * MINUTE_MS;
 
 /** Where the location came from, so that responders know how far to trust it. */
@@ -21,6 +23,7 @@ const locationKindSchema = z.enum([
   "chosen",
   "checked_in",
   "attending_call",
+  "last_in_room",
   "assigned_room",
   "assigned_area",
   "unknown",
@@ -86,7 +89,11 @@ const placeSchema = z.object({
 export type DuressPlace = z.output<typeof placeSchema>;
 
 export const sightingSchema = z.object({
-  kind: locationKindSchema.extract(["checked_in", "attending_call"]),
+  kind: locationKindSchema.extract([
+    "checked_in",
+    "attending_call",
+    "last_in_room",
+  ]),
   roomId: idSchema,
 });
 export type Sighting = z.output<typeof sightingSchema>;
@@ -94,8 +101,12 @@ export type Sighting = z.output<typeof sightingSchema>;
 /** A room that the person was known to be in, and since when. */
 export type TimedSighting = Sighting & { at: number };
 
+/** A room that she has finished in counts only when nothing says where she is now. */
 export function latestSighting(sightings: TimedSighting[]): Sighting | null {
-  const [latest] = [...sightings].sort((a, b) => b.at - a.at);
+  const isPast = ({ kind }: Sighting) => Number(kind === "last_in_room");
+  const [latest] = [...sightings].sort(
+    (a, b) => isPast(a) - isPast(b) || b.at - a.at
+  );
   return latest ? { kind: latest.kind, roomId: latest.roomId } : null;
 }
 

@@ -71,6 +71,10 @@ const figuresSchema = z.object({
   escalatedCount: z.number(),
   medianAcceptSec: secondsSchema,
   p90AcceptSec: secondsSchema,
+  /** Nurse calls on which somebody said "I'm here". */
+  arrivedCount: z.number(),
+  medianArriveSec: secondsSchema,
+  p90ArriveSec: secondsSchema,
   medianCompleteSec: secondsSchema,
   p90CompleteSec: secondsSchema,
 });
@@ -109,6 +113,7 @@ export const reportRecordSchema = z.object({
   /** Who holds it, or who finished or answered it. */
   handledByName: z.string().nullable(),
   acceptSec: secondsSchema,
+  arriveSec: secondsSchema,
   completeSec: secondsSchema,
   /** A nurse call's level, or how often a duress event alerted again. */
   escalations: z.number(),

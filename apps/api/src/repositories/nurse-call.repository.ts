@@ -103,6 +103,19 @@ export async function callsOccupying(
   return rows.map(nurseCallStore.fromRow);
 }
 
+export function roomLastFinishedIn(db: Db, userId: string, since: number) {
+  return db
+    .selectFrom("nurseCalls")
+    .select("roomId")
+    .where("assigneeId", "=", userId)
+    .where("completedAt", ">=", since)
+    .where("roomId", "is not", null)
+    .$narrowType<{ roomId: string }>()
+    .orderBy("completedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+}
+
 export function roomsAttendedBy(db: Db, userId: string) {
   return db
     .selectFrom("nurseCalls")

@@ -87,6 +87,8 @@ test("the CSV reaches Excel as it was written: accents, offsets, room codes, and
     outcome: "care_given",
     note: "'=SUM(A1:A9)",
     corrections: "'=Wrong room | It was 3-5",
+    arrivedAt: "",
+    arriveSec: "",
   });
   expect(rows[1]).toMatchObject({
     state: "open",

@@ -1,7 +1,7 @@
 import { PRIORITIES } from "@nurse-call/models";
 import { chartPeriods } from "../../src/rules/reports/report.rules";
 import { openWard } from "../support/ward";
-import { randomHistory, storeHistory } from "./history";
+import { randomHistory, storeHistory, arrivalOf } from "./history";
 
 // The calculation below shares no code with the report: it sorts plain numbers, and asks Intl the date.
 const dateIn = new Intl.DateTimeFormat("sv", { timeZone: "America/New_York" });
@@ -26,6 +26,10 @@ function calculate(items, type) {
   const toAccept = items
     .map((item) => item.acceptMs)
     .filter((ms) => ms !== null);
+  const toArrive =
+    type === "nurse_call"
+      ? items.map(arrivalOf).filter((ms) => ms !== null)
+      : [];
   return {
     count: items.length,
     completedCount: toComplete.length,
@@ -35,6 +39,9 @@ function calculate(items, type) {
       type === "call" ? 0 : items.filter((item) => item.escalations).length,
     medianAcceptSec: quantile(toAccept, 0.5),
     p90AcceptSec: quantile(toAccept, 0.9),
+    arrivedCount: toArrive.length,
+    medianArriveSec: quantile(toArrive, 0.5),
+    p90ArriveSec: quantile(toArrive, 0.9),
     medianCompleteSec: quantile(toComplete, 0.5),
     p90CompleteSec: quantile(toComplete, 0.9),
   };

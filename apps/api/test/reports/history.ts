@@ -33,6 +33,10 @@ export function randomHistory({ seed, size, from, to, instants = [] }) {
 
 const after = (at, ms) => (ms === null ? null : at + ms);
 
+/** Arrival is optional, so only some accepted calls have one. */
+export const arrivalOf = ({ acceptMs }) =>
+  acceptMs !== null && acceptMs % 2 === 0 ? acceptMs + 20_000 : null;
+
 export function storedCall(item, common) {
   const { id, at, priority, acceptMs, endMs } = item;
   const origin = {
@@ -53,6 +57,7 @@ export function storedCall(item, common) {
     ...unroutedNurseCall(origin, at),
     escalationLevel: item.escalations,
     acceptedAt: after(at, acceptMs),
+    arrivedAt: after(at, arrivalOf(item)),
     completedAt: after(at, endMs),
     ...(endMs === null
       ? { state: "forwarded", nextDueAt: at }

@@ -1,3 +1,4 @@
+import { addDuty } from "../support/duties";
 import { openWard } from "../support/ward";
 
 const STAFF = { ana: "3", ben: "5-8", lee: "lead", far: "21-24", off: "off" };
@@ -271,6 +272,46 @@ test("the raiser logging out does not end it, and two events sound side by side"
   await ward.expectAlerted(second, ["ben", "lee"]);
   await ward.expectSounding(event, ON_SHIFT);
   expect(await far.list("/duress")).toHaveLength(2);
+});
+
+test("it sounds for each of the duress team until they answer, wherever they are", async () => {
+  const ward = await openWard({
+    ana: "1-4",
+    ben: "5-8",
+    far: "21-24",
+    sam: "float",
+    sue: "21",
+  });
+  await addDuty(ward, "Security", { duressTeam: true }, ["sam", "sue"]);
+  const { ana, ben, sam, sue } = ward.people;
+  const event = await ana.post("/duress");
+  await ward.expectAlerted(event, ["ben", "far", "sam", "sue"]);
+  await ben.onDuress(event, "respond");
+  await ward.expectSounding(event, ["sam", "sue"]);
+  await sam.onDuress(event, "respond");
+  await ward.expectSounding(event, ["sue"]);
+  await sue.onDuress(event, "decline");
+  await ward.expectSounding(event, []);
+});
+
+test("with no better location it gives the room of a call that she finished in the last 5 minutes", async () => {
+  const ward = await openWard(STAFF, { strict: false });
+  const { ben } = ward.people;
+  const whereIsBen = async () => {
+    const event = await ben.post("/duress");
+    await ben.onDuress(event, "resolve");
+    return [event.locationKind, event.roomCode];
+  };
+  const held = await ben.onCall(await ben.raise("6", "routine"), "accept");
+  const done = await ben.onCall(await ben.raise("7", "routine"), "accept");
+  await ben.onCall(done, "complete", { outcomeCode: "care_given" });
+  expect(await whereIsBen()).toEqual(["attending_call", "6"]);
+  await ward.clock.advance({ seconds: 10 });
+  await ben.onCall(held, "complete", { outcomeCode: "care_given" });
+  await ward.clock.advance({ minutes: 5 });
+  expect(await whereIsBen()).toEqual(["last_in_room", "6"]);
+  await ward.clock.advance({ seconds: 1 });
+  expect(await whereIsBen()).toEqual(["assigned_area", null]);
 });
 
 test("the location is the best that is known, and the raiser can correct it", async () => {

@@ -284,4 +284,14 @@ test("I'm here records the first arrival at the time of its tap, and takes a cal
     assigneeName: "Ben",
     arrivedAt: ward.timeIn({}),
   });
+
+  const day = "from=2027-01-06&to=2027-01-06";
+  expect(await ward.admin.get(`/reports?${day}`)).toMatchObject({
+    medianAcceptSec: 0,
+    arrivedCount: 2,
+    medianArriveSec: 20,
+  });
+  expect(await ward.admin.get(`/reports.csv?${day}`)).toContain(
+    ",2027-01-06T09:00:40+00:00,40\r\n"
+  );
 });

@@ -105,6 +105,7 @@ export const duress = {
     chosen: "Location given by the caller",
     checked_in: "Where they last checked in",
     attending_call: "Where they are attending a call",
+    last_in_room: "Last in this room, in the past 5 minutes",
     assigned_room: "Their assigned room",
     assigned_area: "Their assigned area. The exact room is not known",
     unknown: "They are not on a shift, and gave no room",

@@ -1,5 +1,6 @@
 import { isTransient } from "@nurse-call/api-client";
 import {
+  LAST_IN_ROOM_MS,
   latestSighting,
   toIso,
   WHEREABOUTS_MS,
@@ -107,6 +108,18 @@ function roomsAttended(): TimedSighting[] {
   });
 }
 
+/** The server knows the rest: these are the Completes that it has yet to hear. */
+function roomsJustFinished(): TimedSighting[] {
+  return useQueue.getState().actions.flatMap((action): TimedSighting[] => {
+    if (action.kind !== "complete") return [];
+    const roomId = findCachedNurseCall(action.callId)?.roomId;
+    const at = Date.parse(action.body.tappedAt);
+    return roomId && serverNow() - at <= LAST_IN_ROOM_MS
+      ? [{ kind: "last_in_room", roomId, at }]
+      : [];
+  });
+}
+
 /** Where this phone last knew her to be. */
 export function lastSighting(): Sighting | null {
   const checkedIn = currentCheckIn(
@@ -117,6 +130,7 @@ export function lastSighting(): Sighting | null {
   return latestSighting([
     ...(checkedIn ? [checkedIn] : []),
     ...roomsAttended(),
+    ...roomsJustFinished(),
   ]);
 }
 

@@ -24,6 +24,7 @@ type FigureName =
   | "unfinished"
   | "escalated"
   | "accept"
+  | "arrive"
   | "complete";
 
 /** Empty for a figure that means nothing for the type. */

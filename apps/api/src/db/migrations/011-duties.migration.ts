@@ -18,4 +18,22 @@ export async function addDuties(db: Kysely<unknown>): Promise<void> {
     .where(sql.ref("help"), "is not", null)
     .where(sql.ref("completedAt"), "is", null)
     .execute();
+  await defineIndex(db, "nurseCalls", ["assigneeId", "completedAt"]).execute();
+
+  // It still holds every column that a report's figures need.
+  await db.schema.dropIndex("nurseCalls_reported").execute();
+  await db.schema
+    .createIndex("nurseCalls_reported")
+    .on("nurseCalls")
+    .columns([
+      "siteId",
+      "createdAt",
+      "priority",
+      "escalationLevel",
+      "acceptedAt",
+      "arrivedAt",
+      "completedAt",
+      "wardId",
+    ])
+    .execute();
 }

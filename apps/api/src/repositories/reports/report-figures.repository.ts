@@ -40,6 +40,9 @@ export async function figuresOf(
     count(*) filter (where ${escalations} > 0) as "escalatedCount",
     ${secondsTo(fields.acceptedAt, 0.5)} as "medianAcceptSec",
     ${secondsTo(fields.acceptedAt, 0.9)} as "p90AcceptSec",
+    count(${fields.arrivedAt ?? sql`null`}) as "arrivedCount",
+    ${secondsTo(fields.arrivedAt, 0.5)} as "medianArriveSec",
+    ${secondsTo(fields.arrivedAt, 0.9)} as "p90ArriveSec",
     ${secondsTo(fields.completedAt, 0.5)} as "medianCompleteSec",
     ${secondsTo(fields.completedAt, 0.9)} as "p90CompleteSec"
     ${fromRecords(selection, span, priority && sql`r.priority = ${priority}`)}`.execute(

@@ -22,6 +22,7 @@ const ABSENT: Record<keyof SourceFields, null> = {
   outcomeCode: null,
   durationSec: null,
   acceptedAt: null,
+  arrivedAt: null,
   completedAt: null,
   fromId: null,
   fromName: null,

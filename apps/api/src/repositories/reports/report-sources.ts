@@ -37,7 +37,7 @@ export const reportSources: Record<ReportType, ReportSource> = {
     fields: {
       ...columns("locationText", "patientLabel", "note", "source", "state"),
       ...columns("priority", "reasonIcon", "outcomeCode"),
-      ...columns("acceptedAt", "completedAt"),
+      ...columns("acceptedAt", "arrivedAt", "completedAt"),
       roomCode,
       fromName: nameOf("raisedBy"),
       handledByName: nameOf("assigneeId"),

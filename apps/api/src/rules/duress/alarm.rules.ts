@@ -9,10 +9,17 @@ const DELIVER_WITHIN_SEC = 5;
 
 export type DuressDraft = Draft<DuressRecord>;
 
-function nearbyStaff(event: DuressRecord, { staffing }: World): string[] {
+/** Those whom somebody else's response does not silence. */
+function answeringForThemselves(
+  event: DuressRecord,
+  { staffing }: World
+): string[] {
   const wardIds =
     event.wardId === null ? staffing.wardsOf(event.raisedBy) : [event.wardId];
-  return union(...wardIds.map((id) => staffing.wardStaff(id, "throughBreaks")));
+  return union(
+    ...wardIds.map((id) => staffing.wardStaff(id, "throughBreaks")),
+    staffing.withDuty((role) => role.duressTeam, "throughBreaks")
+  );
 }
 
 /** Everyone for whom the event should be sounding now. */
@@ -30,7 +37,7 @@ function audienceOf(event: DuressRecord, world: World): string[] {
   const onShift = world.staffing.everyone("throughBreaks");
   const everyone = beyondShift ? union(onShift, world.signedIn) : onShift;
   const called = without(
-    callingAll ? everyone : nearbyStaff(event, world),
+    callingAll ? everyone : answeringForThemselves(event, world),
     declined,
     event.responderIds,
     [event.raisedBy]

@@ -15,9 +15,10 @@ import type { DuressLocation } from "./duress-record";
 const MOST_ROOMS_LISTED = 12;
 
 const SURENESS: Record<LocationKind, number> = {
-  chosen: 4,
-  checked_in: 3,
-  attending_call: 3,
+  chosen: 5,
+  checked_in: 4,
+  attending_call: 4,
+  last_in_room: 3,
   assigned_room: 2,
   assigned_area: 1,
   unknown: 0,

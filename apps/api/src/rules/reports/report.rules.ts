@@ -38,6 +38,7 @@ export interface SourceFields {
   outcomeCode: string | null;
   durationSec: number | null;
   acceptedAt: number | null;
+  arrivedAt: number | null;
   completedAt: number | null;
   fromId: string | null;
   fromName: string | null;
@@ -118,6 +119,7 @@ export function describeRow(row: SourceRow, names: Map<string, string>) {
     ) as LocationParts | null,
     toName: toNames.length > 0 ? toNames.join(", ") : row.toName,
     acceptSec: secondsTo(row.acceptedAt, row),
+    arriveSec: secondsTo(row.arrivedAt, row),
     completeSec: secondsTo(row.completedAt, row),
     unfinished: row.unfinished === 1,
     corrected: corrections.length > 0,

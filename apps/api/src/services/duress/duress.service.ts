@@ -1,5 +1,6 @@
 import {
   isLeadOrAdmin,
+  LAST_IN_ROOM_MS,
   latestSighting,
   wasDelayed,
   WHEREABOUTS_MS,
@@ -14,7 +15,10 @@ import {
   saveWhereabouts,
   unfinishedDuress,
 } from "../../repositories/duress.repository";
-import { roomsAttendedBy } from "../../repositories/nurse-call.repository";
+import {
+  roomLastFinishedIn,
+  roomsAttendedBy,
+} from "../../repositories/nurse-call.repository";
 import {
   isPrivate,
   unraisedDuress,
@@ -67,20 +71,26 @@ async function lastSeenByServer(
   return latestSighting(checkIn ? [checkIn, ...attending] : attending);
 }
 
+async function lastFinishedIn(
+  { db, now }: Scope,
+  userId: string
+): Promise<Sighting | null> {
+  const last = await roomLastFinishedIn(db, userId, now - LAST_IN_ROOM_MS);
+  return last ? { kind: "last_in_room", ...last } : null;
+}
+
 /** A room that we do not know never holds up a call for help. */
 export async function locate(
   tx: Tx,
   userId: string,
   { lastSeen, ...place }: RaiseDuress
 ): Promise<DuressLocation> {
-  return (
-    chosenLocation(userId, place, tx.world) ??
-    likelyLocation(
-      userId,
-      lastSeen === undefined ? await lastSeenByServer(tx, userId) : lastSeen,
-      tx.world
-    )
-  );
+  const chosen = chosenLocation(userId, place, tx.world);
+  if (chosen) return chosen;
+  const seen =
+    (lastSeen === undefined ? await lastSeenByServer(tx, userId) : lastSeen) ??
+    (await lastFinishedIn(tx, userId));
+  return likelyLocation(userId, seen, tx.world);
 }
 
 async function answerWithEvent(scope: Scope, id: string) {

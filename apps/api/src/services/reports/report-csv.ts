@@ -20,7 +20,9 @@ function asCode(code: string | null): Cell {
   return code !== null && MISREAD_CODE.test(code) ? `="${code}"` : asText(code);
 }
 
-function time(field: "createdAt" | "acceptedAt" | "completedAt"): Column {
+function time(
+  field: "createdAt" | "acceptedAt" | "arrivedAt" | "completedAt"
+): Column {
   return (row, inSiteTime) =>
     row[field] === null ? null : inSiteTime(row[field]);
 }
@@ -60,6 +62,8 @@ const COLUMNS: Record<ReportType, Record<string, Column>> = {
     outcome,
     note,
     corrections,
+    arrivedAt: time("arrivedAt"),
+    arriveSec: (row) => row.arriveSec,
   },
   duress: {
     id,

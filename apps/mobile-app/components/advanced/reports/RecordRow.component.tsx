@@ -44,7 +44,7 @@ export function RecordBadges({ type, record }: RecordProps) {
 }
 
 export function recordTimes({ type, record }: RecordProps): string {
-  const times = (["accept", "complete"] as const).map((name) => {
+  const times = (["accept", "arrive", "complete"] as const).map((name) => {
     const seconds = record[`${name}Sec`];
     return (
       seconds !== null &&

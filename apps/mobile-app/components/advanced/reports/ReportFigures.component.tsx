@@ -10,13 +10,23 @@ import { PriorityBadge } from "@/components/basic/Badge.component";
 import { Card, Section } from "@/components/basic/Card.component";
 import { Grid } from "@/components/basic/Grid.component";
 import { Text } from "@/components/basic/Text.component";
-import { figureLabel, formatSeconds } from "@/services/reports/report-wording";
+import {
+  figureLabel,
+  formatSeconds,
+  joinParts,
+} from "@/services/reports/report-wording";
 
 const COUNTS = ["completed", "abandoned", "unfinished", "escalated"] as const;
 const TIMES = [
   { name: "accept", median: "medianAcceptSec", p90: "p90AcceptSec" },
+  { name: "arrive", median: "medianArriveSec", p90: "p90ArriveSec" },
   { name: "complete", median: "medianCompleteSec", p90: "p90CompleteSec" },
 ] as const;
+
+/** Arrival is optional, so it shows only where a ward records it. */
+function timesOf({ arrivedCount }: ReportFigures) {
+  return TIMES.filter(({ name }) => name !== "arrive" || arrivedCount > 0);
+}
 
 interface TileProps {
   name: string;
@@ -62,17 +72,23 @@ export function TotalFigures({ report }: { report: Report }) {
     value: report[`${name}Count`].toLocaleString(),
     warns: name === "unfinished" && report.unfinishedCount > 0,
   }));
-  const times = TIMES.filter(({ name }) => figureLabel(type, name)).map(
-    ({ name, median, p90 }) => ({
+  const times = timesOf(report)
+    .filter(({ name }) => figureLabel(type, name))
+    .map(({ name, median, p90 }) => ({
       name,
       label: t("reports.figures.medianOf", { time: figureLabel(type, name) }),
       value: formatSeconds(report[median]),
-      detail:
+      detail: joinParts(
         report[p90] === null
           ? t("reports.figures.noTime")
           : t("reports.figures.p90Of", { time: formatSeconds(report[p90]) }),
-    })
-  );
+        name === "arrive" &&
+          t("reports.figures.arrivedOf", {
+            arrived: report.arrivedCount.toLocaleString(),
+            total: report.count.toLocaleString(),
+          })
+      ),
+    }));
   const total = {
     name: "count",
     label: t(`reports.type.${type}.name`),
@@ -140,7 +156,7 @@ function PriorityCard({
                 t("reports.figures.p90"),
               ]}
             />
-            {TIMES.map(({ name, median, p90 }) => (
+            {timesOf(figures).map(({ name, median, p90 }) => (
               <TimesRow
                 key={name}
                 cells={[
