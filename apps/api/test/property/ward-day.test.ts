@@ -1,13 +1,19 @@
 import fc from "fast-check";
 import * as bedsideRules from "../../src/rules/nurse-call/bedside.rules";
+import * as deliveryRules from "../../src/rules/nurse-call/delivery.rules";
 import { Staffing } from "../../src/rules/engine/staffing";
 import { Tx } from "../../src/services/engine/transaction";
+import { addDuty } from "../support/duties";
 import { openWard } from "../support/ward";
 import { Invariants } from "./invariants";
 import { Presses } from "./presses";
 import { busyRoom, play, STAFF, wardDay } from "./ward-day";
 
-// A copy, whose functions can be spied on.
+// Copies, whose functions can be spied on.
+jest.mock("../../src/rules/nurse-call/delivery.rules", () => ({
+  __esModule: true,
+  ...jest.requireActual("../../src/rules/nurse-call/delivery.rules"),
+}));
 jest.mock("../../src/rules/nurse-call/bedside.rules", () => ({
   __esModule: true,
   ...jest.requireActual("../../src/rules/nurse-call/bedside.rules"),
@@ -20,14 +26,16 @@ const numRuns = Number(process.env.PROPERTY_RUNS ?? 10);
 function nothingIsUnmanaged(days) {
   return fc.asyncProperty(days, async (moves) => {
     const ward = await openWard(STAFF, { strict: false });
+    await addDuty(ward, "Carer", { firstFor: ["drink"] }, ["amy"]);
+    await addDuty(ward, "Resus", { emergencyTeam: true }, ["far"]);
     const invariants = new Invariants(ward);
     const presses = new Presses(ward);
     const unsent = [];
     try {
       for (const move of moves) {
-        const shiftsBefore = await ward.admin.list("/shift-assignments");
+        const before = await invariants.look();
         await play(ward, move, presses, unsent);
-        await invariants.check(shiftsBefore, move.seconds ?? 0);
+        await invariants.check(before, move.seconds ?? 0);
         await presses.check();
       }
     } finally {
@@ -83,6 +91,11 @@ describe("the property fails when a rule is broken on purpose", () => {
   test("a late Complete closes the presses made since it was tapped", async () => {
     jest.spyOn(bedsideRules, "hasUnseenPress").mockReturnValue(false);
     expect(await failure(busyRoom)).toMatch("someone who had not seen it");
+  });
+
+  test("a call widens although a phone has it", async () => {
+    jest.spyOn(deliveryRules, "receive").mockImplementation(() => {});
+    expect(await failure()).toMatch("A widening was not due: undelivered");
   });
 
   test("escalation deadlines are not stored", async () => {

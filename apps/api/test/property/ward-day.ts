@@ -25,6 +25,7 @@ const step = (weight, kind, fields = {}) => ({
 });
 
 const reason = fc.constantFrom("pain", "drink");
+const help = fc.constantFrom("hand", "team");
 const patient = fc.constantFrom("Doyle", "Byrne", "Walsh");
 
 /** What meets a press half-way: a clear, a change of patient, and taps that arrive late. */
@@ -59,11 +60,13 @@ export const wardDay = fc.array(
     step(2, "raise", { person, room, priority }),
     ...crossings(room),
     step(4, "accept", { person, pick }),
+    step(1, "callForHelp", { person, room, help }),
+    step(1, "askForHelp", { pick, help: fc.option(help) }),
     step(3, "forward", { person, pick, to: person }),
     step(4, "answer", {
       person,
       pick,
-      action: fc.constantFrom("decline", "decline", "escalate"),
+      action: fc.constantFrom("decline", "decline", "escalate", "join"),
     }),
     step(2, "hold", {
       pick,
@@ -119,7 +122,7 @@ export async function play(ward, move, presses, unsent) {
       const path = `/requests/${call.id}/${action}`;
       if (!(await attempt(client, "POST", path, body))) return;
       if (action === "complete") presses.completed(call.id, tappedAt);
-      if (action === "escalate") presses.askedForHelp(call.id);
+      if (action === "escalate" || body?.kind) presses.askedForHelp(call.id);
     };
   };
   const onCall = (client, action, body?) => tap(client, action, body)();
@@ -177,6 +180,13 @@ export async function play(ward, move, presses, unsent) {
         "/bedside/clear",
         { reasonIcon: move.reason }
       );
+    case "callForHelp":
+      return attempt(who, "POST", "/requests", {
+        roomCode: move.room,
+        help: move.help,
+      });
+    case "askForHelp":
+      return onCall(holder, "help", { kind: move.help });
     case "accept":
       return onCall(who, "accept");
     case "forward":
