@@ -58,7 +58,7 @@ test("from an empty data folder to a new nurse accepting a call, through the scr
     await inspect(admin, "first-run");
     await button(admin, "Create site").click();
 
-    await expect(admin.getByText("0 of 5 done")).toBeVisible();
+    await expect(admin.getByText("0 of 6 done")).toBeVisible();
     await inspect(admin, "setup-checklist");
     await button(admin, /Add a ward/).click();
     await button(admin, "Add ward").click();
@@ -98,7 +98,7 @@ test("from an empty data folder to a new nurse accepting a call, through the scr
     await ana.getByRole("radio", { name: /Rowan, all rooms/ }).click();
     await button(ana, "Start shift").click();
 
-    await expect(admin.getByText("4 of 5 done")).toBeVisible();
+    await expect(admin.getByText("4 of 6 done")).toBeVisible();
     await button(admin, /Raise a test call/).click();
     await field(admin, "Room").fill("2b");
     await admin.getByRole("radio", { name: "Drink" }).click();

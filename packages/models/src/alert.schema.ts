@@ -66,7 +66,7 @@ export const NOTICE_REASONS = [
   "break_over",
   /** label */
   "call_point_faulty",
-  /** ward, rooms */
+  /** See coverage-notice.ts. */
   "rooms_uncovered",
   /** room, by, name (who has it now) */
   "call_reassigned",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, instantSchema, personSchema } from "./common.schema";
+import { idSchema, instantSchema, listOf, personSchema } from "./common.schema";
 import { READINESS_FAULTS } from "./socket.schema";
 
 export const UNCOVERED_NOTICE_MINUTES = 2;
@@ -28,8 +28,12 @@ const wardCoverageSchema = z.object({
       state: z.enum(COVERAGE_STATES),
       roomCodes: z.array(z.string()),
       holders: z.array(holderSchema),
+      /** Roles that hold rooms on the ward and are first for calls that none of these holders is. */
+      missingRoles: z.array(z.string()),
     })
   ),
+  /** Roles that are first for calls which nobody who holds rooms on the ward is first for. */
+  absentRoles: z.array(z.string()),
   /** When rooms have nobody rostered. One with no end runs past the hours looked at. */
   gaps: z.array(
     z.object({
@@ -42,10 +46,24 @@ const wardCoverageSchema = z.object({
 export type WardCoverage = z.output<typeof wardCoverageSchema>;
 
 /** A ward's rooms with no reachable holder. */
-export const uncoveredWardSchema = z.object({
+const uncoveredWardSchema = z.object({
   id: z.string(),
   name: z.string(),
   roomCodes: z.array(z.string()),
+});
+
+/** A ward's rooms that lack one role or, with no `roleName`, any reachable holder. */
+const shortfallSchema = z.object({
+  wardId: z.string(),
+  wardName: z.string(),
+  roleName: z.string().nullable(),
+  roomCodes: z.array(z.string()),
+});
+export type Shortfall = z.output<typeof shortfallSchema>;
+
+export const uncoveredSchema = listOf(uncoveredWardSchema).extend({
+  /** Worst first. */
+  shortfalls: z.array(shortfallSchema),
 });
 
 export const coverageQuerySchema = z.object({ wardId: idSchema.optional() });

@@ -50,14 +50,15 @@ export const roomSchema = recordSchema.extend({
 });
 export type Room = z.output<typeof roomSchema>;
 
-const dutiesSchema = z.object({
+export const dutiesSchema = z.object({
   /** A room's holders in this role hear these calls before its other holders. */
   firstFor: z.array(reasonIconSchema).max(REASON_ICONS.length),
   emergencyTeam: z.boolean(),
   duressTeam: z.boolean(),
 });
+export type Duties = z.output<typeof dutiesSchema>;
 
-export const NO_DUTIES: z.output<typeof dutiesSchema> = {
+export const NO_DUTIES: Duties = {
   firstFor: [],
   emergencyTeam: false,
   duressTeam: false,

@@ -11,7 +11,7 @@ import {
   rosterImportResultSchema,
   rosterQuerySchema,
   shiftAssignmentSchema,
-  uncoveredWardSchema,
+  uncoveredSchema,
 } from "@nurse-call/models";
 import {
   describeCoverage,
@@ -80,8 +80,11 @@ export const rosterController = {
   uncovered: endpoint(
     {
       summary: "List the rooms with no reachable holder, by ward",
-      answer: listOf(uncoveredWardSchema),
+      answer: uncoveredSchema,
     },
-    async ({ context }) => whole(await listUncovered(context))
+    async ({ context }) => {
+      const { wards, shortfalls } = await listUncovered(context);
+      return { ...whole(wards), shortfalls };
+    }
   ),
 };

@@ -4,6 +4,9 @@ import {
   invitationsSchema,
   listOf,
   newRoomsSchema,
+  rolePresetChoiceSchema,
+  rolePresetPlanSchema,
+  roleSchema,
   roomSchema,
   setupProgressSchema,
   staffImportResultSchema,
@@ -13,6 +16,10 @@ import {
   inviteThoseNotJoined,
   setupProgress,
 } from "../services/directory/setup.service";
+import {
+  applyRolePreset,
+  listRolePresets,
+} from "../services/directory/role-preset.service";
 import { importStaff } from "../services/accounts/staff-import.service";
 import { endpoint, whole } from "./endpoint";
 import { readImportFile } from "./import-file";
@@ -33,6 +40,21 @@ export const setupController = {
       status: 201,
     },
     async ({ context, body }) => whole(await createRooms(context, body))
+  ),
+  rolePresets: endpoint(
+    {
+      summary: "See what each preset would do to the site's roles",
+      answer: listOf(rolePresetPlanSchema),
+    },
+    async ({ context }) => whole(await listRolePresets(context))
+  ),
+  applyRolePreset: endpoint(
+    {
+      summary: "Set up the roles and duties of a care home or a hospital",
+      body: rolePresetChoiceSchema,
+      answer: listOf(roleSchema),
+    },
+    async ({ context, body }) => whole(await applyRolePreset(context, body))
   ),
   importStaff: endpoint(
     {

@@ -31,7 +31,7 @@ import type {
   ThreadRecord,
 } from "../rules/messages/message-records";
 import type { Row } from "./row";
-import type { LapseRecord } from "../rules/shifts/coverage.rules";
+import type { LapseRecord } from "../rules/shifts/lapses.rules";
 import type { RosterBatch } from "../rules/roster/roster-entry.rules";
 
 type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };

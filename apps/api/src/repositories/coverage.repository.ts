@@ -1,5 +1,5 @@
 import type { Db } from "../db/tables";
-import type { Lapses } from "../rules/shifts/coverage.rules";
+import type { Lapses } from "../rules/shifts/lapses.rules";
 
 export async function findLapses(db: Db, siteId: string): Promise<Lapses> {
   const row = await db

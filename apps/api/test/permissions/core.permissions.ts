@@ -60,6 +60,8 @@ export const corePermissions: PermissionTable = {
   "GET /audit": { who: "leads" },
   "GET /setup": { who: "admins" },
   "POST /rooms/range": { who: "admins" },
+  "GET /role-presets": { who: "admins" },
+  "POST /role-presets/apply": { who: "admins" },
   "POST /users/import": { who: "admins" },
   "POST /users/invitations": { who: "admins" },
 

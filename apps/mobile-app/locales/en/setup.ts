@@ -9,6 +9,8 @@ export const setup = {
     done: "Done",
     ward: "Add a ward",
     rooms: "Add its rooms",
+    roles: "Choose your roles",
+    rolesHint: "Care home or hospital, in one choice.",
     staff: "Add your staff",
     shift: "Have someone start a shift",
     shiftHint:
@@ -68,13 +70,14 @@ export const setup = {
   },
   roles: {
     title: "Roles",
-    about: "What colleagues can call or forward to",
+    about: "Who is first for which calls, and the teams",
     add: "Add role",
     name: "Role name",
     icon: "Icon",
     none: "No roles yet",
     noneBody:
-      "With a role such as Pharmacist, staff reach whoever holds it now.",
+      "Roles decide who hears a call first. Start from a preset, or add your own.",
+    unheld: "Nobody has this role yet",
     icons: {
       nurse: "Nurse",
       carer: "Carer",
@@ -86,6 +89,40 @@ export const setup = {
       catering: "Catering",
       other: "Other",
     },
+  },
+  duties: {
+    firstFor: "Hears these calls first",
+    firstForHint:
+      "In the rooms that they hold. A room's other holders see the call, and hear it if it waits. Emergencies sound for all of them.",
+    emergencyTeam: "In the emergency team",
+    emergencyTeamHint:
+      "When staff call the team to any ward, it sounds until each of them answers.",
+    duressTeam: "Responds to duress",
+    duressTeamHint:
+      "Duress on any ward sounds until each of them answers, even if others are going.",
+    none: "No duties",
+    summary: {
+      firstFor: "First for {{reasons}}",
+      emergencyTeam: "In the emergency team",
+      duressTeam: "Responds to duress",
+    },
+  },
+  presets: {
+    open: "Presets",
+    title: "What kind of site is this?",
+    name: { care_home: "Care home", hospital: "Hospital" },
+    choose: "Choose one to see its roles. Nothing changes until you confirm.",
+    keeps: "Everyone keeps their roles, and your other roles stay as they are.",
+    was: "Was: {{duties}}",
+    effect: {
+      add: "New",
+      change: "Duties change",
+      reactivate: "Back in use",
+      none: "No change",
+    },
+    inPlace: "Your site already has these roles.",
+    apply: "Use these roles",
+    applied: "Roles saved. Give them to people in Staff.",
   },
   shifts: {
     title: "Shifts",

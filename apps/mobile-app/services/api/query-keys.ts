@@ -1,5 +1,10 @@
 import type { FrameOf } from "@nurse-call/api-client";
-import type { Device, RecordFilter, ReportQuery } from "@nurse-call/models";
+import type {
+  Device,
+  RecordFilter,
+  ReportQuery,
+  RoutingQuery,
+} from "@nurse-call/models";
 
 declare const listedHere: unique symbol;
 export type QueryKey = readonly unknown[] & { readonly [listedHere]: true };
@@ -33,6 +38,7 @@ export const queryKeys = {
   assignments: key("directory", "assignments"),
   shifts: key("directory", "shifts"),
   setupProgress: key("directory", "setup"),
+  rolePresets: key("directory", "role-presets"),
   contacts: key("directory", "contacts"),
   occupants: key("directory", "occupants"),
   occupant: family<[roomId: string]>("occupant"),
@@ -49,7 +55,8 @@ export const queryKeys = {
   ownRoster: key("shifts", "own-roster"),
   roster: family<[span: Record<string, string>]>("shifts", "roster"),
   coverage: family<[filter: { wardId?: string }]>("ward", "coverage"),
-  uncovered: key("ward", "uncovered"),
+  shortfalls: key("ward", "shortfalls"),
+  routingPreview: family<[call: RoutingQuery]>("ward", "routing-preview"),
 
   unread: key("talk", "unread"),
   threads: key("talk", "threads"),
@@ -75,6 +82,7 @@ export const DIRECTORY_QUERIES = [
   queryKeys.assignments,
   queryKeys.shifts,
   queryKeys.setupProgress,
+  queryKeys.rolePresets,
   queryKeys.contacts,
   ...OCCUPANT_QUERIES,
 ];
@@ -119,6 +127,10 @@ export const REFRESHED_BY: Record<StaleTopic, readonly QueryKey[]> = {
   // Whose rooms they are decides whose list a nurse call is in.
   shifts: [...SHIFT_QUERIES, ...NURSE_CALL_QUERIES],
   devices: [queryKeys.devices.all],
-  ward: [queryKeys.coverage.all, queryKeys.uncovered],
+  ward: [
+    queryKeys.coverage.all,
+    queryKeys.shortfalls,
+    queryKeys.routingPreview.all,
+  ],
   talk: [...new Set([...MESSAGE_QUERIES, ...VOICE_QUERIES])],
 };

@@ -4,6 +4,7 @@ import type {
   newRoomsSchema,
   newShiftSchema,
   newWardSchema,
+  rolePresetChoiceSchema,
   roomChangeSchema,
   Site,
   SiteChange,
@@ -58,6 +59,11 @@ export const saveAssignment = saveRecord<Fields<typeof newAssignmentSchema>>(
 
 export const addRooms: Write<z.input<typeof newRoomsSchema>> = {
   send: (json, { api }) => unwrap(api.rooms.range.$post({ json })),
+  refreshes: DIRECTORY_QUERIES,
+};
+
+export const applyRolePreset: Write<z.input<typeof rolePresetChoiceSchema>> = {
+  send: (json, { api }) => unwrap(api["role-presets"].apply.$post({ json })),
   refreshes: DIRECTORY_QUERIES,
 };
 

@@ -12,3 +12,11 @@ export function useSetupProgress() {
       state.data?.hasAcceptedNurseCall ? false : WATCH_EVERY_MS,
   });
 }
+
+export function useRolePresets() {
+  return useQuery({
+    queryKey: queryKeys.rolePresets,
+    queryFn: async () => (await unwrap(api["role-presets"].$get())).items,
+    meta: { persist: false },
+  });
+}

@@ -29,9 +29,10 @@ export function useCoverage(wardId: string | undefined) {
   });
 }
 
-export function useUncovered() {
+export function useShortfalls() {
   return useQuery({
-    queryKey: queryKeys.uncovered,
-    queryFn: async () => (await unwrap(api.coverage.uncovered.$get())).items,
+    queryKey: queryKeys.shortfalls,
+    queryFn: async () =>
+      (await unwrap(api.coverage.uncovered.$get())).shortfalls,
   });
 }

@@ -71,6 +71,7 @@ export const refusalPhrases = {
   },
   directory: {
     reactivate_first: "Reactivate {{name}} first.",
+    roles_changed: "The roles have just changed. Check the list again.",
     ward_has_rooms: "Deactivate or move the rooms of {{ward}} first.",
     room_exists_in_ward: "{{ward}} already has a room {{room}}.",
     room_has_call: "Room {{room}} has an unfinished call. Complete it first.",

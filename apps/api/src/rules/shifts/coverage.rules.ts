@@ -1,31 +1,34 @@
 import {
-  MINUTE_MS,
-  UNCOVERED_NOTICE_MINUTES,
+  compareNaturally,
   type CoverageState,
   type Period,
+  type Role,
   type Room,
+  type Shortfall,
 } from "@nurse-call/models";
+import { missingRoles } from "./missing-roles.rules";
 import { canBeReached, type Reach } from "./reach.rules";
+import type { Directory } from "../engine/directory";
 import type { World } from "../engine/roster";
 import { addTo } from "../sets";
 
-const NOTICE_AFTER_MS = UNCOVERED_NOTICE_MINUTES * MINUTE_MS;
-
-interface Situation {
+export interface Situation {
   world: World;
   presence: Reach;
 }
 
-interface RoomCoverage {
+export interface RoomCoverage {
   room: Room;
   state: CoverageState;
   /** Those on a break and their covers included. */
   holderIds: string[];
+  missing: Role[];
 }
 
 /** Every room in use, by the same answer to "who holds this" that routes its calls. */
 export function roomCoverage({ world, presence }: Situation): RoomCoverage[] {
   const { directory, staffing } = world;
+  const { fromRoom } = missingRoles(world, presence);
   const stateOf = (holderIds: string[]): CoverageState => {
     if (holderIds.length === 0) return "uncovered";
     const working = staffing.onShiftAmong(holderIds, "skipBreaks");
@@ -39,7 +42,8 @@ export function roomCoverage({ world, presence }: Situation): RoomCoverage[] {
     .filter((room) => room.active)
     .map((room) => {
       const holderIds = staffing.holders({ roomId: room.id }, "throughBreaks");
-      return { room, holderIds, state: stateOf(holderIds) };
+      const missing = fromRoom(room.wardId, holderIds);
+      return { room, holderIds, missing, state: stateOf(holderIds) };
     });
 }
 
@@ -48,6 +52,34 @@ export function uncoveredRooms(situation: Situation): Room[] {
   return roomCoverage(situation)
     .filter(({ state }) => state !== "covered")
     .map(({ room }) => room);
+}
+
+/** By ward and by what is lacking, worst first. A room with nobody is not listed again for each role. */
+export function shortfallsOf(
+  rooms: readonly RoomCoverage[],
+  directory: Directory
+): Shortfall[] {
+  const alike = new Map<string, Shortfall>();
+  for (const { room, state, missing } of rooms)
+    for (const role of state === "covered" ? missing : [null]) {
+      const { wardId } = room;
+      const key = [wardId, role?.id].join();
+      const shortfall = alike.get(key) ?? {
+        wardId,
+        wardName: directory.get("wards", wardId)?.name ?? "",
+        roleName: role?.name ?? null,
+        roomCodes: [],
+      };
+      shortfall.roomCodes.push(room.code);
+      alike.set(key, shortfall);
+    }
+  for (const { roomCodes } of alike.values()) roomCodes.sort(compareNaturally);
+  return [...alike.values()].sort(
+    (a, b) =>
+      Number(a.roleName !== null) - Number(b.roleName !== null) ||
+      compareNaturally(a.wardName, b.wardName) ||
+      compareNaturally(a.roleName ?? "", b.roleName ?? "")
+  );
 }
 
 /** The stretches of `window` in which nobody is rostered, by room. */
@@ -71,46 +103,4 @@ export function gapsByRoom(
     }
     return gaps;
   });
-}
-
-/** For each room with no reachable holder: when the leads are to be told, or that they were. */
-export type Lapses = Record<string, number | "told">;
-
-export interface LapseRecord {
-  siteId: string;
-  lapses: Lapses;
-}
-
-interface LapseReview {
-  lapses: Lapses;
-  notices: { wardId: string; audience: string[]; rooms: Room[] }[];
-  nextDueAt: number | null;
-}
-
-/** A lapse is told once. With no lead on shift it waits for the first who comes. */
-export function reviewLapses(
-  before: Lapses,
-  situation: Situation
-): LapseReview {
-  const { now, staffing } = situation.world;
-  const lapses: Lapses = {};
-  const byWard = new Map<string, Room[]>();
-  let nextDueAt: number | null = null;
-  for (const room of uncoveredRooms(situation)) {
-    const dueAt = (lapses[room.id] = before[room.id] ?? now + NOTICE_AFTER_MS);
-    if (dueAt === "told" || dueAt <= now) addTo(byWard, room.wardId, room);
-    else nextDueAt = Math.min(nextDueAt ?? Infinity, dueAt);
-  }
-
-  const notices = [...byWard]
-    .filter(([, rooms]) => rooms.some(({ id }) => lapses[id] !== "told"))
-    .map(([wardId, rooms]) => ({
-      wardId,
-      rooms,
-      audience: staffing.leads(wardId, "skipBreaks"),
-    }))
-    .filter(({ audience }) => audience.length > 0);
-  for (const { id } of notices.flatMap(({ rooms }) => rooms))
-    lapses[id] = "told";
-  return { lapses, notices, nextDueAt };
 }

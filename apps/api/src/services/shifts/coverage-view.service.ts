@@ -5,14 +5,16 @@ import {
   HOUR_MS,
   MINUTE_MS,
   type coverageSchema,
+  type Role,
   type Room,
 } from "@nurse-call/models";
 import type { z } from "zod";
 import {
   gapsByRoom,
   roomCoverage,
-  uncoveredRooms,
+  shortfallsOf,
 } from "../../rules/shifts/coverage.rules";
+import { missingRoles } from "../../rules/shifts/missing-roles.rules";
 import { canBeReached } from "../../rules/shifts/reach.rules";
 import { groupBy, union } from "../../rules/sets";
 import { requireRecord } from "../directory/directory-records";
@@ -25,6 +27,10 @@ const minuteOf = (at: number) => Math.floor(at / MINUTE_MS);
 
 function codesOf(items: { room: Room }[]): string[] {
   return items.map(({ room }) => room.code).sort(compareNaturally);
+}
+
+function namesOf(roles: Role[]): string[] {
+  return roles.map(({ name }) => name).sort(compareNaturally);
 }
 
 /** The first of each set of like items, with the room codes of them all. */
@@ -55,20 +61,26 @@ function describeWards(scope: Scope, wardId?: string): CoverageAnswer["wards"] {
     gapsByRoom(rooms, rostered, window),
     ({ room }) => room.wardId
   );
+  const { fromWard } = missingRoles(scope.world, presence);
 
   return [...groupBy(coverage, ({ room }) => room.wardId)]
     .map(([id, ofWard]) => ({
       id,
       name: directory.get("wards", id)?.name ?? "",
+      absentRoles: ofWard.some(({ holderIds }) => holderIds.length > 0)
+        ? namesOf(fromWard(id))
+        : [],
       groups: merged(ofWard, ({ holderIds }) => holderIds.join())
         .sort(
           (a, b) =>
             COVERAGE_STATES.indexOf(a.state) -
               COVERAGE_STATES.indexOf(b.state) ||
+            b.missing.length - a.missing.length ||
             compareNaturally(a.roomCodes.join(), b.roomCodes.join())
         )
         .map((group) => ({
           ...group,
+          missingRoles: group.state === "covered" ? namesOf(group.missing) : [],
           holders: group.holderIds.map((userId) => ({
             ...directory.person(userId),
             onBreak: staffing.isOnBreak(userId),
@@ -115,11 +127,13 @@ export async function describeCoverage(
 /** Kept small, since every lead's Home asks for it at each change. */
 export async function listUncovered(context: Context) {
   const scope = await read(context);
-  return [...groupBy(uncoveredRooms(scope), (room) => room.wardId)]
-    .map(([id, rooms]) => ({
-      id,
-      name: requireRecord(scope, "wards", id).name,
-      roomCodes: rooms.map((room) => room.code).sort(compareNaturally),
-    }))
-    .sort((a, b) => compareNaturally(a.name, b.name));
+  const shortfalls = shortfallsOf(roomCoverage(scope), scope.world.directory);
+  const wards = shortfalls
+    .filter(({ roleName }) => roleName === null)
+    .map(({ wardId, wardName, roomCodes }) => ({
+      id: wardId,
+      name: wardName,
+      roomCodes,
+    }));
+  return { wards, shortfalls };
 }

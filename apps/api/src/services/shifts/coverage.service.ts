@@ -1,4 +1,4 @@
-import { formatRoomRange } from "@nurse-call/models";
+import { lineOf, toNoticeValues } from "@nurse-call/models";
 import { isDeepStrictEqual } from "node:util";
 import {
   allSiteIds,
@@ -6,7 +6,7 @@ import {
   saveLapses,
 } from "../../repositories/coverage.repository";
 import { saveDeadlines } from "../../repositories/deadline.repository";
-import { reviewLapses } from "../../rules/shifts/coverage.rules";
+import { reviewLapses } from "../../rules/shifts/lapses.rules";
 import { notify } from "../engine/alerting";
 import type { Engine } from "../engine/engine";
 import { address } from "../engine/ports";
@@ -15,22 +15,24 @@ import type { Tx } from "../engine/transaction";
 const REVIEW = "coverage.review";
 const FIRST_REVIEW_AFTER_MS = 15_000;
 
-/** Keeps count of how long each room has had no reachable holder, and tells the leads. */
+/** Keeps count of how long each room has lacked a reachable holder or a role, and tells the leads. */
 export async function reviewCoverage(tx: Tx): Promise<void> {
   const { directory } = tx.world;
   const before = await findLapses(tx.db, tx.siteId);
-  const { lapses, notices, nextDueAt } = reviewLapses(before, tx);
+  const { lapses, notices, news, nextDueAt } = reviewLapses(before, tx);
   if (!isDeepStrictEqual(lapses, before))
     await saveLapses(tx.db, tx.siteId, lapses);
   tx.setDeadline(REVIEW, tx.siteId, nextDueAt);
 
-  for (const { wardId, audience, rooms } of notices) {
-    const values = {
-      ward: directory.get("wards", wardId)?.name ?? "",
-      rooms: formatRoomRange(rooms.map((room) => room.code)),
-    };
-    await notify(tx, wardId, { reason: "rooms_uncovered", audience, values });
-    tx.audit("ward", wardId, "rooms_uncovered", values, null);
+  for (const { audience, shortfalls } of notices)
+    await notify(tx, `coverage:${tx.siteId}`, {
+      reason: "rooms_uncovered",
+      audience,
+      values: toNoticeValues(shortfalls),
+    });
+  for (const shortfall of news) {
+    const details = { ...lineOf(shortfall) };
+    tx.audit("ward", shortfall.wardId, "rooms_uncovered", details, null);
   }
   tx.markStale("ward", [...directory.supervisorIds, address.walls(tx.siteId)]);
 }

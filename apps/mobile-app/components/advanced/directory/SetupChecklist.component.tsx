@@ -8,6 +8,7 @@ import { IconBadge } from "@/components/basic/Icon.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { Text } from "@/components/basic/Text.component";
 import {
+  useRoles,
   useRooms,
   useUsers,
   useWards,
@@ -19,6 +20,7 @@ import { useSetupProgress } from "@/services/directory/useSetup";
 function Steps() {
   const { t } = useTranslation();
   const count = (query: { data?: unknown[] }) => query.data?.length ?? 0;
+  const hasRoles = count(useRoles()) > 0;
   const steps = [
     {
       name: "ward",
@@ -31,6 +33,12 @@ function Steps() {
       href: "/setup/rooms",
       isDone: count(useRooms()) > 0,
       hint: undefined,
+    },
+    {
+      name: "roles",
+      href: hasRoles ? "/setup/roles" : "/setup/roles?presets=open",
+      isDone: hasRoles,
+      hint: t("setup.checklist.rolesHint"),
     },
     {
       name: "staff",

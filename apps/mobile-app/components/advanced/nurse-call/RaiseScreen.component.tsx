@@ -1,5 +1,4 @@
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
-import { PRIORITIES, REASON_ICONS } from "@nurse-call/models";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -19,10 +18,10 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { FieldError } from "@/components/basic/TextField.component";
 import { wordFieldError } from "@/lib/i18n/phrases";
-import { priorityLooks, reasonIcons } from "@/lib/theme/nurse-call-looks";
 import { useTextScale } from "@/lib/theme/display";
 import { useOccupants } from "@/services/nurse-call/useOccupants";
 import { useRaiseForm } from "@/services/nurse-call/useRaiseForm";
+import { priorityChoices, reasonChoices } from "./choices";
 
 type RaiseForm = ReturnType<typeof useRaiseForm>;
 
@@ -113,11 +112,7 @@ function ReasonField({ form: { control }, chooseReason }: RaiseForm) {
       <FieldError message={fieldState.error?.message} />
       <IconChoice
         label={t("requests.raise.reason")}
-        choices={REASON_ICONS.map((value) => ({
-          value,
-          label: t(`common.reason.${value}`),
-          icon: reasonIcons[value],
-        }))}
+        choices={reasonChoices()}
         value={field.value ?? null}
         onChoose={chooseReason}
       />
@@ -142,11 +137,7 @@ function PriorityField({
       <IconChoice
         label={t("requests.raise.priority")}
         columns={4}
-        choices={PRIORITIES.map((value) => ({
-          value,
-          label: t(`common.priority.${value}`),
-          ...priorityLooks[value],
-        }))}
+        choices={priorityChoices()}
         value={field.value ?? null}
         onChoose={choosePriority}
       />

@@ -12,12 +12,13 @@ import { IconButton } from "@/components/basic/Button.component";
 import { tones, type Tone } from "@/components/basic/tones";
 import { closeAlert, useAlerts } from "@/services/alerting/alerts.store";
 import { noticeText } from "@/services/alerting/notice-text";
+import { describeShortfalls } from "@/services/roster/shortfall-wording";
+import { useCoverageNotice } from "@/services/roster/useCoverageNotice";
 import { useMember } from "@/services/accounts/session.store";
 
 const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   shift_ended: "danger",
   call_point_faulty: "danger",
-  rooms_uncovered: "danger",
   notification_test: "neutral",
   duress_resolved: "success",
 };
@@ -33,15 +34,24 @@ const noticeActions: Partial<
   shift_ended: ExtendNoticeAction,
 };
 
-function Notice({ alert }: { alert: Alert }) {
+interface NoticeProps {
+  alert: Alert;
+  title?: string;
+  tone?: Tone;
+}
+
+function Notice({
+  alert,
+  title,
+  tone = noticeTones[alert.reason] ?? "warning",
+}: NoticeProps) {
   const { t } = useTranslation();
   const { site } = useMember();
-  const tone = noticeTones[alert.reason] ?? "warning";
   const Action = noticeActions[alert.reason];
   return (
     <Banner
       tone={tone}
-      title={noticeText(alert, site.timeZone)}
+      title={title ?? noticeText(alert, site.timeZone)}
       trailing={
         <IconButton
           icon={XIcon}
@@ -57,14 +67,24 @@ function Notice({ alert }: { alert: Alert }) {
   );
 }
 
+function CoverageNotice({ alert }: NoticeProps) {
+  const left = useCoverageNotice(alert);
+  const tone = left.lines.every(({ role }) => role) ? "warning" : "danger";
+  return <Notice alert={alert} title={describeShortfalls(left)} tone={tone} />;
+}
+
 export function Notices() {
   const notices = useAlerts((state) => state.notices);
   if (notices.length === 0) return null;
   return (
     <View className="w-full max-w-screen-sm gap-2 self-center px-2 pt-2">
-      {notices.map((alert) => (
-        <Notice key={alert.alertId} alert={alert} />
-      ))}
+      {notices.map((alert) =>
+        alert.reason === "rooms_uncovered" ? (
+          <CoverageNotice key={alert.alertId} alert={alert} />
+        ) : (
+          <Notice key={alert.alertId} alert={alert} />
+        )
+      )}
     </View>
   );
 }

@@ -17,3 +17,4 @@ export { AssignmentsScreen } from "@/components/advanced/roster/AssignmentsScree
 export { RosterImportScreen } from "@/components/advanced/roster/RosterImportScreen.component";
 export { RosterScreen } from "@/components/advanced/roster/RosterScreen.component";
 export { CoverageScreen } from "@/components/advanced/shifts/coverage/CoverageScreen.component";
+export { RoutingPreviewScreen } from "@/components/advanced/shifts/coverage/RoutingPreviewScreen.component";

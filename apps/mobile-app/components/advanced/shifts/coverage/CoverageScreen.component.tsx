@@ -1,8 +1,10 @@
-import type { Coverage } from "@nurse-call/models";
+import { summariseShortfalls, type Coverage } from "@nurse-call/models";
 import { router } from "expo-router";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
+import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import {
   useWardFilter,
   WardFilter,
@@ -18,7 +20,8 @@ import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { QueryState } from "@/components/basic/QueryState.component";
 import { Screen } from "@/components/basic/Screen.component";
-import { useCoverage, useUncovered } from "@/services/roster/useRoster";
+import { describeShortfalls } from "@/services/roster/shortfall-wording";
+import { useCoverage, useShortfalls } from "@/services/roster/useRoster";
 import { useOnline } from "@/services/socket/useOnline";
 import { CoverageBanner } from "./UncoveredRooms.component";
 import { WardCoverageCard } from "./WardCoverageCard.component";
@@ -62,10 +65,15 @@ function LiveCoverage() {
   const filter = useWardFilter();
   const query = useCoverage(filter.ward?.id);
   const isOnline = useOnline();
-  const isWhole = useUncovered().data?.length === 0;
+  const { data: shortfalls } = useShortfalls();
+  const isWhole = shortfalls?.length === 0;
+  const ofRoles = shortfalls?.filter(({ roleName }) => roleName !== null) ?? [];
   return (
     <>
       <CoverageBanner />
+      {ofRoles.length > 0 && (
+        <Banner tone="warning" title={describeShortfalls(summariseShortfalls(ofRoles))} body={t("roster.coverage.noRoleBody")} />
+      )}
       {isWhole && isOnline && Boolean(query.data?.wards.length) && (
         <Banner tone="success" title={t("roster.coverage.whole")} />
       )}
@@ -98,12 +106,19 @@ export function CoverageScreen() {
         wide
         title={title}
         actions={
+          <View className="flex-row flex-wrap gap-2 max-w-full">
+          <Button
+            variant="secondary"
+            icon={BellRingingIcon}
+            label={t("roster.preview.title")}
+            onPress={() => router.push("/who-is-told")}
+          />
           <Button
             variant="secondary"
             icon={CalendarBlankIcon}
             label={t("roster.title")}
             onPress={() => router.push("/roster")}
-          />
+          /></View>
         }
       >
         <LiveCoverage />

@@ -1,12 +1,11 @@
 import { formatRoomRange, isLeadOrAdmin, type Alert } from "@nurse-call/models";
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button, IconButton } from "@/components/basic/Button.component";
 import { closeAlert } from "@/services/alerting/alerts.store";
-import { useUncovered } from "@/services/roster/useRoster";
+import { useShortfalls } from "@/services/roster/useRoster";
 import { useMember } from "@/services/accounts/session.store";
 
 const MOST_WARDS = 3;
@@ -14,11 +13,12 @@ const MOST_WARDS = 3;
 /** Draws nothing while every room has a holder who can be reached. */
 export function CoverageBanner({ isLink = false }) {
   const { t } = useTranslation();
-  const { data: short = [] } = useUncovered();
+  const { data = [] } = useShortfalls();
+  const short = data.filter(({ roleName }) => roleName === null);
   if (short.length === 0) return null;
   const places = short
     .slice(0, MOST_WARDS)
-    .map(({ name, roomCodes }) => `${name}: ${formatRoomRange(roomCodes)}`);
+    .map(({ wardName, roomCodes }) => `${wardName}: ${formatRoomRange(roomCodes)}`);
   if (short.length > MOST_WARDS)
     places.push(t("shifts.start.others", { count: short.length - MOST_WARDS }));
   return (
@@ -48,17 +48,8 @@ export function UncoveredRooms() {
   return isLeadOrAdmin(useMember().user) && <CoverageBanner isLink />;
 }
 
-/** Leads to the coverage view, and closes the notice once its ward is whole again. */
 export function UncoveredNoticeAction({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const { data, isFetchedAfterMount, isSuccess } = useUncovered();
-  const isWhole =
-    isFetchedAfterMount &&
-    isSuccess &&
-    data.every(({ id }) => id !== alert.notice?.subjectId);
-  useEffect(() => {
-    if (isWhole) closeAlert(alert.alertId);
-  }, [isWhole, alert.alertId]);
   return (
     <Button
       variant="secondary"

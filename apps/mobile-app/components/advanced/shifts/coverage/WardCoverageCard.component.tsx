@@ -6,6 +6,7 @@ import {
 } from "@nurse-call/models";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CoffeeIcon } from "phosphor-react-native/src/icons/Coffee";
+import { UserMinusIcon } from "phosphor-react-native/src/icons/UserMinus";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { useTranslation } from "react-i18next";
@@ -18,17 +19,22 @@ import { tones, type Tone } from "@/components/basic/tones";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 
-const LOOKS: Record<CoverageState, { tone: Tone; icon: Glyph }> = {
+const LOOKS: Record<CoverageState | "no_role", { tone: Tone; icon: Glyph }> = {
   uncovered: { tone: "danger", icon: WarningIcon },
   unreachable: { tone: "danger", icon: WifiSlashIcon },
   on_break: { tone: "warning", icon: CoffeeIcon },
+  no_role: { tone: "warning", icon: UserMinusIcon },
   covered: { tone: "success", icon: CheckCircleIcon },
 };
 
-function Group({ state, roomCodes, holders }: WardCoverage["groups"][number]) {
+function Group({ state, roomCodes, holders, missingRoles }: WardCoverage["groups"][number]) {
   const { t } = useTranslation();
-  const label = t(`roster.coverage.state.${state}`);
-  const { fill, text } = tones[LOOKS[state].tone];
+  const lacksRole = missingRoles.length > 0;
+  const label = lacksRole
+    ? t("roster.coverage.noRole", { roles: missingRoles.join(t("roster.coverage.or")) })
+    : t(`roster.coverage.state.${state}`);
+  const look = LOOKS[lacksRole ? "no_role" : state];
+  const { fill, text } = tones[look.tone];
   const names = holders.map(({ displayName: name, onBreak, reachable }) => {
     if (state !== "covered" && holders.length === 1) return name;
     if (onBreak) return t("roster.coverage.onBreak", { name });
@@ -44,7 +50,7 @@ function Group({ state, roomCodes, holders }: WardCoverage["groups"][number]) {
         <Text variant="label" className="shrink">
           {names.join(", ") || t("roster.coverage.nobody")}
         </Text>
-        <Badge label={label} {...LOOKS[state]} />
+        <Badge label={label} {...look} />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {roomCodes.map((code) => (
@@ -100,12 +106,18 @@ function Gaps({ gaps }: Pick<WardCoverage, "gaps">) {
   );
 }
 
-export function WardCoverageCard({ name, groups, gaps }: WardCoverage) {
+export function WardCoverageCard({ name, groups, gaps, absentRoles }: WardCoverage) {
+  const { t } = useTranslation();
   return (
     <Card className="grow">
       <Text variant="heading" role="heading" aria-level={2}>
         {name}
       </Text>
+      {absentRoles.length > 0 && (
+        <Text variant="captionStrong" colour="warningText">
+          {t("roster.coverage.absent", { roles: absentRoles.join(t("roster.coverage.or")) })}
+        </Text>
+      )}
       {groups.map((group) => (
         <Group key={group.roomCodes.join()} {...group} />
       ))}
