@@ -69,7 +69,7 @@ async function openDemo(start: string) {
   };
 }
 
-test("started in a handover, the demo has a past and a roster, a call that its visitor ignores escalates, and a colleague raises duress", async () => {
+test("started in a handover, the demo has a past and a roster, a call that its visitor ignores escalates, and colleagues ask for a hand and raise duress", async () => {
   const { clock, visit, until } = await openDemo("2027-01-06T15:10:00+11:00");
   const amara = await visit("Amara");
   const admin = await visit("Helen");
@@ -94,7 +94,11 @@ test("started in a handover, the demo has a past and a roster, a call that its v
   expect(call.escalationLevel).toBeGreaterThanOrEqual(2);
   expect(call.assigneeId).not.toBe(amara.id);
 
-  await clock.advance({ seconds: 60 });
+  await until(() =>
+    amara.phone
+      .framesOf("alert")
+      .find(({ request }) => request?.help === "hand")
+  );
   const { duress } = await until(() =>
     amara.phone.framesOf("alert").find((alert) => alert.duress)
   );
@@ -110,7 +114,13 @@ test("at night, simulated colleagues answer a visitor's duress, and her phone ta
     const detail = await amara.get(`/duress/${event.id}`);
     return detail.state === "responding" && detail;
   });
-  expect(answered.deliveredCount).toBe(6);
+  expect(answered.deliveredCount).toBe(10);
+  const guard = (await admin.list("/users")).find(
+    ({ displayName }) => displayName === "Viktor Hale"
+  );
+  await until(async () =>
+    (await amara.get(`/duress/${event.id}`)).responderIds.includes(guard.id)
+  );
 
   const [shift] = (await amara.list("/shift-assignments")).filter(
     ({ userId }) => userId === amara.id
@@ -128,7 +138,7 @@ test("at night, simulated colleagues answer a visitor's duress, and her phone ta
   const call = await admin.post("/requests", {
     roomCode: "2",
     priority: "routine",
-    reasonIcon: "drink",
+    reasonIcon: "medication",
   });
   const current = () => admin.get(`/requests/${call.id}`);
   await until(async () => (await current()).state === "completed");
@@ -136,4 +146,33 @@ test("at night, simulated colleagues answer a visitor's duress, and her phone ta
     assigneeId: amara.id,
     escalationLevel: 0,
   });
+});
+
+test("the carer is first for a toilet call and says that she is there, the emergency team comes when called, and Coverage has rooms with no carer", async () => {
+  const { visit, until } = await openDemo("2027-01-06T10:00:00+11:00");
+  const amara = await visit("Amara");
+  const admin = await visit("Helen");
+  const once = ({ id }, isSo) =>
+    until(async () => {
+      const call = await admin.get(`/requests/${id}`);
+      return isSo(call) && call;
+    });
+  await until(async () => (await admin.get("/coverage")).notReady.length === 0);
+  expect((await admin.get("/coverage/uncovered")).shortfalls).toMatchObject([
+    { roleName: "Carer", roomCodes: ["15", "16A", "16B", "17"] },
+  ]);
+
+  const toilet = await admin.post("/requests", {
+    roomCode: "2",
+    priority: "assistance",
+    reasonIcon: "toilet",
+  });
+  const attended = await once(toilet, (call) => call.arrivedAt);
+  expect(attended.assigneeName).toBe("Marta Silva");
+
+  const crash = await amara.post("/requests", { help: "team", roomCode: "1" });
+  await once(crash, ({ helpers }) =>
+    helpers.some(({ displayName }) => displayName === "Ravi Menon")
+  );
+  await once(crash, ({ state }) => state === "completed");
 });
