@@ -88,6 +88,16 @@ describe("asking", () => {
   });
 });
 
+test("a call that another role answers first is listed without a sound", async () => {
+  network.answer("GET /requests", () => ({ items: [] }));
+  const phone = await signedInPhone();
+  const list = phone.nurseCallListQuery("mine");
+  await phone.queryClient.fetchQuery(list);
+  await phone.receive({ type: "request.changed", listed: true, request: call });
+  expect(phone.queryClient.getQueryData(list.queryKey)).toEqual([call]);
+  expect([...device.looping, ...device.chimes]).toEqual([]);
+});
+
 describe("being called", () => {
   test("the team's tone is not duress's, and goes on until she answers for herself", async () => {
     const phone = await signedInPhone();

@@ -1,6 +1,6 @@
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { IconButton } from "./Button.component";
@@ -22,6 +22,7 @@ interface ScreenProps {
   wide?: boolean;
   /** False for a screen that holds its own list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Stays in view, above the bottom bar and the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -34,6 +35,7 @@ export function Screen({
   actions,
   wide = false,
   scroll = true,
+  scrollRef,
   footer,
   children,
 }: ScreenProps) {
@@ -74,6 +76,7 @@ export function Screen({
       </View>
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           className="flex-1"

@@ -62,13 +62,12 @@ export const requests = {
     kind: helpWords,
     hint: {
       hand: "One free colleague comes",
-      team: "The ward and the team come at once",
+      team: "The ward and the team come",
     },
     changeRoom: "Change room",
     noRoom: "Tap your room, or send it without one.",
     notDuress: "In danger yourself? Hold Duress.",
-    offline:
-      "You are offline. Nobody will be told until you are back. Seek help directly.",
+    offline: "Offline: nobody will be told yet. Seek help directly.",
     needs: {
       hand: "{{name}} needs a hand",
       team: "{{name}} needs the emergency team",

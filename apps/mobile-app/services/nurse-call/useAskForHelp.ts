@@ -1,10 +1,5 @@
-import {
-  PRIORITY_OF_HELP,
-  type HelpKind,
-  type NurseCall,
-} from "@nurse-call/models";
+import type { HelpKind, NurseCall } from "@nurse-call/models";
 import { router } from "expo-router";
-import { showToast } from "@/lib/toast";
 import { useMember } from "@/services/accounts/session.store";
 import { queueHelpIn, queueHelpOn } from "@/services/queue/queue";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
@@ -12,7 +7,6 @@ import { isAsker, isHelper } from "./help.rules";
 import { useNurseCalls } from "./nurse-call-cache";
 import { isHeldBy } from "./room-calls.rules";
 import { useQueuedSteps } from "./useNurseCallActions";
-import { describeQueuedRaise } from "./wording";
 
 /** Her unfinished calls for help. */
 export function useOwnHelp(): NurseCall[] {
@@ -53,10 +47,8 @@ export function useAskForHelp(shown: NurseCall | undefined) {
     const result = await (call
       ? queueHelpOn(call, kind)
       : queueHelpIn(room, kind));
-    // The screen's own banner may be scrolled out of sight.
-    if (result.status === "queued")
-      showToast(describeQueuedRaise(PRIORITY_OF_HELP[kind]), "danger");
-    if (result.status === "sent" && result.call.id !== shown?.id)
+    // Home shows it wherever it went, but another call's screen would not.
+    if (shown && result.status === "sent" && result.call.id !== shown.id)
       router.push(`/requests/${result.call.id}`);
   };
 }

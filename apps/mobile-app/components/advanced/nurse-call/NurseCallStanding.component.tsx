@@ -79,9 +79,12 @@ export function NurseCallStanding({
           <IconBadge icon={HourglassMediumIcon} size={40} fill="page" />
         )}
         <ChipGroup testID="request-standing" className="flex-1 gap-y-1">
-          <Text variant="label" className="w-full">
-            {standingOf(call, user.id)}
-          </Text>
+          <ChipGroup className="w-full gap-y-1">
+            <Text variant="label" className="min-w-[6rem] flex-1">
+              {standingOf(call, user.id)}
+            </Text>
+            <Arrival call={call} queued={queued} />
+          </ChipGroup>
           <NurseCallMarks call={call} queued={queued} />
           {isWaiting(call) && !call.awaitsHelp && call.deliveredCount > 0 && (
             <Badge
@@ -92,7 +95,6 @@ export function NurseCallStanding({
               })}
             />
           )}
-          <Arrival call={call} queued={queued} />
         </ChipGroup>
       </View>
       {next && call.nextDueAt && (

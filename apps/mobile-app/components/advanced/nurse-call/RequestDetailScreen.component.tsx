@@ -8,9 +8,9 @@ import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpl
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import type { NurseCall, NurseCallDetail } from "@nurse-call/models";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { Button } from "@/components/basic/Button.component";
 import { Section } from "@/components/basic/Card.component";
 import { IconChoice } from "@/components/basic/IconChoice.component";
@@ -66,6 +66,7 @@ function NurseCallScreen({ call, detail, children }: NurseCallScreenProps) {
   const { t } = useTranslation();
   const { user } = useMember();
   const [sheet, setSheet] = useState<"complete" | "forward" | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const queuedSteps = useQueuedSteps();
   const queued = queuedSteps.get(call.id);
   const inRoom = useRoomCalls(call);
@@ -97,7 +98,8 @@ function NurseCallScreen({ call, detail, children }: NurseCallScreenProps) {
     <Screen
       title={placeOf(call)}
       subtitle={call.wardName ?? undefined}
-      actions={!isOver && <GetHelp call={call} />}
+      scrollRef={scrollRef}
+      actions={!isOver && <GetHelp call={call} scrollRef={scrollRef} />}
       footer={
         main && (
           <>

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import {
   ReadinessWarnings,
   StayOpenNote,
@@ -50,13 +52,15 @@ function Tile({
 export function HomeScreen() {
   const { t } = useTranslation();
   const { user, site } = useMember();
+  const scrollRef = useRef<ScrollView>(null);
   const tiles = homeTiles.filter((tile) => tile.visibleTo?.(user) ?? true);
   return (
     <Screen
       title={user.displayName}
       subtitle={site.name}
       back={false}
-      actions={<GetHelp />}
+      scrollRef={scrollRef}
+      actions={<GetHelp scrollRef={scrollRef} />}
     >
       <OwnCallsOnHome />
       <ReadinessWarnings />

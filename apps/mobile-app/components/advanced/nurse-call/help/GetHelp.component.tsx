@@ -6,9 +6,9 @@ import {
   type HelpKind,
   type NurseCall,
 } from "@nurse-call/models";
-import { useState } from "react";
+import { useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { RoomPicker } from "@/components/advanced/directory/RoomPicker.component";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
@@ -52,13 +52,13 @@ function HelpChoice({
   );
 }
 
-function HelpSheet({
-  call,
-  onClose,
-}: {
+interface HelpSheetProps {
   call?: NurseCall;
   onClose: () => void;
-}) {
+  onAsked: () => void;
+}
+
+function HelpSheet({ call, onClose, onAsked }: HelpSheetProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const rooms = useRoomsById();
@@ -88,6 +88,7 @@ function HelpSheet({
               kind={kind}
               onPress={() => {
                 onClose();
+                onAsked();
                 void ask(kind, roomId);
               }}
             />
@@ -128,8 +129,14 @@ function HelpSheet({
   );
 }
 
+interface GetHelpProps {
+  call?: NurseCall;
+  /** Its screen's, whose top then says who is coming. */
+  scrollRef: RefObject<ScrollView | null>;
+}
+
 /** The first of the two taps. It stands in a screen's header, which never scrolls away. */
-export function GetHelp({ call }: { call?: NurseCall }) {
+export function GetHelp({ call, scrollRef }: GetHelpProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -140,7 +147,13 @@ export function GetHelp({ call }: { call?: NurseCall }) {
         label={t("requests.help.title")}
         onPress={() => setOpen(true)}
       />
-      {open && <HelpSheet call={call} onClose={() => setOpen(false)} />}
+      {open && (
+        <HelpSheet
+          call={call}
+          onClose={() => setOpen(false)}
+          onAsked={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
+        />
+      )}
     </>
   );
 }
