@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { inspect } from "./support/inspect";
+import { capture, inspect } from "./support/inspect";
 
 const SMALL = { viewport: { width: 360, height: 640 } };
 
@@ -16,7 +16,7 @@ test("from a preset and one changed duty to who is told, and a room that loses i
   const alsoAtDesk = async (page, name) => {
     await inspect(page, name);
     await page.setViewportSize({ width: 1366, height: 850 });
-    await inspect(page, `${name}-desk`);
+    await capture(page, `${name}-desk`);
     await page.setViewportSize(SMALL.viewport);
   };
 
@@ -34,8 +34,8 @@ test("from a preset and one changed duty to who is told, and a room that loses i
   );
   await alsoAtDesk(admin, "roles");
   await button(admin, /^Carer/).click();
-  await sheet.getByRole("checkbox", { name: "Medication" }).click();
   await alsoAtDesk(admin, "role-duties");
+  await sheet.getByRole("checkbox", { name: "Medication" }).click();
   await sheet.getByRole("switch", { name: "Responds to duress" }).click();
   await button(sheet, "Save").click();
   await expect(button(admin, /^Carer/)).toContainText(

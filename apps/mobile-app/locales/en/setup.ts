@@ -112,7 +112,8 @@ export const setup = {
     title: "What kind of site is this?",
     name: { care_home: "Care home", hospital: "Hospital" },
     choose: "Choose one to see its roles. Nothing changes until you confirm.",
-    keeps: "Everyone keeps their roles, and your other roles stay as they are.",
+    keeps:
+      "These are its {{count}} roles. Everyone keeps the roles that they have, and your other roles stay as they are.",
     was: "Was: {{duties}}",
     effect: {
       add: "New",

@@ -108,15 +108,17 @@ export class Staffing {
     );
   }
 
-  hasDuty(userId: string, hasDuty: (role: Role) => boolean): boolean {
+  /** Their own roles, and those that come with their assignments. */
+  rolesOf(userId: string): Role[] {
     const roleIds = union(
       this.directory.get("users", userId)?.roleIds ?? [],
       ...this.shiftsOf(userId).map((shift) => shift.roleIds)
     );
-    return roleIds.some((id) => {
-      const role = this.directory.getActive("roles", id);
-      return role !== undefined && hasDuty(role);
-    });
+    return roleIds.flatMap((id) => this.directory.getActive("roles", id) ?? []);
+  }
+
+  hasDuty(userId: string, hasDuty: (role: Role) => boolean): boolean {
+    return this.rolesOf(userId).some(hasDuty);
   }
 
   everyone(breaks: Breaks): string[] {

@@ -1,13 +1,16 @@
 import type { Role } from "@nurse-call/models";
 import type { World } from "../engine/roster";
-import { union } from "../sets";
+import { addTo } from "../sets";
 import { canBeReached, type Reach } from "./reach.rules";
 
 /** Those of `roles` that are first for a reason which none of `present` is first for. */
 function notStoodInFor(roles: Role[], present: Role[]): Role[] {
-  const met = new Set(present.flatMap(({ firstFor }) => firstFor));
-  return roles.filter(({ firstFor }) =>
-    firstFor.some((reason) => !met.has(reason))
+  return roles.filter(
+    (role) =>
+      !present.includes(role) &&
+      role.firstFor.some(
+        (reason) => !present.some(({ firstFor }) => firstFor.includes(reason))
+      )
   );
 }
 
@@ -22,26 +25,30 @@ export function missingRoles({ directory, staffing }: World, presence: Reach) {
   const rolesByUser = new Map<string, Role[]>();
   const rolesByWard = new Map<string, Role[]>();
   for (const { userId, roomIds } of firsts.length ? staffing.running : []) {
-    const roles = firsts.filter(({ id }) =>
-      staffing.hasDuty(userId, (role) => role.id === id)
-    );
+    const roles = staffing
+      .rolesOf(userId)
+      .filter((one) => firsts.includes(one));
     rolesByUser.set(userId, roles);
-    const rooms = roomIds.flatMap(
-      (id) => directory.getActive("rooms", id) ?? []
-    );
-    for (const wardId of union(rooms.map((room) => room.wardId)))
-      rolesByWard.set(wardId, union(rolesByWard.get(wardId) ?? [], roles));
+    for (const roomId of roomIds) {
+      const room = directory.getActive("rooms", roomId);
+      for (const role of roles)
+        if (room && !rolesByWard.get(room.wardId)?.includes(role))
+          addTo(rolesByWard, room.wardId, role);
+    }
   }
 
   // A break is planned and short, and the room's other holders hear its calls meanwhile.
   const counts = (id: string) =>
     staffing.isOnBreak(id) || canBeReached(presence, id);
   return {
-    fromRoom: (wardId: string, holderIds: string[]) =>
-      notStoodInFor(
-        rolesByWard.get(wardId) ?? [],
-        holderIds.filter(counts).flatMap((id) => rolesByUser.get(id) ?? [])
-      ),
+    fromRoom(wardId: string, holderIds: string[]): Role[] {
+      const rostered = rolesByWard.get(wardId);
+      if (!rostered) return [];
+      const present: Role[] = [];
+      for (const id of holderIds)
+        if (counts(id)) present.push(...(rolesByUser.get(id) ?? []));
+      return notStoodInFor(rostered, present);
+    },
     fromWard: (wardId: string) =>
       notStoodInFor(firsts, rolesByWard.get(wardId) ?? []),
   };

@@ -97,7 +97,9 @@ export function RolePresetSheet({ onClose }: { onClose: () => void }) {
         <Banner tone="success" title={t("setup.presets.inPlace")} />
       ) : (
         <Text variant="caption" colour="muted">
-          {t(preset ? "setup.presets.keeps" : "setup.presets.choose")}
+          {plan
+            ? t("setup.presets.keeps", { count: plan.steps.length })
+            : t("setup.presets.choose")}
         </Text>
       )}
       {preset && (
