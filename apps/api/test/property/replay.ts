@@ -33,7 +33,7 @@ export function replay(timeline) {
     if (
       action === "handed_back" ||
       details.lostTarget ||
-      (action === "cleared_at_bedside" && !wasHeld)
+      (details.moves?.at(-1) === "completed" && !wasHeld)
     )
       call.assigneeId = null;
     if (action === "escalated") call.escalationLevel += 1;

@@ -61,7 +61,7 @@ describe("Need a hand", () => {
     const ward = await openWard({ ...STAFF, amy: "3" });
     const { ana, far } = ward.people;
     const call = await inHand(ward);
-    for (const _ of ["tap", "second tap"])
+    for (let tap = 0; tap < 2; tap++)
       await ana.onCall(call, "help", { kind: "hand" });
     await ward.expectAlerted(call, ["amy"], "help_asked");
     await ward.clock.advance({ seconds: 60 });
@@ -122,6 +122,8 @@ describe("Need a hand", () => {
     expect((await ana.refused("POST", `/requests/${call.id}/join`)).code).toBe(
       "own_help"
     );
+    const toHer = [`/requests/${call.id}/forward`, { toUserId: ana.id }];
+    expect((await ward.people.lee.refused("POST", ...toHer)).status).toBe(400);
     expect(await ana.onCall(call, "accept")).toMatchObject({
       awaitsHelp: true,
       nextDueAt: call.nextDueAt,

@@ -28,6 +28,17 @@ test("the leads are told, then the ward's staff once, and after that only the le
   await ward.expectSounding(call, ["ana", "lee"]);
 });
 
+test("a lead who says that she is still with it spares the ward", async () => {
+  const { ward, call, nextPeriod } = await forgotten({
+    ben: "5-8",
+    lee: "lead",
+  });
+  await nextPeriod(["lee"]);
+  await ward.people.lee.onCall(call, "keep");
+  await ward.clock.advance({ seconds: 299 });
+  await ward.expectSounding(call, []);
+});
+
 test("with no lead of its own, the ward's staff stand in, and another ward's lead is left alone", async () => {
   const { nextPeriod } = await forgotten({ ben: "5-8" });
   for (let period = 0; period < 4; period++) await nextPeriod(["ben"]);

@@ -50,6 +50,13 @@ test.each([
     ["escalate"],
   ],
   [
+    "a lead may say that an overdue call's holder is still with it",
+    { ...anas, overdue: true },
+    { user: lead },
+    "takeOver",
+    ["forward", "escalate", "keep"],
+  ],
+  [
     "a queued Accept can be followed by Complete",
     open,
     { user: ana, queued: "accept" },

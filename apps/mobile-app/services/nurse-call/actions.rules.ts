@@ -78,6 +78,11 @@ export function actionsFor(call: NurseCall, viewer: Viewer): NurseCallActions {
   const others: NurseCallActions["others"] = user.isLead
     ? ["forward", "escalate"]
     : ["escalate"];
-  if (call.overdue) return { main: "takeOver", others };
+  // A lead who finds its holder with her hands full can say so for her.
+  if (call.overdue)
+    return {
+      main: "takeOver",
+      others: user.isLead ? [...others, "keep"] : others,
+    };
   return { main: user.isLead ? "complete" : null, others };
 }

@@ -151,11 +151,14 @@ export function forward(
     world.directory.get("roles", toRoleId)?.name ??
     "";
   const giverId = passingOn ? actor.userId : call.assigneeId;
-  if (toUserId !== null && toUserId === giverId)
+  // The asker's phone is silent, so nobody would hear it.
+  const askerId = awaitsHelp(call) ? routing.summons?.askerId : null;
+  if (toUserId !== null && [giverId, askerId].includes(toUserId))
     throw invalid("toUserId", "nurse_call.forward_to_other");
-  const giverIds = without(union([actor.userId, giverId ?? actor.userId]), [
-    toUserId,
-  ]);
+  const giverIds = without(
+    union([actor.userId, giverId ?? actor.userId], askerId ? [askerId] : []),
+    [toUserId]
+  );
 
   const moves = passingOn
     ? move(draft, "accepted", "forwarded")
