@@ -71,10 +71,11 @@ export async function callsClearedUnanswered(
     .where("completedAt", ">=", since)
     .where("outcomeCode", "=", CLEARED_AT_BEDSIDE)
     // Once somebody has answered a later call from that bell, the patient has been heard.
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("nurseCalls as later")
+    .where((row) =>
+      row.not(
+        row.exists(
+          row
+            .selectFrom("nurseCalls as later")
             .select("later.id")
             .whereRef("later.roomId", "=", "cleared.roomId")
             .whereRef("later.createdAt", ">=", "cleared.completedAt")

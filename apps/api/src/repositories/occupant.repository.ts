@@ -1,8 +1,5 @@
 import type { Db } from "../db/tables";
-import {
-  firstOccupant,
-  type OccupantRecord,
-} from "../rules/nurse-call/occupant.rules";
+import type { OccupantRecord } from "../rules/nurse-call/occupant.rules";
 import { rowDecoder, toRow } from "./record-store";
 
 const fromRow = rowDecoder<OccupantRecord>({
@@ -20,7 +17,10 @@ export async function occupantOf(
     .selectAll()
     .where("roomId", "=", roomId)
     .executeTakeFirst();
-  return row ? fromRow(row) : firstOccupant(siteId, roomId);
+  if (row) return fromRow(row);
+  // Until someone is first discharged from a room, its stay has the room's own id.
+  const stay = { stayId: roomId, patientLabel: "", riskFlags: [] };
+  return { ...stay, siteId, roomId, former: null };
 }
 
 export async function allOccupants(

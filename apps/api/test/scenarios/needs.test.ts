@@ -89,7 +89,7 @@ describe("a Complete and a repeat press", () => {
       const { ward, call, before, pressedAt } = await pressedAgain();
       const body = { ...CARE, [field]: field === "tappedAt" ? before : 1 };
       const key = { "Idempotency-Key": crypto.randomUUID() };
-      for (const _ of ["sent", "sent again"])
+      for (let attempt = 0; attempt < 2; attempt++)
         expect(
           await ward.people.ana.post(`/requests/${call.id}/complete`, body, key)
         ).toMatchObject({ id: call.id, state: "completed" });

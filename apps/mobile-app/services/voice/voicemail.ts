@@ -1,8 +1,10 @@
+import { newIdempotencyKey } from "@nurse-call/api-client";
 import { clipFiles } from "@/lib/voice/clip-files";
 import { apiFetch } from "@/services/api/api";
 import { useUnsentClips, type Clip } from "./unsent-clips.store";
 
-export function keepClip(clip: Clip): void {
+export function keepClip(recorded: Omit<Clip, "idempotencyKey">): void {
+  const clip = { ...recorded, idempotencyKey: newIdempotencyKey() };
   useUnsentClips.setState(({ clips }) => ({ clips: [...clips, clip] }));
 }
 

@@ -19,12 +19,7 @@ export interface OccupantRecord extends Occupant {
   former: (Stay & { endedAt: number }) | null;
 }
 
-/** Until someone is first discharged from a room, its stay has the room's own id. */
-export function firstOccupant(siteId: string, roomId: string): OccupantRecord {
-  const stay = { stayId: roomId, patientLabel: "", riskFlags: [] };
-  return { ...stay, siteId, roomId, former: null };
-}
-
+/** A call that 0.1.0 stored has no stay if its room had never had an occupant: that first stay has the room's id. */
 export function stayIdOf(call: {
   stayId: string | null;
   roomId: string | null;

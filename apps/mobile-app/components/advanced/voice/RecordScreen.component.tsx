@@ -1,6 +1,5 @@
 import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { StopIcon } from "phosphor-react-native/src/icons/Stop";
-import { newIdempotencyKey } from "@nurse-call/api-client";
 import { VOICEMAIL_MAX_SEC } from "@nurse-call/models";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -28,8 +27,7 @@ function Recorder(call: Pick<Clip, "callId" | "toName">) {
   const hasMicrophone = useHasMicrophone();
   const inCall = useVoiceCall(({ view }) => isLive(view));
   const { isRecording, elapsedMs, problem, start, stop } = useRecorder(
-    (recorded) =>
-      keepClip({ ...call, ...recorded, idempotencyKey: newIdempotencyKey() })
+    (recorded) => keepClip({ ...call, ...recorded })
   );
   const isIdle = !isRecording;
   return (
