@@ -117,7 +117,7 @@ test("a hand asked for offline says that nobody knows, goes once however often i
   await capture(ana, "help-sheet-offline");
   await button(ana, "Emergency team").click();
   await button(ana, "Don't send").click();
-  for (const _ of ["once", "again"]) {
+  for (let attempt = 0; attempt < 2; attempt++) {
     await button(ana, "Get help").click();
     await ana.getByRole("radio", { name: "Room 2, Ward A" }).click();
     await button(ana, "Need a hand").dblclick();

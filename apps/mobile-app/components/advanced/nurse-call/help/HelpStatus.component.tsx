@@ -20,8 +20,8 @@ import {
 } from "@/services/nurse-call/wording";
 import { queueHelpOn } from "@/services/queue/queue";
 import { useOnline } from "@/services/socket/useOnline";
-import { isUndelivered } from "../NurseCallMarks.component";
-import { OutcomeSheet } from "../OutcomeSheet.component";
+import { isUndelivered } from "@/components/advanced/nurse-call/NurseCallMarks.component";
+import { OutcomeSheet } from "@/components/advanced/nurse-call/OutcomeSheet.component";
 
 function lookOf(call: NurseCall) {
   if (!call.awaitsHelp)

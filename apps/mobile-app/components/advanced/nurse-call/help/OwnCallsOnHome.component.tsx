@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useOwnHelp } from "@/services/nurse-call/useAskForHelp";
 import { useQueuedSteps } from "@/services/nurse-call/useNurseCallActions";
-import { QueuedRaises } from "../QueuedRaises.component";
+import { QueuedRaises } from "@/components/advanced/nurse-call/QueuedRaises.component";
 import { HelpStatus } from "./HelpStatus.component";
 
 /** What she has asked for: what is still unsent, and who is coming. */

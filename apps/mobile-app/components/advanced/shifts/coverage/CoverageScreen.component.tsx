@@ -72,7 +72,11 @@ function LiveCoverage() {
     <>
       <CoverageBanner />
       {ofRoles.length > 0 && (
-        <Banner tone="warning" title={describeShortfalls(summariseShortfalls(ofRoles))} body={t("roster.coverage.noRoleBody")} />
+        <Banner
+          tone="warning"
+          title={describeShortfalls(summariseShortfalls(ofRoles))}
+          body={t("roster.coverage.noRoleBody")}
+        />
       )}
       {isWhole && isOnline && Boolean(query.data?.wards.length) && (
         <Banner tone="success" title={t("roster.coverage.whole")} />
@@ -107,18 +111,19 @@ export function CoverageScreen() {
         title={title}
         actions={
           <View className="flex-row flex-wrap gap-2 max-w-full">
-          <Button
-            variant="secondary"
-            icon={BellRingingIcon}
-            label={t("roster.preview.title")}
-            onPress={() => router.push("/who-is-told")}
-          />
-          <Button
-            variant="secondary"
-            icon={CalendarBlankIcon}
-            label={t("roster.title")}
-            onPress={() => router.push("/roster")}
-          /></View>
+            <Button
+              variant="secondary"
+              icon={BellRingingIcon}
+              label={t("roster.preview.title")}
+              onPress={() => router.push("/who-is-told")}
+            />
+            <Button
+              variant="secondary"
+              icon={CalendarBlankIcon}
+              label={t("roster.title")}
+              onPress={() => router.push("/roster")}
+            />
+          </View>
         }
       >
         <LiveCoverage />

@@ -18,7 +18,9 @@ export function CoverageBanner({ isLink = false }) {
   if (short.length === 0) return null;
   const places = short
     .slice(0, MOST_WARDS)
-    .map(({ wardName, roomCodes }) => `${wardName}: ${formatRoomRange(roomCodes)}`);
+    .map(
+      ({ wardName, roomCodes }) => `${wardName}: ${formatRoomRange(roomCodes)}`
+    );
   if (short.length > MOST_WARDS)
     places.push(t("shifts.start.others", { count: short.length - MOST_WARDS }));
   return (

@@ -27,11 +27,18 @@ const LOOKS: Record<CoverageState | "no_role", { tone: Tone; icon: Glyph }> = {
   covered: { tone: "success", icon: CheckCircleIcon },
 };
 
-function Group({ state, roomCodes, holders, missingRoles }: WardCoverage["groups"][number]) {
+function Group({
+  state,
+  roomCodes,
+  holders,
+  missingRoles,
+}: WardCoverage["groups"][number]) {
   const { t } = useTranslation();
   const lacksRole = missingRoles.length > 0;
   const label = lacksRole
-    ? t("roster.coverage.noRole", { roles: missingRoles.join(t("roster.coverage.or")) })
+    ? t("roster.coverage.noRole", {
+        roles: missingRoles.join(t("roster.coverage.or")),
+      })
     : t(`roster.coverage.state.${state}`);
   const look = LOOKS[lacksRole ? "no_role" : state];
   const { fill, text } = tones[look.tone];
@@ -106,7 +113,12 @@ function Gaps({ gaps }: Pick<WardCoverage, "gaps">) {
   );
 }
 
-export function WardCoverageCard({ name, groups, gaps, absentRoles }: WardCoverage) {
+export function WardCoverageCard({
+  name,
+  groups,
+  gaps,
+  absentRoles,
+}: WardCoverage) {
   const { t } = useTranslation();
   return (
     <Card className="grow">
@@ -115,7 +127,9 @@ export function WardCoverageCard({ name, groups, gaps, absentRoles }: WardCovera
       </Text>
       {absentRoles.length > 0 && (
         <Text variant="captionStrong" colour="warningText">
-          {t("roster.coverage.absent", { roles: absentRoles.join(t("roster.coverage.or")) })}
+          {t("roster.coverage.absent", {
+            roles: absentRoles.join(t("roster.coverage.or")),
+          })}
         </Text>
       )}
       {groups.map((group) => (
