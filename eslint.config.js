@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 
 export default defineConfig(
   globalIgnores([
-    "**/{dist,coverage,test-results,playwright-report,.cache,.expo,.turbo}/",
+    "**/{dist,test-results,playwright-report,.cache,.expo,.turbo}/",
     "data/",
     "apps/mobile-app/{android,ios}/",
     "**/expo-env.d.ts",
