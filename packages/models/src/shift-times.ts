@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 import { addDays, format } from "date-fns";
 import type { Shift } from "./directory.schema";
-import { DAY_MS, MINUTE_MS } from "./time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time";
 
 type Pattern = Pick<Shift, "startTime" | "endTime">;
 
@@ -59,6 +59,30 @@ export function shiftOn(
     startsAt: siteInstant(date, pattern.startTime, timeZone),
     endsAt: siteInstant(endDate, pattern.endTime, timeZone),
   };
+}
+
+/** How long before its shift a start is still an early one. */
+const EARLY_MS = 4 * HOUR_MS;
+
+/**
+ * Someone's own hours, on the run of a shift that begins on `date`. A Night's 00:30 is the next
+ * morning, and 23:30 on a shift from midnight is the evening before. With no shift they begin on `date`.
+ */
+export function hoursOnShift(
+  hours: Pattern,
+  shift: Pattern | null | undefined,
+  date: string,
+  timeZone: string
+): Period {
+  const onDate = shiftOn(hours, date, timeZone);
+  if (!shift) return onDate;
+  const run = shiftOn(shift, date, timeZone);
+  const belongs = ({ startsAt }: Period) =>
+    startsAt >= run.startsAt - EARLY_MS && startsAt < run.endsAt;
+  if (belongs(onDate)) return onDate;
+  const days = onDate.startsAt < run.startsAt ? 1 : -1;
+  const beside = shiftOn(hours, addSiteDays(date, days), timeZone);
+  return belongs(beside) ? beside : onDate;
 }
 
 /** The run under way at an instant, which may have begun yesterday, or else the next. */
