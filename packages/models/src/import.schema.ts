@@ -24,6 +24,8 @@ export const importQuerySchema = z.object({
 const rowNoteSchema = z.object({
   /** As a spreadsheet numbers it. */
   row: z.number(),
+  /** Only where several sheets are read. */
+  sheet: z.string().optional(),
   message: z.string(),
   phrase: phraseSchema.optional(),
 });
@@ -31,10 +33,11 @@ const rowNoteSchema = z.object({
 /** What there is to say of a row, before it is worded. */
 export interface RowNote {
   row: number;
+  sheet?: string;
   phrase: Phrase;
 }
 
-const rowNotesSchema = z.object({
+export const rowNotesSchema = z.object({
   count: z.number(),
   /** The first few. */
   items: z.array(rowNoteSchema),
@@ -42,13 +45,18 @@ const rowNotesSchema = z.object({
 export type RowNotes = z.output<typeof rowNotesSchema>;
 
 /** Counts every row, and words only the first few. */
-export function firstNotes<Row extends { row: number }>(
+export function firstNotes<Row extends { row: number; sheet?: string }>(
   rows: readonly Row[],
   phraseOf: (row: Row) => Phrase
 ): RowNotes {
   const items = rows.slice(0, MOST_NOTES).map((one) => {
     const phrase = phraseOf(one);
-    return { row: one.row, message: inEnglish(phrase), phrase };
+    return {
+      row: one.row,
+      sheet: one.sheet,
+      message: inEnglish(phrase),
+      phrase,
+    };
   });
   return { count: rows.length, items };
 }

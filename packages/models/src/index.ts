@@ -26,6 +26,7 @@ export * from "./room-calls";
 export * from "./room-code";
 export * from "./room-range";
 export * from "./roster.schema";
+export * from "./roster-reading.schema";
 export * from "./time";
 export * from "./typed-time";
 export * from "./setup.schema";

@@ -1,6 +1,15 @@
 import { z } from "zod";
 import { idListSchema, idSchema } from "./common.schema";
-import { importQuerySchema, importResultSchema } from "./import.schema";
+import {
+  importFileSchema,
+  importQuerySchema,
+  importResultSchema,
+} from "./import.schema";
+import {
+  DATE_ORDERS,
+  rosterChoicesSchema,
+  rosterReadingSchema,
+} from "./roster-reading.schema";
 import { shiftAssignmentSchema } from "./shift-assignment.schema";
 import { coded } from "./phrases/phrase";
 
@@ -50,8 +59,10 @@ export const moveRoomsSchema = z.object({
 });
 export type MoveRooms = z.output<typeof moveRoomsSchema>;
 
-export const DATE_ORDERS = ["day_first", "month_first"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export const rosterImportFileSchema = importFileSchema.extend({
+  /** A form field that holds JSON. */
+  choices: rosterChoicesSchema.default({}),
+});
 
 export const rosterImportQuerySchema = importQuerySchema.extend({
   /** How to read a date such as 01/02/2027. */
@@ -61,6 +72,7 @@ export const rosterImportQuerySchema = importQuerySchema.extend({
 export const rosterImportResultSchema = importResultSchema.extend({
   /** The file's dates can be read either way round. */
   needsDateOrder: z.boolean(),
+  reading: rosterReadingSchema,
 });
 
 interface WardScoped {

@@ -3,10 +3,10 @@ import {
   copyRosterSchema,
   coverageQuerySchema,
   coverageSchema,
-  importFileSchema,
   listOf,
   moveRoomsSchema,
   rosterEntrySchema,
+  rosterImportFileSchema,
   rosterImportQuerySchema,
   rosterImportResultSchema,
   rosterQuerySchema,
@@ -54,12 +54,16 @@ export const rosterController = {
   import: endpoint(
     {
       summary: "Preview or import a roster from CSV or xlsx",
-      body: importFileSchema,
+      body: rosterImportFileSchema,
       readBody: readImportFile,
       query: rosterImportQuerySchema,
       answer: rosterImportResultSchema,
     },
-    ({ context, body, query }) => importRoster(context, body.file, query)
+    ({ context, body, query }) =>
+      importRoster(context, body.file, {
+        save: query.save,
+        choices: { dateOrder: query.dateOrder, ...body.choices },
+      })
   ),
   moveRooms: endpoint(
     {

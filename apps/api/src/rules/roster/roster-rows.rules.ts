@@ -10,7 +10,7 @@ import {
 } from "@nurse-call/models";
 import type { Directory } from "../engine/directory";
 import { foldText } from "../table/fold-text";
-import type { NewRosterEntry } from "./roster-entry.rules";
+import type { RosterLine } from "./roster-file";
 import { addTo } from "../sets";
 import type { TableRow } from "../table/table.rules";
 import { readDate } from "./typed-dates";
@@ -28,10 +28,6 @@ export const ROSTER_COLUMNS = {
 };
 
 type RosterRow = TableRow<keyof typeof ROSTER_COLUMNS>;
-
-export interface RosterLine extends NewRosterEntry {
-  row: number;
-}
 
 type Fault = Omit<RowNote, "row">;
 
@@ -133,7 +129,7 @@ export function rosterRowReader(
     return shiftOn({ startTime, endTime }, date, directory.site.timeZone);
   });
 
-  const read = ({ cells }: RosterRow): NewRosterEntry | Fault => {
+  const read = ({ cells }: RosterRow): Omit<RosterLine, "row"> | Fault => {
     const date = findDate(cells.date);
     if (isFault(date)) return date;
     const person = findPerson(cells.person);
@@ -157,6 +153,7 @@ export function rosterRowReader(
       );
     return {
       ...period,
+      date,
       userId: person.id,
       assignmentId: assignment.id,
       shiftId: pattern?.id ?? null,

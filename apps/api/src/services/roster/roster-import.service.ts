@@ -3,23 +3,15 @@ import {
   phrase,
   siteClock,
   siteDate,
-  type DateOrder,
+  type RosterChoices,
   type rosterImportResultSchema,
   type RowNotes,
 } from "@nurse-call/models";
 import type { z } from "zod";
-import { mapInSlices } from "../../lib/pacing";
 import type { Directory } from "../../rules/engine/directory";
-import { invalid } from "../../rules/refusal";
-import {
-  ROSTER_COLUMNS,
-  rosterRowReader,
-  type RosterLine,
-} from "../../rules/roster/roster-rows.rules";
-import { provenOrder, readDate } from "../../rules/roster/typed-dates";
-import { union } from "../../rules/sets";
+import type { RosterLine } from "../../rules/roster/roster-file";
 import { read, type Context } from "../engine/context";
-import { readTable } from "../table/table.service";
+import { readRosterFile } from "./roster-reading.service";
 import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
 function describe(
@@ -47,21 +39,16 @@ function describe(
 export async function importRoster(
   context: Context,
   file: Uint8Array,
-  { save, dateOrder }: { save: boolean; dateOrder?: DateOrder }
+  { save, choices }: { save: boolean; choices: RosterChoices }
 ): Promise<z.input<typeof rosterImportResultSchema>> {
-  const rows = await readTable(file, ROSTER_COLUMNS);
-  if (rows.length === 0) throw invalid("file", "file.no_rows");
+  const { rowCount, entries, problems, reading } = await readRosterFile(
+    context,
+    file,
+    choices
+  );
   const scope = await read(context);
   const { directory } = scope.world;
-  const dates = union(rows.map(({ cells }) => cells.date));
-  const order = dateOrder ?? provenOrder(await mapInSlices(dates, readDate));
-
-  const lines = await mapInSlices(rows, rosterRowReader(directory, order));
-  const problems = lines.filter((line) => "phrase" in line);
-  const judged = await judgeEntries(
-    scope,
-    lines.filter((line) => "userId" in line)
-  );
+  const judged = await judgeEntries(scope, entries);
   const added = judged.filter(({ fate }) => fate === "added");
   const skipped = judged.filter(
     ({ fate }) => fate !== "added" && fate !== "unchanged"
@@ -74,7 +61,7 @@ export async function importRoster(
       added.map(({ entry }) => entry),
       {
         action: "imported",
-        details: { rows: rows.length, added: added.length },
+        details: { rows: rowCount, added: added.length },
       }
     );
   return {
@@ -84,8 +71,7 @@ export async function importRoster(
     problems: firstNotes(problems, (problem) => problem.phrase),
     skipped: describe(skipped, directory),
     sample: describe(added, directory),
-    needsDateOrder: problems.some(
-      (problem) => problem.phrase.code === "roster_row.date.ambiguous"
-    ),
+    needsDateOrder: reading.dateOrder?.value === null,
+    reading,
   };
 }
