@@ -62,6 +62,10 @@ export const NOTICE_REASONS = [
   "rooms_taken",
   /** name, label, endsAt */
   "covering",
+  /** name (who was covered). The break is over, or this person has stopped working. */
+  "cover_ended",
+  /** name (the cover), who has left or gone on a break */
+  "cover_lost",
   /** label */
   "break_over",
   /** label */

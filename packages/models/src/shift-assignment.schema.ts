@@ -10,6 +10,8 @@ import { coded } from "./phrases/phrase";
 
 export const SHIFT_WARNING_MINUTES = 10;
 export const MAX_SHIFT_DAYS = 14;
+/** Typed hours that come to more than this are most often a slip, such as 3:30 for 15:30. */
+export const LONG_SHIFT_HOURS = 16;
 
 export const shiftAssignmentSchema = z.object({
   id: z.string(),
@@ -37,7 +39,10 @@ export type ShiftAssignment = z.output<typeof shiftAssignmentSchema>;
 export const listedShiftSchema = shiftAssignmentSchema.extend({
   /** The caller's own sign-in last started or confirmed it, so logging out ends it. */
   endsWithLogOut: z.boolean(),
+  /** Its holder has a phone that is connected and can sound. */
+  reachable: z.boolean(),
 });
+export type ListedShift = z.output<typeof listedShiftSchema>;
 
 export const startShiftSchema = z
   .object({
@@ -69,6 +74,9 @@ export const takeBreakSchema = z.object({
 export const adjustShiftSchema = z.object({
   label: optionalTextSchema("assignment_name", 80),
   roomIds: idListSchema(2000).optional(),
+  /** Unlike `roomIds`, these leave the other rooms as they stand. */
+  addRoomIds: idListSchema(2000).optional(),
+  removeRoomIds: idListSchema(2000).optional(),
   roleIds: idListSchema(50).optional(),
   startsAt: instantInputSchema.optional(),
   endsAt: instantInputSchema.optional(),

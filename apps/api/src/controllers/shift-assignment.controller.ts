@@ -59,6 +59,11 @@ export const shiftAssignmentController = {
         endsAt: body.endsAt,
       })
   ),
+  shorten: endpoint(
+    { summary: "Bring a shift's end forward", body: extendShiftSchema, answer },
+    ({ context, id, body: { endsAt } }) =>
+      changeShiftAssignment(context, id, { type: "shorten", endsAt })
+  ),
   takeBreak: endpoint(
     { summary: "Take a break", body: takeBreakSchema, answer },
     ({ context, id, body: { minutes, coverUserId = null } }) =>

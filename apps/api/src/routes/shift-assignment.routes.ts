@@ -9,5 +9,6 @@ export const shiftAssignmentRoutes = new Hono<AppEnv>()
   .patch("/shift-assignments/:id", leads, shift.adjust)
   .post("/shift-assignments/:id/end", members, shift.end)
   .post("/shift-assignments/:id/extend", members, shift.extend)
+  .post("/shift-assignments/:id/shorten", members, shift.shorten)
   .post("/shift-assignments/:id/break", members, shift.takeBreak)
   .post("/shift-assignments/:id/resume", members, shift.resume);

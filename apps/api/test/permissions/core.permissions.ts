@@ -72,6 +72,11 @@ export const corePermissions: PermissionTable = {
     id: shift,
     body: (ward) => ({ endsAt: ward.timeIn({ hours: 9 }) }),
   },
+  "POST /shift-assignments/:id/shorten": {
+    who: "members",
+    id: shift,
+    body: (ward) => ({ endsAt: ward.timeIn({ hours: 7 }) }),
+  },
   "POST /shift-assignments/:id/break": {
     who: "members",
     id: shift,

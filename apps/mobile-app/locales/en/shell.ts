@@ -17,6 +17,9 @@ export const shell = {
     rooms_given: "{{by}} moved {{rooms}} from {{name}} to you",
     rooms_taken: "{{by}} moved {{rooms}} from you to {{name}}",
     covering: "You are covering {{label}} for {{name}} until {{endsAt}}",
+    cover_ended: "You are no longer covering for {{name}}",
+    cover_lost:
+      "{{name}} can no longer cover for you. Your calls go to the rooms' other holders, or the lead",
     break_over: "Your break is over. Calls for {{label}} come to you again",
     call_point_faulty: "Call point not responding: {{label}}",
     rooms_uncovered: "Nobody can be reached for {{ward}}: {{rooms}}",

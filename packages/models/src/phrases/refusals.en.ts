@@ -135,6 +135,7 @@ export const refusalPhrases = {
     on_break: "{{name}} is on a break.",
     over: "This shift has ended. Start a new one.",
     extend_later: "Choose a time after the shift's present end.",
+    shorten_earlier: "Choose a time before the shift's present end.",
     only_lead_changes: "Only a lead can change someone else's shift.",
   },
   roster: {

@@ -11,6 +11,7 @@ import type { Deadlines } from "../engine/deadlines";
 import type { Decision, Draft } from "../engine/decision";
 import { conflict, invalid } from "../refusal";
 import type { World } from "../engine/roster";
+import { adjusted } from "./adjustment.rules";
 import type { Phase, ShiftAssignmentRecord } from "./shift-assignment-record";
 
 const WARNING_MS = SHIFT_WARNING_MINUTES * MINUTE_MS;
@@ -22,9 +23,10 @@ export type ShiftAssignmentEvent =
   | { type: "create" }
   | { type: "confirm"; period: Period; sessionId: string | null }
   | { type: "adjust"; changes: AdjustShift }
-  | { type: "extend"; endsAt: number }
+  | { type: "extend" | "shorten"; endsAt: number }
   | { type: "break"; minutes: number; coverUserId: string | null }
   | { type: "resume" }
+  | { type: "cover_lost" }
   | {
       type: "end";
       why: "ended" | "changed_rooms" | "signed_out" | "deactivated";
@@ -111,6 +113,15 @@ function takeBreak(
   });
 }
 
+function loseCover(draft: ShiftDraft): void {
+  const { userId, coverUserId } = draft.record;
+  notify(draft, "cover_lost", userId, {
+    name: draft.world.directory.nameOf(coverUserId) ?? "",
+  });
+  draft.record.coverUserId = null;
+  draft.audit.push({ action: "cover_lost", details: { coverUserId } });
+}
+
 function passTime(draft: ShiftDraft): void {
   const { record: shift, world } = draft;
   const phase = phaseAt(shift, world.now);
@@ -174,14 +185,17 @@ function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
         sessionId: event.sessionId ?? shift.sessionId,
       });
     case "adjust":
-      return reshape(draft, "adjusted", {
-        ...event.changes,
-        label: event.changes.label ?? shift.label,
-      });
+      return reshape(draft, "adjusted", adjusted(shift, event.changes));
     case "extend":
       if (event.endsAt <= shift.endsAt)
         throw invalid("endsAt", "shift.extend_later");
       return reshape(draft, "extended", { endsAt: event.endsAt });
+    case "shorten":
+      if (event.endsAt >= shift.endsAt)
+        throw invalid("endsAt", "shift.shorten_earlier");
+      return reshape(draft, "shortened", { endsAt: event.endsAt });
+    case "cover_lost":
+      return loseCover(draft);
     case "break":
       return takeBreak(draft, event.minutes, event.coverUserId);
     case "resume":
@@ -207,5 +221,9 @@ export function decideShiftAssignment(
   apply(draft, event);
   draft.record.phase = phaseAt(draft.record, world.now);
   if (draft.record.phase === "over") endBreak(draft);
+  if (shift.coverUserId && shift.coverUserId !== draft.record.coverUserId)
+    notify(draft, "cover_ended", shift.coverUserId, {
+      name: world.directory.person(shift.userId).displayName,
+    });
   return draft;
 }

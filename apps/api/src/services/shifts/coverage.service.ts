@@ -11,6 +11,7 @@ import { notify } from "../engine/alerting";
 import type { Engine } from "../engine/engine";
 import { address } from "../engine/ports";
 import type { Tx } from "../engine/transaction";
+import { refreshCovered } from "./cover.service";
 
 const REVIEW = "coverage.review";
 const FIRST_REVIEW_AFTER_MS = 15_000;
@@ -47,7 +48,10 @@ export async function reviewCoverageFor(
 ): Promise<void> {
   const { staffing } = (await engine.read(siteId)).world;
   if (userIds.some((id) => staffing.isOnShift(id)))
-    await engine.transactRoutine(siteId, reviewCoverage);
+    await engine.transactRoutine(siteId, (tx) => {
+      refreshCovered(tx, userIds);
+      return reviewCoverage(tx);
+    });
 }
 
 /** After a start, once the phones have had time to reconnect. Those that never do are news too. */

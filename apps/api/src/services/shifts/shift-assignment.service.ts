@@ -11,6 +11,7 @@ import { randomUUID } from "node:crypto";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import { conflict, forbidden, found } from "../../rules/refusal";
 import { without } from "../../rules/sets";
+import { canBeReached } from "../../rules/shifts/reach.rules";
 import type { ShiftAssignmentEvent } from "../../rules/shifts/shift-assignment.rules";
 import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
@@ -199,7 +200,8 @@ export function changeShiftAssignment(
       if (event.type === "break" && event.coverUserId !== null)
         found(directory.get("users", event.coverUserId), "person");
       if (event.type === "adjust") {
-        for (const roomId of event.changes.roomIds ?? [])
+        const { roomIds = [], addRoomIds = [] } = event.changes;
+        for (const roomId of [...roomIds, ...addRoomIds])
           found(directory.get("rooms", roomId), "room");
         for (const roleId of event.changes.roleIds ?? [])
           found(directory.get("roles", roleId), "role");
@@ -225,7 +227,7 @@ export async function listShiftAssignments(
   context: Context,
   which: "on_shift" | "mine"
 ) {
-  const { db, now, world } = await read(context);
+  const { db, now, world, presence } = await read(context);
   const around = { startsAt: now - 12 * HOUR_MS, endsAt: now + DAY_MS };
   const shifts =
     which === "mine"
@@ -234,5 +236,6 @@ export async function listShiftAssignments(
   return shifts.map((shift) => ({
     ...presentShiftAssignment(shift, world),
     endsWithLogOut: shift.sessionId === context.caller.sessionId,
+    reachable: canBeReached(presence, shift.userId),
   }));
 }
