@@ -25,6 +25,12 @@ await admin.post("/displays", { label: "Station" });
 await ana.patch(`/rooms/${rooms["3"].id}/occupant`, {
   patientLabel: "Mrs Ó Sé",
 });
+for (const { id: userId, shift } of [ana, ben, lee])
+  await lee.post("/shift-assignments", {
+    userId,
+    assignmentId: shift.assignmentId,
+    endsAt: shift.endsAt,
+  });
 await lee.post("/roster/copy", {
   from: "2027-01-06",
   days: 1,

@@ -56,6 +56,10 @@ export const NOTICE_REASONS = [
   "shift_changed",
   /** by. Shifts still to come were added, changed or removed. */
   "roster_changed",
+  /** name, label, instead. To the leads: someone took other rooms than were rostered. */
+  "shift_swapped",
+  /** name, label. To the leads: someone gave up a rostered shift before it began. */
+  "shift_dropped",
   /** rooms, name (who had them), by */
   "rooms_given",
   /** rooms, name (who has them), by */

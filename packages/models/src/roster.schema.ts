@@ -10,7 +10,10 @@ import {
   rosterChoicesSchema,
   rosterReadingSchema,
 } from "./roster-reading.schema";
-import { shiftAssignmentSchema } from "./shift-assignment.schema";
+import {
+  plannedShiftSchema,
+  shiftAssignmentSchema,
+} from "./shift-assignment.schema";
 import { coded } from "./phrases/phrase";
 
 const rosterDateSchema = z.iso
@@ -30,9 +33,23 @@ export const rosterQuerySchema = z.object({
 });
 export type RosterQuery = z.output<typeof rosterQuerySchema>;
 
+/** A line of the roster: a shift as it is being worked, or last was, beside what was planned. */
 export const rosterEntrySchema = shiftAssignmentSchema.extend({
   /** The site's date on which its shift began: a night joined at 02:00 is yesterday's. */
   date: z.string(),
+  /** Null for a shift that no lead rostered. */
+  plan: plannedShiftSchema.nullable(),
+  /** Each stretch that has been started for it, also on other rooms, in order. */
+  worked: z.array(
+    shiftAssignmentSchema.pick({
+      id: true,
+      assignmentId: true,
+      label: true,
+      startsAt: true,
+      endsAt: true,
+      confirmed: true,
+    })
+  ),
 });
 export type RosterEntry = z.output<typeof rosterEntrySchema>;
 
@@ -45,8 +62,38 @@ export const copiedRosterSchema = z.object({
   added: z.number(),
   /** Already on the roster. */
   unchanged: z.number(),
-  /** Past, clashing, or for a person or assignment that has been deactivated. */
+  /** Left out, for one of `LEFT_OUT_REASONS`. */
   skipped: z.number(),
+});
+
+export const LEFT_OUT_REASONS = [
+  "person_inactive",
+  "assignment_inactive",
+  "other_times",
+  "ended",
+  "not_planned",
+  "past",
+] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+
+export const copyPreviewSchema = copiedRosterSchema.extend({
+  /** One for each person, assignment and reason, with the days that they are copied from. */
+  leftOut: z.array(
+    z.object({
+      userId: z.string(),
+      userName: z.string(),
+      label: z.string(),
+      why: z.enum(LEFT_OUT_REASONS),
+      dates: z.array(z.string()),
+    })
+  ),
+});
+export type CopyPreview = z.output<typeof copyPreviewSchema>;
+
+/** Coming shifts that are rostered with hours that their Shift no longer has. */
+export const oldHoursSchema = z.object({
+  shifts: z.number(),
+  people: z.number(),
 });
 
 export const moveRoomsSchema = z.object({

@@ -36,7 +36,21 @@ export const shiftAssignmentSchema = z.object({
 });
 export type ShiftAssignment = z.output<typeof shiftAssignmentSchema>;
 
+/** A shift as a lead planned it. Nothing that its holder does changes this. */
+export const plannedShiftSchema = shiftAssignmentSchema.pick({
+  id: true,
+  assignmentId: true,
+  shiftId: true,
+  label: true,
+  roomIds: true,
+  startsAt: true,
+  endsAt: true,
+});
+export type PlannedShift = z.output<typeof plannedShiftSchema>;
+
 export const listedShiftSchema = shiftAssignmentSchema.extend({
+  /** Among the caller's own: the rostered shift that it is worked for. */
+  plan: plannedShiftSchema.nullish(),
   /** The caller's own sign-in last started or confirmed it, so logging out ends it. */
   endsWithLogOut: z.boolean(),
   /** Its holder has a phone that is connected and can sound. */

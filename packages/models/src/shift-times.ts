@@ -64,6 +64,10 @@ export function shiftOn(
 /** How long before its shift a start is still an early one. */
 const EARLY_MS = 4 * HOUR_MS;
 
+export function isTooEarlyFor({ startsAt }: Period, at: number): boolean {
+  return startsAt - at > EARLY_MS;
+}
+
 /**
  * Someone's own hours, on the run of a shift that begins on `date`. A Night's 00:30 is the next
  * morning, and 23:30 on a shift from midnight is the evening before. With no shift they begin on `date`.

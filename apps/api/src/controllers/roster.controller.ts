@@ -1,10 +1,13 @@
 import {
   copiedRosterSchema,
+  copyPreviewSchema,
   copyRosterSchema,
   coverageQuerySchema,
   coverageSchema,
   listOf,
   moveRoomsSchema,
+  oldHoursSchema,
+  plannedShiftSchema,
   rosterEntrySchema,
   rosterImportFileSchema,
   rosterImportQuerySchema,
@@ -19,10 +22,18 @@ import {
 } from "../services/shifts/coverage-view.service";
 import { importRoster } from "../services/roster/roster-import.service";
 import {
+  countOldHours,
+  moveToNewHours,
+} from "../services/roster/old-hours.service";
+import {
   copyRoster,
+  previewCopy,
+} from "../services/roster/roster-copy.service";
+import {
   listOwnRoster,
   listRoster,
   moveRooms,
+  takeOffRoster,
 } from "../services/roster/roster.service";
 import { endpoint, whole } from "./endpoint";
 import { readImportFile } from "./import-file";
@@ -50,6 +61,35 @@ export const rosterController = {
       answer: copiedRosterSchema,
     },
     ({ context, body }) => copyRoster(context, body)
+  ),
+  previewCopy: endpoint(
+    {
+      summary: "Say what a copy would add, and whom it would leave out",
+      query: copyRosterSchema,
+      answer: copyPreviewSchema,
+    },
+    ({ context, query }) => previewCopy(context, query)
+  ),
+  remove: endpoint(
+    {
+      summary: "Take a planned shift off the roster",
+      answer: plannedShiftSchema,
+    },
+    ({ context, id }) => takeOffRoster(context, id)
+  ),
+  oldHours: endpoint(
+    {
+      summary: "Count the coming shifts that still have a Shift's former hours",
+      answer: oldHoursSchema,
+    },
+    ({ context, id }) => countOldHours(context, id)
+  ),
+  moveHours: endpoint(
+    {
+      summary: "Move those rostered on a Shift to its present hours",
+      answer: oldHoursSchema,
+    },
+    ({ context, id }) => moveToNewHours(context, id)
   ),
   import: endpoint(
     {

@@ -11,8 +11,8 @@ import { z } from "zod";
 import {
   changeShiftAssignment,
   listShiftAssignments,
-  startShift,
 } from "../services/shifts/shift-assignment.service";
+import { startShift } from "../services/shifts/shift-start.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = shiftAssignmentSchema;

@@ -32,13 +32,17 @@ import type {
 } from "../rules/messages/message-records";
 import type { Row } from "./row";
 import type { LapseRecord } from "../rules/shifts/coverage.rules";
-import type { RosterBatch } from "../rules/roster/roster-entry.rules";
+import type {
+  RosterBatch,
+  RosterEntryRecord,
+} from "../rules/roster/roster-entry-record";
 
 type DirectoryTables = { [Kind in DirectoryKind]: Row<DirectoryRecords[Kind]> };
 
 export interface Tables extends DirectoryTables {
   sites: Row<SiteRecord> & { rosterVersion: Generated<number> };
   shiftAssignments: Row<ShiftAssignmentRecord>;
+  rosterEntries: Row<RosterEntryRecord>;
   nurseCalls: Row<NurseCallRecord>;
   duressEvents: Row<DuressRecord>;
   occupants: Row<OccupantRecord>;

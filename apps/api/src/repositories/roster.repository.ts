@@ -1,9 +1,24 @@
 import { DAY_MS, MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
+import type { Row } from "../db/row";
 import type { Db } from "../db/tables";
-import type { Held, RosterBatch } from "../rules/roster/roster-entry.rules";
+import type {
+  RosterBatch,
+  RosterEntryRecord,
+} from "../rules/roster/roster-entry-record";
+import type { Held } from "../rules/roster/roster-entry.rules";
 import type { ShiftAssignmentRecord } from "../rules/shifts/shift-assignment-record";
-import { rowDecoder, toRow } from "./record-store";
+import { inBatches, recordStore, rowDecoder, toRow } from "./record-store";
 import { shiftAssignmentStore } from "./shift-assignment.repository";
+
+export const rosterEntryStore = recordStore<RosterEntryRecord>(
+  "rosterEntries",
+  {
+    active: "boolean",
+    ownHours: "boolean",
+    roomIds: "json",
+    roleIds: "json",
+  }
+);
 
 // Bounds the search by end time, so that a year rostered ahead is not read through.
 const LONGEST_SHIFT_MS = MAX_SHIFT_DAYS * DAY_MS;
@@ -13,12 +28,89 @@ const batchFromRow = rowDecoder<RosterBatch>({
   tellIds: "json",
 });
 
-function touching(db: Db, { startsAt, endsAt }: Period) {
+function touching(
+  db: Db,
+  table: "shiftAssignments" | "rosterEntries",
+  { startsAt, endsAt }: Period
+) {
   return db
-    .selectFrom("shiftAssignments")
+    .selectFrom(table)
     .where("endsAt", ">", startsAt)
     .where("endsAt", "<", endsAt + LONGEST_SHIFT_MS)
     .where("startsAt", "<", endsAt);
+}
+
+/** The entries that stand on one of the site's days. */
+export async function entriesOn(
+  db: Db,
+  siteId: string,
+  date: string,
+  assignmentIds?: string[]
+): Promise<RosterEntryRecord[]> {
+  if (assignmentIds?.length === 0) return [];
+  const rows = await db
+    .selectFrom("rosterEntries")
+    .selectAll()
+    .where("siteId", "=", siteId)
+    .where("date", "=", date)
+    .where("active", "=", 1)
+    .$if(assignmentIds !== undefined, (query) =>
+      query.where("assignmentId", "in", assignmentIds ?? [])
+    )
+    .execute();
+  return rows.map(rosterEntryStore.fromRow);
+}
+
+/** The days, from this one on, on which anybody is rostered. */
+export async function rosteredDates(
+  db: Db,
+  siteId: string,
+  from: string
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom("rosterEntries")
+    .select("date")
+    .distinct()
+    .where("siteId", "=", siteId)
+    .where("date", ">=", from)
+    .orderBy("date")
+    .execute();
+  return rows.map(({ date }) => date);
+}
+
+/** One person's entries that stand and touch a period. */
+export async function entriesOf(
+  db: Db,
+  userId: string,
+  period: Period
+): Promise<RosterEntryRecord[]> {
+  const rows = await touching(db, "rosterEntries", period)
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("active", "=", 1)
+    .$castTo<Row<RosterEntryRecord>>()
+    .execute();
+  return rows.map(rosterEntryStore.fromRow);
+}
+
+/** Every ShiftAssignment of these entries, by start. */
+export async function workedFor(
+  db: Db,
+  entryIds: string[]
+): Promise<ShiftAssignmentRecord[]> {
+  const all = db.selectFrom("shiftAssignments").selectAll();
+  const rows = [];
+  for (const ids of inBatches(entryIds))
+    rows.push(
+      ...(await all.where("id", "in", ids).execute()),
+      ...(await all
+        .where("entryId", "in", ids)
+        .whereRef("entryId", "<>", "id")
+        .execute())
+    );
+  return rows
+    .map(shiftAssignmentStore.fromRow)
+    .sort((a, b) => a.startsAt - b.startsAt || a.createdAt - b.createdAt);
 }
 
 export async function shiftsStartingIn(
@@ -28,20 +120,21 @@ export async function shiftsStartingIn(
   assignmentIds?: string[]
 ): Promise<ShiftAssignmentRecord[]> {
   if (assignmentIds?.length === 0) return [];
-  const rows = await touching(db, period)
+  const rows = await touching(db, "shiftAssignments", period)
     .selectAll()
     .where("siteId", "=", siteId)
     .where("startsAt", ">=", period.startsAt)
     .$if(assignmentIds !== undefined, (query) =>
       query.where("assignmentId", "in", assignmentIds ?? [])
     )
+    .$castTo<Row<ShiftAssignmentRecord>>()
     .execute();
   return rows.map(shiftAssignmentStore.fromRow);
 }
 
 /** Each different set of rooms that is held in a period. There are far fewer of these than shifts. */
 export async function placesDuring(db: Db, siteId: string, period: Period) {
-  const rows = await touching(db, period)
+  const rows = await touching(db, "shiftAssignments", period)
     .select(["assignmentId", "wardId", "roomIds"])
     .distinct()
     .where("siteId", "=", siteId)
@@ -58,7 +151,7 @@ export async function heldDuring(
   userIds: string[],
   period: Period
 ): Promise<Held[]> {
-  const rows = await touching(db, period)
+  const rows = await touching(db, "rosterEntries", period)
     .select(["userId", "assignmentId", "startsAt", "endsAt", "active"])
     .where("userId", "in", userIds)
     .execute();

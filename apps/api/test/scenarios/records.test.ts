@@ -64,7 +64,13 @@ test("a failure is not remembered, and a repeat gives no secret", async () => {
 test("the database itself refuses to delete or replace a record, or to change the audit log", async () => {
   const ward = await openWard({ ana: "1-4", ben: "5-8" }, { strict: false });
   await ward.bedside("3").press();
-  await ward.people.ana.post("/duress");
+  const { ana } = ward.people;
+  await ana.post("/duress");
+  await ward.admin.post("/shift-assignments", {
+    userId: ana.id,
+    assignmentId: ana.assignment.id,
+    endsAt: ana.shift.endsAt,
+  });
   await ward.settle();
   const { db, dialect } = ward.server.engine.database;
   const tables = [
@@ -73,6 +79,7 @@ test("the database itself refuses to delete or replace a record, or to change th
     "rooms",
     "users",
     "shiftAssignments",
+    "rosterEntries",
     "nurseCalls",
     "duressEvents",
     "alerts",

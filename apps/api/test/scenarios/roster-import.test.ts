@@ -166,8 +166,10 @@ test("a shift under way takes waiting calls at once, and a later import undoes n
   await ward.skipAlerts();
   expect(await send(file, "?save=true")).toMatchObject({
     added: 0,
-    skipped: { count: 4 },
+    unchanged: 1,
+    skipped: { count: 3 },
   });
+  expect(await ward.people.ana.list("/roster/mine")).toHaveLength(1);
 });
 
 test("an import that is cut short after it was accepted is finished when the server starts again", async () => {

@@ -14,6 +14,8 @@ export const shell = {
     shift_ended: "Your shift has ended, and alerts for {{label}} have stopped",
     shift_changed: "{{by}} changed your shift: {{label}}",
     roster_changed: "{{by}} changed your coming shifts",
+    shift_swapped: "{{name}} is working {{instead}} instead of {{label}}",
+    shift_dropped: "{{name}} will not work a rostered shift: {{label}}",
     rooms_given: "{{by}} moved {{rooms}} from {{name}} to you",
     rooms_taken: "{{by}} moved {{rooms}} from you to {{name}}",
     covering: "You are covering {{label}} for {{name}} until {{endsAt}}",

@@ -129,6 +129,8 @@ export const refusalPhrases = {
     ends_before_start: "A shift must end after it starts.",
     end_passed: "That end time has already passed.",
     too_long: "A shift can be at most {{count}} days long.",
+    not_under_way:
+      "{{name}} is over, and next starts at {{time}}. Choose the shift that is under way.",
     not_started: "This shift has not started yet.",
     cover_by_other: "Choose someone else to cover.",
     not_on_shift: "{{name}} is not on shift.",

@@ -21,15 +21,23 @@ const EXTEND_GRACE_MS = 120 * MINUTE_MS;
 
 export type ShiftAssignmentEvent =
   | { type: "create" }
-  | { type: "confirm"; period: Period; sessionId: string | null }
+  | {
+      type: "confirm";
+      period: Period;
+      sessionId: string | null;
+      entryId?: string;
+    }
   | { type: "adjust"; changes: AdjustShift }
   | { type: "extend" | "shorten"; endsAt: number }
+  /** Its plan has new hours. */
+  | { type: "retime"; hours: Period & { shiftId: string | null } }
   | { type: "break"; minutes: number; coverUserId: string | null }
   | { type: "resume" }
   | { type: "cover_lost" }
   | {
       type: "end";
-      why: "ended" | "changed_rooms" | "signed_out" | "deactivated";
+      why:
+        "ended" | "changed_rooms" | "signed_out" | "deactivated" | "unrostered";
     }
   | { type: "due" };
 
@@ -56,10 +64,14 @@ export function shiftAssignmentDeadlines(
   };
 }
 
-function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
+export function isTooLong({ startsAt, endsAt }: Period): boolean {
+  return endsAt - startsAt > LONGEST_SHIFT_MS;
+}
+
+export function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
   if (endsAt <= startsAt) throw invalid("endsAt", "shift.ends_before_start");
   if (endsAt <= now) throw invalid("endsAt", "shift.end_passed");
-  if (endsAt - startsAt > LONGEST_SHIFT_MS) {
+  if (isTooLong({ startsAt, endsAt })) {
     throw invalid("endsAt", "shift.too_long", { count: MAX_SHIFT_DAYS });
   }
 }
@@ -183,9 +195,12 @@ function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
         ),
         endsAt: Math.max(shift.endsAt, event.period.endsAt),
         sessionId: event.sessionId ?? shift.sessionId,
+        entryId: event.entryId ?? shift.entryId,
       });
     case "adjust":
       return reshape(draft, "adjusted", adjusted(shift, event.changes));
+    case "retime":
+      return reshape(draft, "adjusted", event.hours);
     case "extend":
       if (event.endsAt <= shift.endsAt)
         throw invalid("endsAt", "shift.extend_later");

@@ -2,32 +2,48 @@ import { DAY_MS } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToAlerts } from "node:timers/promises";
 import {
+  entriesOn,
   heldDuring,
   insertBatch,
   pruneBatches,
+  rosteredDates,
+  rosterEntryStore,
   takeBatch,
 } from "../../repositories/roster.repository";
 import type { AuditDetails } from "../../rules/engine/decision";
+import type {
+  NewRosterEntry,
+  RosterEntryRecord,
+  RosterRevision,
+} from "../../rules/roster/roster-entry-record";
 import {
   fateOf,
+  placer,
   postKey,
   type Fate,
   type Held,
-  type NewRosterEntry,
 } from "../../rules/roster/roster-entry.rules";
 import { addTo, chunked, groupBy, union } from "../../rules/sets";
 import { decideShiftAssignment } from "../../rules/shifts/shift-assignment.rules";
 import { write, type Context } from "../engine/context";
 import { record } from "../engine/recording";
 import type { Scope, Tx } from "../engine/transaction";
-import { shiftAssignments } from "../shifts/shift-assignment.lifecycle";
 import {
   draftShiftAssignment,
+  shiftAssignments,
   tellOfRosterChange,
-} from "../shifts/shift-assignment.service";
+} from "../shifts/shift-assignment.lifecycle";
+import {
+  addEntry,
+  begunAlready,
+  draftEntry,
+  reviseEntry,
+} from "./planning.service";
 
 // Few enough that one transaction never keeps a call for help waiting.
 const BATCH_SIZE = 100;
+// A revision reads and writes its own rows, where additions share their statements.
+const REVISING_BATCH_SIZE = 20;
 const NEXT_BATCH = "roster.batch";
 const TAKE_OVER_AFTER_MS = 5000;
 const BETWEEN_BATCHES_MS = 20;
@@ -77,30 +93,49 @@ export async function judgeEntries<Line extends NewRosterEntry>(
   return judged;
 }
 
-async function createShifts(tx: Tx, entries: NewRosterEntry[]): Promise<void> {
+/** The entries that stand on the site's days from `from` to `to`, or to the roster's end, soonest first. */
+export async function listEntries(
+  { db, siteId }: Scope,
+  from: string,
+  to?: string
+): Promise<RosterEntryRecord[]> {
+  const days: RosterEntryRecord[][] = [];
+  for (const date of await rosteredDates(db, siteId, from)) {
+    if (to !== undefined && date > to) break;
+    days.push(await entriesOn(db, siteId, date));
+    await yieldToAlerts();
+  }
+  return days.flat().sort((a, b) => a.startsAt - b.startsAt);
+}
+
+async function addEntries(tx: Tx, wanted: NewRosterEntry[]): Promise<void> {
+  if (wanted.length === 0) return;
   const { world } = tx;
   const { directory } = world;
+  const place = placer(directory);
+  const entries: RosterEntryRecord[] = [];
   // The roster may have changed since these were accepted.
-  const decisions = (await judgeBatch(tx, entries)).flatMap(
-    ({ entry, fate }) => {
-      const assignment = directory.get("assignments", entry.assignmentId);
-      const isWanted =
-        fate === "added" && directory.getActive("users", entry.userId);
-      if (!assignment || !isWanted) return [];
-      const startsAt = Math.max(entry.startsAt, tx.now);
-      const shift = { ...entry, startsAt, assignment, sessionId: null };
-      return decideShiftAssignment(
-        draftShiftAssignment(tx, shift),
-        { type: "create" },
-        world
-      );
-    }
-  );
-  const changes = decisions.map(({ record: after, audit }) => ({
-    before: null,
-    after,
-    audit,
-  }));
+  for (const { entry: line, fate } of await judgeBatch(tx, wanted)) {
+    const assignment = directory.get("assignments", line.assignmentId);
+    const isWanted =
+      fate === "added" && directory.getActive("users", line.userId);
+    if (!assignment || !isWanted) continue;
+    const entry = draftEntry(tx, line, assignment, place);
+    if (begunAlready(tx, entry)) await addEntry(tx, entry);
+    else entries.push(entry);
+  }
+  // Each is audited once, as the shift that shares its id.
+  await rosterEntryStore.insert(tx.db, ...entries);
+  const changes = entries.map((entry) => {
+    const startsAt = Math.max(entry.startsAt, tx.now);
+    const shift = { ...entry, startsAt, entryId: entry.id };
+    const { record: after, audit } = decideShiftAssignment(
+      draftShiftAssignment(tx, shift, entry.id),
+      { type: "create" },
+      world
+    );
+    return { before: null, after, audit };
+  });
   await record(tx, shiftAssignments, ...changes);
   for (const { after } of changes) {
     tx.noteShift(after);
@@ -116,7 +151,12 @@ async function rosterNextBatch(tx: Tx, jobId: string): Promise<boolean> {
 
   const { actorId } = tx;
   tx.actorId = batch.actorId;
-  await createShifts(tx, batch.postings);
+  for (const change of batch.postings)
+    if ("was" in change) await reviseEntry(tx, change);
+  await addEntries(
+    tx,
+    batch.postings.filter((change) => "assignmentId" in change)
+  );
   if (batch.tellIds.length > 0) {
     await tellOfRosterChange(tx, batch.tellIds);
     tx.markStale("shifts", [
@@ -135,21 +175,49 @@ export async function resumeRostering(tx: Tx, jobId: string): Promise<void> {
     tx.setDeadline(NEXT_BATCH, jobId, tx.now + BETWEEN_BATCHES_MS);
 }
 
+type Change = NewRosterEntry | RosterRevision;
+
+export function revisionOf(
+  { id, userId, startsAt, endsAt }: RosterEntryRecord,
+  to: RosterRevision["to"]
+): RosterRevision {
+  return {
+    entryId: id,
+    userId,
+    was: { startsAt, endsAt },
+    to: to && { startsAt: to.startsAt, endsAt: to.endsAt, shiftId: to.shiftId },
+  };
+}
+
+function storedForm(change: Change): Change {
+  if ("was" in change) return change;
+  const { userId, assignmentId, shiftId, startsAt, endsAt } = change;
+  return { userId, assignmentId, shiftId, startsAt, endsAt };
+}
+
+/** Soonest first, with a revision ahead of any addition that it makes room for. */
+function turnOf(change: Change): number {
+  return "was" in change ? change.was.startsAt - DAY_MS : change.startsAt;
+}
+
 /**
- * Rosters all of these or none, without holding the site's lock for long. They are set aside
+ * Makes all of these additions and revisions or none, without holding the site's lock for long. They are set aside
  * first, and one small commit accepts them. From then on a stored deadline sees the batches
  * through, whatever becomes of this request or this server.
  */
 export async function rosterAll(
   context: Context,
-  entries: NewRosterEntry[],
+  changes: Change[],
   audit: { action: string; details: AuditDetails }
 ): Promise<void> {
   const { engine, caller } = context;
   const jobId = randomUUID();
   const createdAt = engine.clock.now();
-  const batches = chunked(entries, BATCH_SIZE);
-  const everyone = union(entries.map(({ userId }) => userId));
+  const batches = chunked(
+    changes.toSorted((a, b) => turnOf(a) - turnOf(b)),
+    changes.some((change) => "was" in change) ? REVISING_BATCH_SIZE : BATCH_SIZE
+  );
+  const everyone = union(changes.map(({ userId }) => userId));
 
   await pruneBatches(engine.db, createdAt - PRUNE_AFTER_MS);
   for (const [position, batch] of batches.entries()) {
@@ -158,15 +226,7 @@ export async function rosterAll(
       position,
       createdAt,
       actorId: caller.userId,
-      postings: batch.map(
-        ({ userId, assignmentId, shiftId, startsAt, endsAt }) => ({
-          userId,
-          assignmentId,
-          shiftId,
-          startsAt,
-          endsAt,
-        })
-      ),
+      postings: batch.map(storedForm),
       tellIds: position === batches.length - 1 ? everyone : [],
     });
     await yieldToAlerts();
@@ -175,7 +235,7 @@ export async function rosterAll(
   const acceptedId = await write(
     context,
     (tx) => {
-      if (entries.length > 0) {
+      if (changes.length > 0) {
         tx.audit("roster", jobId, audit.action, audit.details);
         tx.setDeadline(NEXT_BATCH, jobId, tx.now + TAKE_OVER_AFTER_MS);
       }

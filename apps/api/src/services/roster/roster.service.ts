@@ -4,39 +4,64 @@ import {
   formatRoomRange,
   isOfWard,
   OWN_ROSTER_DAYS,
-  siteDate,
   siteInstant,
-  type CopyRoster,
   type MoveRooms,
   type RosterQuery,
 } from "@nurse-call/models";
+import { setImmediate as yieldToAlerts } from "node:timers/promises";
 import { mapInSlices } from "../../lib/pacing";
 import {
+  entriesOn,
   placesDuring,
+  rosterEntryStore,
   shiftsStartingIn,
+  workedFor,
 } from "../../repositories/roster.repository";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
-import {
-  daysBetween,
-  daysLater,
-  isOnRoster,
-  plannedPeriod,
-} from "../../rules/roster/roster-entry.rules";
+import type { RosterEntryRecord } from "../../rules/roster/roster-entry-record";
+import { isOnRoster, placer } from "../../rules/roster/roster-entry.rules";
 import { conflict, found, invalid } from "../../rules/refusal";
-import { union, without } from "../../rules/sets";
+import { groupBy, union, without } from "../../rules/sets";
 import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
 import { read, write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
-import { tellOfRosterChange } from "../shifts/shift-assignment.service";
 import {
   applyToShiftAssignment,
   presentShiftAssignment,
   requireShiftAssignment,
+  tellOfRosterChange,
 } from "../shifts/shift-assignment.lifecycle";
-import { judgeEntries, rosterAll } from "./roster-entry.service";
+import { removeEntry } from "./planning.service";
 
-async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
+export interface RosterLine {
+  date: string;
+  plan: RosterEntryRecord | null;
+  /** The one that is running or to come, or else the last. */
+  shift: ShiftAssignmentRecord;
+  worked: ShiftAssignmentRecord[];
+}
+
+async function plannedLines(
+  { db, now }: Scope,
+  entries: RosterEntryRecord[]
+): Promise<RosterLine[]> {
+  const ids = entries.map(({ id }) => id);
+  const byEntry = groupBy(await workedFor(db, ids), (one) => one.entryId ?? "");
+  return entries.flatMap((plan) => {
+    const worked = byEntry.get(plan.id) ?? [];
+    const own = worked.filter((one) => one.assignmentId === plan.assignmentId);
+    const shift =
+      own.find(({ active, endsAt }) => active && endsAt > now) ?? own.at(-1);
+    return shift ? { date: plan.date, plan, shift, worked } : [];
+  });
+}
+
+/** A line for each entry, and one for each shift that was worked beside the plan. */
+export async function rosterOf(
+  scope: Scope,
+  { from, days, wardId }: RosterQuery
+): Promise<RosterLine[]> {
   const { db, siteId } = scope;
   const { directory } = scope.world;
   const { timeZone } = directory.site;
@@ -54,30 +79,56 @@ async function rosterOf(scope: Scope, { from, days, wardId }: RosterQuery) {
   const assignmentIds =
     places && union(places.filter(isWanted).map((place) => place.assignmentId));
 
-  const entries = [];
+  const planned: RosterLine[] = [];
+  const shifts: ShiftAssignmentRecord[] = [];
   for (let day = -1; day <= days; day++) {
+    const date = addSiteDays(from, day);
     const period = { startsAt: midnight(day), endsAt: midnight(day + 1) };
-    const shifts = await shiftsStartingIn(db, siteId, period, assignmentIds);
-    const wanted = shifts.filter(isOnRoster).filter(isWanted);
-    entries.push(
-      await mapInSlices(wanted, (shift) => {
-        const planned = plannedPeriod(shift, directory);
-        return { shift, planned, date: siteDate(planned.startsAt, timeZone) };
-      })
-    );
+    const entries = await entriesOn(db, siteId, date, assignmentIds);
+    planned.push(...(await plannedLines(scope, entries.filter(isWanted))));
+    await yieldToAlerts();
+    shifts.push(...(await shiftsStartingIn(db, siteId, period, assignmentIds)));
+    await yieldToAlerts();
   }
-  return entries
-    .flat()
+
+  const plans = new Map(planned.map(({ plan }) => [plan?.id, plan]));
+  const isBesidePlan = ({ entryId, assignmentId }: ShiftAssignmentRecord) =>
+    plans.get(entryId ?? "")?.assignmentId !== assignmentId;
+  const place = placer(directory);
+  const unplanned = await mapInSlices(
+    shifts.filter(isOnRoster).filter(isWanted).filter(isBesidePlan),
+    (shift) => ({ date: place(shift).date, plan: null, shift, worked: [shift] })
+  );
+  return [...planned, ...unplanned]
     .filter(({ date }) => from <= date && date < until)
     .sort((a, b) => a.shift.startsAt - b.shift.startsAt);
 }
 
 export async function listRoster(context: Context, query: RosterQuery) {
   const scope = await read(context);
-  return (await rosterOf(scope, query)).map(({ shift, date }) => ({
-    ...presentShiftAssignment(shift, scope.world),
-    date,
+  const present = (shift: ShiftAssignmentRecord) =>
+    presentShiftAssignment(shift, scope.world);
+  const hasBegun = (shift: ShiftAssignmentRecord) =>
+    shift.startsAt <= scope.now && isOnRoster(shift);
+  return (await rosterOf(scope, query)).map(({ shift, worked, ...line }) => ({
+    ...present(shift),
+    ...line,
+    worked: worked.filter(hasBegun).map(present),
   }));
+}
+
+/** Also one that has begun, or is over, so that it is not copied. */
+export function takeOffRoster(context: Context, id: string) {
+  const find = async ({ db, siteId }: Scope) =>
+    found(await rosterEntryStore.find(db, siteId, id), "shift");
+  const remove = async (tx: Tx) => {
+    const entry = await find(tx);
+    if (!entry.active) return id;
+    await removeEntry(tx, entry);
+    if (entry.startsAt > tx.now) await tellOfRosterChange(tx, [entry.userId]);
+    return id;
+  };
+  return write(context, remove, find);
 }
 
 export async function listOwnRoster(context: Context) {
@@ -90,47 +141,6 @@ export async function listOwnRoster(context: Context) {
   return shifts
     .filter((shift) => shift.active)
     .map((shift) => presentShiftAssignment(shift, world));
-}
-
-/** The same people on the same assignments, as those stand now, at the same times by the clock. */
-export async function copyRoster(context: Context, copy: CopyRoster) {
-  const days = daysBetween(copy.from, copy.to);
-  if (days < copy.days) throw invalid("to", "roster.copy_to_later");
-  const scope = await read(context);
-  const { directory } = scope.world;
-  const { timeZone } = directory.site;
-  const entries = await rosterOf(scope, copy);
-
-  const starts = new Set(
-    entries.map(({ shift }) => `${shift.userId} ${shift.startsAt}`)
-  );
-  const changedRooms = ({ active, userId, endsAt }: ShiftAssignmentRecord) =>
-    !active && starts.has(`${userId} ${endsAt}`);
-  const wanted = entries.filter(
-    ({ shift }) =>
-      !changedRooms(shift) &&
-      directory.getActive("users", shift.userId) &&
-      directory.getActive("assignments", shift.assignmentId)
-  );
-  const copies = await mapInSlices(wanted, ({ shift, planned }) => ({
-    ...shift,
-    startsAt: daysLater(planned.startsAt, days, timeZone),
-    endsAt: daysLater(planned.endsAt, days, timeZone),
-  }));
-  const judged = await judgeEntries(
-    scope,
-    copies.filter(({ startsAt, endsAt }) => startsAt < endsAt)
-  );
-
-  const added = judged.filter(({ fate }) => fate === "added");
-  const unchanged = judged.filter(({ fate }) => fate === "unchanged").length;
-  await rosterAll(
-    context,
-    added.map(({ entry }) => entry),
-    { action: "copied", details: { ...copy, added: added.length } }
-  );
-  const skipped = entries.length - added.length - unchanged;
-  return { added: added.length, unchanged, skipped };
 }
 
 async function tellOfMove(
