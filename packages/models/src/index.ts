@@ -24,6 +24,7 @@ export * from "./coverage.schema";
 export * from "./import.schema";
 export * from "./room-calls";
 export * from "./room-code";
+export * from "./room-gaps";
 export * from "./room-range";
 export * from "./roster.schema";
 export * from "./roster-reading.schema";

@@ -15,6 +15,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   save: { submit: () => void; busy: boolean };
   onClose: () => void;
   disabled?: boolean;
+  /** Takes the place of Save, while something must be answered first. */
+  question?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   save: { submit, busy },
   onClose,
   disabled,
+  question,
   children,
 }: FormSheetProps<Values, Output>) {
   const { t } = useTranslation();
@@ -38,12 +41,14 @@ export function FormSheet<Values extends FieldValues, Output>({
       footer={
         <>
           <FormError control={form.control} />
-          <Button
-            label={t("common.save")}
-            busy={busy}
-            disabled={disabled}
-            onPress={submit}
-          />
+          {question || (
+            <Button
+              label={t("common.save")}
+              busy={busy}
+              disabled={disabled}
+              onPress={submit}
+            />
+          )}
         </>
       }
     >

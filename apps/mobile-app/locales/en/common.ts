@@ -41,6 +41,8 @@ export const common = {
     search: "Find a person",
     none: "Nobody else is on shift.",
     onBreak: "On a break",
+    unconfirmed: "Not confirmed",
+    unreachable: "Unreachable",
     offShift: "Not on shift",
     noneAtAll: "There is nobody else to choose.",
     more: "{{count}} more. Search to find them.",

@@ -13,6 +13,10 @@ export const roster = {
   allHeld: "All rooms filled",
   unheld_one: "1 room to fill",
   unheld_other: "{{count}} rooms to fill",
+  gap_one: "1 room has nobody {{hours}}",
+  gap_other: "{{count}} rooms have nobody {{hours}}",
+  moreGaps_one: "1 more gap",
+  moreGaps_other: "{{count}} more gaps",
   tooMany:
     "These are the first {{count}} assignments. Choose a ward to see the others.",
   empty: {
@@ -46,6 +50,9 @@ export const roster = {
     startsAt: "Start",
     endsAt: "End",
     hint: "Such as 07:30 or 1530. An end before the start is on the next day.",
+    long: "That shift is {{length}} long. Is that right?",
+    endAt: "No, end at {{time}}",
+    keepLong: "Yes, save {{length}}",
   },
   end: {
     action: "End shift now",

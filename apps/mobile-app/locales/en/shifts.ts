@@ -46,11 +46,20 @@ export const shifts = {
     end: "End shift",
     confirm: "Confirm that I am here",
   },
+  endTime: {
+    open: "Set the end time of {{label}}",
+    title: "When do you finish?",
+    length: "{{length}} in all",
+    sooner: "30 min sooner",
+    later: "30 min later",
+  },
   change: {
     title: "Change rooms",
     instead: "Take it instead of {{label}}",
     asWell: "Take it as well",
     drop: "Give up {{label}}",
+    ifYouLeave: "If you leave {{label}}",
+    endsBreak: "Your break ends, and calls come to you again",
   },
   break: {
     title: "Take a break",
@@ -58,6 +67,13 @@ export const shifts = {
     who: "Who covers your rooms?",
     covered:
       "{{name}} gets your calls. Emergencies and duress still reach you.",
+    coveredUntil:
+      "{{name}} gets your calls, but leaves at {{time}}. Emergencies and duress still reach you.",
+    doubtful:
+      "{{name}} may not be here ({{doubts}}). A call that no phone gets goes on to the lead.",
+    covering: "You are covering for {{name}} until {{time}}",
+    coveringBody:
+      "If you go, {{name}} is told, and those calls go to the rooms' other holders, or the lead.",
     uncovered:
       "With no cover, your calls go to the rooms' other holders, or the lead. Emergencies and duress still reach you.",
     stillHeld_one: "You hold 1 call. Complete it or hand it over first.",
@@ -75,7 +91,8 @@ export const shifts = {
     to: "Hand the ticked calls to",
     done: "Handed over to {{name}}",
     orphans: "Nobody else has {{rooms}}",
-    orphansBody: "Until someone does, those calls go to the lead.",
+    leftWith: "{{rooms}} would be left with {{name}} ({{doubts}})",
+    orphansBody: "Calls that reach nobody go to the lead.",
     handedBack: "A call that you still hold is sent out again, as if new.",
     alertsStop: "Alerts stop when you end your shift.",
     end: "End my shift",

@@ -1,5 +1,7 @@
 import {
   addSiteDays,
+  gapsByRoom,
+  MINUTE_MS,
   shiftAround,
   shiftOn,
   siteDate,
@@ -16,6 +18,8 @@ export interface Slot extends Period {
   date: string;
   pattern: Shift;
   entries: RosterEntry[];
+  /** Everyone's hours that reach into it, from the shifts on either side too. */
+  holds: (Period & { roomIds: string[] })[];
 }
 
 export function mondayOf(date: string): string {
@@ -62,20 +66,48 @@ export function slotsOn(
   entries: readonly RosterEntry[],
   timeZone: string
 ): Slot[] {
-  const slots = patterns.map((pattern): Slot => ({
-    date,
-    pattern,
-    entries: [],
-    ...shiftOn(pattern, date, timeZone),
-  }));
+  const allHolds = entries
+    .filter(({ active }) => active)
+    .map(({ startsAt, endsAt, roomIds }) => ({
+      startsAt: Date.parse(startsAt),
+      endsAt: Date.parse(endsAt),
+      roomIds,
+    }));
+  const slots = patterns.map((pattern): Slot => {
+    const run = shiftOn(pattern, date, timeZone);
+    const holds = allHolds.filter(
+      ({ startsAt, endsAt }) => startsAt < run.endsAt && endsAt > run.startsAt
+    );
+    return { date, pattern, entries: [], holds, ...run };
+  });
   for (const entry of entries)
     if (entry.date === date) slotOf(entry, slots)?.entries.push(entry);
   return slots;
 }
 
-export function countUnheld(slot: Slot, roomIds: readonly string[]): number {
+/**
+ * What is left of a slot to fill: the rooms that nobody on it has, and the hours for which the
+ * others have nobody, as when their nurse leaves early.
+ */
+export function leftToFill(
+  slot: Slot,
+  roomIds: readonly string[],
+  now: number
+) {
   const held = new Set(
     slot.entries.flatMap((entry) => (entry.active ? entry.roomIds : []))
   );
-  return roomIds.filter((id) => !held.has(id)).length;
+  const rooms = roomIds.filter((id) => held.has(id)).map((id) => ({ id }));
+  const window = { ...slot, startsAt: Math.max(slot.startsAt, now) };
+  const gaps = new Map<string, Period & { count: number }>();
+  for (const { startsAt, endsAt } of gapsByRoom(rooms, slot.holds, window)) {
+    if (endsAt - startsAt < MINUTE_MS) continue;
+    const key = [startsAt, endsAt].map((at) => Math.floor(at / MINUTE_MS));
+    const count = (gaps.get(key.join())?.count ?? 0) + 1;
+    gaps.set(key.join(), { startsAt, endsAt, count });
+  }
+  return {
+    unheld: roomIds.length - rooms.length,
+    gaps: [...gaps.values()].sort((a, b) => a.startsAt - b.startsAt),
+  };
 }

@@ -13,7 +13,7 @@ const ARRIVING_MS = 60 * MINUTE_MS;
 const ROSTERED_SOON_MS = 180 * MINUTE_MS;
 /** The server extends a shift for two hours after it has run out. */
 const EXTENDABLE_FOR_MS = 115 * MINUTE_MS;
-const EXTEND_BY_MS = 30 * MINUTE_MS;
+export const EXTEND_BY_MS = 30 * MINUTE_MS;
 
 export function isRunning(shift: ShiftAssignment, now: number): boolean {
   return (
@@ -72,6 +72,19 @@ export function roomsFirst(a: Assignment, b: Assignment): number {
 
 export function extendedEnd(shift: ShiftAssignment, now: number): number {
   return Math.max(Date.parse(shift.endsAt), now) + EXTEND_BY_MS;
+}
+
+/** The ids of a shift and of the person's others that end with it. */
+export function endingWith(
+  shift: ShiftAssignment,
+  own: readonly ShiftAssignment[]
+): string[] {
+  return own
+    .filter(
+      ({ id, active, endsAt }) =>
+        id === shift.id || (active && endsAt === shift.endsAt)
+    )
+    .map(({ id }) => id);
 }
 
 /** Whether a notice that a shift is ending, or has ended, has been overtaken by events. */

@@ -1,5 +1,4 @@
 import {
-  toIso,
   type adjustShiftSchema,
   type CopyRoster,
   type MoveRooms,
@@ -9,21 +8,18 @@ import {
   type User,
 } from "@nurse-call/models";
 import type { z } from "zod";
-import { myShiftsQuery } from "@/services/alerting/on-shift";
 import { unwrap, type Api } from "@/services/api/api";
 import type { Changes } from "@/services/api/changed-fields";
-import { queryClient, refetched } from "@/services/api/query-client";
+import { refetched } from "@/services/api/query-client";
 import { SHIFT_QUERIES } from "@/services/api/query-keys";
 import type { Write } from "@/services/api/useWrite";
-import { serverNow } from "@/services/clock/clock";
 import { applyNurseCall } from "@/services/nurse-call/nurse-call-cache";
-import { extendedEnd } from "./shift-choice.rules";
 
 type Start = z.input<typeof startShiftSchema>;
 type Adjustment = z.input<typeof adjustShiftSchema>;
 
 /** Never queued: each changes who is told now. It is pending until the screens show the result. */
-function shiftWrite<Input, Answer>(
+export function shiftWrite<Input, Answer>(
   send: Write<Input, Answer>["send"]
 ): Write<Input, Answer> {
   return {
@@ -93,23 +89,6 @@ export const endShifts = shiftWrite(
       ending.map(({ id }) => unwrap(one(api).end.$post({ param: { id } })))
     )
 );
-
-/** Extends a shift together with the person's others that end with it, and gives the new end. */
-export const extendShift = shiftWrite(async (id: string, { api }) => {
-  const own = await queryClient.fetchQuery(myShiftsQuery);
-  const shift = own.find((candidate) => candidate.id === id);
-  if (!shift) return undefined;
-  const endsAt = toIso(extendedEnd(shift, serverNow()));
-  const together = own.filter(
-    (other) =>
-      other === shift || (other.active && other.endsAt === shift.endsAt)
-  );
-  for (const other of together)
-    await unwrap(
-      one(api).extend.$post({ param: { id: other.id }, json: { endsAt } })
-    );
-  return endsAt;
-});
 
 /** One at a time, so that after a failure the list shows exactly what is still held. */
 export function handOver(calls: readonly NurseCall[]) {

@@ -3,6 +3,8 @@ import { api, unwrap } from "@/services/api/api";
 import { useMember } from "@/services/accounts/session.store";
 import { refetch } from "@/services/api/query-client";
 import { queryKeys } from "@/services/api/query-keys";
+import { useNow } from "@/services/clock/useNow";
+import { coveredBy } from "./presence.rules";
 
 /** Every shift assignment running now. A person may have several. */
 export function useOnShift() {
@@ -11,6 +13,12 @@ export function useOnShift() {
     queryFn: async () =>
       (await unwrap(api["shift-assignments"].$get({ query: {} }))).items,
   });
+}
+
+/** The shifts of those on a break whom the caller covers. */
+export function useCovered() {
+  const { user } = useMember();
+  return coveredBy(user.id, useOnShift().data ?? [], useNow());
 }
 
 export function refetchOnShift(): void {

@@ -2,7 +2,6 @@ import {
   MINUTE_MS,
   UNCOVERED_NOTICE_MINUTES,
   type CoverageState,
-  type Period,
   type Room,
 } from "@nurse-call/models";
 import { canBeReached, type Reach } from "./reach.rules";
@@ -48,29 +47,6 @@ export function uncoveredRooms(situation: Situation): Room[] {
   return roomCoverage(situation)
     .filter(({ state }) => state !== "covered")
     .map(({ room }) => room);
-}
-
-/** The stretches of `window` in which nobody is rostered, by room. */
-export function gapsByRoom(
-  rooms: readonly Room[],
-  shifts: readonly (Period & { roomIds: string[] })[],
-  window: Period
-): (Period & { room: Room })[] {
-  const held = new Map<string, Period[]>();
-  for (const shift of shifts.toSorted((a, b) => a.startsAt - b.startsAt))
-    for (const roomId of shift.roomIds) addTo(held, roomId, shift);
-
-  const afterWindow = { startsAt: window.endsAt, endsAt: Infinity };
-  return rooms.flatMap((room) => {
-    const gaps = [];
-    let heldUntil = window.startsAt;
-    for (const period of [...(held.get(room.id) ?? []), afterWindow]) {
-      const endsAt = Math.min(period.startsAt, window.endsAt);
-      if (endsAt > heldUntil) gaps.push({ room, startsAt: heldUntil, endsAt });
-      heldUntil = Math.max(heldUntil, period.endsAt);
-    }
-    return gaps;
-  });
 }
 
 /** For each room with no reachable holder: when the leads are to be told, or that they were. */

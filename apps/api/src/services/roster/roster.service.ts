@@ -1,7 +1,6 @@
 import {
   addSiteDays,
   DAY_MS,
-  formatRoomRange,
   isOfWard,
   OWN_ROSTER_DAYS,
   siteInstant,
@@ -22,6 +21,7 @@ import type { RosterEntryRecord } from "../../rules/roster/roster-entry-record";
 import { isOnRoster, placer } from "../../rules/roster/roster-entry.rules";
 import { conflict, found, invalid } from "../../rules/refusal";
 import { groupBy, union, without } from "../../rules/sets";
+import { wordRooms } from "../../rules/shifts/room-words";
 import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import { notify } from "../engine/alerting";
 import { read, write, type Context } from "../engine/context";
@@ -152,12 +152,11 @@ async function tellOfMove(
   const { directory } = tx.world;
   if (own.userId === tx.actorId) return;
   if (own.startsAt > tx.now) return tellOfRosterChange(tx, [own.userId]);
-  const codes = roomIds.map((id) => directory.get("rooms", id)?.code ?? "");
   await notify(tx, own.id, {
     reason,
     audience: [own.userId],
     values: {
-      rooms: formatRoomRange(codes),
+      rooms: wordRooms(directory, roomIds, own.roomIds.concat(other.roomIds)),
       name: directory.person(other.userId).displayName,
       by: directory.nameOf(tx.actorId) ?? "",
     },

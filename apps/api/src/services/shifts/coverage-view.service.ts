@@ -2,6 +2,7 @@ import {
   compareNaturally,
   COVERAGE_HOURS_AHEAD,
   COVERAGE_STATES,
+  gapsByRoom,
   HOUR_MS,
   MINUTE_MS,
   type coverageSchema,
@@ -9,7 +10,6 @@ import {
 } from "@nurse-call/models";
 import type { z } from "zod";
 import {
-  gapsByRoom,
   roomCoverage,
   uncoveredRooms,
 } from "../../rules/shifts/coverage.rules";

@@ -1,6 +1,7 @@
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CoveringWarning } from "@/components/advanced/shifts/Cover.component";
 import { Button } from "@/components/basic/Button.component";
 import { Text } from "@/components/basic/Text.component";
 import { useNow } from "@/services/clock/useNow";
@@ -29,6 +30,7 @@ function WhatIsLeft() {
           {t("shell.settings.leaves", { rooms })}
         </Text>
         <Hint text={t("shell.settings.endsShift")} />
+        {ending.length === running.length && <CoveringWarning />}
       </>
     );
   if (running.length > 0)

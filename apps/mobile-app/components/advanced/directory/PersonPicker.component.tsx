@@ -1,9 +1,11 @@
-import type { ShiftAssignment, User } from "@nurse-call/models";
+import type { User } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useUsers } from "@/services/directory/useDirectory";
+import { byPerson, doubtsAbout } from "@/services/shifts/presence.rules";
 import { useOnShift } from "@/services/shifts/useOnShift";
+import { DoubtBadges } from "@/components/advanced/shifts/DoubtBadges.component";
 import { Avatar } from "@/components/basic/Avatar.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { matchesSearch } from "@/components/basic/picking";
@@ -40,27 +42,20 @@ export function PersonPicker({
   const users = useUsers();
   const onShift = useOnShift();
 
-  const shiftsByUser = new Map<string, ShiftAssignment[]>();
-  for (const shift of onShift.data ?? [])
-    shiftsByUser.set(shift.userId, [
-      ...(shiftsByUser.get(shift.userId) ?? []),
-      shift,
-    ]);
+  const shiftsByUser = byPerson(onShift.data ?? []);
 
   const describe = (user: User) => {
     const shifts = shiftsByUser.get(user.id) ?? [];
-    const onBreak = shifts.some((shift) => shift.breakEndsAt !== null);
+    const doubts = doubtsAbout(shifts);
     const near = shifts.some((shift) =>
       nearRoomIds.some((id) => shift.roomIds.includes(id))
     );
-    const labels = [
-      ...(onBreak ? [t("common.people.onBreak")] : []),
-      ...shifts.map((shift) => shift.label),
-    ];
+    const labels = shifts.map((shift) => shift.label);
     return {
       user,
+      doubts,
       subtitle: labels.join(" · ") || t("common.people.offShift"),
-      rank: shifts.length === 0 ? 3 : onBreak ? 2 : Number(!near),
+      rank: shifts.length === 0 ? 3 : doubts.length > 0 ? 2 : Number(!near),
     };
   };
 
@@ -89,7 +84,7 @@ export function PersonPicker({
             onChangeText={setSearch}
           />
         )}
-        {matching.slice(0, MAX_ROWS).map(({ user, subtitle }) => {
+        {matching.slice(0, MAX_ROWS).map(({ user, subtitle, doubts }) => {
           const selected = selectedIds?.includes(user.id);
           return (
             <ListRow
@@ -102,7 +97,9 @@ export function PersonPicker({
               trailing={selectedIds && <Tick checked={selected === true} />}
               disabled={disabled}
               onPress={() => onPick(user)}
-            />
+            >
+              <DoubtBadges doubts={doubts} />
+            </ListRow>
           );
         })}
         {matching.length > MAX_ROWS && (

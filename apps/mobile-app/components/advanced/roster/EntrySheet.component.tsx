@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWrite } from "@/services/api/useWrite";
+import { roomTicks } from "@/services/roster/room-ticks.rules";
 import { adjustShift, endShifts } from "@/services/shifts/shift-writes";
 import { RoomsField } from "./RoomsField.component";
 import { ShiftSummary } from "@/components/advanced/shifts/ShiftSummary.component";
@@ -24,12 +25,12 @@ interface StepProps {
 
 function RoomsSheet({ entry, onClose }: StepProps) {
   const { t } = useTranslation();
-  const [opened] = useState({ roomIds: entry.roomIds });
-  const [roomIds, setRoomIds] = useState(opened.roomIds);
+  const [known, setKnown] = useState([entry.roomIds]);
+  const [roomIds, setRoomIds] = useState(entry.roomIds);
   const [isValid, setValid] = useState(true);
   const save = useWrite(
-    adjustShift<typeof opened>(entry.id, (_all, changed) => changed),
-    { opened, onDone: onClose }
+    adjustShift<string[]>(entry.id, (chosen) => roomTicks(chosen, known)),
+    { onDone: onClose }
   );
   return (
     <Sheet
@@ -42,7 +43,11 @@ function RoomsSheet({ entry, onClose }: StepProps) {
           label={t("common.save")}
           disabled={!isValid}
           busy={save.isPending}
-          onPress={() => save.mutate({ roomIds })}
+          onPress={() =>
+            save.mutate(roomIds, {
+              onError: () => setKnown([...known, roomIds]),
+            })
+          }
         />
       }
     >

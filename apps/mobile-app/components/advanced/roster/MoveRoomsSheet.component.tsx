@@ -1,13 +1,10 @@
-import {
-  compareNaturally,
-  type RosterEntry,
-  type ShiftAssignment,
-} from "@nurse-call/models";
+import type { RosterEntry, ShiftAssignment } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { RoomChips } from "@/components/advanced/directory/RoomPicker.component";
+import { DoubtBadges } from "@/components/advanced/shifts/DoubtBadges.component";
 import { Avatar } from "@/components/basic/Avatar.component";
-import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { matchesSearch, toggled } from "@/components/basic/picking";
 import { Sheet } from "@/components/basic/Sheet.component";
@@ -16,10 +13,12 @@ import { SearchField } from "@/components/basic/TextField.component";
 import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
+import { useRoomGroups } from "@/services/directory/useRoomGroups";
+import { byPerson, doubtsAbout } from "@/services/shifts/presence.rules";
 import { moveRooms } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
-import { useRoomsById, useWardRoomIds } from "@/services/shifts/useRoomSummary";
+import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
 import { showToast } from "@/lib/toast";
 
 const SEARCH_FROM = 8;
@@ -38,8 +37,7 @@ export function MoveRoomsSheet({
   onClose,
 }: MoveRoomsSheetProps) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
-  const roomsById = useRoomsById();
+  const { when } = useSiteTime();
   const { data: onShift = [] } = useOnShift();
   const wardRoomIds = new Set(useWardRoomIds(entry.roomIds));
   const [picked, setPicked] = useState<string[]>([]);
@@ -52,16 +50,20 @@ export function MoveRoomsSheet({
     },
   });
 
-  const rooms = entry.roomIds
-    .flatMap((id) => roomsById.get(id) ?? [])
-    .sort((a, b) => compareNaturally(a.code, b.code));
+  // A ward at a time, since wards reuse codes.
+  const wards = (useRoomGroups(false).data ?? [])
+    .map((ward) => ({
+      ...ward,
+      rooms: ward.rooms.filter(({ id }) => entry.roomIds.includes(id)),
+    }))
+    .filter(({ rooms }) => rooms.length > 0);
   const startsAt = Date.parse(entry.startsAt);
   const isNear = (shift: ShiftAssignment) =>
     Number(shift.roomIds.some((id) => wardRoomIds.has(id)));
+  const isUnderWay = startsAt <= serverNow();
+  const present = byPerson(isUnderWay ? onShift : []);
   const takers = (
-    startsAt <= serverNow()
-      ? onShift
-      : entries.filter((other) => isRunning(other, startsAt))
+    isUnderWay ? onShift : entries.filter((other) => isRunning(other, startsAt))
   )
     .filter(({ userId }) => userId !== entry.userId)
     .sort((a, b) => isNear(b) - isNear(a));
@@ -72,18 +74,15 @@ export function MoveRoomsSheet({
       title={t("roster.move.title", { name: entry.userName })}
       onClose={onClose}
     >
-      <ChipGroup role="group" aria-label={t("roster.move.which")}>
-        {rooms.map(({ id, code }) => (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={code}
-            aria-label={t("common.room", { code })}
-            selected={roomIds.includes(id)}
-            onPress={() => setPicked(toggled(picked, id))}
-          />
-        ))}
-      </ChipGroup>
+      {wards.map((ward) => (
+        <RoomChips
+          key={ward.id}
+          group={ward}
+          selectedIds={roomIds}
+          onChange={setPicked}
+          onPress={({ id }) => setPicked(toggled(picked, id))}
+        />
+      ))}
       <View className="gap-2">
         <Text variant="label">
           {t(roomIds.length > 0 ? "roster.move.to" : "roster.move.which")}
@@ -102,17 +101,15 @@ export function MoveRoomsSheet({
             <ListRow
               key={taker.id}
               title={taker.userName}
-              subtitle={[
-                taker.breakEndsAt && t("common.people.onBreak"),
-                taker.label,
-                t("shifts.until", { time: time(taker.endsAt) }),
-              ]
-                .filter(Boolean)
-                .join(" · ")}
+              subtitle={`${taker.label} · ${t("shifts.until", { time: when(taker.endsAt) })}`}
               leading={<Avatar name={taker.userName} />}
               disabled={roomIds.length === 0 || move.isPending}
               onPress={() => move.mutate(taker)}
-            />
+            >
+              <DoubtBadges
+                doubts={doubtsAbout(present.get(taker.userId) ?? [])}
+              />
+            </ListRow>
           ))}
         {takers.length === 0 && (
           <Text colour="muted">{t("common.people.none")}</Text>

@@ -15,6 +15,7 @@ import { EmptyState } from "@/components/basic/EmptyState.component";
 import { Text } from "@/components/basic/Text.component";
 import { useTextScale } from "@/lib/theme/display";
 import { dayLabel, slotsOn } from "@/services/roster/roster-layout.rules";
+import { useDaysBeside } from "@/services/roster/useDaysBeside";
 import { useMember } from "@/services/accounts/session.store";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";
 import { useRoomsById } from "@/services/shifts/useRoomSummary";
@@ -54,6 +55,7 @@ export function RosterBody({
   const [adding, setAdding] = useState<Cell>();
   const [openId, setOpenId] = useState<string>();
   const { from, days, wardId } = span;
+  const withBeside = [...entries, ...useDaysBeside(span)];
 
   const patterns = lists.patterns.filter(({ active }) => active);
   const inUse = new Set(entries.map(({ assignmentId }) => assignmentId));
@@ -77,7 +79,7 @@ export function RosterBody({
 
   const week = Array.from({ length: days }, (_, offset) => {
     const date = addSiteDays(from, offset);
-    return { date, slots: slotsOn(date, patterns, entries, timeZone) };
+    return { date, slots: slotsOn(date, patterns, withBeside, timeZone) };
   });
   const slots = week.flatMap((day) => day.slots);
   const view = {

@@ -7,11 +7,7 @@ import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
-import {
-  countUnheld,
-  dayLabel,
-  type Slot,
-} from "@/services/roster/roster-layout.rules";
+import { dayLabel, type Slot } from "@/services/roster/roster-layout.rules";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 
@@ -36,7 +32,7 @@ function Entry({
   onPress,
 }: Cell & { entry: RosterEntry; onPress: () => void }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { hours } = useSiteTime();
   const now = serverNow();
   const running = isRunning(entry, now);
   const isOver = !entry.active || Date.parse(entry.endsAt) <= now;
@@ -67,7 +63,7 @@ function Entry({
       </Text>
       {hasOwnTimes && (
         <Text variant="caption" colour={running ? "ink" : "muted"}>
-          {`${time(entry.startsAt)}–${time(entry.endsAt)}`}
+          {hours(entry, slot.date)}
         </Text>
       )}
       {hasOwnRooms && !isOver && <OwnRooms roomIds={entry.roomIds} />}
@@ -112,31 +108,5 @@ export function RosterCell({ onAdd, onOpen, ...cell }: Cell & CellActions) {
         />
       )}
     </View>
-  );
-}
-
-/** Whether a shift that is not over yet has someone for every room. */
-export function SlotStanding({
-  slot,
-  roomIds,
-}: {
-  slot: Slot;
-  roomIds: readonly string[];
-}) {
-  const { t } = useTranslation();
-  const count = countUnheld(slot, roomIds);
-  if (slot.endsAt <= serverNow())
-    return (
-      <Text variant="caption" colour="muted">
-        {t("roster.over")}
-      </Text>
-    );
-  return (
-    <Text
-      variant="captionStrong"
-      colour={count > 0 ? "warningText" : "accentText"}
-    >
-      {count > 0 ? t("roster.unheld", { count }) : t("roster.allHeld")}
-    </Text>
   );
 }

@@ -8,11 +8,8 @@ import { Text } from "@/components/basic/Text.component";
 import { useTextScale } from "@/lib/theme/display";
 import { dayLabel, type Slot } from "@/services/roster/roster-layout.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
-import {
-  RosterCell,
-  SlotStanding,
-  type CellActions,
-} from "./RosterCell.component";
+import { RosterCell, type CellActions } from "./RosterCell.component";
+import { SlotStanding } from "./SlotStanding.component";
 
 interface ViewProps extends CellActions {
   slots: Slot[];

@@ -1,29 +1,38 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  shiftOn,
-  siteDate,
-  toIso,
-  typedTimeSchema,
-  type RosterEntry,
-} from "@nurse-call/models";
+import { toIso, typedTimeSchema, type RosterEntry } from "@nurse-call/models";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { saySavedThen } from "@/lib/say-saved";
+import { formatDuration } from "@/lib/time/format";
 import { useFormWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
 import { useMember } from "@/services/accounts/session.store";
+import { useShifts } from "@/services/directory/useDirectory";
+import {
+  afternoonEnd,
+  isLong,
+  placeHours,
+} from "@/services/roster/typed-hours.rules";
 import { adjustShift } from "@/services/shifts/shift-writes";
 
 const timesSchema = z.object({
   startsAt: typedTimeSchema,
   endsAt: typedTimeSchema,
+});
+type Times = z.output<typeof timesSchema>;
+
+const asHours = ({ startsAt: startTime, endsAt: endTime }: Times) => ({
+  startTime,
+  endTime,
 });
 
 interface TimesSheetProps {
@@ -33,36 +42,48 @@ interface TimesSheetProps {
 
 export function TimesSheet({ entry, onClose }: TimesSheetProps) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { date, time, hours } = useSiteTime();
   const { timeZone } = useMember().site;
-  const startedAt = Date.parse(entry.startsAt);
-  // When someone really started is a record, not a plan.
-  const hasStarted = startedAt <= serverNow() && entry.confirmed;
-  const [opened] = useState({
-    startsAt: time(entry.startsAt),
-    endsAt: time(entry.endsAt),
+  const pattern = useShifts().data?.find(({ id }) => id === entry.shiftId);
+  const [was] = useState({
+    startsAt: Date.parse(entry.startsAt),
+    endsAt: Date.parse(entry.endsAt),
   });
+  // When someone really started is a record, not a plan.
+  const hasStarted = was.startsAt <= serverNow() && entry.confirmed;
   const form = useForm({
     resolver: zodResolver(timesSchema),
-    defaultValues: opened,
+    defaultValues: { startsAt: time(was.startsAt), endsAt: time(was.endsAt) },
   });
-  const periodOf = ({ startsAt, endsAt }: typeof opened) =>
-    shiftOn(
-      { startTime: startsAt, endTime: endsAt },
-      siteDate(startedAt, timeZone),
-      timeZone
-    );
-  const retime = adjustShift<typeof opened>(entry.id, (times, changed) => {
-    const { startsAt, endsAt } = periodOf(times);
+  const placing = {
+    was,
+    on: pattern && { pattern, date: entry.date },
+    timeZone,
+  };
+  const retime = adjustShift<Times>(entry.id, (times, changed) => {
+    const { startsAt, endsAt } = placeHours(asHours(times), placing);
     // A new start can move the same end to another day.
-    const movesEnd = changed.endsAt || endsAt !== periodOf(opened).endsAt;
+    const movesEnd = changed.endsAt || endsAt !== was.endsAt;
     return {
       startsAt: changed.startsAt ? toIso(startsAt) : undefined,
       endsAt: movesEnd ? toIso(endsAt) : undefined,
     };
   });
   const save = useFormWrite(form, retime, saySavedThen(onClose));
-  const field = (name: "startsAt" | "endsAt") => (
+
+  const typed = timesSchema.safeParse(useWatch({ control: form.control })).data;
+  const period = typed && placeHours(asHours(typed), placing);
+  const length = period && formatDuration(period.endsAt - period.startsAt);
+  const reading = period && `${date(period.startsAt)}, ${hours(period)}`;
+  const [askedAbout, setAskedAbout] = useState<string>();
+  const isDoubtful =
+    period &&
+    isLong(period) &&
+    (period.startsAt !== was.startsAt || period.endsAt !== was.endsAt);
+  const isAsking = isDoubtful && askedAbout === reading;
+  const likelyEnd = typed && afternoonEnd(asHours(typed), placing);
+
+  const field = (name: keyof Times) => (
     <FormTextField
       control={form.control}
       name={name}
@@ -78,16 +99,48 @@ export function TimesSheet({ entry, onClose }: TimesSheetProps) {
     <FormSheet
       title={t("roster.times.title", { name: entry.userName })}
       form={form}
-      save={save}
+      save={
+        isDoubtful ? { ...save, submit: () => setAskedAbout(reading) } : save
+      }
+      question={
+        isAsking && (
+          <>
+            <Banner tone="warning" title={t("roster.times.long", { length })} />
+            {likelyEnd && (
+              <Button
+                label={t("roster.times.endAt", { time: likelyEnd })}
+                disabled={save.busy}
+                onPress={() => {
+                  form.setValue("endsAt", likelyEnd, { shouldDirty: true });
+                  save.submit();
+                }}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={t("roster.times.keepLong", { length })}
+              busy={save.busy}
+              onPress={save.submit}
+            />
+          </>
+        )
+      }
       onClose={onClose}
     >
       <View className="flex-row gap-3">
         {!hasStarted && field("startsAt")}
         {field("endsAt")}
       </View>
-      <Text variant="caption" colour="muted">
-        {t("roster.times.hint")}
-      </Text>
+      <View className="gap-1">
+        {period && (
+          <Text variant="label" aria-live="polite">
+            {`${reading} · ${length}`}
+          </Text>
+        )}
+        <Text variant="caption" colour="muted">
+          {t("roster.times.hint")}
+        </Text>
+      </View>
     </FormSheet>
   );
 }

@@ -3,6 +3,7 @@ import type { Alert } from "@nurse-call/models";
 import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { BreakNoticeWatch } from "@/components/advanced/shifts/Cover.component";
 import { ExtendNoticeAction } from "@/components/advanced/shifts/ExtendShift.component";
 import { MyShiftsButton } from "@/components/advanced/shifts/MyShiftsScreen.component";
 import { UncoveredNoticeAction } from "@/components/advanced/shifts/coverage/UncoveredRooms.component";
@@ -18,6 +19,7 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
   shift_ended: "danger",
   call_point_faulty: "danger",
   rooms_uncovered: "danger",
+  cover_ended: "neutral",
   notification_test: "neutral",
   duress_resolved: "success",
 };
@@ -26,7 +28,11 @@ const noticeTones: Partial<Record<Alert["reason"], Tone>> = {
 const noticeActions: Partial<
   Record<Alert["reason"], ComponentType<{ alert: Alert }>>
 > = {
+  break_over: BreakNoticeWatch,
   call_point_faulty: FaultyCallPointNotice,
+  covering: BreakNoticeWatch,
+  cover_ended: BreakNoticeWatch,
+  cover_lost: BreakNoticeWatch,
   roster_changed: MyShiftsButton,
   rooms_uncovered: UncoveredNoticeAction,
   shift_ending: ExtendNoticeAction,

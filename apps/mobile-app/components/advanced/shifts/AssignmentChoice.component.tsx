@@ -26,7 +26,7 @@ function Holders({
   onShift: readonly ShiftAssignment[];
 }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { when } = useSiteTime();
   const { user } = useMember();
   const holders = onShift.filter(
     (shift) => shift.assignmentId === assignment.id
@@ -44,7 +44,7 @@ function Holders({
   const names = holders.slice(0, MOST_NAMES).map((shift) =>
     t("shifts.start.holder", {
       name: shift.userId === user.id ? t("common.you") : shift.userName,
-      time: time(shift.endsAt),
+      time: when(shift.endsAt),
     })
   );
   const others = holders.length - names.length;

@@ -1,4 +1,4 @@
-import type { ShiftAssignment, User } from "@nurse-call/models";
+import { MINUTE_MS, type ShiftAssignment, type User } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,10 +9,12 @@ import { PersonPicker } from "@/components/advanced/directory/PersonPicker.compo
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useWrite } from "@/services/api/useWrite";
+import { serverNow } from "@/services/clock/clock";
 import { takeBreak } from "@/services/shifts/shift-writes";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useWardRoomIds } from "@/services/shifts/useRoomSummary";
+import { CoveringWarning, useCoverWords } from "./Cover.component";
 
 const LENGTHS = [15, 30, 45, 60];
 
@@ -29,6 +31,10 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
   const heldCount = useHeldNurseCalls().calls.length;
   const nearRoomIds = useWardRoomIds(shift.roomIds);
   const start = useWrite(takeBreak(shift.id), { onDone: onClose });
+  const whereCallsGo = useCoverWords(
+    cover?.id ?? null,
+    serverNow() + minutes * MINUTE_MS
+  );
   const resting = onShift.filter((other) => other.breakEndsAt !== null);
 
   return (
@@ -44,6 +50,7 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
         />
       }
     >
+      <CoveringWarning />
       {heldCount > 0 && (
         <Banner
           tone="warning"
@@ -64,9 +71,7 @@ export function BreakSheet({ shift, onClose }: BreakSheetProps) {
       <View className="gap-1">
         <Text variant="label">{t("shifts.break.who")}</Text>
         <Text variant="caption" colour="muted">
-          {cover
-            ? t("shifts.break.covered", { name: cover.displayName })
-            : t("shifts.break.uncovered")}
+          {whereCallsGo}
         </Text>
       </View>
       <PersonPicker

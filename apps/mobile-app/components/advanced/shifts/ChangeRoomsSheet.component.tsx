@@ -1,6 +1,7 @@
 import type { ShiftAssignment } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
 import { Chip, ChipGroup } from "@/components/basic/Chip.component";
 import { QueryState } from "@/components/basic/QueryState.component";
@@ -9,6 +10,7 @@ import { useWrite } from "@/services/api/useWrite";
 import { useAssignments } from "@/services/directory/useDirectory";
 import { endShifts, startShift } from "@/services/shifts/shift-writes";
 import { AssignmentChoice } from "./AssignmentChoice.component";
+import { useLeftBehind } from "./useLeftBehind";
 
 interface ChangeRoomsSheetProps {
   shifts: [ShiftAssignment, ...ShiftAssignment[]];
@@ -28,6 +30,22 @@ export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
     assignmentId && take.mutate({ assignmentId, endsAt, shiftId, replacesId });
   const isHeld = (id: string) =>
     shifts.some((shift) => shift.assignmentId === id);
+  const chosen = assignments.data?.find(({ id }) => id === assignmentId);
+  const keptRoomIds = [
+    ...shifts.filter((shift) => shift !== own),
+    chosen,
+  ].flatMap((kept) => kept?.roomIds ?? []);
+  const costs = [
+    ...useLeftBehind([own], keptRoomIds),
+    ...(own.breakEndsAt ? [t("shifts.change.endsBreak")] : []),
+  ];
+  const warning = costs.length > 0 && (
+    <Banner
+      tone="warning"
+      title={t("shifts.change.ifYouLeave", { label })}
+      body={costs.join("\n")}
+    />
+  );
 
   return (
     <Sheet
@@ -37,6 +55,7 @@ export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
       footer={
         assignmentId ? (
           <>
+            {warning}
             <Button
               label={t("shifts.change.instead", { label })}
               disabled={take.isPending}
@@ -51,12 +70,15 @@ export function ChangeRoomsSheet({ shifts, onClose }: ChangeRoomsSheetProps) {
           </>
         ) : (
           shifts.length > 1 && (
-            <Button
-              variant="danger"
-              label={t("shifts.change.drop", { label })}
-              busy={drop.isPending}
-              onPress={() => drop.mutate([own])}
-            />
+            <>
+              {warning}
+              <Button
+                variant="danger"
+                label={t("shifts.change.drop", { label })}
+                busy={drop.isPending}
+                onPress={() => drop.mutate([own])}
+              />
+            </>
           )
         )
       }

@@ -1,27 +1,28 @@
 import type { Alert } from "@nurse-call/models";
 import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwise";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
 import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
-import { closeAlert } from "@/services/alerting/alerts.store";
+import { useCloseWhenStale } from "@/services/alerting/useCloseWhenStale";
 import { serverNow } from "@/services/clock/clock";
 import { isEndNoticeStale } from "@/services/shifts/shift-choice.rules";
-import { extendShift } from "@/services/shifts/shift-writes";
+import { extendShift } from "@/services/shifts/shift-end-writes";
 import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { showToast } from "@/lib/toast";
 
-export function useExtendShift() {
+export function useSayNewEnd() {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
-  return useWrite(extendShift, {
-    onDone(endsAt) {
-      if (endsAt)
-        showToast(t("shifts.extended", { time: time(endsAt) }), "success");
-      else showToast(t("shifts.tooLateToExtend"), "danger");
-    },
-  });
+  const { when } = useSiteTime();
+  return (endsAt: string | undefined) => {
+    if (endsAt)
+      showToast(t("shifts.extended", { time: when(endsAt) }), "success");
+    else showToast(t("shifts.tooLateToExtend"), "danger");
+  };
+}
+
+export function useExtendShift() {
+  return useWrite(extendShift, { onDone: useSayNewEnd() });
 }
 
 export function ExtendButton({ shiftId }: { shiftId: string }) {
@@ -38,16 +39,10 @@ export function ExtendButton({ shiftId }: { shiftId: string }) {
   );
 }
 
-/** It also closes a notice that is no longer true, which the server does only until one is acknowledged. */
 export function ExtendNoticeAction({ alert }: { alert: Alert }) {
-  const { data, isFetchedAfterMount, isSuccess } = useMyShifts().query;
-  const isStale =
-    isFetchedAfterMount &&
-    isSuccess &&
-    isEndNoticeStale(alert, data, serverNow());
-  useEffect(() => {
-    if (isStale) closeAlert(alert.alertId);
-  }, [isStale, alert.alertId]);
+  useCloseWhenStale(alert, useMyShifts().query, (own) =>
+    isEndNoticeStale(alert, own, serverNow())
+  );
   // A shift that a lead ended cannot be extended.
   if (!alert.notice || alert.notice.values.by) return null;
   return <ExtendButton shiftId={alert.notice.subjectId} />;

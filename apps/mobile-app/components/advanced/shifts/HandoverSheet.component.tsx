@@ -14,12 +14,12 @@ import { Text } from "@/components/basic/Text.component";
 import { Tick } from "@/components/basic/Tick.component";
 import { useWrite } from "@/services/api/useWrite";
 import { endShifts, handOver } from "@/services/shifts/shift-writes";
-import { useOnShift } from "@/services/shifts/useOnShift";
 import { placeOf } from "@/services/nurse-call/wording";
 import { useMember } from "@/services/accounts/session.store";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
-import { useRoomSummary } from "@/services/shifts/useRoomSummary";
 import { showToast } from "@/lib/toast";
+import { CoveringWarning } from "./Cover.component";
+import { useLeftBehind } from "./useLeftBehind";
 
 function HeldCalls({ nearRoomIds }: { nearRoomIds: string[] }) {
   const { t } = useTranslation();
@@ -76,16 +76,10 @@ interface HandoverSheetProps {
 /** The way out of a shift: pass on what is held, see which rooms are left with nobody, and end. */
 export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
   const { t } = useTranslation();
-  const { user } = useMember();
   const { query, calls } = useHeldNurseCalls();
-  const { data: onShift } = useOnShift();
-  const summarise = useRoomSummary();
+  const left = useLeftBehind(shifts);
   const end = useWrite(endShifts, { onDone: onClose });
   const roomIds = [...new Set(shifts.flatMap((shift) => shift.roomIds))];
-  const stillHeld = new Set(
-    onShift?.flatMap((other) => (other.userId === user.id ? [] : other.roomIds))
-  );
-  const orphans = onShift ? roomIds.filter((id) => !stillHeld.has(id)) : [];
 
   return (
     <Sheet
@@ -110,10 +104,11 @@ export function HandoverSheet({ shifts, onClose }: HandoverSheetProps) {
         </>
       }
     >
-      {orphans.length > 0 && (
+      <CoveringWarning />
+      {left.length > 0 && (
         <Banner
           tone="warning"
-          title={t("shifts.handover.orphans", { rooms: summarise(orphans) })}
+          title={left.join("\n")}
           body={t("shifts.handover.orphansBody")}
         />
       )}

@@ -34,7 +34,7 @@ export function MyShiftsButton() {
 
 export function MyShiftsScreen() {
   const { t } = useTranslation();
-  const { date, time } = useSiteTime();
+  const { date, time, hours } = useSiteTime();
   const summarise = useRoomSummary();
   return (
     <Screen
@@ -55,7 +55,7 @@ export function MyShiftsScreen() {
               <ListRow
                 key={id}
                 icon={shiftIcon({ startTime: time(startsAt) })}
-                title={`${date(startsAt)}, ${time(startsAt)}–${time(endsAt)}`}
+                title={`${date(startsAt)}, ${hours({ startsAt, endsAt })}`}
                 subtitle={`${label} · ${summarise(roomIds)}`}
               />
             ))}

@@ -4,11 +4,13 @@ import { ArrowsLeftRightIcon } from "phosphor-react-native/src/icons/ArrowsLeftR
 import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwise";
 import { CoffeeIcon } from "phosphor-react-native/src/icons/Coffee";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Banner } from "@/components/basic/Banner.component";
-import { Button } from "@/components/basic/Button.component";
+import { Button, IconButton } from "@/components/basic/Button.component";
 import { Card } from "@/components/basic/Card.component";
 import { Grid } from "@/components/basic/Grid.component";
 import { Icon, type Glyph } from "@/components/basic/Icon.component";
@@ -20,12 +22,12 @@ import {
 import { useWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { confirmShifts, resumeShift } from "@/services/shifts/shift-writes";
-import { useOnShift } from "@/services/shifts/useOnShift";
-import { useMember } from "@/services/accounts/session.store";
 import { useHeldNurseCalls } from "@/services/nurse-call/useHeldNurseCalls";
 import { useMyShifts } from "@/services/shifts/useMyShifts";
 import { BreakSheet } from "./BreakSheet.component";
 import { ChangeRoomsSheet } from "./ChangeRoomsSheet.component";
+import { Covering, useCoverWords } from "./Cover.component";
+import { EndTimeSheet } from "./EndTimeSheet.component";
 import { ExtendButton, useExtendShift } from "./ExtendShift.component";
 import { HandoverSheet } from "./HandoverSheet.component";
 import { ShiftSummary } from "./ShiftSummary.component";
@@ -64,21 +66,13 @@ function OnBreak({
   const { t } = useTranslation();
   const { time } = useSiteTime();
   const resume = useWrite(resumeShift);
-  const { data: onShift = [] } = useOnShift();
-  // A cover counts only while on shift and not on a break.
-  const covers = onShift.filter(({ userId }) => userId === shift.coverUserId);
-  const isCovered =
-    covers.length > 0 && covers.every((cover) => cover.breakEndsAt === null);
+  const whereCallsGo = useCoverWords(shift.coverUserId, Date.parse(endsAt));
   return (
     <Banner
       tone="warning"
       icon={CoffeeIcon}
       title={t("shifts.break.until", { time: time(endsAt) })}
-      body={
-        isCovered
-          ? t("shifts.break.covered", { name: shift.coverName })
-          : t("shifts.break.uncovered")
-      }
+      body={whereCallsGo}
     >
       <Button
         variant="secondary"
@@ -87,26 +81,6 @@ function OnBreak({
         onPress={() => resume.mutate(shift.id)}
       />
     </Banner>
-  );
-}
-
-function Covering() {
-  const { t } = useTranslation();
-  const { time } = useSiteTime();
-  const { user } = useMember();
-  const { data: onShift = [] } = useOnShift();
-  return onShift.map(
-    ({ id, coverUserId, breakEndsAt, label, userName: name }) =>
-      coverUserId === user.id &&
-      breakEndsAt && (
-        <Text key={id} variant="captionStrong" colour="accentText">
-          {t("shell.notice.covering", {
-            label,
-            name,
-            endsAt: time(breakEndsAt),
-          })}
-        </Text>
-      )
   );
 }
 
@@ -121,6 +95,8 @@ function OnShift({
   const holdsCalls = useHeldNurseCalls().calls.length > 0;
   const [sheet, setSheet] = useState<"rooms" | "break" | "handover">();
   const close = () => setSheet(undefined);
+  const [retimedId, setRetimedId] = useState<string>();
+  const retimed = shifts.find(({ id }) => id === retimedId);
   const resting = shifts.find((shift) => shift.breakEndsAt !== null);
   // A break or an extension hangs on the one that ends last.
   const longest = shifts.reduce((a, b) => (b.endsAt > a.endsAt ? b : a));
@@ -128,7 +104,18 @@ function OnShift({
   return (
     <Card role="group" aria-label={t("shifts.yours")} className="p-3">
       {shifts.map((shift) => (
-        <ShiftSummary key={shift.id} shift={shift} />
+        <View key={shift.id} className="flex-row items-center">
+          <View className="flex-1">
+            <ShiftSummary shift={shift} />
+          </View>
+          <IconButton
+            icon={PencilSimpleIcon}
+            colour="accentText"
+            label={t("shifts.endTime.open", { label: shift.label })}
+            className="-mr-2"
+            onPress={() => setRetimedId(shift.id)}
+          />
+        </View>
       ))}
       {resting?.breakEndsAt ? (
         <OnBreak shift={resting} endsAt={resting.breakEndsAt} />
@@ -170,6 +157,13 @@ function OnShift({
       </Grid>
       {sheet === "rooms" && (
         <ChangeRoomsSheet shifts={shifts} onClose={close} />
+      )}
+      {retimed && (
+        <EndTimeSheet
+          shift={retimed}
+          own={shifts}
+          onClose={() => setRetimedId(undefined)}
+        />
       )}
       {sheet === "break" && <BreakSheet shift={longest} onClose={close} />}
       {sheet === "handover" && (

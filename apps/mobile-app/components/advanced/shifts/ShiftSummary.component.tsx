@@ -1,4 +1,4 @@
-import { DAY_MS, type ShiftAssignment } from "@nurse-call/models";
+import { type ShiftAssignment } from "@nurse-call/models";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconBadge } from "@/components/basic/Icon.component";
@@ -12,15 +12,15 @@ import { shiftIcon } from "./ShiftPatternChoice.component";
 /** What is held, and until when. */
 export function ShiftSummary({ shift }: { shift: ShiftAssignment }) {
   const { t } = useTranslation();
-  const { time, when } = useSiteTime();
+  const { date, time, when, hours } = useSiteTime();
   const summarise = useRoomSummary();
   const pattern = useShifts().data?.find(({ id }) => id === shift.shiftId);
   const { startsAt, endsAt } = shift;
-  const endsWithinADay = Date.parse(endsAt) - serverNow() < DAY_MS;
+  const day = date(startsAt) === date(serverNow()) ? "" : `${date(startsAt)}, `;
   const times =
     Date.parse(startsAt) > serverNow()
-      ? `${when(startsAt)}–${time(endsAt)}`
-      : t("shifts.until", { time: (endsWithinADay ? time : when)(endsAt) });
+      ? day + hours(shift)
+      : t("shifts.until", { time: when(endsAt) });
   return (
     <View className="flex-row items-center gap-3">
       <IconBadge icon={shiftIcon(pattern ?? { startTime: time(startsAt) })} />
