@@ -57,6 +57,7 @@ export interface Tables extends DirectoryTables {
   idempotencyKeys: IdempotencyRecord;
   coverageLapses: Row<LapseRecord>;
   rosterBatches: Row<RosterBatch>;
+  rosterMatches: Record<"siteId" | "kind" | "text" | "meaning", string>;
   whereabouts: WhereaboutsRecord;
   probes: { id: string; filler: string };
   serverState: ServerState;

@@ -5,10 +5,12 @@ export async function upload(
   person,
   path: string,
   file: string | Uint8Array,
-  headers = {}
+  headers = {},
+  choices?: object
 ) {
   const form = new FormData();
   form.append("file", new Blob([file]));
+  if (choices) form.append("choices", JSON.stringify(choices));
   const request = new Response(form);
   return person.send("POST", path, Buffer.from(await request.arrayBuffer()), {
     "Content-Type": request.headers.get("Content-Type"),
@@ -33,7 +35,15 @@ function cellXml(cell, reference: string) {
   return `<c r="${reference}" s="${cell.style ?? 0}"><v>${cell.days ?? cell}</v></c>`;
 }
 
-function sheetXml(rows) {
+interface Sheet {
+  rows: unknown[][];
+  name?: string;
+  /** Such as `A2:A3`. */
+  merges?: string[];
+  state?: "hidden";
+}
+
+function sheetXml({ rows, merges = [] }: Sheet) {
   const lines = rows.map((cells, index) => {
     const inner = cells.map((cell, column) =>
       cellXml(cell, String.fromCharCode(65 + column) + (index + 1))
@@ -42,21 +52,23 @@ function sheetXml(rows) {
       ? `<row r="${index + 1}">${inner.join("")}</row>`
       : "";
   });
-  return `<worksheet xmlns="${SPREADSHEET}"><sheetData>${lines.join("")}</sheetData></worksheet>`;
+  const merged = merges.map((range) => `<mergeCell ref="${range}"/>`).join("");
+  return `<worksheet xmlns="${SPREADSHEET}"><sheetData>${lines.join("")}</sheetData>${merged && `<mergeCells>${merged}</mergeCells>`}</worksheet>`;
 }
 
 /** The smallest xlsx file that holds these sheets of rows. */
-export function workbook(...sheets: unknown[][][]) {
+export function workbook(...given: (unknown[][] | Sheet)[]) {
+  const sheets = given.map((one) => (Array.isArray(one) ? { rows: one } : one));
   const each = (xml: (number: number) => string) =>
     sheets.map((_, index) => xml(index + 1)).join("");
   const parts = {
-    "xl/workbook.xml": `<workbook xmlns="${SPREADSHEET}" xmlns:r="${RELATIONS}"><sheets>${each((n) => `<sheet name="Sheet${n}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
+    "xl/workbook.xml": `<workbook xmlns="${SPREADSHEET}" xmlns:r="${RELATIONS}"><sheets>${each((n) => `<sheet name="${sheets[n - 1].name ?? `Sheet${n}`}" state="${sheets[n - 1].state ?? "visible"}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships>${each((n) => `<Relationship Id="rId${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}<Relationship Id="styles" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,
     "xl/styles.xml": `<styleSheet xmlns="${SPREADSHEET}"><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="20"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(
-      sheets.map((rows, index) => [
+      sheets.map((sheet, index) => [
         `xl/worksheets/sheet${index + 1}.xml`,
-        sheetXml(rows),
+        sheetXml(sheet),
       ])
     ),
   };

@@ -23,8 +23,39 @@ export const importPhrases = {
     other_times: `${ROSTER_LINE}. They are on the roster for it with other times, which stay.`,
     ended: `${ROSTER_LINE}. They have already been on this shift, and it was ended.`,
     clocks_skip: "The clocks skip {{time}} on {{date}}.",
+    remark: "This row also says “{{text}}”. Check that the shift is worked.",
+    other_sheet:
+      "The sheet “{{name}}” also has this assignment on {{date}}. Both are read.",
+    column: {
+      no_date:
+        "No column holds the date. Say which one does, or add one called Date.",
+      no_person:
+        "No column holds the person. Say which one does, or add one called Person.",
+      repeated:
+        "Another column holds the same as “{{title}}”. Say which one to read.",
+    },
+    left_out: {
+      open: "An open shift on {{date}}. Nobody is rostered for it.",
+      time_off: "{{name}} is off on {{date}} ({{text}}).",
+      word: "“{{text}}” is left out.",
+      aside: "“{{text}}” is not a shift.",
+      sheet: "The sheet “{{name}}” is not read.",
+    },
+    hours: {
+      ambiguous:
+        "“{{text}}” may be on a 12-hour clock. Say which hours are meant, or write them like 15:00.",
+      long: "This shift lasts {{hours}} hours.",
+      early: "This shift starts at {{time}}, in the night.",
+    },
+    end_date: {
+      early: "With the end date “{{text}}”, the shift ends before it starts.",
+      late: "With the end date “{{text}}”, the shift lasts more than {{days}} days.",
+      no_time:
+        "The end date “{{text}}” is not the day on which this shift ends. Give an end time, or a row for each day.",
+    },
     person: {
-      missing: "The person is missing.",
+      other_username:
+        "“{{text}}” is rostered, but the row's username is that of {{name}}.",
       several: "More than one person is called “{{text}}”. Use their username.",
       deactivated: "The person “{{text}}” has been deactivated.",
       unknown: "There is no person called “{{text}}”.",
@@ -37,13 +68,14 @@ export const importPhrases = {
       unknown: "There is no assignment called “{{text}}”.",
     },
     shift: {
-      missing: "The shift is missing.",
       several: "More than one shift is called “{{text}}”. Rename one of them.",
       deactivated: "The shift “{{text}}” has been deactivated.",
       unknown: "There is no shift called “{{text}}”.",
     },
     date: {
       missing: "The date is missing.",
+      no_month:
+        "The date “{{text}}” lacks its month or year. Say which month the roster begins in.",
       ambiguous:
         "The date “{{text}}” could be {{dayFirst}} or {{monthFirst}}. Say whether the day or the month comes first, or write it year first.",
       unreadable: "“{{text}}” is not a date. Write it like 2027-01-31.",
@@ -52,6 +84,7 @@ export const importPhrases = {
     },
     start: {
       missing: "Give a shift, or the start time.",
+      other_day: "The start is on {{other}}, but the date is {{date}}.",
       unreadable: "The start “{{text}}” is not a time. Write it like 07:30.",
     },
     end: {

@@ -12,6 +12,7 @@ import { createServerState } from "./009-server-state.migration";
 import { addDuressLocationParts } from "./010-duress-location.migration";
 import { addDuties } from "./011-duties.migration";
 import { createRosterEntries } from "./013-roster-entries.migration";
+import { createRosterMatches } from "./014-roster-matches.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -30,4 +31,5 @@ export const migrations: Record<
   "010-duress-location": addDuressLocationParts,
   "011-duties": addDuties,
   "013-roster-entries": createRosterEntries,
+  "014-roster-matches": createRosterMatches,
 };

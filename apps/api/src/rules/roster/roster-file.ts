@@ -1,4 +1,9 @@
-import type { MatchAnswer, RosterReading, RowNote } from "@nurse-call/models";
+import type {
+  MatchAnswer,
+  RosterField,
+  RosterReading,
+  RowNote,
+} from "@nurse-call/models";
 import type { NewRosterEntry } from "./roster-entry.rules";
 
 export interface RosterLine extends NewRosterEntry {
@@ -19,6 +24,11 @@ export interface RosterFileScope {
   daysOff: { userId: string; date: string }[];
 }
 
+/** What a lead said of a word, or of the columns under a header. */
+export type RememberedMatch =
+  | MatchAnswer
+  | { kind: "columns"; text: string; meaning: Record<string, RosterField> };
+
 /** A roster file once it is read, before it is compared with the roster. */
 export interface RosterFile {
   rowCount: number;
@@ -29,6 +39,6 @@ export interface RosterFile {
   /** Open shifts, leave, and whatever the lead left out. */
   leftOut: RowNote[];
   reading: RosterReading;
-  /** The lead's answers that this file used, to be remembered when it is saved. */
-  answers: MatchAnswer[];
+  /** The lead's answers that this file used, for `rememberAnswers` when it is saved. */
+  answers: RememberedMatch[];
 }

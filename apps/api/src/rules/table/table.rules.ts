@@ -16,7 +16,7 @@ export interface TableRow<Key extends string = string> {
 }
 
 // A hint in brackets, as in "Start (24 h)", is no part of a title.
-const titleKey = (title: string) =>
+export const titleKey = (title: string) =>
   foldText(title.slice(0, 200)).replace(/\(.*\)|[^\p{Letter}\p{Number}]/gu, "");
 
 /** Where a row has each column. Of two titles for one column, the one listed first wins. */

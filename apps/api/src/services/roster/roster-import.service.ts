@@ -11,7 +11,7 @@ import type { z } from "zod";
 import type { Directory } from "../../rules/engine/directory";
 import type { RosterLine } from "../../rules/roster/roster-file";
 import { read, type Context } from "../engine/context";
-import { readRosterFile } from "./roster-reading.service";
+import { readRosterFile, rememberAnswers } from "./roster-reading.service";
 import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
 function describe(
@@ -35,17 +35,19 @@ function describe(
   );
 }
 
+const joined = (first: RowNotes, second: RowNotes): RowNotes => ({
+  count: first.count + second.count,
+  items: [...first.items, ...second.items],
+});
+
 /** Checks a whole file, and with `save` and no problem in it, rosters what is new. */
 export async function importRoster(
   context: Context,
   file: Uint8Array,
   { save, choices }: { save: boolean; choices: RosterChoices }
 ): Promise<z.input<typeof rosterImportResultSchema>> {
-  const { rowCount, entries, problems, reading } = await readRosterFile(
-    context,
-    file,
-    choices
-  );
+  const { rowCount, entries, problems, leftOut, reading, answers } =
+    await readRosterFile(context, file, choices);
   const scope = await read(context);
   const { directory } = scope.world;
   const judged = await judgeEntries(scope, entries);
@@ -55,6 +57,7 @@ export async function importRoster(
   );
 
   const saved = save && problems.length === 0;
+  if (saved) await rememberAnswers(context, answers);
   if (saved)
     await rosterAll(
       context,
@@ -69,7 +72,10 @@ export async function importRoster(
     added: added.length,
     unchanged: judged.length - added.length - skipped.length,
     problems: firstNotes(problems, (problem) => problem.phrase),
-    skipped: describe(skipped, directory),
+    skipped: joined(
+      describe(skipped, directory),
+      firstNotes(leftOut, (note) => note.phrase)
+    ),
     sample: describe(added, directory),
     needsDateOrder: reading.dateOrder?.value === null,
     reading,

@@ -1,13 +1,18 @@
-import { MINUTE_MS, phrase } from "@nurse-call/models";
+import { DAY_MS, MINUTE_MS, phrase } from "@nurse-call/models";
 import { detect } from "chardet";
 import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import readWorkbook from "read-excel-file/universal";
 import { invalid, Refusal } from "../../rules/refusal";
+import type { Sheet } from "../../rules/table/sheet";
+import { workbookLayout } from "./workbook-layout";
 
 const MAX_UNPACKED_MEGABYTES = 100;
 const FIRST_REAL_DATE = Date.UTC(1905, 0);
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+
+const asText = (rows: unknown[][]) => rows.map((row) => row.map(cellText));
 
 /** A workbook's dates and times have no zone. They become `2027-01-06`, `07:30` or both. */
 function cellText(cell: unknown): string {
@@ -20,11 +25,13 @@ function cellText(cell: unknown): string {
     .toISOString()
     .slice(0, 16)
     .split("T");
-  if (at < FIRST_REAL_DATE) return time;
+  // 7.30 typed into a time cell is stored as seven days and a bit.
+  const days = (at - DAY_ZERO) / DAY_MS;
+  if (at < FIRST_REAL_DATE) return days < 2 ? time : days.toFixed(2);
   return time === "00:00" ? date : `${date} ${time}`;
 }
 
-async function readSheets(bytes: Uint8Array): Promise<unknown[][][]> {
+async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   let unpacked = 0;
   unzipSync(bytes, {
     filter: ({ originalSize }) => {
@@ -39,7 +46,12 @@ async function readSheets(bytes: Uint8Array): Promise<unknown[][][]> {
       phrase("file.unpacks_too_large", { megabytes: MAX_UNPACKED_MEGABYTES })
     );
   const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
-  return sheets.map(({ data }) => data);
+  const layout = workbookLayout(bytes);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: asText(data),
+    ...(layout.get(sheet) ?? { isHidden: false, merges: [] }),
+  }));
 }
 
 function readCsv(bytes: Uint8Array, columnCount: (row: string[]) => number) {
@@ -63,19 +75,26 @@ function readCsv(bytes: Uint8Array, columnCount: (row: string[]) => number) {
 }
 
 /** Each sheet's cells as text. `columnCount` says how many of the wanted titles a row has. */
-export async function readGrids(
+export async function readSheets(
   bytes: Uint8Array,
   columnCount: (row: string[]) => number
-): Promise<string[][][]> {
+): Promise<Sheet[]> {
   const isZip = Buffer.from(bytes.subarray(0, 4)).equals(
     Buffer.from("PK\x03\x04")
   );
   try {
-    const sheets = isZip
-      ? await readSheets(bytes)
-      : [readCsv(bytes, columnCount)];
-    return sheets.map((sheet) => sheet.map((row) => row.map(cellText)));
+    if (isZip) return await readXlsx(bytes);
+    const rows = asText(readCsv(bytes, columnCount));
+    return [{ name: "", isHidden: false, rows, merges: [] }];
   } catch (error) {
     throw error instanceof Refusal ? error : invalid("file", "file.unreadable");
   }
+}
+
+/** The same, for a reader that needs only the cells. */
+export async function readGrids(
+  bytes: Uint8Array,
+  columnCount: (row: string[]) => number
+): Promise<string[][][]> {
+  return (await readSheets(bytes, columnCount)).map(({ rows }) => rows);
 }

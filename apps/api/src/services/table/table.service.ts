@@ -5,7 +5,8 @@ import { mapInSlices } from "../../lib/pacing";
 import { startWorker } from "../../lib/worker";
 import { Refusal } from "../../rules/refusal";
 import type { Columns, TableRow } from "../../rules/table/table.rules";
-import type { TableAnswer, TableJob } from "./table.worker";
+import type { Table, TableAnswer } from "./table-answer";
+import type { TableJob } from "./table.worker";
 
 const MAX_HEAP_MEGABYTES = 768;
 const GIVE_UP_AFTER_MS = 40_000;
@@ -13,8 +14,11 @@ const GIVE_UP_AFTER_MS = 40_000;
 // One file at a time, so that uploads cannot take every core or all the memory.
 const turn = new Mutex();
 
-async function askWorker(workerData: TableJob): Promise<TableAnswer> {
-  const worker = startWorker(new URL("./table.worker.ts", import.meta.url), {
+async function askWorker(
+  source: URL,
+  workerData: object
+): Promise<TableAnswer> {
+  const worker = startWorker(source, {
     workerData,
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
@@ -31,17 +35,29 @@ async function askWorker(workerData: TableJob): Promise<TableAnswer> {
   }
 }
 
-/** Reads a CSV or xlsx file on another thread, so that no alert waits for it. */
-export async function readTable<Key extends string>(
-  bytes: Uint8Array,
-  columns: Columns<Key>
-): Promise<TableRow<Key>[]> {
-  const answer = await turn.runExclusive(() => askWorker({ bytes, columns }));
+/** Has a worker read a CSV or xlsx file, so that no alert waits for it. */
+export async function readOnThread<Row, Summary>(
+  source: URL,
+  job: object
+): Promise<Table<Row, Summary>> {
+  const answer = await turn.runExclusive(() => askWorker(source, job));
   if (!("pieces" in answer))
     throw new Refusal(answer.status, answer.code, answer.phrase);
   const pieces = await mapInSlices(
     answer.pieces,
-    (piece) => JSON.parse(piece) as TableRow<Key>[]
+    (piece) => JSON.parse(piece) as Row[]
   );
-  return pieces.flat();
+  return { rows: pieces.flat(), summary: answer.summary as Summary };
+}
+
+/** The rows of a file that has these columns. */
+export async function readTable<Key extends string>(
+  bytes: Uint8Array,
+  columns: Columns<Key>
+): Promise<TableRow<Key>[]> {
+  const { rows } = await readOnThread<TableRow<Key>, null>(
+    new URL("./table.worker.ts", import.meta.url),
+    { bytes, columns } satisfies TableJob
+  );
+  return rows;
 }
