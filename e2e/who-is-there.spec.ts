@@ -162,6 +162,11 @@ test("a no-show is marked, and both sides hear when a cover ends", async ({
 
   await button(ana, "Break").click();
   await breakWithBen();
+  await button(ben, "Change rooms").click();
+  await expect(ben.getByRole("radio", { name: /^Rooms 1-4/ })).toContainText(
+    /Cal until \S+ \(Not confirmed, Unreachable\)/
+  );
+  await inSheet(ben, "Close").click();
   await button(ben, "Break").click();
   await expect(sheet(ben)).toContainText("You are covering for Ana until");
   await inSheet(ben, "Close").click();

@@ -12,6 +12,7 @@ export const shifts = {
     search: "Find an assignment",
     nobody: "Nobody yet",
     holder: "{{name}} until {{time}}",
+    holderInDoubt: "{{name}} until {{time}} ({{doubts}})",
     others: "{{count}} more",
     none: "There is no assignment to choose. A lead adds them under Roster.",
     noShifts: "This site has no shifts yet. Ask your administrator.",

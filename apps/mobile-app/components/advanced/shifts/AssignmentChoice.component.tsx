@@ -1,4 +1,4 @@
-import type { Assignment, ShiftAssignment } from "@nurse-call/models";
+import type { Assignment, ListedShift } from "@nurse-call/models";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,8 +11,10 @@ import { Tick } from "@/components/basic/Tick.component";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { useOnShift } from "@/services/shifts/useOnShift";
 import { useMember } from "@/services/accounts/session.store";
+import { doubtsAbout } from "@/services/shifts/presence.rules";
 import { roomsFirst } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
+import { useDoubtWords } from "./DoubtBadges.component";
 
 const SEARCH_FROM = 8;
 const MAX_ROWS = 30;
@@ -23,11 +25,12 @@ function Holders({
   onShift,
 }: {
   assignment: Assignment;
-  onShift: readonly ShiftAssignment[];
+  onShift: readonly ListedShift[];
 }) {
   const { t } = useTranslation();
   const { when } = useSiteTime();
   const { user } = useMember();
+  const word = useDoubtWords();
   const holders = onShift.filter(
     (shift) => shift.assignmentId === assignment.id
   );
@@ -41,16 +44,26 @@ function Holders({
       />
     );
   }
-  const names = holders.slice(0, MOST_NAMES).map((shift) =>
-    t("shifts.start.holder", {
+  const doubtsOf = ({ userId }: ListedShift) =>
+    userId === user.id
+      ? []
+      : doubtsAbout(onShift.filter((shift) => shift.userId === userId));
+  const names = holders.slice(0, MOST_NAMES).map((shift) => {
+    const doubts = word(doubtsOf(shift));
+    return t(doubts ? "shifts.start.holderInDoubt" : "shifts.start.holder", {
       name: shift.userId === user.id ? t("common.you") : shift.userName,
       time: when(shift.endsAt),
-    })
-  );
+      doubts,
+    });
+  });
+  const isSure = holders.some((shift) => doubtsOf(shift).length === 0);
   const others = holders.length - names.length;
   if (others > 0) names.push(t("shifts.start.others", { count: others }));
   return (
-    <Text variant="captionStrong" colour="accentText">
+    <Text
+      variant="captionStrong"
+      colour={isSure ? "accentText" : "warningText"}
+    >
       {names.join(", ")}
     </Text>
   );
