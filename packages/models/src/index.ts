@@ -14,6 +14,7 @@ export * from "./reason.schema";
 export * from "./shift-assignment.schema";
 export * from "./site.schema";
 export * from "./socket.schema";
+export * from "./periods";
 export * from "./shift-times";
 export * from "./wall.schema";
 export * from "./report.schema";

@@ -58,6 +58,8 @@ export const listedShiftSchema = shiftAssignmentSchema.extend({
 });
 export type ListedShift = z.output<typeof listedShiftSchema>;
 
+export type OwnShift = ShiftAssignment & { plan?: PlannedShift | null };
+
 export const startShiftSchema = z
   .object({
     assignmentId: idSchema,

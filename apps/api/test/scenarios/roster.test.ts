@@ -1,5 +1,6 @@
-import { addSiteDays, shiftOn, toIso } from "@nurse-call/models";
+import { addSiteDays } from "@nurse-call/models";
 import type { Person } from "../support/person";
+import { patternNamed, roster } from "../support/roster";
 import { openWard } from "../support/ward";
 
 const STAFF = { ana: "1-4", ben: "5-8", lee: "lead" };
@@ -9,22 +10,6 @@ function move(ward, from, to, codes) {
     `/shift-assignments/${from.id}/move-rooms`,
     { toId: to.id, roomIds: codes.map((code) => ward.rooms[code].id) },
   ] as const;
-}
-
-async function pattern(ward, name) {
-  return (await ward.admin.list("/shifts")).find(
-    (shift) => shift.name === name
-  );
-}
-
-async function roster(ward, name, place, shiftName, date) {
-  const shift = await pattern(ward, shiftName);
-  return ward.people.lee.post("/shift-assignments", {
-    userId: ward.people[name].id,
-    assignmentId: (await ward.assignment(place)).id,
-    shiftId: shift.id,
-    startsAt: toIso(shiftOn(shift, date, ward.site.timeZone).startsAt),
-  });
 }
 
 /** Puts the shifts that everybody started for themselves on the roster. */
@@ -126,7 +111,7 @@ describe("the roster", () => {
     await ward.admin.post("/shift-assignments", {
       userId: ward.people.ana.id,
       assignmentId: (await ward.assignment("1-4")).id,
-      shiftId: (await pattern(ward, "Night")).id,
+      shiftId: (await patternNamed(ward, "Night")).id,
     });
     expect(await linesOf(ward, "from=2027-01-05")).toEqual([
       "2027-01-05 Ana Rooms 1-4 02:00-07:30",

@@ -15,7 +15,10 @@ export const shifts = {
     holderInDoubt: "{{name}} until {{time}} ({{doubts}})",
     others: "{{count}} more",
     none: "There is no assignment to choose. A lead adds them under Roster.",
-    noShifts: "This site has no shifts yet. Ask your administrator.",
+    between:
+      "No shift is under way. You get calls until {{time}}, and can extend that.",
+    swaps: "This is instead of {{label}}, {{hours}}. Your lead is told.",
+    stays: "You are still rostered for {{label}}, {{hours}}.",
     rostered: "You are rostered for",
     held: "You hold",
     early: "If you start now, calls come to you from now.",

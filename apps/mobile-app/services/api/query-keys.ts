@@ -48,6 +48,8 @@ export const queryKeys = {
   onShift: key("shifts", "on-shift"),
   ownRoster: key("shifts", "own-roster"),
   roster: family<[span: Record<string, string>]>("shifts", "roster"),
+  copyPreview: family<[copy: Record<string, string>]>("shifts", "copy"),
+  oldHours: family<[shiftId: string]>("shifts", "old-hours"),
   coverage: family<[filter: { wardId?: string }]>("ward", "coverage"),
   uncovered: key("ward", "uncovered"),
 
@@ -90,6 +92,8 @@ export const SHIFT_QUERIES = [
   queryKeys.onShift,
   queryKeys.ownRoster,
   queryKeys.roster.all,
+  queryKeys.copyPreview.all,
+  queryKeys.oldHours.all,
 ];
 
 export const MESSAGE_QUERIES = [

@@ -105,3 +105,11 @@ export function handOver(calls: readonly NurseCall[]) {
 export const copyRoster = shiftWrite((json: CopyRoster, { api }) =>
   unwrap(api.roster.copy.$post({ json }))
 );
+
+export const takeOffRoster = shiftWrite((id: string, { api }) =>
+  unwrap(api.roster.entries[":id"].remove.$post({ param: { id } }))
+);
+
+export const moveToNewHours = shiftWrite((id: string, { api }) =>
+  unwrap(api.shifts[":id"]["old-hours"].move.$post({ param: { id } }))
+);

@@ -1,6 +1,7 @@
 import {
   addSiteDays,
   DAY_MS,
+  overlapOf,
   shiftOn,
   siteClock,
   siteDate,
@@ -28,11 +29,6 @@ export function postKey({
   assignmentId,
 }: Held | NewRosterEntry): string {
   return `${userId} ${assignmentId}`;
-}
-
-/** Negative for periods that lie apart. */
-export function overlapOf(a: Period, b: Period): number {
-  return Math.min(a.endsAt, b.endsAt) - Math.max(a.startsAt, b.startsAt);
 }
 
 export function hasSameHours(a: Period, b: Period): boolean {

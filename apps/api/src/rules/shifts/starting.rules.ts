@@ -1,6 +1,6 @@
-import { HOUR_MS, isTooEarlyFor, type Period } from "@nurse-call/models";
+import { HOUR_MS, isTooEarlyFor, overlapOf } from "@nurse-call/models";
 import type { NewRosterEntry } from "../roster/roster-entry-record";
-import { isSameShift, overlapOf } from "../roster/roster-entry.rules";
+import { isSameShift } from "../roster/roster-entry.rules";
 import type { ShiftAssignmentRecord } from "./shift-assignment-record";
 
 const SHORT_ABSENCE_MS = 2 * HOUR_MS;
@@ -37,10 +37,4 @@ export function interruptedBefore(
       shift.endsAt >= runStartsAt &&
       shift.endsAt <= start.startsAt
   );
-}
-
-/** Whether a start takes the place of a shift, rather than coming before it. */
-export function standsInFor(start: Period, shift: Period): boolean {
-  const left = shift.endsAt - Math.max(shift.startsAt, start.startsAt);
-  return 2 * overlapOf(start, shift) > left;
 }

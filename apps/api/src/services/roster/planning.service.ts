@@ -52,7 +52,7 @@ export function begunAlready(tx: Tx, entry: NewRosterEntry) {
     .shiftsOf(entry.userId)
     .find(
       (shift) =>
-        shift.entryId === null &&
+        shift.entryId !== shift.id &&
         shift.assignmentId === entry.assignmentId &&
         isSameShift(shift, entry)
     );

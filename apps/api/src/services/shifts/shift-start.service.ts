@@ -3,6 +3,7 @@ import {
   isLeadOrAdmin,
   isTooEarlyFor,
   shiftAround,
+  standsInFor,
   type Assignment,
   type Period,
   type StartShift,
@@ -11,13 +12,12 @@ import { entriesOf } from "../../repositories/roster.repository";
 import { shiftsDuring } from "../../repositories/shift-assignment.repository";
 import { conflict, found } from "../../rules/refusal";
 import type { NewRosterEntry } from "../../rules/roster/roster-entry-record";
-import { isSameShift } from "../../rules/roster/roster-entry.rules";
-import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
 import {
-  interruptedBefore,
-  meantBy,
-  standsInFor,
-} from "../../rules/shifts/starting.rules";
+  hasSameHours,
+  isSameShift,
+} from "../../rules/roster/roster-entry.rules";
+import type { ShiftAssignmentRecord } from "../../rules/shifts/shift-assignment-record";
+import { interruptedBefore, meantBy } from "../../rules/shifts/starting.rules";
 import { write, type Context } from "../engine/context";
 import type { Scope, Tx } from "../engine/transaction";
 import {
@@ -92,7 +92,9 @@ async function plan(tx: Tx, start: Start, replaced?: ShiftAssignmentRecord) {
   const shift = await (planned
     ? planAgain(tx, planned, wanted)
     : addEntry(tx, draftEntry(tx, wanted, assignment), start.startsAt));
-  if (shift.startsAt > tx.now && !planned)
+  const isNews =
+    !planned || shift.createdAt === tx.now || !hasSameHours(planned, wanted);
+  if (shift.startsAt > tx.now && isNews)
     await tellOfRosterChange(tx, [shift.userId]);
 
   if (replaced && replaced.id !== shift.id) {

@@ -2,8 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { newShiftSchema, type Shift } from "@nurse-call/models";
 import { t } from "i18next";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
+import {
+  OldHoursSheet,
+  type OldHours,
+} from "@/components/advanced/roster/OldHoursSheet.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { Button } from "@/components/basic/Button.component";
 import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import {
@@ -14,6 +21,7 @@ import { saySavedThen } from "@/lib/say-saved";
 import { useFormWrite } from "@/services/api/useWrite";
 import { saveShift } from "@/services/directory/directory-writes";
 import { useShifts } from "@/services/directory/useDirectory";
+import { useOldHours } from "@/services/roster/useRosterPreviews";
 import { ACTIVE, ActiveSwitch } from "./ActiveSwitch.component";
 
 function ShiftPatternSheet({ record, onClose }: EditorProps<Shift>) {
@@ -32,7 +40,26 @@ function ShiftPatternSheet({ record, onClose }: EditorProps<Shift>) {
     keyboardType: "numbers-and-punctuation",
     className: "flex-1",
   } as const;
-  const save = useFormWrite(form, saveShift(record), saySavedThen(onClose));
+  const oldHours = useOldHours(record?.id);
+  const [offer, setOffer] = useState<OldHours>();
+  const offerOrClose = async () => {
+    if (!record) return onClose();
+    const pattern = { ...record, ...newShiftSchema.parse(form.getValues()) };
+    const count = (await oldHours.refetch()).data?.shifts ?? 0;
+    const hasNewHours =
+      pattern.startTime !== record.startTime ||
+      pattern.endTime !== record.endTime;
+    if (hasNewHours && count > 0) setOffer({ pattern, count });
+    else onClose();
+  };
+  const save = useFormWrite(
+    form,
+    saveShift(record),
+    saySavedThen(() => void offerOrClose())
+  );
+  const count = oldHours.data?.shifts ?? 0;
+
+  if (offer) return <OldHoursSheet {...offer} onClose={onClose} />;
   return (
     <FormSheet
       title={record?.name ?? t("setup.shifts.add")}
@@ -53,6 +80,18 @@ function ShiftPatternSheet({ record, onClose }: EditorProps<Shift>) {
         />
         <FormTextField {...time} name="endTime" label={t("setup.shifts.end")} />
       </View>
+      {record && count > 0 && !form.formState.isDirty && (
+        <Banner
+          tone="warning"
+          title={t("roster.oldHours.count", { count, name: record.name })}
+        >
+          <Button
+            variant="secondary"
+            label={t("roster.oldHours.review")}
+            onPress={() => setOffer({ pattern: record, count })}
+          />
+        </Banner>
+      )}
       {record && <ActiveSwitch control={form.control} />}
     </FormSheet>
   );

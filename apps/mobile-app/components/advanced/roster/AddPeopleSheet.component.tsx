@@ -8,6 +8,7 @@ import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { useWrite } from "@/services/api/useWrite";
 import { serverNow } from "@/services/clock/clock";
+import { isLive } from "@/services/roster/departure.rules";
 import { dayLabel } from "@/services/roster/roster-layout.rules";
 import { addToRoster } from "@/services/shifts/shift-writes";
 import type { Cell } from "./RosterCell.component";
@@ -49,7 +50,9 @@ export function AddPeopleSheet({
       <PersonPicker
         excludeIds={entries
           .filter(
-            (entry) => entry.active && entry.assignmentId === assignment.id
+            (entry) =>
+              entry.plan?.assignmentId === assignment.id &&
+              isLive(entry, serverNow())
           )
           .map((entry) => entry.userId)}
         selectedIds={userIds}

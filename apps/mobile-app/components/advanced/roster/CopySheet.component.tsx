@@ -7,13 +7,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/basic/Button.component";
 import { DateField } from "@/components/basic/DateField.component";
+import { QueryState } from "@/components/basic/QueryState.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { describeError } from "@/lib/errors";
 import { useWrite } from "@/services/api/useWrite";
 import { mondayOf, spanLabel } from "@/services/roster/roster-layout.rules";
+import { useCopyPreview } from "@/services/roster/useRosterPreviews";
 import { showToast } from "@/lib/toast";
 import { copyRoster } from "@/services/shifts/shift-writes";
+import { CopyPreview } from "./CopyPreview.component";
 
 interface CopySheetProps {
   span: RosterQuery;
@@ -34,6 +37,10 @@ export function CopySheet({
   const [error, setError] = useState<string>();
   const isDate = copyRosterSchema.shape.to.safeParse(date).success;
   const to = isDate && days > 1 ? mondayOf(date) : date;
+  const isLater = isDate && to >= addSiteDays(from, days);
+  const preview = useCopyPreview({ ...span, to }, isLater);
+  const tooSoon =
+    isDate && !isLater ? t("phrases.roster.copy_to_later") : undefined;
   const copy = useWrite(copyRoster, {
     onError: (failure) => setError(describeError(failure)),
     onDone({ added, unchanged, skipped }) {
@@ -60,7 +67,7 @@ export function CopySheet({
               ? t("roster.copy.submit", { span: spanLabel(to, days) })
               : t("roster.copy.pick")
           }
-          disabled={!isDate}
+          disabled={!isLater || !preview.data?.added}
           busy={copy.isPending}
           onPress={() => copy.mutate({ ...span, to })}
         />
@@ -70,12 +77,17 @@ export function CopySheet({
       <DateField
         label={t(days > 1 ? "roster.copy.toWeek" : "roster.copy.toDay")}
         value={date}
-        error={error}
+        error={error ?? tooSoon}
         onChange={(chosen) => {
           setDate(chosen);
           setError(undefined);
         }}
       />
+      {isLater && (
+        <QueryState query={preview}>
+          {(loaded) => <CopyPreview {...loaded} />}
+        </QueryState>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,8 @@
 import type { RosterEntry } from "@nurse-call/models";
 import { ArrowsLeftRightIcon } from "phosphor-react-native/src/icons/ArrowsLeftRight";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
+import { CalendarPlusIcon } from "phosphor-react-native/src/icons/CalendarPlus";
+import { CalendarXIcon } from "phosphor-react-native/src/icons/CalendarX";
 import { ClockClockwiseIcon } from "phosphor-react-native/src/icons/ClockClockwise";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useState } from "react";
@@ -8,14 +10,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWrite } from "@/services/api/useWrite";
 import { roomTicks } from "@/services/roster/room-ticks.rules";
-import { adjustShift, endShifts } from "@/services/shifts/shift-writes";
+import { addToRoster, adjustShift, endShifts, takeOffRoster } from "@/services/shifts/shift-writes";
 import { RoomsField } from "./RoomsField.component";
 import { ShiftSummary } from "@/components/advanced/shifts/ShiftSummary.component";
 import { Button } from "@/components/basic/Button.component";
 import { ListRow } from "@/components/basic/ListRow.component";
 import { ConfirmSheet, Sheet } from "@/components/basic/Sheet.component";
 import { serverNow } from "@/services/clock/clock";
+import { departureOf, isLive } from "@/services/roster/departure.rules";
 import { MoveRoomsSheet } from "./MoveRoomsSheet.component";
+import { PlanAndWorked } from "./PlanAndWorked.component";
 import { TimesSheet } from "./TimesSheet.component";
 
 interface StepProps {
@@ -56,6 +60,59 @@ function RoomsSheet({ entry, onClose }: StepProps) {
   );
 }
 
+interface EndProps extends StepProps {
+  ending: "end" | "remove";
+  onCancel: () => void;
+}
+
+/** Ending a shift leaves its plan. Taking it off the roster does not. */
+function EndSheet({ entry, ending, onCancel, onClose }: EndProps) {
+  const { t } = useTranslation();
+  const end = useWrite(endShifts, { onDone: onClose });
+  const remove = useWrite(takeOffRoster, { onDone: onClose });
+  const { plan, label, userName: name } = entry;
+  return (
+    <ConfirmSheet
+      open
+      danger
+      title={t(`roster.${ending}.title`, { name })}
+      body={
+        isLive(entry, serverNow())
+          ? t(`roster.${ending}.body`, { name, label })
+          : t("roster.remove.overBody")
+      }
+      confirmLabel={t(`roster.${ending}.action`)}
+      busy={end.isPending || remove.isPending}
+      onConfirm={() =>
+        ending === "remove" && plan
+          ? remove.mutate(plan.id)
+          : end.mutate([entry])
+      }
+      onClose={onCancel}
+    />
+  );
+}
+
+/** For someone who is at work unrostered, or who is rostered and has left. */
+function RosterAgainRow({ entry, onClose }: StepProps) {
+  const { t } = useTranslation();
+  const add = useWrite(addToRoster, { onDone: onClose });
+  const { userId, plan } = entry;
+  const { assignmentId, shiftId, startsAt, endsAt } = plan ?? entry;
+  const submit = () => {
+    const isAhead = Date.parse(startsAt) > serverNow();
+    const hours = { shiftId, startsAt: isAhead ? startsAt : null, endsAt };
+    if (!add.isPending) add.mutate([{ userId, assignmentId, ...hours }]);
+  };
+  return (
+    <ListRow
+      icon={CalendarPlusIcon}
+      title={t(plan ? "roster.plan.putBack" : "roster.plan.adopt")}
+      onPress={submit}
+    />
+  );
+}
+
 /** What a lead can do to one person's shift. */
 export function EntrySheet({
   entries,
@@ -63,54 +120,67 @@ export function EntrySheet({
 }: StepProps & { entries: readonly RosterEntry[] }) {
   const { t } = useTranslation();
   const { entry, onClose } = props;
-  const [step, setStep] = useState<"move" | "rooms" | "times" | "end">();
-  const end = useWrite(endShifts, { onDone: onClose });
-  const ending = Date.parse(entry.startsAt) <= serverNow() ? "end" : "remove";
-  const name = entry.userName;
+  const [step, setStep] = useState<
+    "move" | "rooms" | "times" | EndProps["ending"]
+  >();
+  const now = serverNow();
+  const { plan } = entry;
+  const live = isLive(entry, now);
+  const hasBegun = Date.parse(entry.startsAt) <= now;
+  const canRoster = plan
+    ? !live && Date.parse(plan.endsAt) > now
+    : live && hasBegun;
 
-  if (step === "move") return <MoveRoomsSheet {...props} entries={entries} />;
-  if (step === "rooms") return <RoomsSheet {...props} />;
-  if (step === "times") return <TimesSheet {...props} />;
-  if (step === "end")
+  if (live && step === "move")
+    return <MoveRoomsSheet {...props} entries={entries} />;
+  if (live && step === "rooms") return <RoomsSheet {...props} />;
+  if (live && step === "times") return <TimesSheet {...props} />;
+  if ((live && step === "end") || step === "remove")
     return (
-      <ConfirmSheet
-        open
-        danger
-        title={t(`roster.${ending}.title`, { name })}
-        body={t(`roster.${ending}.body`, { name, label: entry.label })}
-        confirmLabel={t(`roster.${ending}.action`)}
-        busy={end.isPending}
-        onConfirm={() => end.mutate([entry])}
-        onClose={() => setStep(undefined)}
-      />
+      <EndSheet {...props} ending={step} onCancel={() => setStep(undefined)} />
     );
 
   return (
-    <Sheet open title={name} onClose={onClose}>
-      <ShiftSummary shift={entry} />
+    <Sheet open title={entry.userName} onClose={onClose}>
+      {live && <ShiftSummary shift={entry} />}
+      {(!live || departureOf(entry, now)) && <PlanAndWorked entry={entry} />}
       <View className="gap-2">
-        {entry.roomIds.length > 0 && (
+        {live && entry.roomIds.length > 0 && (
           <ListRow
             icon={ArrowsLeftRightIcon}
             title={t("roster.move.action")}
             onPress={() => setStep("move")}
           />
         )}
-        <ListRow
-          icon={BedIcon}
-          title={t("roster.entry.rooms")}
-          onPress={() => setStep("rooms")}
-        />
-        <ListRow
-          icon={ClockClockwiseIcon}
-          title={t("roster.times.action")}
-          onPress={() => setStep("times")}
-        />
-        <ListRow
-          icon={SignOutIcon}
-          title={t(`roster.${ending}.action`)}
-          onPress={() => setStep("end")}
-        />
+        {live && (
+          <>
+            <ListRow
+              icon={BedIcon}
+              title={t("roster.entry.rooms")}
+              onPress={() => setStep("rooms")}
+            />
+            <ListRow
+              icon={ClockClockwiseIcon}
+              title={t("roster.times.action")}
+              onPress={() => setStep("times")}
+            />
+          </>
+        )}
+        {canRoster && <RosterAgainRow {...props} />}
+        {live && hasBegun && (
+          <ListRow
+            icon={SignOutIcon}
+            title={t("roster.end.action")}
+            onPress={() => setStep("end")}
+          />
+        )}
+        {(plan !== null || (live && !hasBegun)) && (
+          <ListRow
+            icon={CalendarXIcon}
+            title={t("roster.remove.action")}
+            onPress={() => setStep("remove")}
+          />
+        )}
       </View>
     </Sheet>
   );

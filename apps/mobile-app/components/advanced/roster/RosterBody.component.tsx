@@ -91,7 +91,7 @@ export function RosterBody({
     onOpen: ({ id }: RosterEntry) => setOpenId(id),
   };
   const space = width / textScale;
-  const open = entries.find(({ id, active }) => id === openId && active);
+  const open = entries.find(({ id }) => id === openId);
 
   const drawDay = () =>
     space < DAY_TABLE_WIDTH ? (

@@ -7,9 +7,11 @@ import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
+import { isLive } from "@/services/roster/departure.rules";
 import { dayLabel, type Slot } from "@/services/roster/roster-layout.rules";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
+import { DepartureNote } from "./PlanAndWorked.component";
 
 export interface Cell {
   slot: Slot;
@@ -35,10 +37,11 @@ function Entry({
   const { hours } = useSiteTime();
   const now = serverNow();
   const running = isRunning(entry, now);
-  const isOver = !entry.active || Date.parse(entry.endsAt) <= now;
+  const isOver = !isLive(entry, now);
+  const planned = entry.plan ?? entry;
   const hasOwnTimes =
-    Date.parse(entry.startsAt) !== slot.startsAt ||
-    Date.parse(entry.endsAt) !== slot.endsAt;
+    Date.parse(planned.startsAt) !== slot.startsAt ||
+    Date.parse(planned.endsAt) !== slot.endsAt;
   const hasOwnRooms =
     entry.roomIds.length !== assignment.roomIds.length ||
     entry.roomIds.some((id) => !assignment.roomIds.includes(id));
@@ -54,7 +57,6 @@ function Entry({
   return (
     <Pressable
       role="button"
-      disabled={isOver}
       onPress={onPress}
       className={`min-h-12 max-w-full justify-center rounded-control border px-2.5 py-1 active:opacity-70 ${fill}`}
     >
@@ -63,9 +65,10 @@ function Entry({
       </Text>
       {hasOwnTimes && (
         <Text variant="caption" colour={running ? "ink" : "muted"}>
-          {hours(entry, slot.date)}
+{hours(planned, slot.date)}
         </Text>
       )}
+      <DepartureNote entry={entry} />
       {hasOwnRooms && !isOver && <OwnRooms roomIds={entry.roomIds} />}
       {running && (
         <Text

@@ -1,4 +1,4 @@
-import type { ShiftAssignment } from "@nurse-call/models";
+import { standsInFor, toIso, type ShiftAssignment } from "@nurse-call/models";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,11 @@ import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
 import { useMember } from "@/services/accounts/session.store";
 import { allLoaded } from "@/services/shifts/all-loaded";
-import { shiftChoices } from "@/services/shifts/shift-choice.rules";
+import {
+  BETWEEN_SHIFTS_MS,
+  shiftToResume,
+  startableShifts,
+} from "@/services/shifts/shift-start.rules";
 import { confirmShifts, startShift } from "@/services/shifts/shift-writes";
 import { refetchOnShift } from "@/services/shifts/useOnShift";
 import { useMyShifts } from "@/services/shifts/useMyShifts";
@@ -95,7 +99,7 @@ function Confirm({ expected, isOnShift, onChooseOther }: ConfirmProps) {
             <ShiftSummary key={shift.id} shift={shift} />
           ))}
         </Card>
-        {!isOnShift && (
+        {!isOnShift && !isResuming && (
           <Text variant="caption" colour="muted">
             {t("shifts.start.early")}
           </Text>
@@ -110,9 +114,35 @@ function Confirm({ expected, isOnShift, onChooseOther }: ConfirmProps) {
   );
 }
 
+/** What choosing something else does to the shift that she is rostered for. */
+function RosteredNote({
+  shift,
+  endsAt,
+}: {
+  shift: ShiftAssignment;
+  endsAt: number;
+}) {
+  const { t } = useTranslation();
+  const { time } = useSiteTime();
+  const isSwap = standsInFor(
+    { startsAt: serverNow(), endsAt },
+    { startsAt: Date.parse(shift.startsAt), endsAt: Date.parse(shift.endsAt) }
+  );
+  return (
+    <Banner
+      tone={isSwap ? "warning" : "info"}
+      title={t(isSwap ? "shifts.start.swaps" : "shifts.start.stays", {
+        label: shift.label,
+        hours: `${time(shift.startsAt)}–${time(shift.endsAt)}`,
+      })}
+    />
+  );
+}
+
 function Choose() {
   const { t } = useTranslation();
   const { site } = useMember();
+  const { time } = useSiteTime();
   const { query, running, expected, last } = useMyShifts();
   const lists = allLoaded({
     own: query,
@@ -125,22 +155,31 @@ function Choose() {
 
   const { patterns = [], assignments = [] } = lists.data ?? {};
   const offered = assignments.filter(({ active }) => active);
-  const { choices, likeliestId } = shiftChoices(
+  const now = serverNow();
+  const [replaced] = expected;
+  const shifts = startableShifts(
+    replaced ?? last,
     patterns,
-    serverNow(),
+    now,
     site.timeZone
   );
-  const [replaced] = expected;
   const usualId = (replaced ?? last)?.assignmentId;
   const assignment = offered.find(
     ({ id }) => id === (picked.assignment ?? usualId) || offered.length === 1
   );
-  const shiftId = picked.shift ?? replaced?.shiftId ?? likeliestId;
+  const run =
+    shifts.choices.find(({ pattern }) => pattern.id === picked.shift) ??
+    shifts.offered;
+  const shiftId = run?.pattern.id;
+  const endsAt = run?.endsAt ?? now + BETWEEN_SHIFTS_MS;
+  const replacesId = expected.length === 1 ? replaced?.id : undefined;
+  const isRostered =
+    assignment?.id === replaced?.assignmentId && shiftId === replaced?.shiftId;
 
   const submit = () => {
     if (!assignment) return;
-    const replacesId = expected.length === 1 ? replaced?.id : undefined;
-    start.mutate({ assignmentId: assignment.id, shiftId, replacesId });
+    const hours = run ? { shiftId } : { endsAt: toIso(endsAt) };
+    start.mutate({ assignmentId: assignment.id, replacesId, ...hours });
   };
 
   return (
@@ -148,27 +187,37 @@ function Choose() {
       isOnShift={running.length > 0}
       action={
         lists.data && (
-          <Button
-            size="critical"
-            label={t(assignment ? "shifts.start.submit" : "shifts.start.pick")}
-            disabled={!assignment || !shiftId}
-            busy={start.isPending}
-            onPress={submit}
-          />
+          <>
+            {replacesId && replaced && !replaced.confirmed && !isRostered && (
+              <RosteredNote shift={replaced} endsAt={endsAt} />
+            )}
+            <Button
+              size="critical"
+              label={t(
+                assignment ? "shifts.start.submit" : "shifts.start.pick"
+              )}
+              disabled={!assignment}
+              busy={start.isPending}
+              onPress={submit}
+            />
+          </>
         )
       }
     >
       <QueryState query={lists}>
         {() => (
           <>
-            {choices.length === 0 && (
-              <Banner tone="warning" title={t("shifts.start.noShifts")} />
+            {run ? (
+              <ShiftPatternChoice
+                patterns={shifts.choices.map(({ pattern }) => pattern)}
+                value={shiftId}
+                onChoose={(shift) => pick({ ...picked, shift })}
+              />
+            ) : (
+              <Banner
+                title={t("shifts.start.between", { time: time(endsAt) })}
+              />
             )}
-            <ShiftPatternChoice
-              patterns={choices.map(({ pattern }) => pattern)}
-              value={shiftId}
-              onChoose={(shift) => pick({ ...picked, shift })}
-            />
             <Section title={t("shifts.start.assignment")}>
               <AssignmentChoice
                 assignments={offered}
@@ -184,7 +233,9 @@ function Choose() {
 }
 
 export function ShiftStartScreen() {
-  const { running, expected } = useMyShifts();
+  const { running, last, ...own } = useMyShifts();
+  const left = running.length === 0 && shiftToResume(last, serverNow());
+  const expected = left ? [left] : own.expected;
   const [isChoosing, setChoosing] = useState(false);
   return isChoosing || expected.length === 0 ? (
     <Choose />
