@@ -120,7 +120,9 @@ async function retimeEntry(
           }
     );
   }
-  if (live.length === 0 && entry.startsAt > tx.now) await awaitEntry(tx, entry);
+  // New hours bring back a shift that was over, but not one that was given up ahead.
+  const isPutOff = before.startsAt <= tx.now && entry.startsAt > tx.now;
+  if (live.length === 0 && isPutOff) await awaitEntry(tx, entry);
 }
 
 export async function reviseEntry(

@@ -10,7 +10,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWrite } from "@/services/api/useWrite";
 import { roomTicks } from "@/services/roster/room-ticks.rules";
-import { addToRoster, adjustShift, endShifts, takeOffRoster } from "@/services/shifts/shift-writes";
+import {
+  addToRoster,
+  adjustShift,
+  endShifts,
+  takeOffRoster,
+} from "@/services/shifts/shift-writes";
 import { RoomsField } from "./RoomsField.component";
 import { ShiftSummary } from "@/components/advanced/shifts/ShiftSummary.component";
 import { Button } from "@/components/basic/Button.component";

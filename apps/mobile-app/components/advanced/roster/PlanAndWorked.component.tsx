@@ -9,7 +9,7 @@ import { departureOf } from "@/services/roster/departure.rules";
 /** One line under a name, when what is worked is not what was planned. */
 export function DepartureNote({ entry }: { entry: RosterEntry }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { time, hours } = useSiteTime();
   const departure = departureOf(entry, serverNow());
   if (!departure) return null;
   return (
@@ -17,7 +17,7 @@ export function DepartureNote({ entry }: { entry: RosterEntry }) {
       {t(`roster.plan.${departure.kind}`, {
         label: "label" in departure ? departure.label : "",
         start: "startsAt" in departure ? time(departure.startsAt) : "",
-        end: "endsAt" in departure ? time(departure.endsAt) : "",
+        hours: "endsAt" in departure ? hours(departure, entry.date) : "",
       })}
     </Text>
   );
@@ -38,7 +38,7 @@ function Lines({ title, lines }: { title: string; lines: string[] }) {
 
 export function PlanAndWorked({ entry }: { entry: RosterEntry }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { hours } = useSiteTime();
   const { plan, worked } = entry;
   const describe = (
     shift: Pick<RosterEntry, "label" | "startsAt" | "endsAt">,
@@ -46,7 +46,7 @@ export function PlanAndWorked({ entry }: { entry: RosterEntry }) {
   ) =>
     t(`roster.plan.${isConfirmed ? "stretch" : "unconfirmedStretch"}`, {
       label: shift.label,
-      hours: `${time(shift.startsAt)}–${time(shift.endsAt)}`,
+      hours: hours(shift, entry.date),
     });
 
   return (

@@ -65,7 +65,7 @@ function Entry({
       </Text>
       {hasOwnTimes && (
         <Text variant="caption" colour={running ? "ink" : "muted"}>
-{hours(planned, slot.date)}
+          {hours(planned, slot.date)}
         </Text>
       )}
       <DepartureNote entry={entry} />

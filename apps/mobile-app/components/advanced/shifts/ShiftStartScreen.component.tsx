@@ -123,7 +123,7 @@ function RosteredNote({
   endsAt: number;
 }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { hours } = useSiteTime();
   const isSwap = standsInFor(
     { startsAt: serverNow(), endsAt },
     { startsAt: Date.parse(shift.startsAt), endsAt: Date.parse(shift.endsAt) }
@@ -133,7 +133,7 @@ function RosteredNote({
       tone={isSwap ? "warning" : "info"}
       title={t(isSwap ? "shifts.start.swaps" : "shifts.start.stays", {
         label: shift.label,
-        hours: `${time(shift.startsAt)}–${time(shift.endsAt)}`,
+        hours: hours(shift),
       })}
     />
   );
