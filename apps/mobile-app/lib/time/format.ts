@@ -1,5 +1,5 @@
 import { TZDate } from "@date-fns/tz";
-import { durationOf } from "@nurse-call/models";
+import { durationOf, MINUTE_MS, type Period } from "@nurse-call/models";
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 import { format } from "date-fns/format";
 import { secondsToMinutes } from "date-fns/secondsToMinutes";
@@ -24,6 +24,12 @@ export function formatInZone(
 export function formatDuration(ms: number): string {
   const { unit, ...parts } = durationOf(ms);
   return t(`common.duration.${unit}`, parts);
+}
+
+/** How long it is as the clocks read, which show no seconds. */
+export function formatLength({ startsAt, endsAt }: Period): string {
+  const toMinute = (at: number) => at - (at % MINUTE_MS);
+  return formatDuration(toMinute(endsAt) - toMinute(startsAt));
 }
 
 /** "1:05". */

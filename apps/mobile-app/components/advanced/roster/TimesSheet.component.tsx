@@ -11,7 +11,7 @@ import { FormTextField } from "@/components/basic/FormFields.component";
 import { FormSheet } from "@/components/basic/FormSheet.component";
 import { Text } from "@/components/basic/Text.component";
 import { saySavedThen } from "@/lib/say-saved";
-import { formatDuration } from "@/lib/time/format";
+import { formatLength } from "@/lib/time/format";
 import { useFormWrite } from "@/services/api/useWrite";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
@@ -73,7 +73,7 @@ export function TimesSheet({ entry, onClose }: TimesSheetProps) {
 
   const typed = timesSchema.safeParse(useWatch({ control: form.control })).data;
   const period = typed && placeHours(asHours(typed), placing);
-  const length = period && formatDuration(period.endsAt - period.startsAt);
+  const length = period && formatLength(period);
   const reading = period && `${date(period.startsAt)}, ${hours(period)}`;
   const [askedAbout, setAskedAbout] = useState<string>();
   const isDoubtful =
@@ -134,7 +134,7 @@ export function TimesSheet({ entry, onClose }: TimesSheetProps) {
       <View className="gap-1">
         {period && (
           <Text variant="label" aria-live="polite">
-            {`${reading} · ${length}`}
+            {`${reading}\n${length}`}
           </Text>
         )}
         <Text variant="caption" colour="muted">

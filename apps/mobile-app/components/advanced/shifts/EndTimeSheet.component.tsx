@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/basic/Button.component";
 import { Sheet } from "@/components/basic/Sheet.component";
 import { Text } from "@/components/basic/Text.component";
-import { formatDuration } from "@/lib/time/format";
+import { formatLength } from "@/lib/time/format";
 import { useWrite } from "@/services/api/useWrite";
 import { useNow } from "@/services/clock/useNow";
 import { useSiteTime } from "@/services/clock/useSiteTime";
@@ -65,7 +65,10 @@ export function EndTimeSheet({ shift, own, onClose }: EndTimeSheetProps) {
         <Text variant="title">{t("shifts.until", { time: when(endsAt) })}</Text>
         <Text variant="caption" colour="muted">
           {t("shifts.endTime.length", {
-            length: formatDuration(endsAt - Date.parse(shift.startsAt)),
+            length: formatLength({
+              startsAt: Date.parse(shift.startsAt),
+              endsAt,
+            }),
           })}
         </Text>
       </View>
