@@ -1,3 +1,4 @@
+import { readRosterFile } from "../../src/services/roster/roster-reading.service";
 import {
   fieldsIn,
   openHome,
@@ -227,4 +228,42 @@ test("weeks under one another and sheets side by side are all read, but a hidden
   expect(withDraft.reading.warnings.items).toMatchObject([
     { sheet: "Draft", row: 2, phrase: { code: "roster_row.other_sheet" } },
   ]);
+});
+
+test("headings that the site does not know become questions", async () => {
+  const { send } = await openHome();
+  expect(
+    questionsIn(
+      await send(
+        "April 2030\nDay,Day,Late\n15,Ada Birch,Mei Tan\n16,Ada Birch,\n17,,Raj Patel"
+      )
+    )
+  ).toEqual(["Late"]);
+  expect(
+    questionsIn(await send("Date,Early,Late\n2030-04-15,Ada Birch,Mei Tan"))
+  ).toEqual(["Early", "Late"]);
+  expect(
+    questionsIn(await send("Date,Ada B,Raj P\n2030-04-15,Day,Night"))
+  ).toEqual(["Ada B", "Raj P"]);
+});
+
+test("a grid speaks for its empty days, its days off and its people with no shift", async () => {
+  const { ward, ids } = await openHome();
+  const { scope } = await readRosterFile(
+    { engine: ward.server.engine, caller: { siteId: ward.site.id } },
+    Buffer.from(
+      "Name,2030-04-15,2030-04-16,2030-04-17\nAda Birch,Day,OFF,\nMei Tan,,,"
+    ),
+    { assignmentId: ids.Elm }
+  );
+  expect(scope).toEqual({
+    assignments: [
+      {
+        assignmentId: ids.Elm,
+        dates: ["2030-04-15", "2030-04-16", "2030-04-17"],
+      },
+    ],
+    userIds: [ids["Ada Birch"], ids["Mei Tan"]],
+    daysOff: [{ userId: ids["Ada Birch"], date: "2030-04-16" }],
+  });
 });

@@ -35,6 +35,11 @@ Ada,Birch,ab@example.org,2030-04-15,07:00:00,2030-04-15,15:30:00,Hill House,Ceda
     "Mei Tan is off on 2030-04-16 (Annual leave).",
   ]);
 
+  const lostNames = `${TIMED}\n2030-04-15,,Elm,21:00,07:30\n2030-04-16,,Elm,21:00,07:30`;
+  expect(said((await send(lostNames)).problems)).toEqual([
+    expect.stringContaining("No column holds the person"),
+  ]);
+
   const times = "Start Date,Start Time,End Date,End Time";
   const twoSheets = await send(
     workbook(
@@ -134,10 +139,13 @@ test("an end date gives a shift its whole length, or is named", async () => {
 
   const wrong = await send(`${header}
 mei1,Elm,2030-04-15,08:00,2030-04-14,16:00
+mei1,Elm,2030-04-15,08:00,2030-04-15,03:00
 mei1,Elm,2030-04-15,08:00,2031-04-15,16:00
 mei1,Elm,2030-04-15,,2030-04-19,,Day`);
   expect(wrong.problems.items.map(({ phrase }) => phrase.code)).toEqual(
-    ["early", "late", "no_time"].map((why) => `roster_row.end_date.${why}`)
+    ["early", "early", "late", "no_time"].map(
+      (why) => `roster_row.end_date.${why}`
+    )
   );
 });
 
@@ -161,6 +169,9 @@ test("hours that may be on a 12-hour clock are a question, and those on a 24-hou
   expect(said(answered.reading.warnings)).toEqual([
     "This shift lasts 24 hours.",
   ]);
+  const onShifts =
+    "Date,Name,Assignment,Shift,Start,End\n2030-04-15,ada1,Elm,Evening,3:00,9:30\n2030-04-15,raj1,Elm,Day,7:30,11:30";
+  expect(questionsIn(await send(onShifts))).toEqual(["Evening 3:00–9:30"]);
 });
 
 test("a list may have codes, hours and leave under Shift, and merged cells", async () => {

@@ -1,4 +1,4 @@
-import type { RosterLayout } from "@nurse-call/models";
+import { readTime, type RosterLayout } from "@nurse-call/models";
 import { groupBy, union } from "../../sets";
 import {
   areSuccessive,
@@ -13,7 +13,7 @@ import {
   holding,
   type Column,
 } from "./roster-columns";
-import { isNumber, type SiteWords } from "./roster-words";
+import { isNumber, isTimeOff, type SiteWords } from "./roster-words";
 import {
   bannerOf,
   fieldPicker,
@@ -25,6 +25,7 @@ import {
 } from "./sheet-shape";
 import { dateAndTime, hoursWithin } from "./typed-hours";
 
+const LONGEST_CODE = 3;
 const ASIDE_TITLE = /^(notes?|comments?|remarks?|totals?|week|weekday|hours)$/;
 
 /** The column that has the dates, and the row above the first of them, which is -1 at the top. */
@@ -74,12 +75,20 @@ function layoutOf(
     site.isShift(title) ||
     !!hoursWithin(title) ||
     !!site.shiftAndPlace(title).assignment;
-  const posts = columns.filter(isPost);
-  return named.some(isPost) ||
-    posts.length > 1 ||
-    (named.length > 1 && named.length === columns.length)
-    ? "shifts_across"
-    : undefined;
+  const holdsTimes = columns.some(({ sample }) => sample.every(readTime));
+  const hasNames =
+    named.some(isPost) ||
+    columns.filter(isPost).length > 1 ||
+    (named.length > 1 && !holdsTimes);
+  if (hasNames) return "shifts_across";
+  const isCode = (text: string) =>
+    text.length <= LONGEST_CODE ||
+    site.isShift(text) ||
+    isTimeOff(text) ||
+    !!hoursWithin(text);
+  const hasCodes =
+    columns.length > 1 && columns.every(({ sample }) => sample.every(isCode));
+  return hasCodes ? "people_across" : undefined;
 }
 
 /** A grid with its days down the side, if the sheet is one. */

@@ -46,6 +46,8 @@ function mayStandFor(text: string, name: string): boolean {
 
 /** Looks up a file's words, and keeps count of those that are not simply the site's own names. */
 export class Matches {
+  /** How often a word has needed a match. */
+  useCount = 0;
   readonly #directory: Directory;
   readonly #people;
   readonly #named: Record<MatchKind, (text: string) => Item[]>;
@@ -125,7 +127,7 @@ export class Matches {
   isLeftOut(kind: MatchKind, text: string): boolean {
     const found = this.#lookUp[kind](text);
     if ("as" in found || found.meaning?.as !== "left_out") return false;
-    found.count += 1;
+    this.#used(found);
     return true;
   }
 
@@ -185,6 +187,7 @@ export class Matches {
   #used(found: Meaning | Match): Meaning | Fault {
     if ("as" in found) return found;
     found.count += 1;
+    this.useCount += 1;
     return found.meaning ?? found.fault;
   }
 

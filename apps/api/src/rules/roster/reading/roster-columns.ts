@@ -206,7 +206,8 @@ export function rivalColumn(columns: Column[], chosen: ColumnChoices) {
         (other) =>
           other !== used &&
           (other.field === used.field ||
-            (other.key.startsWith(`${used.key}#`) &&
+            (other.field === "ignored" &&
+              other.key.startsWith(`${used.key}#`) &&
               !(other.key in chosen || used.key in chosen)))
       )
   );

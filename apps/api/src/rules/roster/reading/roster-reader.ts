@@ -8,7 +8,6 @@ import {
   type RosterChoices,
   type RosterMatch,
   type RosterSheet,
-  type RowNote,
 } from "@nurse-call/models";
 import type { Directory } from "../../engine/directory";
 import { remembered } from "../../remembered";
@@ -18,11 +17,10 @@ import { asked, fault, isFault, quoting, type Fault } from "./fault";
 import type { Matches } from "./matches";
 import type { FileSummary, SheetSlot } from "./roster-sheets";
 import { isNo, isNobody, isTimeOff } from "./roster-words";
+import { RowNoteList, type Place } from "./row-notes";
 import { timesReader, type FileHabits, type SlotTimes } from "./slot-times";
 
 const LONGEST_LEAVE_DAYS = 366;
-
-type Place = Omit<RowNote, "phrase">;
 
 const idOf = (meaning: Meaning | Fault | undefined) =>
   meaning && "id" in meaning ? meaning.id : undefined;
@@ -30,16 +28,16 @@ const idOf = (meaning: Meaning | Fault | undefined) =>
 /** Turns a file's slots, one at a time, into entries and what there is to say of them. */
 export class RosterReader {
   readonly #entries: RosterLine[] = [];
-  readonly #problems: RowNote[] = [];
-  readonly #faults: RowNote[] = [];
-  readonly #warnings: RowNote[] = [];
-  readonly #leftOut: RowNote[] = [];
-  readonly #timeOff: RowNote[] = [];
+  readonly #problems = new RowNoteList();
+  readonly #faults = new RowNoteList();
+  readonly #warnings = new RowNoteList();
+  readonly #leftOut = new RowNoteList();
+  readonly #timeOff = new RowNoteList();
   readonly #daysOff: RosterFileScope["daysOff"] = [];
   readonly #userIds = new Set<string>();
   /** For each assignment, its days and the first sheet that has each. */
   readonly #days = new Map<string, Map<string, number>>();
-  readonly #said = new Set<string>();
+  readonly #overlappingSheets = new Set<string>();
   readonly #meansNobody = remembered(isNobody);
   readonly #meansNo = remembered(isNo);
   readonly #sheets: (RosterSheet & { assignmentIds: Set<string> })[];
@@ -77,18 +75,17 @@ export class RosterReader {
       const place = this.#placeOf({ row: headerRow, sheetAt });
       if (sheet.fault) this.#refuse(place, [{ phrase: sheet.fault }]);
       if (sheet.isRoster && !sheet.isRead)
-        this.#leftOut.push({
-          row: headerRow,
-          sheet: name,
-          phrase: phrase("roster_row.left_out.sheet", { name }),
-        });
+        this.#leftOut.add(
+          { row: headerRow, sheet: name },
+          phrase("roster_row.left_out.sheet", { name })
+        );
     }
   }
 
   add(slot: SheetSlot): void {
     this.#rowCount += 1;
     const place = this.#placeOf(slot);
-    const leaveOut = (said: Phrase) => this.#note(this.#leftOut, place, said);
+    const leaveOut = (said: Phrase) => this.#leftOut.add(place, said);
     if (slot.aside)
       return leaveOut(phrase("roster_row.left_out.aside", quoting(slot.aside)));
     const name = slot.person ?? slot.username ?? "";
@@ -124,27 +121,34 @@ export class RosterReader {
         ...[person, assignment].filter(isFault),
       ]);
 
-    this.#entries.push({ ...shift, ...place, date, userId, assignmentId });
+    const { startsAt, endsAt, shiftId } = shift;
+    const { row, sheet } = place;
+    this.#entries.push({
+      startsAt,
+      endsAt,
+      shiftId,
+      row,
+      sheet,
+      date,
+      userId,
+      assignmentId,
+    });
     const firstSheetAt = this.#speakFor(assignmentId, date, slot.sheetAt);
-    if (warning) this.#note(this.#warnings, place, warning);
+    if (warning) this.#warnings.add(place, warning);
     if (slot.remark)
-      this.#note(
-        this.#warnings,
+      this.#warnings.add(
         place,
         phrase("roster_row.remark", quoting(slot.remark))
       );
-    if (
-      firstSheetAt !== slot.sheetAt &&
-      this.#isNew(`${firstSheetAt} ${slot.sheetAt}`)
-    )
-      this.#note(
-        this.#warnings,
-        place,
-        phrase("roster_row.other_sheet", {
-          name: this.#sheets[firstSheetAt]?.name ?? "",
-          date,
-        })
-      );
+    const pair = `${firstSheetAt} ${slot.sheetAt}`;
+    if (firstSheetAt === slot.sheetAt || this.#overlappingSheets.has(pair))
+      return;
+    this.#overlappingSheets.add(pair);
+    const other = this.#sheets[firstSheetAt]?.name ?? "";
+    this.#warnings.add(
+      place,
+      phrase("roster_row.other_sheet", { name: other, date })
+    );
   }
 
   /** A grid also speaks for its empty days, and for its people who have no shift. */
@@ -167,8 +171,8 @@ export class RosterReader {
     dateOrder: RosterFile["reading"]["dateOrder"]
   ): Omit<RosterFile, "answers"> {
     const { layout, columns, month } = this.file;
-    const worded = (notes: RowNote[]) =>
-      firstNotes(notes, (note) => note.phrase);
+    const worded = ({ all }: RowNoteList) =>
+      firstNotes(all, (note) => note.phrase);
     return {
       rowCount: this.#rowCount,
       entries: this.#entries,
@@ -180,9 +184,9 @@ export class RosterReader {
         userIds: [...this.#userIds],
         daysOff: this.#daysOff,
       },
-      problems: this.#problems,
+      problems: this.#problems.all,
       // Days off are many, and would push an open shift out of sight.
-      leftOut: this.#leftOut.concat(this.#timeOff),
+      leftOut: this.#leftOut.all.concat(this.#timeOff.all),
       reading: {
         layout,
         sheets: this.#sheets.map(({ assignmentIds: _ids, ...sheet }) => sheet),
@@ -202,26 +206,10 @@ export class RosterReader {
       : { row };
   }
 
-  #isNew(key: string): boolean {
-    return !this.#said.has(key) && Boolean(this.#said.add(key));
-  }
-
-  /** A grid's row has many cells, and says each thing once. */
-  #note(notes: RowNote[], place: Place, said: Phrase): void {
-    const key = [
-      place.sheet,
-      place.row,
-      said.code,
-      ...Object.values(said.values),
-    ];
-    if (this.#isNew(key.join("\n"))) notes.push({ ...place, phrase: said });
-  }
-
   #refuse(place: Place, faults: Fault[]): void {
     for (const { phrase: said, isQuestion } of faults) {
-      const before = this.#problems.length;
-      this.#note(this.#problems, place, said);
-      if (!isQuestion) this.#faults.push(...this.#problems.slice(before));
+      this.#problems.add(place, said);
+      if (!isQuestion) this.#faults.add(place, said);
     }
   }
 
@@ -252,8 +240,7 @@ export class RosterReader {
       )
         return { as: "record", id: owner.id };
       if (named.length === 1)
-        this.#note(
-          this.#warnings,
+        this.#warnings.add(
           place,
           phrase("roster_row.person.other_username", {
             ...quoting(person),
@@ -301,15 +288,10 @@ export class RosterReader {
       "";
     if (!isFault(date)) {
       this.#speakForEmpty(slot, date);
-      this.#note(
-        this.#leftOut,
-        place,
-        phrase("roster_row.left_out.open", { date })
-      );
+      this.#leftOut.add(place, phrase("roster_row.left_out.open", { date }));
     } else if (slot.date && /^\d/.test(slot.date)) this.#refuse(place, [date]);
     else
-      this.#note(
-        this.#leftOut,
+      this.#leftOut.add(
         place,
         phrase("roster_row.left_out.aside", quoting(text))
       );
@@ -324,14 +306,14 @@ export class RosterReader {
     const name = slot.person ?? slot.username ?? "";
     const userId = idOf(this.matches.meaningIfKnown("person", name));
     this.#speakForEmpty(slot, date);
-    this.#timeOff.push({
-      ...place,
-      phrase: phrase("roster_row.left_out.time_off", {
+    this.#timeOff.add(
+      place,
+      phrase("roster_row.left_out.time_off", {
         name: quoting(name).text,
         date,
         ...quoting(timeOff),
-      }),
-    });
+      })
+    );
     if (!userId) return;
     this.#userIds.add(userId);
     this.#daysOff.push({ userId, date });

@@ -184,6 +184,9 @@ export function readRosterSheets(
       days = [],
       people = [],
     } = isRead && !fault ? shape.read(calendar) : {};
+    // Read as open shifts, a column of names that was lost would empty the roster.
+    const namesNobody =
+      slots.length > 1 && slots.every((slot) => !slot.person && !slot.username);
     const { title, headerRow } = shape;
     const summary: SheetSummary = {
       name,
@@ -191,14 +194,14 @@ export function readRosterSheets(
       headerRow: Math.max(headerRow, 1),
       isRead,
       isRoster: rank > 0,
-      fault,
+      fault: namesNobody ? phrase("roster_row.column.no_person") : fault,
       days: union(days),
       people: union(people),
     };
     return {
       ...sheet,
       summary,
-      slots: slots.map((slot) => ({ ...slot, sheetAt })),
+      slots: slots.map((slot) => Object.assign(slot, { sheetAt })),
     };
   });
 

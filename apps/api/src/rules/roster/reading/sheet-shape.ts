@@ -68,7 +68,7 @@ export function fieldPicker(columns: Column[]) {
     if (!firstName && !lastName) return slot;
     const { person = "" } = slot;
     const isWhole =
-      /[ ,]/.test(person) &&
+      /[ ,._]/.test(person) &&
       foldText(person).includes(foldText(lastName ?? ""));
     const parts = firstName
       ? [firstName, lastName ?? person]

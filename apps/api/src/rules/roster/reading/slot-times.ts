@@ -12,7 +12,6 @@ import {
   type DateOrder,
   type Period,
   type Phrase,
-  type Shift,
 } from "@nurse-call/models";
 import type { Directory } from "../../engine/directory";
 import { remembered } from "../../remembered";
@@ -22,18 +21,15 @@ import { asked, fault, isFault, quoting, type Fault } from "./fault";
 import type { Matches } from "./matches";
 import { isNo, isTimeOff } from "./roster-words";
 import type { Slot } from "./sheet-shape";
+import { hoursReader } from "./slot-hours";
 import {
   dateAndTime,
   hoursWithin,
   isUnusuallyLong,
   LONGEST_USUAL_HOURS,
-  readCellTime,
-  twelveHourReadings,
   type Hours,
   type NumberStyle,
 } from "./typed-hours";
-
-const EARLIEST_USUAL_START = "05:00";
 
 export interface FileHabits {
   order: DateOrder | undefined;
@@ -94,7 +90,7 @@ export function timesReader(
   const isBareDate = remembered(
     (text) => !readTime(text) && looksLikeDate(text)
   );
-  const timeOf = remembered((text) => readCellTime(text, habits.numberStyle));
+  const hoursOf = hoursReader(directory, matches, habits.numberStyle);
   const periods = new Map<string, Period>();
 
   /** A date and time with a zone becomes the site's. */
@@ -145,65 +141,6 @@ export function timesReader(
   }
   type Typed = ReturnType<typeof takeApart>;
 
-  function timeIn(what: "start" | "end", text: string, usual?: string) {
-    if (text === "") return usual ?? fault(`roster_row.${what}.missing`);
-    return (
-      timeOf(text) ?? fault(`roster_row.${what}.unreadable`, quoting(text))
-    );
-  }
-
-  /** The hours and the site's shift that they belong to. What is wrong goes into `times`. */
-  function hoursIn(
-    typed: Typed,
-    times: SlotTimes
-  ): { hours: Hours; usual?: Hours; named?: Shift } | undefined {
-    const ask = (meaning: ReturnType<Matches["meaningOf"]>, text: string) => {
-      if (isFault(meaning)) times.faults.push(meaning);
-      else if (meaning.as === "left_out") times.timeOff = text;
-      else
-        return meaning.as === "hours"
-          ? meaning
-          : directory.get("shifts", meaning.id);
-      return undefined;
-    };
-    const usual = typed.code
-      ? ask(matches.meaningOf("shift", typed.code), typed.code)
-      : undefined;
-    if (times.timeOff) return undefined;
-    const isUnknown = typed.code !== "" && !usual;
-    const startTime = timeIn(
-      "start",
-      typed.start,
-      isUnknown ? "" : usual?.startTime
-    );
-    const endTime = timeIn("end", typed.end, isUnknown ? "" : usual?.endTime);
-    const isTimeless = !typed.code && !typed.start && !typed.end;
-    times.faults.push(
-      ...(isTimeless ? [startTime] : [startTime, endTime]).filter(isFault)
-    );
-    if (isUnknown || isFault(startTime) || isFault(endTime)) return undefined;
-
-    const hours = { startTime, endTime };
-    const shiftOf = (one?: Hours | Shift) =>
-      one && "id" in one ? one : undefined;
-    const read = { hours, usual, named: shiftOf(usual) };
-    const isLong = isUnusuallyLong(hours);
-    const isEarly = startTime < EARLIEST_USUAL_START;
-    if (!(isLong || isEarly) || typed.endDate) return read;
-    const others = twelveHourReadings(typed, hours);
-    if (others.length === 0) return read;
-    const text =
-      `${typed.code} ${typed.start || startTime}–${typed.end || endTime}`.trim();
-    if (!isLong && !typed.isRange) {
-      times.warning = phrase("roster_row.hours.early", { time: startTime });
-      return read;
-    }
-    const meant = ask(matches.meaningOfHours(text, [...others, hours]), text);
-    return (
-      meant && { hours: meant, usual, named: shiftOf(meant) ?? read.named }
-    );
-  }
-
   function periodOn(date: string, hours: Hours, usual: Hours | undefined) {
     const key = [
       date,
@@ -221,13 +158,14 @@ export function timesReader(
   /** An end date decides how long a shift is, unless it only repeats the day of a night. */
   function untilEndDate(
     period: Period,
-    endTime: string,
+    hours: Hours,
     typed: Typed,
     { date, endDate }: SlotTimes
   ): Period | Fault {
     if (!endDate) return period;
-    const endsAt = endOn(`${endDate} ${endTime}`);
-    if (endsAt === period.endsAt || endDate === date) return period;
+    const endsAt = endOn(`${endDate} ${hours.endTime}`);
+    const isNight = endDate === date && !isUnusuallyLong(hours);
+    if (endsAt === period.endsAt || isNight) return period;
     const text = quoting(typed.endDate);
     if (endsAt <= period.startsAt)
       return fault("roster_row.end_date.early", text);
@@ -263,9 +201,13 @@ export function timesReader(
     if (isBlank(typed.end)) typed.end = "";
     if (meansOff(typed.start)) return { ...times, timeOff: typed.start };
 
-    const found = hoursIn(typed, times);
-    if (!found || !date || times.faults.length > 0) return times;
-    const { hours, usual, named } = found;
+    const endsLater = times.endDate !== undefined && times.endDate !== date;
+    const found = hoursOf({ ...typed, endsLater });
+    if ("timeOff" in found) return { ...times, ...found };
+    if ("faults" in found) times.faults.push(...found.faults);
+    if ("faults" in found || !date || times.faults.length > 0) return times;
+    const { hours, usual, shiftId } = found;
+    times.warning = found.warning;
     const refused = (one: Fault) => ({ ...times, faults: [one] });
     if (startDate && startDate !== date && startDate !== addSiteDays(date, 1))
       return refused(
@@ -286,7 +228,7 @@ export function timesReader(
       return refused(
         fault("roster_row.clocks_skip", { time: hours.startTime, date })
       );
-    const period = untilEndDate(planned, hours.endTime, typed, times);
+    const period = untilEndDate(planned, hours, typed, times);
     if (isFault(period)) return refused(period);
 
     const length = (period.endsAt - period.startsAt) / HOUR_MS;
@@ -295,16 +237,30 @@ export function timesReader(
         hours: Math.round(length * 10) / 10,
       });
     const pattern =
-      named ??
-      (period === planned
+      period === planned
         ? patterns.find(
             (one) =>
               one.startTime === hours.startTime && one.endTime === hours.endTime
           )
-        : undefined);
-    times.shift = { ...period, shiftId: pattern?.id ?? null };
+        : undefined;
+    times.shift = { ...period, shiftId: shiftId ?? pattern?.id ?? null };
     return times;
   }
 
-  return { read, dateOf, dayOf: (slot: Slot) => dateOf(takeApart(slot).date) };
+  const known = new Map<string, SlotTimes>();
+  /** Many people work each shift. One that needs a match is read afresh, so that the match is counted. */
+  function readOnce(slot: Slot): SlotTimes {
+    const { date, shift, start, endDate, end, leave } = slot;
+    const key = [date, shift, start, endDate, end, leave].join("\t");
+    const { useCount } = matches;
+    const times = known.get(key) ?? read(slot);
+    if (matches.useCount === useCount) known.set(key, times);
+    return times;
+  }
+
+  return {
+    read: readOnce,
+    dateOf,
+    dayOf: (slot: Slot) => dateOf(takeApart(slot).date),
+  };
 }

@@ -4,6 +4,7 @@ import { readDate } from "../typed-dates";
 export type Hours = Pick<Shift, "startTime" | "endTime">;
 
 const DAY_MINUTES = 24 * 60;
+const NEAR_MINUTES = 3 * 60;
 export const LONGEST_USUAL_HOURS = 16;
 
 const TIME = String.raw`\d{1,4}(?:[:.h]\d\d){0,2}(?: ?(?:[ap]\.?m\.?|[ap]\b|hrs|h\b))?`;
@@ -52,10 +53,17 @@ export function readCellTime(text: string, style: NumberStyle | undefined) {
 const minutesOf = (time: string) =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+const minutesUntil = (from: string, to: string) =>
+  (minutesOf(to) - minutesOf(from) + DAY_MINUTES) % DAY_MINUTES;
+
 export function isUnusuallyLong({ startTime, endTime }: Hours): boolean {
-  const minutes =
-    (minutesOf(endTime) - minutesOf(startTime) + DAY_MINUTES) % DAY_MINUTES;
+  const minutes = minutesUntil(startTime, endTime);
   return minutes === 0 || minutes > LONGEST_USUAL_HOURS * 60;
+}
+
+export function startsNear(one: Hours, other: Hours): boolean {
+  const minutes = minutesUntil(one.startTime, other.startTime);
+  return Math.min(minutes, DAY_MINUTES - minutes) <= NEAR_MINUTES;
 }
 
 const mayBeAfternoon = (text: string) =>
