@@ -56,12 +56,20 @@ export const NOTICE_REASONS = [
   "shift_changed",
   /** by. Shifts still to come were added, changed or removed. */
   "roster_changed",
+  /** name, label, instead. To the leads: someone took other rooms than were rostered. */
+  "shift_swapped",
+  /** name, label. To the leads: someone gave up a rostered shift before it began. */
+  "shift_dropped",
   /** rooms, name (who had them), by */
   "rooms_given",
   /** rooms, name (who has them), by */
   "rooms_taken",
   /** name, label, endsAt */
   "covering",
+  /** name (who was covered). The break is over, or this person has stopped working. */
+  "cover_ended",
+  /** name (the cover), who has left or gone on a break */
+  "cover_lost",
   /** label */
   "break_over",
   /** label */

@@ -1,7 +1,19 @@
 import { z } from "zod";
 import { idListSchema, idSchema } from "./common.schema";
-import { importQuerySchema, importResultSchema } from "./import.schema";
-import { shiftAssignmentSchema } from "./shift-assignment.schema";
+import {
+  importFileSchema,
+  importQuerySchema,
+  importResultSchema,
+} from "./import.schema";
+import {
+  DATE_ORDERS,
+  rosterChoicesSchema,
+  rosterReadingSchema,
+} from "./roster-reading.schema";
+import {
+  plannedShiftSchema,
+  shiftAssignmentSchema,
+} from "./shift-assignment.schema";
 import { coded } from "./phrases/phrase";
 
 const rosterDateSchema = z.iso
@@ -21,9 +33,23 @@ export const rosterQuerySchema = z.object({
 });
 export type RosterQuery = z.output<typeof rosterQuerySchema>;
 
+/** A line of the roster: a shift as it is being worked, or last was, beside what was planned. */
 export const rosterEntrySchema = shiftAssignmentSchema.extend({
   /** The site's date on which its shift began: a night joined at 02:00 is yesterday's. */
   date: z.string(),
+  /** Null for a shift that no lead rostered. */
+  plan: plannedShiftSchema.nullable(),
+  /** Each stretch that has been started for it, also on other rooms, in order. */
+  worked: z.array(
+    shiftAssignmentSchema.pick({
+      id: true,
+      assignmentId: true,
+      label: true,
+      startsAt: true,
+      endsAt: true,
+      confirmed: true,
+    })
+  ),
 });
 export type RosterEntry = z.output<typeof rosterEntrySchema>;
 
@@ -36,8 +62,38 @@ export const copiedRosterSchema = z.object({
   added: z.number(),
   /** Already on the roster. */
   unchanged: z.number(),
-  /** Past, clashing, or for a person or assignment that has been deactivated. */
+  /** Left out, for one of `LEFT_OUT_REASONS`. */
   skipped: z.number(),
+});
+
+export const LEFT_OUT_REASONS = [
+  "person_inactive",
+  "assignment_inactive",
+  "other_times",
+  "ended",
+  "not_planned",
+  "past",
+] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+
+export const copyPreviewSchema = copiedRosterSchema.extend({
+  /** One for each person, assignment and reason, with the days that they are copied from. */
+  leftOut: z.array(
+    z.object({
+      userId: z.string(),
+      userName: z.string(),
+      label: z.string(),
+      why: z.enum(LEFT_OUT_REASONS),
+      dates: z.array(z.string()),
+    })
+  ),
+});
+export type CopyPreview = z.output<typeof copyPreviewSchema>;
+
+/** Coming shifts that are rostered with hours that their Shift no longer has. */
+export const oldHoursSchema = z.object({
+  shifts: z.number(),
+  people: z.number(),
 });
 
 export const moveRoomsSchema = z.object({
@@ -50,8 +106,10 @@ export const moveRoomsSchema = z.object({
 });
 export type MoveRooms = z.output<typeof moveRoomsSchema>;
 
-export const DATE_ORDERS = ["day_first", "month_first"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export const rosterImportFileSchema = importFileSchema.extend({
+  /** A form field that holds JSON. */
+  choices: rosterChoicesSchema.default({}),
+});
 
 export const rosterImportQuerySchema = importQuerySchema.extend({
   /** How to read a date such as 01/02/2027. */
@@ -61,6 +119,7 @@ export const rosterImportQuerySchema = importQuerySchema.extend({
 export const rosterImportResultSchema = importResultSchema.extend({
   /** The file's dates can be read either way round. */
   needsDateOrder: z.boolean(),
+  reading: rosterReadingSchema,
 });
 
 interface WardScoped {

@@ -11,8 +11,8 @@ import { z } from "zod";
 import {
   changeShiftAssignment,
   listShiftAssignments,
-  startShift,
 } from "../services/shifts/shift-assignment.service";
+import { startShift } from "../services/shifts/shift-start.service";
 import { endpoint, whole } from "./endpoint";
 
 const answer = shiftAssignmentSchema;
@@ -58,6 +58,11 @@ export const shiftAssignmentController = {
         type: "extend",
         endsAt: body.endsAt,
       })
+  ),
+  shorten: endpoint(
+    { summary: "Bring a shift's end forward", body: extendShiftSchema, answer },
+    ({ context, id, body: { endsAt } }) =>
+      changeShiftAssignment(context, id, { type: "shorten", endsAt })
   ),
   takeBreak: endpoint(
     { summary: "Take a break", body: takeBreakSchema, answer },

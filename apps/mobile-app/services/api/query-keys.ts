@@ -54,6 +54,8 @@ export const queryKeys = {
   onShift: key("shifts", "on-shift"),
   ownRoster: key("shifts", "own-roster"),
   roster: family<[span: Record<string, string>]>("shifts", "roster"),
+  copyPreview: family<[copy: Record<string, string>]>("shifts", "copy"),
+  oldHours: family<[shiftId: string]>("shifts", "old-hours"),
   coverage: family<[filter: { wardId?: string }]>("ward", "coverage"),
   shortfalls: key("ward", "shortfalls"),
   routingPreview: family<[call: RoutingQuery]>("ward", "routing-preview"),
@@ -98,6 +100,8 @@ export const SHIFT_QUERIES = [
   queryKeys.onShift,
   queryKeys.ownRoster,
   queryKeys.roster.all,
+  queryKeys.copyPreview.all,
+  queryKeys.oldHours.all,
 ];
 
 export const MESSAGE_QUERIES = [

@@ -130,12 +130,15 @@ export const refusalPhrases = {
     ends_before_start: "A shift must end after it starts.",
     end_passed: "That end time has already passed.",
     too_long: "A shift can be at most {{count}} days long.",
+    not_under_way:
+      "{{name}} is over, and next starts at {{time}}. Choose the shift that is under way.",
     not_started: "This shift has not started yet.",
     cover_by_other: "Choose someone else to cover.",
     not_on_shift: "{{name}} is not on shift.",
     on_break: "{{name}} is on a break.",
     over: "This shift has ended. Start a new one.",
     extend_later: "Choose a time after the shift's present end.",
+    shorten_earlier: "Choose a time before the shift's present end.",
     only_lead_changes: "Only a lead can change someone else's shift.",
   },
   roster: {

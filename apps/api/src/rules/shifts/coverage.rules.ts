@@ -1,7 +1,6 @@
 import {
   compareNaturally,
   type CoverageState,
-  type Period,
   type Role,
   type Room,
   type Shortfall,
@@ -10,7 +9,6 @@ import { missingRoles } from "./missing-roles.rules";
 import { canBeReached, type Reach } from "./reach.rules";
 import type { Directory } from "../engine/directory";
 import type { World } from "../engine/roster";
-import { addTo } from "../sets";
 
 export interface Situation {
   world: World;
@@ -80,27 +78,4 @@ export function shortfallsOf(
       compareNaturally(a.wardName, b.wardName) ||
       compareNaturally(a.roleName ?? "", b.roleName ?? "")
   );
-}
-
-/** The stretches of `window` in which nobody is rostered, by room. */
-export function gapsByRoom(
-  rooms: readonly Room[],
-  shifts: readonly (Period & { roomIds: string[] })[],
-  window: Period
-): (Period & { room: Room })[] {
-  const held = new Map<string, Period[]>();
-  for (const shift of shifts.toSorted((a, b) => a.startsAt - b.startsAt))
-    for (const roomId of shift.roomIds) addTo(held, roomId, shift);
-
-  const afterWindow = { startsAt: window.endsAt, endsAt: Infinity };
-  return rooms.flatMap((room) => {
-    const gaps = [];
-    let heldUntil = window.startsAt;
-    for (const period of [...(held.get(room.id) ?? []), afterWindow]) {
-      const endsAt = Math.min(period.startsAt, window.endsAt);
-      if (endsAt > heldUntil) gaps.push({ room, startsAt: heldUntil, endsAt });
-      heldUntil = Math.max(heldUntil, period.endsAt);
-    }
-    return gaps;
-  });
 }

@@ -11,6 +11,7 @@ import type { Deadlines } from "../engine/deadlines";
 import type { Decision, Draft } from "../engine/decision";
 import { conflict, invalid } from "../refusal";
 import type { World } from "../engine/roster";
+import { adjusted } from "./adjustment.rules";
 import type { Phase, ShiftAssignmentRecord } from "./shift-assignment-record";
 
 const WARNING_MS = SHIFT_WARNING_MINUTES * MINUTE_MS;
@@ -20,14 +21,23 @@ const EXTEND_GRACE_MS = 120 * MINUTE_MS;
 
 export type ShiftAssignmentEvent =
   | { type: "create" }
-  | { type: "confirm"; period: Period; sessionId: string | null }
+  | {
+      type: "confirm";
+      period: Period;
+      sessionId: string | null;
+      entryId?: string;
+    }
   | { type: "adjust"; changes: AdjustShift }
-  | { type: "extend"; endsAt: number }
+  | { type: "extend" | "shorten"; endsAt: number }
+  /** Its plan has new hours. */
+  | { type: "retime"; hours: Period & { shiftId: string | null } }
   | { type: "break"; minutes: number; coverUserId: string | null }
   | { type: "resume" }
+  | { type: "cover_lost" }
   | {
       type: "end";
-      why: "ended" | "changed_rooms" | "signed_out" | "deactivated";
+      why:
+        "ended" | "changed_rooms" | "signed_out" | "deactivated" | "unrostered";
     }
   | { type: "due" };
 
@@ -54,10 +64,14 @@ export function shiftAssignmentDeadlines(
   };
 }
 
-function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
+export function isTooLong({ startsAt, endsAt }: Period): boolean {
+  return endsAt - startsAt > LONGEST_SHIFT_MS;
+}
+
+export function checkPeriod({ startsAt, endsAt }: Period, now: number): void {
   if (endsAt <= startsAt) throw invalid("endsAt", "shift.ends_before_start");
   if (endsAt <= now) throw invalid("endsAt", "shift.end_passed");
-  if (endsAt - startsAt > LONGEST_SHIFT_MS) {
+  if (isTooLong({ startsAt, endsAt })) {
     throw invalid("endsAt", "shift.too_long", { count: MAX_SHIFT_DAYS });
   }
 }
@@ -109,6 +123,15 @@ function takeBreak(
     action: "break_started",
     details: { minutes, coverUserId },
   });
+}
+
+function loseCover(draft: ShiftDraft): void {
+  const { userId, coverUserId } = draft.record;
+  notify(draft, "cover_lost", userId, {
+    name: draft.world.directory.nameOf(coverUserId) ?? "",
+  });
+  draft.record.coverUserId = null;
+  draft.audit.push({ action: "cover_lost", details: { coverUserId } });
 }
 
 function passTime(draft: ShiftDraft): void {
@@ -172,16 +195,22 @@ function apply(draft: ShiftDraft, event: ShiftAssignmentEvent): void {
         ),
         endsAt: Math.max(shift.endsAt, event.period.endsAt),
         sessionId: event.sessionId ?? shift.sessionId,
+        entryId: event.entryId ?? shift.entryId,
       });
     case "adjust":
-      return reshape(draft, "adjusted", {
-        ...event.changes,
-        label: event.changes.label ?? shift.label,
-      });
+      return reshape(draft, "adjusted", adjusted(shift, event.changes));
+    case "retime":
+      return reshape(draft, "adjusted", event.hours);
     case "extend":
       if (event.endsAt <= shift.endsAt)
         throw invalid("endsAt", "shift.extend_later");
       return reshape(draft, "extended", { endsAt: event.endsAt });
+    case "shorten":
+      if (event.endsAt >= shift.endsAt)
+        throw invalid("endsAt", "shift.shorten_earlier");
+      return reshape(draft, "shortened", { endsAt: event.endsAt });
+    case "cover_lost":
+      return loseCover(draft);
     case "break":
       return takeBreak(draft, event.minutes, event.coverUserId);
     case "resume":
@@ -207,5 +236,9 @@ export function decideShiftAssignment(
   apply(draft, event);
   draft.record.phase = phaseAt(draft.record, world.now);
   if (draft.record.phase === "over") endBreak(draft);
+  if (shift.coverUserId && shift.coverUserId !== draft.record.coverUserId)
+    notify(draft, "cover_ended", shift.coverUserId, {
+      name: world.directory.person(shift.userId).displayName,
+    });
   return draft;
 }

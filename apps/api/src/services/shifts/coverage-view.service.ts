@@ -2,6 +2,7 @@ import {
   compareNaturally,
   COVERAGE_HOURS_AHEAD,
   COVERAGE_STATES,
+  gapsByRoom,
   HOUR_MS,
   MINUTE_MS,
   type coverageSchema,
@@ -10,7 +11,6 @@ import {
 } from "@nurse-call/models";
 import type { z } from "zod";
 import {
-  gapsByRoom,
   roomCoverage,
   shortfallsOf,
 } from "../../rules/shifts/coverage.rules";

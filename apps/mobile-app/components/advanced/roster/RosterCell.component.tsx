@@ -7,13 +7,11 @@ import { Text } from "@/components/basic/Text.component";
 import { Pressable } from "@/components/ui/Pressable.component";
 import { useSiteTime } from "@/services/clock/useSiteTime";
 import { serverNow } from "@/services/clock/clock";
-import {
-  countUnheld,
-  dayLabel,
-  type Slot,
-} from "@/services/roster/roster-layout.rules";
+import { isLive } from "@/services/roster/departure.rules";
+import { dayLabel, type Slot } from "@/services/roster/roster-layout.rules";
 import { isRunning } from "@/services/shifts/shift-choice.rules";
 import { useRoomSummary } from "@/services/shifts/useRoomSummary";
+import { DepartureNote } from "./PlanAndWorked.component";
 
 export interface Cell {
   slot: Slot;
@@ -36,13 +34,14 @@ function Entry({
   onPress,
 }: Cell & { entry: RosterEntry; onPress: () => void }) {
   const { t } = useTranslation();
-  const { time } = useSiteTime();
+  const { hours } = useSiteTime();
   const now = serverNow();
   const running = isRunning(entry, now);
-  const isOver = !entry.active || Date.parse(entry.endsAt) <= now;
+  const isOver = !isLive(entry, now);
+  const planned = entry.plan ?? entry;
   const hasOwnTimes =
-    Date.parse(entry.startsAt) !== slot.startsAt ||
-    Date.parse(entry.endsAt) !== slot.endsAt;
+    Date.parse(planned.startsAt) !== slot.startsAt ||
+    Date.parse(planned.endsAt) !== slot.endsAt;
   const hasOwnRooms =
     entry.roomIds.length !== assignment.roomIds.length ||
     entry.roomIds.some((id) => !assignment.roomIds.includes(id));
@@ -58,7 +57,6 @@ function Entry({
   return (
     <Pressable
       role="button"
-      disabled={isOver}
       onPress={onPress}
       className={`min-h-12 max-w-full justify-center rounded-control border px-2.5 py-1 active:opacity-70 ${fill}`}
     >
@@ -67,9 +65,10 @@ function Entry({
       </Text>
       {hasOwnTimes && (
         <Text variant="caption" colour={running ? "ink" : "muted"}>
-          {`${time(entry.startsAt)}–${time(entry.endsAt)}`}
+          {hours(planned, slot.date)}
         </Text>
       )}
+      <DepartureNote entry={entry} />
       {hasOwnRooms && !isOver && <OwnRooms roomIds={entry.roomIds} />}
       {running && (
         <Text
@@ -112,31 +111,5 @@ export function RosterCell({ onAdd, onOpen, ...cell }: Cell & CellActions) {
         />
       )}
     </View>
-  );
-}
-
-/** Whether a shift that is not over yet has someone for every room. */
-export function SlotStanding({
-  slot,
-  roomIds,
-}: {
-  slot: Slot;
-  roomIds: readonly string[];
-}) {
-  const { t } = useTranslation();
-  const count = countUnheld(slot, roomIds);
-  if (slot.endsAt <= serverNow())
-    return (
-      <Text variant="caption" colour="muted">
-        {t("roster.over")}
-      </Text>
-    );
-  return (
-    <Text
-      variant="captionStrong"
-      colour={count > 0 ? "warningText" : "accentText"}
-    >
-      {count > 0 ? t("roster.unheld", { count }) : t("roster.allHeld")}
-    </Text>
   );
 }
