@@ -83,12 +83,17 @@ test("/openapi.json describes every route from its schemas and its guard", async
 
   const raise = paths["/requests"].post;
   expect(raise.security).toEqual([{ bearer: [] }]);
-  expect(raise.requestBody.content["application/json"].schema).toMatchObject({
-    required: ["priority", "reasonIcon"],
-    properties: {
-      priority: { enum: ["emergency", "urgent", "assistance", "routine"] },
+  expect(
+    raise.requestBody.content["application/json"].schema.oneOf
+  ).toMatchObject([
+    {
+      required: ["priority", "reasonIcon"],
+      properties: {
+        priority: { enum: ["emergency", "urgent", "assistance", "routine"] },
+      },
     },
-  });
+    { required: ["help"] },
+  ]);
   expect(
     raise.responses[201].content["application/json"].schema.properties.createdAt
   ).toMatchObject({ type: "string" });
