@@ -4,9 +4,10 @@ import { capture, expectAccessible } from "./support/inspect";
 
 const notificationsOn = (page: Page) =>
   page.evaluate(async () => {
-    const shown = await (
-      await navigator.serviceWorker.ready
-    ).getNotifications();
+    const registration = await navigator.serviceWorker.ready;
+    const shown = await navigator.locks.request("notifications", () =>
+      registration.getNotifications()
+    );
     return shown.map(({ title, body }) => `${title} | ${body}`);
   });
 

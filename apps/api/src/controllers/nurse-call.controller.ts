@@ -14,7 +14,6 @@ import {
 import {
   actOnNurseCall,
   askForHelpOn,
-  noteArrival,
   completeNurseCall,
 } from "../services/nurse-call/acting.service";
 import {
@@ -99,7 +98,8 @@ export const nurseCallController = {
   ),
   arrive: endpoint(
     { summary: "I'm here", body: tappedSchema, answer },
-    ({ context, id, body }) => noteArrival(context, id, body.tappedAt)
+    ({ context, id, body }) =>
+      actOnNurseCall(context, id, { type: "arrive" }, body.tappedAt)
   ),
   preview: endpoint(
     {

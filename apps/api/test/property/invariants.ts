@@ -110,6 +110,12 @@ export class Invariants {
       deadlines.every(({ dueAt }) => dueAt > ward.clock.now()),
       "A deadline has passed"
     );
+    if (call.help)
+      assert.ok(
+        call.assigneeId === call.helpAskedBy.id ||
+          !audience.includes(call.helpAskedBy.id),
+        "The asker is being told of her own call for help"
+      );
     if (call.awaitsHelp) {
       assert.ok(
         !audience.includes(call.helpAskedBy.id),

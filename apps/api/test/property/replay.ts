@@ -28,7 +28,7 @@ export function replay(timeline) {
     }
     if (action === "accepted" || action === "taken_over")
       call.assigneeId = actorId;
-    if (action === "forwarded" || action === "passed_on")
+    if (["forwarded", "passed_on", "left_with_helper"].includes(action))
       call.assigneeId = details.toUserId;
     if (
       action === "handed_back" ||

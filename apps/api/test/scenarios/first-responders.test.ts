@@ -63,6 +63,14 @@ test.each([
   }
 );
 
+test("a call that the first responder raises herself sounds for the other holders", async () => {
+  const ward = await nurseAndCarer();
+  const call = await ward.people.cat.raise("3", "assistance", {
+    reasonIcon: "toilet",
+  });
+  await ward.expectAlerted(call, ["ana", "cat"], "raised");
+});
+
 test("the other holders come before the lead when the first responder is silent, declines or leaves", async () => {
   const ward = await nurseAndCarer();
   const { cat } = ward.people;

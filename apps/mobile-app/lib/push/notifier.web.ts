@@ -18,11 +18,20 @@ const supported = "Notification" in window && "serviceWorker" in navigator;
 /** Through the worker, since only its notifications have buttons, and Chrome on Android has no others. */
 let worker: Promise<ServiceWorkerRegistration> | undefined;
 
-async function close(filter?: GetNotificationOptions): Promise<void> {
+/** A browser can forget a notification that is still being shown when the list is read, so these take turns. */
+async function inTurn(
+  work: (registration: ServiceWorkerRegistration) => Promise<void>
+): Promise<void> {
   const registration = await worker;
-  for (const notification of (await registration?.getNotifications(filter)) ??
-    [])
-    notification.close();
+  if (registration)
+    await navigator.locks.request("notifications", () => work(registration));
+}
+
+function close(filter?: GetNotificationOptions): Promise<void> {
+  return inTurn(async (registration) => {
+    for (const notification of await registration.getNotifications(filter))
+      notification.close();
+  });
 }
 
 export const notifier: Notifier = {
@@ -69,7 +78,9 @@ export const notifier: Notifier = {
       })),
     };
     if (supported && Notification.permission === "granted")
-      await (await worker)?.showNotification(title, options);
+      await inTurn((registration) =>
+        registration.showNotification(title, options)
+      );
   },
 
   withdraw: (id) => close({ tag: id }),

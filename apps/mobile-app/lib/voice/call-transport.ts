@@ -1,5 +1,5 @@
 import type { VoiceCallSignal } from "@nurse-call/models";
-import { voiceCallAudio } from "./call-audio";
+import { voiceCallAudio } from "./voice-call-audio";
 import type {
   AudioState,
   CallTransport,

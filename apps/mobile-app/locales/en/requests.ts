@@ -196,6 +196,7 @@ export const requests = {
     reminded: "Its holder was reminded",
     overdue: "Overdue",
     pressed_again: "Pressed again ({{pressCount}} presses)",
+    left_with_helper: "{{toName}} has it now",
     carried_on: "Carries on from a call that was cleared but not answered",
     press_unseen: "Pressed again while the last call was being completed",
     patient_changed: "{{actor}} changed the patient's details",

@@ -42,6 +42,17 @@ export function withAlert(alerts: Alert[], alert: Alert): Alert[] {
   ].sort(byUrgency);
 }
 
+const ENDINGS: Alert["reason"][] = ["help_ended", "call_closed"];
+
+/** "No longer needed" must not stand above a new call for help from that room. */
+export function noticesStillTrue(notices: Alert[], call: NurseCall): Alert[] {
+  const isOutdated = ({ reason, notice }: Alert) =>
+    ENDINGS.includes(reason) && notice?.values.room === call.roomCode;
+  return call.awaitsHelp && notices.some(isOutdated)
+    ? notices.filter((notice) => !isOutdated(notice))
+    : notices;
+}
+
 export function withNurseCall(alerts: Alert[], request: NurseCall): Alert[] {
   const alert = alerts.find((other) => other.request?.id === request.id);
   if (!alert?.request || alert.request.version > request.version) return alerts;

@@ -24,6 +24,20 @@ test("only the most urgent tone plays, and the next takes over when it ends", as
   expect(phone.acks()).toEqual(["routine", "urgent", "duress"]);
 });
 
+test("a new call for help from a room closes the notice that help there had ended", async () => {
+  const phone = await signedInPhone();
+  const request = aNurseCall("a", { help: "team", awaitsHelp: true });
+  const ended = (room) =>
+    anAlert(room, {
+      kind: "notice",
+      reason: "help_ended",
+      notice: { subjectId: room, values: { room, by: "Ana" } },
+    });
+  await phone.receive(ended(request.roomCode), ended("99"));
+  await phone.receive(anAlert("team", { request }));
+  expect(phone.useAlerts.getState().notices).toMatchObject([{ alertId: "99" }]);
+});
+
 test.each<[string, (phone: Phone) => unknown]>([
   [
     "the server ends it",

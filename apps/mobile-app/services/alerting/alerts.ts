@@ -9,6 +9,7 @@ import { onFrame, sendFrame } from "@/services/socket/socket";
 import {
   ALERT_TONES,
   toneOf,
+  noticesStillTrue,
   withAlert,
   withNurseCall,
   withDuress,
@@ -71,7 +72,12 @@ function receive(alert: Alert): void {
     useAlerts.setState(({ alerts, notices }) =>
       alert.kind === "notice"
         ? { notices: withAlert(notices, alert) }
-        : { alerts: withAlert(alerts, alert) }
+        : {
+            alerts: withAlert(alerts, alert),
+            notices: alert.request
+              ? noticesStillTrue(notices, alert.request)
+              : notices,
+          }
     );
   }
   unheard.set(alert.alertId, alert);

@@ -16,7 +16,11 @@ import { stopAll, type Stop } from "@/lib/stop";
 import { snoozeLostLink } from "./lost-link";
 import { actionsFor } from "@/services/nurse-call/actions.rules";
 import { applyNurseCall } from "@/services/nurse-call/nurse-call-cache";
-import { reasonsOf, whoNeedsWhat } from "@/services/nurse-call/wording";
+import {
+  placeOf,
+  reasonsOf,
+  whoNeedsWhat,
+} from "@/services/nurse-call/wording";
 import { post } from "@/services/queue/post";
 import { queueAccept, queueJoin } from "@/services/queue/queue";
 import { useSession } from "@/services/accounts/session.store";
@@ -28,11 +32,9 @@ export const useTappedPath = create<{ path: string | null }>(() => ({
   path: null,
 }));
 
-function placeOf({ roomCode, wardName, locationText }: NurseCall): string {
-  if (!roomCode) return locationText ?? "";
-  return wardName
-    ? t("common.roomInWard", { code: roomCode, ward: wardName })
-    : t("common.room", { code: roomCode });
+function placeWithWard(call: NurseCall): string {
+  const { roomCode: code, wardName: ward } = call;
+  return code && ward ? t("common.roomInWard", { code, ward }) : placeOf(call);
 }
 
 function duressTitleKey({ reason, duress }: Alert) {
@@ -61,7 +63,7 @@ function messageOf(alert: Alert): PushMessage {
     return {
       id,
       channel: request.priority,
-      title: `${what}: ${placeOf(request)}`,
+      title: `${what}: ${placeWithWard(request)}`,
       body: whoNeedsWhat(request, user?.id ?? "") ?? reasonsOf(request),
       path: `/requests/${request.id}`,
       action: buttonOf(request),

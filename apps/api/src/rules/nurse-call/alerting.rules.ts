@@ -102,7 +102,7 @@ export function watchUnreceived(draft: NurseCallDraft): void {
 export function tryPreferred(draft: NurseCallDraft): void {
   const { record: call, world } = draft;
   const { preferred } = policyOf(call);
-  const free = helpersAmong(membersOf(preferred, call, world), call);
+  const free = without(membersOf(preferred, call, world), [call.raisedBy]);
   if (without(free, call.routing.unavailable ?? []).length > 0)
     addCircles(draft, preferred);
 }

@@ -122,7 +122,7 @@ export function audienceOf(
   const members = membersOf([...circles, ...summoned], call, world, breaks);
   const askerId = summons?.askerId ?? null;
   const called = without(
-    union(forwardTargets(call, world, breaks), members),
+    union(forwardTargets(call, world, breaks), without(members, [askerId])),
     declined,
     passedOn,
     awaitsHelp(call) ? [askerId] : []

@@ -1,8 +1,14 @@
-import { levelsClimbed, policyOf, type Priority } from "@nurse-call/models";
+import {
+  isWaiting,
+  levelsClimbed,
+  policyOf,
+  type Priority,
+} from "@nurse-call/models";
 import { secondsFrom } from "../engine/decision";
-import { union, without } from "../sets";
+import { union, within, without } from "../sets";
 import { forwardTargets, membersOf } from "./audience.rules";
 import {
+  awaitsHelp,
   isUnanswered,
   type NurseCallDraft,
   type NurseCallRecord,
@@ -15,6 +21,9 @@ import {
   tell,
   widen,
 } from "./alerting.rules";
+
+/** In case they have silenced it, stand-ins are alerted afresh once in this many periods. */
+const STAND_IN_PERIODS = 5;
 
 /** The priority whose timers it follows now. */
 export function timedAs(call: NurseCallRecord): Priority {
@@ -82,9 +91,12 @@ function repeatAtTop(draft: NurseCallDraft): string[] | "everyone" {
   const circles = levelsClimbed(call).at(-1)?.repeats ?? [];
   addCircles(draft, circles);
 
-  const nearest = union(
-    forwardTargets(call, world),
-    membersOf(circles, call, world)
+  const { askerId = null, helperIds = [] } = routing.summons ?? {};
+  const nearest = without(
+    union(forwardTargets(call, world), membersOf(circles, call, world)),
+    // Those who are there already would hear nothing.
+    awaitsHelp(call) ? [askerId, ...helperIds] : [],
+    awaitsHelp(call) && !isWaiting(call) ? [call.assigneeId] : []
   );
   const unmuted =
     nearest.length > 0 ? nearest : union(routing.declined, routing.passedOn);
@@ -157,13 +169,23 @@ export function goOverdue(draft: NurseCallDraft): void {
   call.overdue = true;
   call.nextDueAt = afterOnePeriod(draft);
   Object.assign(routing, { declined: [], passedOn: [] });
-  // Those whom Escalate now reached are not stood down.
-  if (routing.helpSeekerId === null) routing.circles = [];
+  const leads = without(membersOf(overdue[0] ?? [], call, world), aboutIds);
+  // Those who stand in for a lead's silent phone go on hearing it, without a new alert each period.
+  const hasStandIns =
+    periods % STAND_IN_PERIODS !== 0 &&
+    leads.length > 0 &&
+    within(leads, routing.receivedBy).length === 0 &&
+    within(routing.receivedBy, without(routing.sounding, aboutIds)).length > 0;
+  // Nor are those whom Escalate now reached stood down.
+  if (!hasStandIns && routing.helpSeekerId === null) routing.circles = [];
   addCircles(draft, circles);
   draft.audit.push({ action: "overdue" });
 
-  const again = without(membersOf(circles, call, world), aboutIds);
-  tell(draft, "overdue", { again, aboutIds, confirm: true });
+  const again = hasStandIns
+    ? leads
+    : without(membersOf(circles, call, world), aboutIds);
+  routing.receivedBy = without(routing.receivedBy, again);
+  tell(draft, "overdue", { again, aboutIds, confirm: !hasStandIns });
   if (hasHelpers(draft)) return;
   widen(draft, "overdue", { aboutIds });
   if (!hasHelpers(draft)) {

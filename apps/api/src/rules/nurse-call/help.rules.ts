@@ -11,7 +11,12 @@ import { union, without } from "../sets";
 import { addCircles, findSomebody, stopAwaiting, tell } from "./alerting.rules";
 import { membersOf } from "./audience.rules";
 import { afterOnePeriod, nudgeHolder, resumeLevel } from "./escalation.rules";
-import { accept, handBack, restartCompletionTimer } from "./holding.rules";
+import {
+  accept,
+  handBack,
+  leaveWith,
+  restartCompletionTimer,
+} from "./holding.rules";
 import {
   awaitsHelp,
   type NurseCallDraft,
@@ -35,7 +40,10 @@ function summon(draft: NurseCallDraft, summons: Summons): void {
   const dueAt = isWaiting(call) ? call.nextDueAt : null;
   call.nextDueAt = Math.min(dueAt ?? Infinity, afterOnePeriod(draft));
   stopAwaiting(draft);
-  nudgeHolder(draft);
+  if (!summons.helperIds.includes(call.assigneeId ?? "")) nudgeHolder(draft);
+  // Whoever it sounded for before must not pass for the help that is wanted.
+  routing.earlierCircles = union(routing.earlierCircles, routing.circles);
+  routing.circles = [];
   addCircles(draft, first);
   findSomebody(draft);
   tell(draft, "help_asked", {
@@ -47,15 +55,17 @@ function summon(draft: NurseCallDraft, summons: Summons): void {
 
 export function askForHelp(
   draft: NurseCallDraft,
-  { kind, askerId }: HelpRequest
+  { kind: help, askerId }: HelpRequest
 ): void {
   const { record: call, world } = draft;
   const { routing } = call;
-  const help = call.help === "team" ? "team" : kind;
-  if (help === call.help && awaitsHelp(call)) return;
+  const isCovered = call.help === "team" && help === "hand";
+  if (isCovered || (help === call.help && awaitsHelp(call))) return;
 
-  const { helperIds = [], priorityBefore = call.priority } =
-    routing.summons ?? {};
+  const earlier = routing.summons;
+  const priorityBefore = earlier?.priorityBefore ?? call.priority;
+  // Someone who came to lend a hand must hear that it is now an emergency, and answer again.
+  const helperIds = help === call.help ? (earlier?.helperIds ?? []) : [];
   if (outranks(PRIORITY_OF_HELP[help], call.priority))
     call.priority = PRIORITY_OF_HELP[help];
   Object.assign(call, { help, helpAskedAt: world.now });
@@ -66,7 +76,10 @@ export function askForHelp(
   });
   summon(draft, {
     askerId,
-    helperIds: without(helperIds, [askerId]),
+    helperIds: without(union(helperIds, earlier ? [earlier.askerId] : []), [
+      askerId,
+    ]),
+    offShiftIds: earlier?.offShiftIds ?? [],
     priorityBefore,
     isAnswered: false,
     isOver: false,
@@ -103,37 +116,52 @@ export function join(draft: NurseCallDraft, actor: Actor): void {
   routing.summons = {
     ...summons,
     helperIds: union(summons.helperIds, [userId]),
+    offShiftIds: draft.world.staffing.isOnShift(userId)
+      ? summons.offShiftIds
+      : union(summons.offShiftIds, [userId]),
     isAnswered: summons.isAnswered || answers,
   };
   routing.declined = without(routing.declined, [userId]);
-  if (isWaiting(call)) acceptStillCalling(draft, actor);
+  if (isWaiting(call)) stillCalling(draft, () => accept(draft, actor));
+  else if (call.assigneeId === userId)
+    routing.holder &&= { ...routing.holder, nudged: false };
   if (answers) settle(draft);
   if (isNews) draft.audit.push({ action: "joined" });
 }
 
-/** Taking the call does not silence a call for help that it does not answer. */
-function acceptStillCalling(draft: NurseCallDraft, actor: Actor): void {
+/** A change of hands does not silence a call for help that it does not answer. */
+function stillCalling(draft: NurseCallDraft, changeHands: () => void): void {
   const { record: call } = draft;
   const { nextDueAt } = call;
   const { circles, helpSeekerId } = call.routing;
-  accept(draft, actor);
+  changeHands();
   if (!awaitsHelp(call)) return;
   call.nextDueAt = nextDueAt;
   Object.assign(call.routing, { circles, helpSeekerId });
 }
 
-/** On a call for help that still sounds, Accept means "I'm coming". */
-export function acceptOrJoin(draft: NurseCallDraft, actor: Actor): void {
-  const { record: call } = draft;
-  const { summons } = call.routing;
-  const isCalling = summons && (!summons.isAnswered || !summons.isOver);
+/** On a call for help that still sounds, Accept means "I'm coming", unless it was tapped before the asking. */
+export function acceptOrJoin(
+  draft: NurseCallDraft,
+  actor: Actor,
+  tappedAt = Infinity
+): void {
+  const { summons } = draft.record.routing;
   const isJoining =
-    isCalling &&
-    ![summons.askerId, isWaiting(call) ? null : call.assigneeId].includes(
-      actor.userId
-    );
+    summons !== undefined &&
+    (!summons.isAnswered || !summons.isOver) &&
+    summons.askerId !== actor.userId &&
+    tappedAt >= (draft.record.helpAskedAt ?? 0);
   if (isJoining) join(draft, actor);
-  else acceptStillCalling(draft, actor);
+  else stillCalling(draft, () => accept(draft, actor));
+}
+
+/** Its holder has gone. It stays with a helper if there is one, and otherwise goes out again. */
+export function loseHolder(draft: NurseCallDraft, holderId: string): void {
+  const helperIds = draft.record.routing.summons?.helperIds ?? [];
+  const [helperId] = without(helperIds, [holderId]);
+  if (helperId) stillCalling(draft, () => leaveWith(draft, helperId));
+  else handBack(draft, holderId);
 }
 
 /** When the last helper turns back, help is called for again. */
@@ -147,12 +175,23 @@ export function withdraw(draft: NurseCallDraft, userId: string): void {
   draft.audit.push({ action: "turned_back", details: { name } });
 
   const { declined } = routing;
-  if (!isWaiting(call) && call.assigneeId === userId) handBack(draft, userId);
+  if (!isWaiting(call) && call.assigneeId === userId) loseHolder(draft, userId);
   routing.declined = union(declined, [userId]);
   if (helperIds.length === 0) summon(draft, rest);
 }
 
-/** The call goes on as it was before help was asked. */
+/** Someone who has logged out, or whose shift has ended, is not coming. */
+export function dropDepartedHelpers(draft: NurseCallDraft): void {
+  const { signedIn, staffing } = draft.world;
+  const { helperIds = [], offShiftIds = [] } =
+    draft.record.routing.summons ?? {};
+  for (const id of helperIds) {
+    const isAtWork = staffing.isOnShift(id) || offShiftIds.includes(id);
+    if (!signedIn.has(id) || !isAtWork) withdraw(draft, id);
+  }
+}
+
+/** The call goes on, at the priority that it had before. */
 export function callOffHelp(draft: NurseCallDraft, actor: Actor): void {
   const { record: call } = draft;
   const { askerId, priorityBefore: priority } = requireSummons(draft);
@@ -187,11 +226,9 @@ export function endSummonsIfAllAnswered({
 /** "I'm here". Whoever is in the room has taken the call, or brought the help. */
 export function arrive(draft: NurseCallDraft, actor: Actor, at: number): void {
   const { record: call } = draft;
-  if (isWaiting(call) || awaitsHelp(call)) {
-    const isHolder = !isWaiting(call) && call.assigneeId === actor.userId;
-    const isAsker = call.routing.summons?.askerId === actor.userId;
-    if (!isHolder && !isAsker) acceptOrJoin(draft, actor);
-  }
+  const isAsker = call.routing.summons?.askerId === actor.userId;
+  const isNeeded = awaitsHelp(call) && at >= (call.helpAskedAt ?? 0);
+  if ((isWaiting(call) || isNeeded) && !isAsker) acceptOrJoin(draft, actor, at);
   if (call.arrivedAt !== null) return;
   call.arrivedAt = Math.min(Math.max(at, call.createdAt), draft.world.now);
   draft.audit.push({ action: "arrived" });

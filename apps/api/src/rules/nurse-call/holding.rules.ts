@@ -95,6 +95,16 @@ function requireHolderOrLead(
   }
 }
 
+function hold(draft: NurseCallDraft, userId: string): void {
+  const { record: call, world } = draft;
+  changeHands(draft, userId);
+  call.acceptedAt ??= world.now;
+  call.heldSince = world.now;
+  call.routing.named = union(call.routing.named, [userId]);
+  call.routing.passedOn = without(call.routing.passedOn, [userId]);
+  restartCompletionTimer(draft);
+}
+
 export function accept(draft: NurseCallDraft, actor: Actor): void {
   const { record: call, world } = draft;
   if (isWaiting(call)) {
@@ -114,12 +124,17 @@ export function accept(draft: NurseCallDraft, actor: Actor): void {
   } else {
     throw takenBy(draft);
   }
-  changeHands(draft, actor.userId);
-  call.acceptedAt ??= world.now;
-  call.heldSince = world.now;
-  call.routing.named = union(call.routing.named, [actor.userId]);
-  call.routing.passedOn = without(call.routing.passedOn, [actor.userId]);
-  restartCompletionTimer(draft);
+  hold(draft, actor.userId);
+}
+
+/** Its holder has gone, and someone who is already helping has it now. */
+export function leaveWith(draft: NurseCallDraft, toUserId: string): void {
+  const toName = draft.world.directory.nameOf(toUserId);
+  draft.audit.push({
+    action: "left_with_helper",
+    details: { moves: move(draft, "forwarded", "accepted"), toUserId, toName },
+  });
+  hold(draft, toUserId);
 }
 
 /** "Still with it". Help that the holder asked for is not called off. */

@@ -15,6 +15,8 @@ import type { Draft } from "../engine/decision";
 export interface Summons {
   askerId: string;
   helperIds: string[];
+  /** Helpers who came although off shift, so that having no shift is no sign of leaving. */
+  offShiftIds: string[];
   /** Somebody has said "I'm coming" since it was last asked. */
   isAnswered: boolean;
   /** Each of those who must answer for themselves has done so. */

@@ -23,7 +23,7 @@ import {
   goOverdue,
   remindHolder,
 } from "./escalation.rules";
-import { complete, forward, handBack, keep, takenBy } from "./holding.rules";
+import { complete, forward, keep, takenBy } from "./holding.rules";
 import {
   findSomebody,
   hasHelpers,
@@ -38,7 +38,9 @@ import {
   arrive,
   askForHelp,
   callOffHelp,
+  dropDepartedHelpers,
   endSummonsIfAllAnswered,
+  loseHolder,
   join,
   withdraw,
   type HelpRequest,
@@ -48,10 +50,10 @@ import { followPatient } from "./patient.rules";
 
 export type NurseCallAction =
   | {
-      type: "accept" | "escalate" | "decline" | "keep" | "join" | "callOffHelp";
+      type: "escalate" | "decline" | "keep" | "join" | "callOffHelp";
     }
   | { type: "askForHelp"; kind: HelpKind; unavailable: string[] }
-  | { type: "arrive"; tappedAt?: number }
+  | { type: "accept" | "arrive"; tappedAt?: number }
   | { type: "forward"; target: ForwardNurseCall }
   | { type: "complete"; outcomeCode: string; tappedAt?: number };
 
@@ -136,8 +138,7 @@ function decline(draft: NurseCallDraft, userId: string): void {
 /** Takes the call back from anyone who has gone, and finds it somebody else. */
 function followRoster(draft: NurseCallDraft): void {
   const { record: call, world } = draft;
-  for (const id of call.routing.summons?.helperIds ?? [])
-    if (!world.signedIn.has(id)) withdraw(draft, id);
+  dropDepartedHelpers(draft);
   const { routing, assigneeId } = call;
 
   if (routing.holder && assigneeId !== null) {
@@ -146,7 +147,7 @@ function followRoster(draft: NurseCallDraft): void {
       !world.signedIn.has(assigneeId) ||
       (routing.holder.wasOnShift && !onShift)
     )
-      return handBack(draft, assigneeId);
+      return loseHolder(draft, assigneeId);
     routing.holder = { ...routing.holder, wasOnShift: onShift };
     return;
   }
@@ -179,7 +180,7 @@ function apply(draft: NurseCallDraft, event: NurseCallEvent): void {
     case "raise":
       return raise(draft, event);
     case "accept":
-      return acceptOrJoin(draft, event.actor);
+      return acceptOrJoin(draft, event.actor, event.tappedAt);
     case "askForHelp":
       draft.record.routing.unavailable = event.unavailable;
       return askForHelp(draft, { ...event, askerId: event.actor.userId });

@@ -21,7 +21,6 @@ import { idempotencyOf } from "../engine/fingerprint";
 import {
   actOnNurseCall,
   askForHelpOn,
-  noteArrival,
   completeNurseCall,
 } from "../nurse-call/acting.service";
 import { raiseNurseCall } from "../nurse-call/raising.service";
@@ -55,17 +54,13 @@ function replay(
   if (path === "/duress") return run(raiseDuressSchema, raiseDuress);
   if (onlyDuress) throw forbidden("account.sign_in_withdrawn");
   if (path === "/requests") return run(newNurseCallSchema, raiseNurseCall);
-  if (action === "accept" || action === "join")
+  if (action === "accept" || action === "join" || action === "arrive")
     return run(tappedSchema, (keyed, { tappedAt }) =>
       actOnNurseCall(keyed, id, { type: action }, tappedAt)
     );
   if (action === "help")
     return run(askForHelpSchema, (keyed, asked) =>
       askForHelpOn(keyed, id, asked)
-    );
-  if (action === "arrive")
-    return run(tappedSchema, (keyed, { tappedAt }) =>
-      noteArrival(keyed, id, tappedAt)
     );
   if (action === "complete") {
     return run(completeNurseCallSchema, (keyed, seen) =>

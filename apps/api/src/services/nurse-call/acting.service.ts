@@ -37,10 +37,7 @@ async function act(tx: Tx, actor: Member, id: string, action: NurseCallAction) {
 export function actOnNurseCall(
   context: Context,
   id: string,
-  action: Exclude<
-    NurseCallAction,
-    { type: "complete" | "askForHelp" | "arrive" }
-  >,
+  action: Exclude<NurseCallAction, { type: "complete" | "askForHelp" }>,
   tappedAt?: number
 ) {
   return write(
@@ -54,7 +51,8 @@ export function actOnNurseCall(
           "person_or_role"
         );
       }
-      await act(tx, context.caller, id, action);
+      const tapped = { ...action, tappedAt: timeOfTap(context, tappedAt) };
+      await act(tx, context.caller, id, tapped);
       return id;
     },
     answerWithCall(context)
@@ -80,18 +78,6 @@ export function completeNurseCall(
       }
       return id;
     },
-    answerWithCall(context)
-  );
-}
-
-export function noteArrival(context: Context, id: string, tappedAt?: number) {
-  const action = {
-    type: "arrive",
-    tappedAt: timeOfTap(context, tappedAt),
-  } as const;
-  return write(
-    urgently(context, tappedAt),
-    async (tx) => (await act(tx, context.caller, id, action)).id,
     answerWithCall(context)
   );
 }

@@ -1,4 +1,5 @@
 import {
+  formatRoomRange,
   phrase,
   PRIORITY_OF_HELP,
   type NewNurseCall,
@@ -7,6 +8,7 @@ import {
 } from "@nurse-call/models";
 import { randomUUID } from "node:crypto";
 import { occupantOf } from "../../repositories/occupant.repository";
+import { likelyLocation } from "../../rules/duress/location.rules";
 import type { World } from "../../rules/engine/roster";
 import {
   unroutedNurseCall,
@@ -116,9 +118,19 @@ async function placeToHelp(
       ? { roomId: typed[0]?.id }
       : { roomId, locationText: roomId ? null : roomCode }
   );
-  const room = directory.get("rooms", location.roomId);
-  const { wardId, locationText } = location;
-  return room ? placeOf(room) : { roomId: null, wardId, locationText };
+  // A call shows its room as a fact, so one that she has left will not do.
+  const { wardId, locationParts, ...known } =
+    location.locationKind === "last_in_room"
+      ? likelyLocation(userId, null, tx.world)
+      : location;
+  const room = directory.get("rooms", known.roomId);
+  if (room) return placeOf(room);
+  // Names and codes alone, so that it reads in any language.
+  const { wards = [], text } = locationParts ?? {};
+  const areas = wards.map(({ wardName, roomCodes }) =>
+    `${wardName} ${formatRoomRange(roomCodes)}`.trim()
+  );
+  return { roomId: null, wardId, locationText: text ?? areas.join("; ") };
 }
 
 export function raiseNurseCall(context: Context, input: NewNurseCall) {

@@ -69,6 +69,9 @@ function HelpSheet({ call, onClose, onAsked }: HelpSheetProps) {
     call ? call.roomId : (lastSighting()?.roomId ?? unanswered?.roomId ?? null)
   );
   const [picking, setPicking] = useState(!call && !roomId);
+  // The emergency team's call has already gone to everyone who could lend a hand.
+  const isTeamCall = call?.help === "team" && call.roomId === roomId;
+  const kinds: HelpKind[] = isTeamCall ? ["team"] : helpKindSchema.options;
   const room = rooms.get(roomId ?? "");
   const place =
     call?.roomId === roomId
@@ -82,7 +85,7 @@ function HelpSheet({ call, onClose, onAsked }: HelpSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {helpKindSchema.options.map((kind) => (
+          {kinds.map((kind) => (
             <HelpChoice
               key={kind}
               kind={kind}
