@@ -40,7 +40,7 @@ test("a swap shows beside the plan, a copy repeats the plan, and new hours are o
   await expect(
     lee.getByText("Ana is working Float instead of Rooms 1-4")
   ).toBeVisible();
-  await expect(button(lee, /^Ben/)).toContainText("Working 12:30–15:30");
+  await expect(button(lee, /^Ben/)).toContainText("Expected 12:30–15:30");
   await capture(lee, "plan-roster");
   await button(lee, /^Ana.*Float from 12:30/).click();
   await expect(lee.getByText("15:00–21:30 · Rooms 1-4")).toBeVisible();

@@ -30,9 +30,9 @@ function encode(value: unknown): unknown {
 }
 
 export function toRow<Subject extends object>(record: Subject): Row<Subject> {
-  return Object.fromEntries(
-    Object.entries(record).map(([field, value]) => [field, encode(value)])
-  ) as Row<Subject>;
+  const row = { ...record } as AnyRow;
+  for (const field in row) row[field] = encode(row[field]);
+  return row as Row<Subject>;
 }
 
 export function rowDecoder<Subject>(

@@ -1,4 +1,9 @@
-import { DAY_MS, MAX_SHIFT_DAYS, type Period } from "@nurse-call/models";
+import {
+  DAY_MS,
+  MAX_SHIFT_DAYS,
+  siteDate,
+  type Period,
+} from "@nurse-call/models";
 import type { Row } from "../db/row";
 import type { Db } from "../db/tables";
 import type {
@@ -89,6 +94,22 @@ export async function entriesOf(
     .where("userId", "=", userId)
     .where("active", "=", 1)
     .$castTo<Row<RosterEntryRecord>>()
+    .execute();
+  return rows.map(rosterEntryStore.fromRow);
+}
+
+/** An assignment's entries that stand and are not over. */
+export async function entriesAhead(
+  db: Db,
+  owner: { siteId: string; assignmentId: string },
+  now: number
+): Promise<RosterEntryRecord[]> {
+  const rows = await db
+    .selectFrom("rosterEntries")
+    .selectAll()
+    .where((row) => row.and({ ...owner, active: 1 }))
+    .where("date", ">=", siteDate(now - LONGEST_SHIFT_MS - 2 * DAY_MS, "UTC"))
+    .where("endsAt", ">", now)
     .execute();
   return rows.map(rosterEntryStore.fromRow);
 }

@@ -184,6 +184,25 @@ describe("logging out", () => {
   );
 });
 
+test("a room that joins her whole ward while she is logged out is hers when she comes back", async () => {
+  const { ward, ana, lee, confirm, logOutAndIn } = await openAt("09:00");
+  const whole = (await lee.list("/assignments")).find(
+    ({ label }) => label === "Ward B, all rooms"
+  );
+  const shift = await lee.post("/shift-assignments", {
+    userId: ana.id,
+    assignmentId: whole.id,
+    endsAt: ward.timeIn({ hours: 4 }),
+  });
+  await confirm(shift);
+  await logOutAndIn();
+  const room = await ward.admin.post("/rooms", {
+    wardId: ward.wards["Ward B"].id,
+    code: "25",
+  });
+  expect((await confirm(shift)).roomIds).toEqual([...whole.roomIds, room.id]);
+});
+
 test("Day cannot be started just after Day has ended, and no start swallows tomorrow's", async () => {
   const { ward, ana } = await openAt("15:35");
   const { assignmentId, shiftId, endsAt } = await roster(

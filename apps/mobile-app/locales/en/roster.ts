@@ -39,7 +39,7 @@ export const roster = {
   },
   plan: {
     planned: "Rostered",
-    stretches: "Worked",
+    stretches: "On shift",
     stretch: "{{hours}} · {{label}}",
     unconfirmedStretch: "{{hours}} · {{label}} · not confirmed",
     unplanned: "Not rostered",
@@ -47,6 +47,7 @@ export const roster = {
     notWorked: "Not worked",
     neverConfirmed: "Never confirmed",
     instead: "{{label}} from {{start}}",
+    expected: "Expected {{hours}}",
     working: "Working {{hours}}",
     worked: "Worked {{hours}}",
     adopt: "Add to the roster",

@@ -1,9 +1,11 @@
 import type { RosterEntry } from "@nurse-call/models";
 
+type OtherHours = "expected" | "working" | "worked";
+
 export type Departure =
   | { kind: "unplanned" | "notWorked" | "neverConfirmed" }
   | { kind: "instead"; label: string; startsAt: string }
-  | { kind: "working" | "worked"; startsAt: string; endsAt: string };
+  | { kind: OtherHours; startsAt: string; endsAt: string };
 
 /** Running, or still to come. */
 export function isLive({ active, endsAt }: RosterEntry, now: number): boolean {
@@ -17,15 +19,16 @@ export function departureOf(
 ): Departure | undefined {
   const { plan, worked } = entry;
   if (!plan) return { kind: "unplanned" };
-  const hours = (
-    kind: "working" | "worked",
-    startsAt: string,
-    endsAt: string
-  ) =>
+  const hours = (kind: OtherHours, startsAt: string, endsAt: string) =>
     startsAt === plan.startsAt && endsAt === plan.endsAt
       ? undefined
       : { kind, startsAt, endsAt };
-  if (isLive(entry, now)) return hours("working", entry.startsAt, entry.endsAt);
+  if (isLive(entry, now))
+    return hours(
+      entry.confirmed ? "working" : "expected",
+      entry.startsAt,
+      entry.endsAt
+    );
 
   const confirmed = worked.filter((stretch) => stretch.confirmed);
   const [first] = confirmed;

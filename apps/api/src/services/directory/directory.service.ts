@@ -9,6 +9,7 @@ import {
   type Ward,
 } from "@nurse-call/models";
 import { unfinishedNurseCallsIn } from "../../repositories/nurse-call.repository";
+import { entriesAhead } from "../../repositories/roster.repository";
 import { shiftsAhead } from "../../repositories/shift-assignment.repository";
 import type {
   DirectoryKind,
@@ -24,6 +25,7 @@ import {
 } from "./directory-records";
 import { read, write, type Context } from "../engine/context";
 import type { Tx } from "../engine/transaction";
+import { saveEntry } from "../roster/roster-entry.lifecycle";
 import { applyToShiftAssignment } from "../shifts/shift-assignment.lifecycle";
 
 const SORT_KEYS: {
@@ -131,12 +133,19 @@ async function followRooms(tx: Tx, wardId: string): Promise<void> {
     if (added.length + removed.length === 0) continue;
     await changeRecord(tx, "assignments", assignment.id, { roomIds });
     const owner = { siteId: tx.siteId, assignmentId: assignment.id };
+    const followed = (held: string[]) => without(union(held, added), removed);
     for (const shift of await shiftsAhead(tx.db, owner, tx.now)) {
       await applyToShiftAssignment(tx, shift, {
         type: "adjust",
-        changes: { roomIds: without(union(shift.roomIds, added), removed) },
+        changes: { roomIds: followed(shift.roomIds) },
       });
     }
+    // Someone who has left a rostered shift takes it up again from its plan.
+    for (const entry of await entriesAhead(tx.db, owner, tx.now))
+      await saveEntry(tx, entry, {
+        ...entry,
+        roomIds: followed(entry.roomIds),
+      });
   }
 }
 

@@ -30,15 +30,26 @@ import { findEntry, saveEntry } from "./roster-entry.lifecycle";
 /** It is not stored yet. */
 export function draftEntry(
   tx: Tx,
-  { userId, assignmentId, shiftId, startsAt, endsAt }: NewRosterEntry,
-  assignment: Assignment,
-  place = placer(tx.world.directory)
+  line: NewRosterEntry,
+  { label, roomIds, roleIds, wardId }: Assignment,
+  place = placer(tx.world.directory),
+  id: string = randomUUID()
 ): RosterEntryRecord {
+  const { userId, assignmentId, shiftId, startsAt, endsAt } = line;
+  const { date, ownHours } = place(line);
   return {
-    ...{ userId, assignmentId, shiftId, startsAt, endsAt },
-    ...place({ shiftId, startsAt, endsAt }),
-    ...holdingOf(assignment),
-    id: randomUUID(),
+    id,
+    userId,
+    assignmentId,
+    shiftId,
+    startsAt,
+    endsAt,
+    date,
+    ownHours,
+    label,
+    roomIds,
+    roleIds,
+    wardId,
     siteId: tx.siteId,
     active: true,
     createdAt: tx.now,

@@ -108,11 +108,18 @@ export async function listEntries(
   return days.flat().sort((a, b) => a.startsAt - b.startsAt);
 }
 
+/** Random UUIDs that begin alike. A batch then dirties a page or two of each index, and not a hundred. */
+function neighbouringIds(): () => string {
+  const start = randomUUID().slice(0, 8);
+  return () => start + randomUUID().slice(8);
+}
+
 async function addEntries(tx: Tx, wanted: NewRosterEntry[]): Promise<void> {
   if (wanted.length === 0) return;
   const { world } = tx;
   const { directory } = world;
   const place = placer(directory);
+  const nextId = neighbouringIds();
   const entries: RosterEntryRecord[] = [];
   // The roster may have changed since these were accepted.
   for (const { entry: line, fate } of await judgeBatch(tx, wanted)) {
@@ -120,17 +127,18 @@ async function addEntries(tx: Tx, wanted: NewRosterEntry[]): Promise<void> {
     const isWanted =
       fate === "added" && directory.getActive("users", line.userId);
     if (!assignment || !isWanted) continue;
-    const entry = draftEntry(tx, line, assignment, place);
+    const entry = draftEntry(tx, line, assignment, place, nextId());
     if (begunAlready(tx, entry)) await addEntry(tx, entry);
     else entries.push(entry);
   }
   // Each is audited once, as the shift that shares its id.
   await rosterEntryStore.insert(tx.db, ...entries);
   const changes = entries.map((entry) => {
-    const startsAt = Math.max(entry.startsAt, tx.now);
-    const shift = { ...entry, startsAt, entryId: entry.id };
+    const shift = draftShiftAssignment(tx, entry, entry.id);
+    shift.startsAt = Math.max(entry.startsAt, tx.now);
+    shift.entryId = entry.id;
     const { record: after, audit } = decideShiftAssignment(
-      draftShiftAssignment(tx, shift, entry.id),
+      shift,
       { type: "create" },
       world
     );

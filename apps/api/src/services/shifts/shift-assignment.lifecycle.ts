@@ -73,10 +73,18 @@ export function draftShiftAssignment(
   shift: NewShift,
   id: string = randomUUID()
 ): ShiftAssignmentRecord {
-  const { userId, assignmentId, shiftId, startsAt, endsAt } = shift;
+  // No spreads: an import drafts tens of thousands, and they would be a tenth of its time.
   return {
-    ...{ id, userId, assignmentId, shiftId, startsAt, endsAt },
-    ...holdingOf(shift),
+    id,
+    userId: shift.userId,
+    assignmentId: shift.assignmentId,
+    shiftId: shift.shiftId,
+    startsAt: shift.startsAt,
+    endsAt: shift.endsAt,
+    label: shift.label,
+    roomIds: shift.roomIds,
+    roleIds: shift.roleIds,
+    wardId: shift.wardId,
     entryId: shift.entryId ?? null,
     sessionId: shift.sessionId ?? null,
     siteId: tx.siteId,

@@ -42,21 +42,18 @@ function ShiftPatternSheet({ record, onClose }: EditorProps<Shift>) {
   } as const;
   const oldHours = useOldHours(record?.id);
   const [offer, setOffer] = useState<OldHours>();
+  const finish = saySavedThen<void>(onClose);
   const offerOrClose = async () => {
-    if (!record) return onClose();
+    if (!record) return finish();
     const pattern = { ...record, ...newShiftSchema.parse(form.getValues()) };
     const count = (await oldHours.refetch()).data?.shifts ?? 0;
     const hasNewHours =
       pattern.startTime !== record.startTime ||
       pattern.endTime !== record.endTime;
     if (hasNewHours && count > 0) setOffer({ pattern, count });
-    else onClose();
+    else finish();
   };
-  const save = useFormWrite(
-    form,
-    saveShift(record),
-    saySavedThen(() => void offerOrClose())
-  );
+  const save = useFormWrite(form, saveShift(record), () => void offerOrClose());
   const count = oldHours.data?.shifts ?? 0;
 
   if (offer) return <OldHoursSheet {...offer} onClose={onClose} />;
