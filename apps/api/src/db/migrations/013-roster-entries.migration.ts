@@ -27,6 +27,7 @@ interface StoredShift extends Period {
 
 interface Logged {
   id: number;
+  entityType: string;
   entityId: string;
   action: string;
   actorId: string | null;
@@ -133,6 +134,7 @@ async function recoverPlans(db: Store): Promise<void> {
       .selectFrom("auditEvents")
       .selectAll()
       .where("entityId", "in", ids)
+      .where("entityType", "=", "shift_assignment")
       .orderBy("id")
       .execute();
     const entries = shifts.flatMap((shift) =>
