@@ -30,7 +30,7 @@ import {
 } from "./sheet-shape";
 import { dateAndTime, numberStyleOf, type NumberStyle } from "./typed-hours";
 
-export interface SheetSummary {
+interface SheetSummary {
   name: string;
   title: string;
   headerRow: number;

@@ -14,7 +14,7 @@ import {
 
 const EARLIEST_USUAL_START = "05:00";
 
-export interface TypedHours {
+interface TypedHours {
   /** A shift's name or code. */
   code: string;
   start: string;
@@ -27,7 +27,7 @@ export interface TypedHours {
 
 type Pattern = Hours & { id?: string };
 
-export type SlotHours =
+type SlotHours =
   | { faults: Fault[] }
   | { timeOff: string }
   | {
