@@ -16,6 +16,13 @@ const DASH = /\s*[-\u2010-\u2015\u2212]\s*/g;
 const NUMBER_RUN = /^(|.*\D)(\d+)([A-Z]*)-\1(\d+)\3$/i;
 /** `12A-12D`: both ends differ only in their last letter. */
 const LETTER_RUN = /^(|.*\d)([A-Z])-\1([A-Z])$/i;
+/** `Room E101 Bed 1`, `Bay 2` and `Rooms 1-4 beds A-B`. */
+const IN_WORDS =
+  /^(?:(?:rooms?|rm)\.? |([A-Z]+) (?=\d))?(\S+?)(?: ?-?beds? (\S+))?$/i;
+// A one-line field turns the lines of a pasted list into spaces.
+const BETWEEN_ENTRIES = /[,;\t\r\n]|(?<=\d[A-Z]?|bed [A-Z]) (?=room |bay )/i;
+
+type Codes = { codes: string[] } | { error: Phrase };
 
 interface Run {
   from: number;
@@ -29,6 +36,8 @@ function runOf(part: string): Run | undefined {
     const [, prefix = "", from = "", suffix = "", to = ""] = numbers;
     // Floor 2, room 01: a range never gains a leading zero.
     if (to.startsWith("0") && to.length > from.length) return undefined;
+    // Room 101, bed 1.
+    if (from.length > 2 && to.length === 1) return undefined;
     return {
       from: Number(from),
       to: Number(to),
@@ -46,37 +55,69 @@ function runOf(part: string): Run | undefined {
   };
 }
 
+function expand(part: string, isKnown: (code: string) => boolean): Codes {
+  const run = part.length > 17 || isKnown(part) ? undefined : runOf(part);
+  if (!run) return { codes: [part] };
+  if (run.to < run.from)
+    return { error: phrase("field.rooms_backwards", { text: part }) };
+  if (run.to - run.from >= MAX_RANGE_ROOMS) return { error: TOO_MANY };
+  return {
+    codes: Array.from({ length: run.to - run.from + 1 }, (_, step) =>
+      run.codeAt(run.from + step)
+    ),
+  };
+}
+
+/** Spaces part rooms only where every word has a digit. Otherwise the words describe one room. */
+function partsOf(entry: string): string[] {
+  const words = entry.split(" ").filter(Boolean);
+  return words.every((word) => /\d/.test(word)) ? words : [entry];
+}
+
+function codesIn(part: string, isKnown: (code: string) => boolean): Codes {
+  const notARoom = {
+    error: phrase("field.rooms_not_a_room", { text: part.slice(0, 30) }),
+  };
+  const [, kind = "", room, bed] = IN_WORDS.exec(part.slice(0, 60)) ?? [];
+  if (!room || part.length > 60) return notARoom;
+  const rooms = expand(room, isKnown);
+  if ("error" in rooms) return rooms;
+  const beds = bed ? expand(bed, () => false) : { codes: [""] };
+  if ("error" in beds) return beds;
+  if (rooms.codes.length * beds.codes.length > MAX_RANGE_ROOMS)
+    return { error: TOO_MANY };
+
+  const prefix = kind.replace(/^(bay|bed)s$/i, "$1");
+  const codes = rooms.codes.flatMap((code) =>
+    beds.codes.map((one) => prefix + code + one.replace(/^(?=\d)/, "-"))
+  );
+  return codes.every((code) => roomCodeSchema.safeParse(code).success)
+    ? { codes }
+    : notARoom;
+}
+
 /**
- * The room codes in text such as `1-8, 12B`, each once. A hyphenated code that is not shaped
- * like a range, or that `isKnown`, is one room.
+ * The room codes in text such as `1-8, 12B, Room 14 Bed 2`, each once. A hyphenated code that is
+ * not shaped like a range, or that `isKnown`, is one room.
  */
 export function parseRoomRange(
   text: string,
   isKnown: (code: string) => boolean = () => false
-): { codes: string[] } | { error: Phrase } {
+): Codes {
   if (text.length > MAX_RANGE_TEXT) return { error: TOO_MANY };
   const codes = new Map<string, string>();
   const parts = text
-    .replace(/\s+/g, " ")
+    .replace(/[^\S\t\r\n]+/g, " ")
     .replace(DASH, "-")
-    .split(/[,; ]+/);
-  for (const part of parts.filter(Boolean)) {
-    const run = part.length > 17 || isKnown(part) ? undefined : runOf(part);
-    if (run && run.to < run.from)
-      return { error: phrase("field.rooms_backwards", { text: part }) };
-    if (run && run.to - run.from >= MAX_RANGE_ROOMS) return { error: TOO_MANY };
-    const listed = run
-      ? Array.from({ length: run.to - run.from + 1 }, (_, step) =>
-          run.codeAt(run.from + step)
-        )
-      : [part];
-    for (const code of listed) {
-      if (!roomCodeSchema.safeParse(code).success)
-        return {
-          error: phrase("field.rooms_not_a_room", { text: part.slice(0, 20) }),
-        };
+    .replace(/(\d) to (?=\d)/gi, "$1-")
+    .replace(/((?:room|bay) [^\s,]+), ?(?=beds? )/gi, "$1 ")
+    .split(BETWEEN_ENTRIES)
+    .flatMap((entry) => partsOf(entry.trim()));
+  for (const part of parts) {
+    const listed = codesIn(part, isKnown);
+    if ("error" in listed) return listed;
+    for (const code of listed.codes)
       if (!codes.has(roomCodeKey(code))) codes.set(roomCodeKey(code), code);
-    }
     if (codes.size > MAX_RANGE_ROOMS) return { error: TOO_MANY };
   }
   return codes.size > 0
