@@ -61,6 +61,26 @@ export function firstNotes<Row extends { row: number; sheet?: string }>(
   return { count: rows.length, items };
 }
 
+export interface FileColumn<Field extends string> {
+  key: string;
+  /** The header's text, or the column's place if it has none. */
+  title: string;
+  /** Its first few different cells. */
+  examples: string[];
+  field: Field;
+}
+
+export function fileColumnSchema<Field extends string>(
+  fields: readonly [Field, ...Field[]]
+) {
+  return z.object({
+    key: z.string(),
+    title: z.string(),
+    examples: z.array(z.string()),
+    field: z.enum(fields),
+  });
+}
+
 export const importResultSchema = z.object({
   saved: z.boolean(),
   /** Rows that were added, or in a preview would be. */

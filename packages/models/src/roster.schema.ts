@@ -6,6 +6,10 @@ import {
   importResultSchema,
 } from "./import.schema";
 import {
+  applyDifferencesSchema,
+  rosterDifferencesSchema,
+} from "./roster-differences.schema";
+import {
   DATE_ORDERS,
   rosterChoicesSchema,
   rosterReadingSchema,
@@ -106,9 +110,14 @@ export const moveRoomsSchema = z.object({
 });
 export type MoveRooms = z.output<typeof moveRoomsSchema>;
 
+const rosterImportChoicesSchema = rosterChoicesSchema.extend({
+  apply: applyDifferencesSchema.optional(),
+});
+export type RosterImportChoices = z.output<typeof rosterImportChoicesSchema>;
+
 export const rosterImportFileSchema = importFileSchema.extend({
   /** A form field that holds JSON. */
-  choices: rosterChoicesSchema.default({}),
+  choices: rosterImportChoicesSchema.default({}),
 });
 
 export const rosterImportQuerySchema = importQuerySchema.extend({
@@ -120,7 +129,9 @@ export const rosterImportResultSchema = importResultSchema.extend({
   /** The file's dates can be read either way round. */
   needsDateOrder: z.boolean(),
   reading: rosterReadingSchema,
+  differences: rosterDifferencesSchema,
 });
+export type RosterImportResult = z.output<typeof rosterImportResultSchema>;
 
 interface WardScoped {
   wardId: string | null;

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "./common.schema";
 import { roomCodeSchema } from "./directory.schema";
-import { importResultSchema } from "./import.schema";
 import { MAX_RANGE_ROOMS, roomRangeSchema } from "./room-range";
 import { coded } from "./phrases/phrase";
 
@@ -59,10 +58,6 @@ export type Invitation = z.output<typeof invitationSchema>;
 export const invitationsSchema = z.object({
   invitations: z.array(invitationSchema),
 });
-
-export const staffImportResultSchema = importResultSchema.extend(
-  invitationsSchema.shape
-);
 
 export const setupProgressSchema = z.object({
   hasAcceptedNurseCall: z.boolean(),

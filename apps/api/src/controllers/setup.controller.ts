@@ -1,11 +1,11 @@
 import {
-  importFileSchema,
   importQuerySchema,
   invitationsSchema,
   listOf,
   newRoomsSchema,
   roomSchema,
   setupProgressSchema,
+  staffImportFileSchema,
   staffImportResultSchema,
 } from "@nurse-call/models";
 import {
@@ -37,12 +37,12 @@ export const setupController = {
   importStaff: endpoint(
     {
       summary: "Preview or import staff from CSV or xlsx",
-      body: importFileSchema,
+      body: staffImportFileSchema,
       readBody: readImportFile,
       query: importQuerySchema,
       answer: staffImportResultSchema,
     },
-    ({ context, body, query }) => importStaff(context, body.file, query.save)
+    ({ context, body, query }) => importStaff(context, body, query.save)
   ),
   inviteAll: endpoint(
     {

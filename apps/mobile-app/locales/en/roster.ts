@@ -124,7 +124,7 @@ export const roster = {
   import: {
     action: "Import",
     title: "Import a roster",
-    help: "One row for each person's shift, with the columns Date, Person and Assignment, and then either Shift, or Start and End. Rows that are already on the roster are not added again.",
+    help: "Choose the roster as your ward keeps it: a list of shifts, or a grid of people and days. If you have imported it before, you see what differs.",
     add_one: "Add 1 shift",
     add_other: "Add {{count}} shifts",
     order: "In this file, 01/02/2027 means",

@@ -23,60 +23,92 @@ const TABLE_TYPES = [
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];
 
-/** How the file is to be read. They go in the query. */
-export type ImportOptions = Record<string, string>;
-
-interface Upload {
+interface Upload<Choices> {
   file: PickedFile;
-  options: ImportOptions;
+  choices: Choices;
 }
 
-/** A file is sent once for its preview, and again to be saved. */
-export function useImport<Result extends ImportResult>(
-  path: string,
-  schema: z.ZodType<Result>
-) {
-  async function send({ file, options }: Upload): Promise<Result> {
+export interface ImportKind<Result, Choices> {
+  /** Takes a multipart `file` and `choices`, and saves with `?save=true`. */
+  path: string;
+  schema: z.ZodType<Result>;
+  /** What a file starts with, given what was chosen for the one before. */
+  choicesFor: (earlier?: Choices) => Choices;
+}
+
+/** A file is sent for its preview, again after each choice, and once more to be saved. */
+export function useImport<Result extends ImportResult, Choices extends object>({
+  path,
+  schema,
+  choicesFor,
+}: ImportKind<Result, Choices>) {
+  async function send({ file, choices }: Upload<Choices>, save: boolean) {
     if (file.size > MAX_IMPORT_BYTES) {
       const message = t("importing.tooLarge", { limit: MAX_IMPORT_MEGABYTES });
       throw new ApiError(413, { code: "too_large", message });
     }
     const body = new FormData();
     body.append("file", file.content);
-    const response = await apiFetch(
-      `${path}?${new URLSearchParams(options).toString()}`,
-      { method: "POST", body, timeoutMs: IMPORT_WITHIN_MS }
-    );
+    body.append("choices", JSON.stringify(choices));
+    const response = await apiFetch(`${path}?save=${String(save)}`, {
+      method: "POST",
+      body,
+      timeoutMs: IMPORT_WITHIN_MS,
+    });
     return schema.parse(await response.json());
   }
 
-  const [upload, setUpload] = useState<Upload>();
-  const preview = useWrite({ send }, { onError: null });
-  const saving = useWrite({ send }, { onError: null });
-  const check = (next: Upload) => {
+  const [upload, setUpload] = useState<Upload<Choices>>();
+  // Stays on screen while a choice is checked, so that the page keeps its place.
+  const [earlier, setEarlier] = useState<Result>();
+  const preview = useWrite(
+    { send: (next: Upload<Choices>) => send(next, false) },
+    { onError: null }
+  );
+  const check = (next: Upload<Choices>) => {
+    setEarlier(
+      next.file === upload?.file ? (preview.data ?? earlier) : undefined
+    );
     setUpload(next);
-    saving.reset();
     preview.mutate(next);
   };
+  const saving = useWrite(
+    { send: (next: Upload<Choices>) => send(next, true) },
+    {
+      onError(error) {
+        const isOutdated =
+          error instanceof ApiError && error.code === "preview_outdated";
+        if (isOutdated && upload) check(upload);
+      },
+    }
+  );
+  const start = (next: Upload<Choices>) => {
+    saving.reset();
+    check(next);
+  };
+  const choices = upload?.choices ?? choicesFor();
+  const withChoices = (more?: Partial<Choices>) => ({ ...choices, ...more });
 
   return {
     fileName: upload?.file.name,
-    options: upload?.options ?? {},
-    result: saving.data ?? preview.data,
-    error: saving.error ?? preview.error,
+    choices,
+    result: saving.data ?? preview.data ?? earlier,
+    previewError: preview.error,
+    saveError: saving.error,
     isChecking: preview.isPending,
     isSaving: saving.isPending,
     pick: () =>
       void pickFile(TABLE_TYPES)
-        .then((file) => file && check({ file, options: {} }))
+        .then((file) => file && start({ file, choices: choicesFor(choices) }))
         .catch(toastError),
-    setOptions: (options: ImportOptions) =>
-      upload && check({ ...upload, options }),
-    save: () =>
-      upload &&
-      saving.mutate({
-        ...upload,
-        options: { ...upload.options, save: "true" },
-      }),
+    choose: (more?: Partial<Choices>) =>
+      upload && start({ ...upload, choices: withChoices(more) }),
+    save: (more?: Partial<Choices>) =>
+      upload && saving.mutate({ ...upload, choices: withChoices(more) }),
   };
 }
+
+export type ImportJob<
+  Result extends ImportResult,
+  Choices extends object,
+> = ReturnType<typeof useImport<Result, Choices>>;

@@ -1,5 +1,6 @@
 const STAFF_LINE = "{{person}}";
 const ROSTER_LINE = "{{name}} · {{assignment}} · {{date}} {{start}}–{{end}}";
+const PLANNED = "{{name}} · {{assignment}} · {{date}} {{hours}}";
 
 /** What an import says of one row. A column's title is as the file must spell it. */
 export const importPhrases = {
@@ -9,6 +10,15 @@ export const importPhrases = {
     added_admin: `${STAFF_LINE} · Administrator`,
     added_lead_admin: `${STAFF_LINE} · Lead · Administrator`,
     other_details: "{{name}} is already here with other details, which stay.",
+    namesake:
+      "{{name}} is taken to be {{member}} ({{username}}), who is already here.",
+    deactivated: "{{name}} is here but cannot sign in, and stays so.",
+    disabled: "{{name}} is disabled in the file, and gets no account.",
+    disabled_but_here:
+      "{{name}} is disabled in the file, but {{username}} can still sign in here. Open them in Staff and turn off Can sign in.",
+    other_title:
+      "There is no role “{{text}}”, so {{name}} is added without it.",
+    no_name_column: "No column holds the names. Choose the one that does.",
     name_empty: "The name is empty.",
     not_yes_or_no: "Write yes or no under {{title}}, not “{{text}}”.",
     role_unknown: "There is no role “{{text}}”. Add it under Roles first.",
@@ -16,6 +26,15 @@ export const importPhrases = {
       "Row {{row}} also has the username {{username}}. Remove one, or give each its own Username.",
     username_taken:
       "The username {{username}} is taken. Give this person another under Username.",
+  },
+  roster_difference: {
+    hours: `${PLANNED}. The file has {{instead}}.`,
+    swapped: `${PLANNED}. No longer in the file, which has {{instead}} instead.`,
+    moved: `${PLANNED}. The file has them on {{instead}} instead.`,
+    day_off: `${PLANNED}. The file has leave or a day off.`,
+    missing: `${PLANNED}. No longer in the file.`,
+    outdated:
+      "The roster has changed since this preview, so nothing was saved. Check the differences again.",
   },
   roster_row: {
     added: ROSTER_LINE,

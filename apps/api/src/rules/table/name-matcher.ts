@@ -23,7 +23,7 @@ export function nameInOrder(text: string): string {
   return ordered.join(" ").replace(TITLE, "").replace(/\s+/g, " ").trim();
 }
 
-function wordsOf(name: string): string[] {
+export function wordsOf(name: string): string[] {
   return foldText(nameInOrder(name))
     .normalize("NFD")
     .replace(/(?<=\p{Script=Latin})\p{Mark}+|'/gu, "")

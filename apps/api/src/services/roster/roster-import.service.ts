@@ -3,81 +3,112 @@ import {
   phrase,
   siteClock,
   siteDate,
-  type RosterChoices,
+  type RosterImportChoices,
   type rosterImportResultSchema,
+  type RowNote,
   type RowNotes,
 } from "@nurse-call/models";
 import type { z } from "zod";
 import type { Directory } from "../../rules/engine/directory";
+import { conflict } from "../../rules/refusal";
 import type { RosterLine } from "../../rules/roster/roster-file";
 import { read, type Context } from "../engine/context";
+import {
+  changesFor,
+  describeDifferences,
+  findDifferences,
+  fingerprintOf,
+} from "./roster-differences.service";
 import { readRosterFile, rememberAnswers } from "./roster-reading.service";
 import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
 function describe(
-  judged: Judged<RosterLine>[],
+  rows: (Judged<RosterLine> | RowNote)[],
   directory: Directory
 ): RowNotes {
   const { timeZone } = directory.site;
-  const inFileOrder = judged
-    .map(({ entry, fate }) => ({ row: entry.row, entry, fate }))
+  const wordLine = ({ entry, fate }: Judged<RosterLine>) =>
+    phrase(`roster_row.${fate === "unchanged" ? "added" : fate}`, {
+      name: directory.person(entry.userId).displayName,
+      assignment: directory.get("assignments", entry.assignmentId)?.label ?? "",
+      date: siteDate(entry.startsAt, timeZone),
+      start: siteClock(entry.startsAt, timeZone),
+      end: siteClock(entry.endsAt, timeZone),
+    });
+  const inFileOrder = rows
+    .map((one) => {
+      const { row, sheet } = "entry" in one ? one.entry : one;
+      return { row, sheet, one };
+    })
     .sort((a, b) => a.row - b.row);
-  return firstNotes(
-    inFileOrder,
-    ({ entry: { userId, assignmentId, startsAt, endsAt }, fate }) =>
-      phrase(`roster_row.${fate === "unchanged" ? "added" : fate}`, {
-        name: directory.person(userId).displayName,
-        assignment: directory.get("assignments", assignmentId)?.label ?? "",
-        date: siteDate(startsAt, timeZone),
-        start: siteClock(startsAt, timeZone),
-        end: siteClock(endsAt, timeZone),
-      })
+  return firstNotes(inFileOrder, ({ one }) =>
+    "entry" in one ? wordLine(one) : one.phrase
   );
 }
 
-const joined = (first: RowNotes, second: RowNotes): RowNotes => ({
-  count: first.count + second.count,
-  items: [...first.items, ...second.items],
-});
-
-/** Checks a whole file, and with `save` and no problem in it, rosters what is new. */
+/**
+ * Checks a whole file, and with `save` and no problem in it, rosters what is new. It changes or
+ * removes a shift only with `apply`, and then only as its preview said.
+ */
 export async function importRoster(
   context: Context,
-  file: Uint8Array,
-  { save, choices }: { save: boolean; choices: RosterChoices }
+  bytes: Uint8Array,
+  { save, choices }: { save: boolean; choices: RosterImportChoices }
 ): Promise<z.input<typeof rosterImportResultSchema>> {
-  const { rowCount, entries, problems, leftOut, reading, answers } =
-    await readRosterFile(context, file, choices);
+  const { apply } = choices;
+  const file = await readRosterFile(context, bytes, choices);
+  const { problems, reading } = file;
   const scope = await read(context);
   const { directory } = scope.world;
-  const judged = await judgeEntries(scope, entries);
-  const added = judged.filter(({ fate }) => fate === "added");
-  const skipped = judged.filter(
-    ({ fate }) => fate !== "added" && fate !== "unchanged"
+  const differences = await findDifferences(scope, file);
+  const retimed = new Set(
+    differences.flatMap(({ kind, lines }) => (kind === "hours" ? lines : []))
   );
+  const added: Judged<RosterLine>[] = [];
+  const skipped: Judged<RosterLine>[] = [];
+  let unchanged = 0;
+  for (const judged of await judgeEntries(scope, file.entries)) {
+    const { entry, fate } = judged;
+    if (retimed.has(entry)) {
+      if (!apply) skipped.push({ entry, fate: "other_times" });
+    } else if (fate === "unchanged") unchanged++;
+    else (fate === "added" ? added : skipped).push(judged);
+  }
 
+  const additions = added.map(({ entry }) => entry);
+  const fingerprint = await fingerprintOf(additions, differences);
   const saved = save && problems.length === 0;
-  if (saved) await rememberAnswers(context, answers);
-  if (saved)
-    await rosterAll(
-      context,
-      added.map(({ entry }) => entry),
-      {
-        action: "imported",
-        details: { rows: rowCount, added: added.length },
-      }
-    );
+  const kept = new Set(apply?.keepIds);
+  const applied = differences.filter(
+    ({ entry }) => (apply ?? !saved) && !kept.has(entry.id)
+  );
+  const changed = applied.filter(({ kind }) => kind === "hours").length;
+  const removed = applied.length - changed;
+  if (saved) {
+    const changes = [...additions, ...applied.flatMap(changesFor)];
+    // A repeat after a lost answer has nothing left to do, and is not refused.
+    if (apply && apply.fingerprint !== fingerprint && changes.length > 0)
+      throw conflict("preview_outdated", "roster_difference.outdated");
+    await rememberAnswers(context, file.answers);
+    await rosterAll(context, changes, {
+      action: "imported",
+      details: { rows: file.rowCount, added: added.length, changed, removed },
+    });
+  }
   return {
     saved,
     added: added.length,
-    unchanged: judged.length - added.length - skipped.length,
+    unchanged,
     problems: firstNotes(problems, (problem) => problem.phrase),
-    skipped: joined(
-      describe(skipped, directory),
-      firstNotes(leftOut, (note) => note.phrase)
-    ),
+    skipped: describe([...skipped, ...file.leftOut], directory),
     sample: describe(added, directory),
     needsDateOrder: reading.dateOrder?.value === null,
     reading,
+    differences: {
+      changed,
+      removed,
+      fingerprint,
+      items: describeDifferences(differences, directory),
+    },
   };
 }

@@ -4,9 +4,7 @@ import { once } from "node:events";
 import { mapInSlices } from "../../lib/pacing";
 import { startWorker } from "../../lib/worker";
 import { Refusal } from "../../rules/refusal";
-import type { Columns, TableRow } from "../../rules/table/table.rules";
 import type { Table, TableAnswer } from "./table-answer";
-import type { TableJob } from "./table.worker";
 
 const MAX_HEAP_MEGABYTES = 768;
 const GIVE_UP_AFTER_MS = 40_000;
@@ -48,16 +46,4 @@ export async function readOnThread<Row, Summary>(
     (piece) => JSON.parse(piece) as Row[]
   );
   return { rows: pieces.flat(), summary: answer.summary as Summary };
-}
-
-/** The rows of a file that has these columns. */
-export async function readTable<Key extends string>(
-  bytes: Uint8Array,
-  columns: Columns<Key>
-): Promise<TableRow<Key>[]> {
-  const { rows } = await readOnThread<TableRow<Key>, null>(
-    new URL("./table.worker.ts", import.meta.url),
-    { bytes, columns } satisfies TableJob
-  );
-  return rows;
 }

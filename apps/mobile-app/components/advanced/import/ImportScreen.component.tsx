@@ -2,54 +2,31 @@ import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
   type ImportResult,
-  type RowNotes,
 } from "@nurse-call/models";
+import { isTransient } from "@nurse-call/api-client";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { UploadSimpleIcon } from "phosphor-react-native/src/icons/UploadSimple";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { z } from "zod";
 import { Banner } from "@/components/basic/Banner.component";
 import { Button } from "@/components/basic/Button.component";
-import { Card, Section } from "@/components/basic/Card.component";
+import { Card } from "@/components/basic/Card.component";
 import { Loading } from "@/components/basic/QueryState.component";
 import { goBack, Screen } from "@/components/basic/Screen.component";
 import { Text } from "@/components/basic/Text.component";
 import { describeError } from "@/lib/errors";
-import { wordAnswer } from "@/lib/i18n/phrases";
 import { toastError } from "@/lib/toast-error";
 import { saveTemplate, type Template } from "@/services/import/template";
-import { useImport, type ImportOptions } from "@/services/import/useImport";
+import type { ImportJob } from "@/services/import/useImport";
 
-function RowList({ title, notes }: { title: string; notes: RowNotes }) {
-  const { t } = useTranslation();
-  const unlisted = notes.count - notes.items.length;
-  if (notes.count === 0) return null;
-  return (
-    <Section title={title}>
-      <Card>
-        {notes.items.map((note, index) => (
-          <View key={index} className="flex-row gap-3">
-            <Text variant="captionStrong" className="min-w-14">
-              {t("importing.row", { row: note.row })}
-            </Text>
-            <Text variant="caption" className="flex-1">
-              {wordAnswer(note)}
-            </Text>
-          </View>
-        ))}
-        {unlisted > 0 && (
-          <Text variant="caption" colour="muted">
-            {t("importing.more", { count: unlisted })}
-          </Text>
-        )}
-      </Card>
-    </Section>
-  );
+interface VerdictProps {
+  result: ImportResult;
+  /** In place of the number of rows to add. */
+  headline?: string;
 }
 
-function Verdict({ result }: { result: ImportResult }) {
+export function Verdict({ result, headline }: VerdictProps) {
   const { t } = useTranslation();
   const { saved, added, unchanged, problems, skipped } = result;
   if (problems.count > 0)
@@ -63,61 +40,75 @@ function Verdict({ result }: { result: ImportResult }) {
   const others = [
     unchanged > 0 && t("importing.unchanged", { count: unchanged }),
     skipped.count > 0 && t("importing.skipped", { count: skipped.count }),
-    !saved && added > 0 && t("importing.notSavedYet"),
+    !saved && (added > 0 || headline) && t("importing.notSavedYet"),
   ];
-  const headline = saved ? "importing.saved" : "importing.ready";
+  const rows = t(saved ? "importing.saved" : "importing.ready", {
+    count: added,
+  });
   return (
     <Banner
       tone={saved ? "success" : "info"}
-      title={added > 0 ? t(headline, { count: added }) : t("importing.nothing")}
+      title={headline ?? (added > 0 ? rows : t("importing.nothing"))}
       body={others.filter(Boolean).join(" ")}
     />
   );
 }
 
-interface ImportScreenProps<Result> {
+interface ImportScreenProps<
+  Result extends ImportResult,
+  Choices extends object,
+> {
   title: string;
   help: string;
-  /** Takes the file as a multipart `file`, and saves it with `?save=true`. */
-  path: string;
   mostRows?: number;
   template: Template;
-  schema: z.ZodType<Result>;
-  addLabel: (count: number) => string;
-  /** For a question about how to read the file. An answer checks it again. */
-  renderOptions?: (
-    result: Result,
-    options: ImportOptions,
-    onChange: (options: ImportOptions) => void
-  ) => ReactNode;
-  renderSaved?: (result: Result) => ReactNode;
+  job: ImportJob<Result, Choices>;
+  /** The button that saves, if there is anything to save. */
+  confirm?: { label: string; choices?: Partial<Choices> };
+  /** The preview, or what was saved. */
+  children: ReactNode;
 }
 
-export function ImportScreen<Result extends ImportResult>({
+export function ImportScreen<
+  Result extends ImportResult,
+  Choices extends object,
+>({
   title,
   help,
-  path,
   mostRows = MAX_IMPORT_ROWS,
   template,
-  schema,
-  addLabel,
-  renderOptions,
-  renderSaved,
-}: ImportScreenProps<Result>) {
+  job,
+  confirm,
+  children,
+}: ImportScreenProps<Result, Choices>) {
   const { t } = useTranslation();
-  const job = useImport(path, schema);
-  const { result, fileName } = job;
-  const isClean = result?.problems.count === 0;
+  const { result, fileName, previewError, saveError } = job;
+  const error = previewError ?? saveError;
 
-  const footer = result?.saved ? (
+  const action = result?.saved ? (
     <Button label={t("common.done")} onPress={goBack} />
-  ) : isClean && result.added > 0 ? (
-    <Button
-      label={addLabel(result.added)}
-      busy={job.isSaving}
-      onPress={job.save}
-    />
-  ) : undefined;
+  ) : previewError ? (
+    isTransient(previewError) && (
+      <Button label={t("importing.checkAgain")} onPress={() => job.choose()} />
+    )
+  ) : result && job.isChecking ? (
+    <Button label={t("importing.checking")} busy disabled />
+  ) : (
+    confirm &&
+    result?.problems.count === 0 && (
+      <Button
+        label={confirm.label}
+        busy={job.isSaving}
+        onPress={() => job.save(confirm.choices)}
+      />
+    )
+  );
+  const footer = (error ?? action) && (
+    <>
+      {error && <Banner tone="danger" title={describeError(error)} />}
+      {action}
+    </>
+  );
 
   return (
     <Screen title={title} subtitle={fileName} footer={footer}>
@@ -134,37 +125,25 @@ export function ImportScreen<Result extends ImportResult>({
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          variant={footer ? "secondary" : "primary"}
+          variant={result ? "secondary" : "primary"}
           icon={UploadSimpleIcon}
           label={t(fileName ? "importing.pickAnother" : "importing.pick")}
           className="grow"
           disabled={job.isChecking || job.isSaving}
           onPress={job.pick}
         />
-        <Button
-          variant="secondary"
-          icon={DownloadSimpleIcon}
-          label={t("importing.template")}
-          className="grow"
-          onPress={() => void saveTemplate(template).catch(toastError)}
-        />
+        {!result && (
+          <Button
+            variant="secondary"
+            icon={DownloadSimpleIcon}
+            label={t("importing.template")}
+            className="grow"
+            onPress={() => void saveTemplate(template).catch(toastError)}
+          />
+        )}
       </View>
-      {job.isChecking && <Loading />}
-      {job.error && <Banner tone="danger" title={describeError(job.error)} />}
-      {result && <Verdict result={result} />}
-      {result?.saved && renderSaved?.(result)}
-      {result && !result.saved && (
-        <>
-          {renderOptions?.(result, job.options, job.setOptions)}
-          <RowList title={t("importing.toFix")} notes={result.problems} />
-          {isClean && (
-            <>
-              <RowList title={t("importing.leftOut")} notes={result.skipped} />
-              <RowList title={t("importing.toAdd")} notes={result.sample} />
-            </>
-          )}
-        </>
-      )}
+      {job.isChecking && !result && <Loading />}
+      {children}
     </Screen>
   );
 }

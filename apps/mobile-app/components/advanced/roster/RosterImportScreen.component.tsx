@@ -1,17 +1,31 @@
 import {
   addSiteDays,
-  DATE_ORDERS,
   rosterImportResultSchema,
   siteDate,
+  type RosterImportChoices,
+  type RosterImportResult,
 } from "@nurse-call/models";
-import { useTranslation } from "react-i18next";
-import { ImportScreen } from "@/components/advanced/import/ImportScreen.component";
-import { Section } from "@/components/basic/Card.component";
-import { Chip, ChipGroup } from "@/components/basic/Chip.component";
+import { t } from "i18next";
+import { useState } from "react";
 import { LeadsOnly } from "@/components/advanced/directory/LeadsOnly.component";
+import {
+  ImportScreen,
+  Verdict,
+} from "@/components/advanced/import/ImportScreen.component";
+import { RowList } from "@/components/advanced/import/RowList.component";
+import { Banner } from "@/components/basic/Banner.component";
+import { toggled } from "@/components/basic/picking";
+import { useMember } from "@/services/accounts/session.store";
 import { serverNow } from "@/services/clock/clock";
 import { useAssignments, useShifts } from "@/services/directory/useDirectory";
-import { useMember } from "@/services/accounts/session.store";
+import {
+  countQuestions,
+  outcomeOf,
+} from "@/services/import/roster-import.rules";
+import { useImport } from "@/services/import/useImport";
+import { Differences } from "./import/Differences.component";
+import { Matches } from "./import/Matches.component";
+import { FileQuestions, HowItWasRead } from "./import/Reading.component";
 
 // The server reads these titles, so they are not translated.
 const HEADER = ["Date", "Person", "Assignment", "Shift", "Start", "End"];
@@ -34,39 +48,100 @@ function useTemplateRows(): string[][] {
   ];
 }
 
-export function RosterImportScreen() {
-  const { t } = useTranslation();
-  const rows = useTemplateRows();
-  const title = t("roster.import.title");
-  return (
-    <LeadsOnly title={title}>
-      <ImportScreen
-        title={title}
-        help={t("roster.import.help")}
-        path="/roster/import"
-        template={{ name: "roster.csv", rows }}
-        schema={rosterImportResultSchema}
-        addLabel={(count) => t("roster.import.add", { count })}
-        renderOptions={({ needsDateOrder }, options, onChange) =>
-          (needsDateOrder || options.dateOrder) && (
-            <Section title={t("roster.import.order")}>
-              <ChipGroup
-                role="radiogroup"
-                aria-label={t("roster.import.order")}
-              >
-                {DATE_ORDERS.map((dateOrder) => (
-                  <Chip
-                    key={dateOrder}
-                    label={t(`roster.import.${dateOrder}`)}
-                    selected={dateOrder === options.dateOrder}
-                    onPress={() => onChange({ dateOrder })}
-                  />
-                ))}
-              </ChipGroup>
-            </Section>
-          )
-        }
+function RosterVerdict({
+  result,
+  outcome,
+}: {
+  result: RosterImportResult;
+  outcome: ReturnType<typeof outcomeOf>;
+}) {
+  const { faults } = result.reading;
+  const questions = countQuestions(result.reading);
+  if (questions > 0)
+    return (
+      <Banner
+        tone="warning"
+        title={t("importing.questions", { count: questions })}
+        body={t("importing.questionsBody")}
       />
+    );
+  const tense = result.saved ? "done" : "toDo";
+  const parts = (["added", "changed", "removed"] as const)
+    .filter((what) => outcome[what] > 0)
+    .map((what) => t(`importing.${tense}.${what}`, { count: outcome[what] }));
+  return (
+    <Verdict
+      result={faults.count > 0 ? { ...result, problems: faults } : result}
+      headline={parts.join(" · ") || undefined}
+    />
+  );
+}
+
+function RosterImport() {
+  const rows = useTemplateRows();
+  const job = useImport({
+    path: "/roster/import",
+    schema: rosterImportResultSchema,
+    // A corrected file has the same codes and names, so they are not asked again.
+    choicesFor: (earlier?: RosterImportChoices): RosterImportChoices => ({
+      answers: earlier?.answers,
+      apply: { keepIds: [] },
+    }),
+  });
+  const [keepIds, setKeepIds] = useState<string[]>([]);
+  const { result, choices, choose } = job;
+  const outcome = outcomeOf(result, keepIds);
+  const revised = outcome.changed + outcome.removed;
+  const count = outcome.added + revised;
+  const confirm = {
+    label: t(revised > 0 ? "importing.apply" : "roster.import.add", { count }),
+    choices: {
+      apply: { fingerprint: result?.differences.fingerprint, keepIds },
+    },
+  };
+  const reading = result && { reading: result.reading, choices, choose };
+
+  return (
+    <ImportScreen
+      title={t("roster.import.title")}
+      help={t("roster.import.help")}
+      template={{ name: "roster.csv", rows }}
+      job={job}
+      confirm={count > 0 ? confirm : undefined}
+    >
+      {result && <RosterVerdict result={result} outcome={outcome} />}
+      {reading && !result.saved && (
+        <>
+          <FileQuestions {...reading} />
+          <Matches {...reading} areOpen />
+          <RowList title={t("importing.toFix")} notes={result.reading.faults} />
+          <RowList
+            title={t("importing.toCheck")}
+            notes={result.reading.warnings}
+          />
+          <Differences
+            differences={result.differences}
+            keepIds={keepIds}
+            onToggle={(id) => setKeepIds((ids) => toggled(ids, id))}
+          />
+          <HowItWasRead {...reading} />
+          <Matches {...reading} />
+          {result.problems.count === 0 && (
+            <>
+              <RowList title={t("importing.toAdd")} notes={result.sample} />
+              <RowList title={t("importing.leftOut")} notes={result.skipped} />
+            </>
+          )}
+        </>
+      )}
+    </ImportScreen>
+  );
+}
+
+export function RosterImportScreen() {
+  return (
+    <LeadsOnly title={t("roster.import.title")}>
+      <RosterImport />
     </LeadsOnly>
   );
 }
