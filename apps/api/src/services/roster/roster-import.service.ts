@@ -23,8 +23,9 @@ import { readRosterFile, rememberAnswers } from "./roster-reading.service";
 import { judgeEntries, rosterAll, type Judged } from "./roster-entry.service";
 
 function describe(
-  rows: (Judged<RosterLine> | RowNote)[],
-  directory: Directory
+  judged: Judged<RosterLine>[],
+  directory: Directory,
+  others: RowNote[] = []
 ): RowNotes {
   const { timeZone } = directory.site;
   const wordLine = ({ entry, fate }: Judged<RosterLine>) =>
@@ -35,14 +36,11 @@ function describe(
       start: siteClock(entry.startsAt, timeZone),
       end: siteClock(entry.endsAt, timeZone),
     });
-  const inFileOrder = rows
-    .map((one) => {
-      const { row, sheet } = "entry" in one ? one.entry : one;
-      return { row, sheet, one };
-    })
+  const inFileOrder = judged
+    .map((one) => ({ row: one.entry.row, sheet: one.entry.sheet, one }))
     .sort((a, b) => a.row - b.row);
-  return firstNotes(inFileOrder, ({ one }) =>
-    "entry" in one ? wordLine(one) : one.phrase
+  return firstNotes([...inFileOrder, ...others], (note) =>
+    "one" in note ? wordLine(note.one) : note.phrase
   );
 }
 
@@ -100,7 +98,7 @@ export async function importRoster(
     added: added.length,
     unchanged,
     problems: firstNotes(problems, (problem) => problem.phrase),
-    skipped: describe([...skipped, ...file.leftOut], directory),
+    skipped: describe(skipped, directory, file.leftOut),
     sample: describe(added, directory),
     needsDateOrder: reading.dateOrder?.value === null,
     reading,
