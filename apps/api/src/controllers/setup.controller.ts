@@ -1,5 +1,4 @@
 import {
-  importFileSchema,
   importQuerySchema,
   invitationsSchema,
   listOf,
@@ -9,6 +8,7 @@ import {
   roleSchema,
   roomSchema,
   setupProgressSchema,
+  staffImportFileSchema,
   staffImportResultSchema,
 } from "@nurse-call/models";
 import {
@@ -59,12 +59,12 @@ export const setupController = {
   importStaff: endpoint(
     {
       summary: "Preview or import staff from CSV or xlsx",
-      body: importFileSchema,
+      body: staffImportFileSchema,
       readBody: readImportFile,
       query: importQuerySchema,
       answer: staffImportResultSchema,
     },
-    ({ context, body, query }) => importStaff(context, body.file, query.save)
+    ({ context, body, query }) => importStaff(context, body, query.save)
   ),
   inviteAll: endpoint(
     {

@@ -39,7 +39,7 @@ export const roster = {
   },
   plan: {
     planned: "Rostered",
-    stretches: "Worked",
+    stretches: "On shift",
     stretch: "{{hours}} · {{label}}",
     unconfirmedStretch: "{{hours}} · {{label}} · not confirmed",
     unplanned: "Not rostered",
@@ -47,6 +47,7 @@ export const roster = {
     notWorked: "Not worked",
     neverConfirmed: "Never confirmed",
     instead: "{{label}} from {{start}}",
+    expected: "Expected {{hours}}",
     working: "Working {{hours}}",
     worked: "Worked {{hours}}",
     adopt: "Add to the roster",
@@ -123,7 +124,7 @@ export const roster = {
   import: {
     action: "Import",
     title: "Import a roster",
-    help: "One row for each person's shift, with the columns Date, Person and Assignment, and then either Shift, or Start and End. Rows that are already on the roster are not added again.",
+    help: "Choose the roster as your ward keeps it: a list of shifts, or a grid of people and days. If you have imported it before, you see what differs.",
     add_one: "Add 1 shift",
     add_other: "Add {{count}} shifts",
     order: "In this file, 01/02/2027 means",
