@@ -11,8 +11,8 @@ import { addDuressPressTime } from "./008-duress-press.migration";
 import { createServerState } from "./009-server-state.migration";
 import { addDuressLocationParts } from "./010-duress-location.migration";
 import { addDuties } from "./011-duties.migration";
-import { createRosterEntries } from "./013-roster-entries.migration";
-import { createRosterMatches } from "./014-roster-matches.migration";
+import { createRosterEntries } from "./012-roster-entries.migration";
+import { createRosterMatches } from "./013-roster-matches.migration";
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<
@@ -30,6 +30,6 @@ export const migrations: Record<
   "009-server-state": createServerState,
   "010-duress-location": addDuressLocationParts,
   "011-duties": addDuties,
-  "013-roster-entries": createRosterEntries,
-  "014-roster-matches": createRosterMatches,
+  "012-roster-entries": createRosterEntries,
+  "013-roster-matches": createRosterMatches,
 };

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   HOUR_MS,
   hoursOnShift,
+  LONG_SHIFT_HOURS,
   MAX_SHIFT_DAYS,
   phrase,
   readTime,
@@ -26,7 +27,6 @@ import {
   dateAndTime,
   hoursWithin,
   isUnusuallyLong,
-  LONGEST_USUAL_HOURS,
   type Hours,
   type NumberStyle,
 } from "./typed-hours";
@@ -232,7 +232,7 @@ export function timesReader(
     if (isFault(period)) return refused(period);
 
     const length = (period.endsAt - period.startsAt) / HOUR_MS;
-    if (length > LONGEST_USUAL_HOURS)
+    if (length > LONG_SHIFT_HOURS)
       times.warning = phrase("roster_row.hours.long", {
         hours: Math.round(length * 10) / 10,
       });

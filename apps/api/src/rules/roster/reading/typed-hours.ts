@@ -1,11 +1,10 @@
-import { readTime, type Shift } from "@nurse-call/models";
+import { LONG_SHIFT_HOURS, readTime, type Shift } from "@nurse-call/models";
 import { readDate } from "../typed-dates";
 
 export type Hours = Pick<Shift, "startTime" | "endTime">;
 
 const DAY_MINUTES = 24 * 60;
 const NEAR_MINUTES = 3 * 60;
-export const LONGEST_USUAL_HOURS = 16;
 
 const TIME = String.raw`\d{1,4}(?:[:.h]\d\d){0,2}(?: ?(?:[ap]\.?m\.?|[ap]\b|hrs|h\b))?`;
 const RANGE = new RegExp(
@@ -58,7 +57,7 @@ const minutesUntil = (from: string, to: string) =>
 
 export function isUnusuallyLong({ startTime, endTime }: Hours): boolean {
   const minutes = minutesUntil(startTime, endTime);
-  return minutes === 0 || minutes > LONGEST_USUAL_HOURS * 60;
+  return minutes === 0 || minutes > LONG_SHIFT_HOURS * 60;
 }
 
 export function startsNear(one: Hours, other: Hours): boolean {
