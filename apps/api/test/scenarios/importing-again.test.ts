@@ -158,3 +158,54 @@ test("after a swap of the shift under way, a call goes to the new person only", 
   await ward.skipAlerts();
   await ward.expectAlerted(await ward.bedside("3").press(), ["ben"]);
 });
+
+describe("on a shift that is under way", () => {
+  const today = (name, end = "") =>
+    fileOf(`2027-01-06,${name},Rooms 1-4,Day,,${end}`);
+
+  async function anaIsOn() {
+    const opened = await openRostered(today("Ana"));
+    const { ward, preview, apply } = opened;
+    const running = async () =>
+      (await ward.admin.list("/shift-assignments")).filter(
+        ({ label }) => label === "Rooms 1-4"
+      );
+    const [shift] = await running();
+    const again = async (file) => {
+      await ward.clock.advance({ minutes: 1 });
+      await apply(file, await preview(file));
+      return running();
+    };
+    return { ward, shift, again };
+  }
+
+  test("the same file leaves the relief of someone who went home", async () => {
+    const { ward, shift, again } = await anaIsOn();
+    await ward.admin.post(`/shift-assignments/${shift.id}/end`);
+    await ward.admin.post("/shift-assignments", {
+      userId: ward.people.ben.id,
+      assignmentId: shift.assignmentId,
+      shiftId: shift.shiftId,
+    });
+    expect(await again(today("Ana"))).toMatchObject([{ userName: "Ben" }]);
+  });
+
+  test("a swap hands on a room that a lead added, and swapping back never leaves the rooms with nobody", async () => {
+    const { ward, shift, again } = await anaIsOn();
+    const addRoomIds = [ward.rooms["5"].id];
+    await ward.admin.patch(`/shift-assignments/${shift.id}`, { addRoomIds });
+    expect(await again(today("Ben"))).toMatchObject([
+      { userName: "Ben", roomIds: [...shift.roomIds, ...addRoomIds] },
+    ]);
+    expect(await again(today("Ana"))).toMatchObject([{ userName: "Ben" }]);
+  });
+
+  test("new hours do not bring back someone who is leaving early", async () => {
+    const { ward, shift, again } = await anaIsOn();
+    const endsAt = "2027-01-06T12:00:00.000Z";
+    await ward.people.ana.post(`/shift-assignments/${shift.id}/shorten`, {
+      endsAt,
+    });
+    expect(await again(today("Ana", "15:00"))).toMatchObject([{ endsAt }]);
+  });
+});

@@ -153,6 +153,15 @@ describe("rostered for Evening, she comes at 12:30 and chooses something else", 
   });
 });
 
+test("someone who came early and whom a lead sent home gets no calls when her shift would have begun", async () => {
+  const { ward, lee, confirm } = await openAt("20:30");
+  const shift = await roster(ward, "ana", "1-4", "Night", TODAY);
+  await confirm(shift);
+  await lee.post(`/shift-assignments/${shift.id}/end`);
+  await ward.clock.advanceTo(at("21:05"));
+  await ward.expectAlerted(await ward.bedside("3").press(), ["lee"]);
+});
+
 describe("logging out", () => {
   test("after starting a Night at 18:30, she gets no calls until it starts by itself at 21:00", async () => {
     const { ward, ana, confirm, logOutAndIn } = await openAt("18:30");

@@ -28,7 +28,7 @@ interface Upload<Choices> {
   choices: Choices;
 }
 
-export interface ImportKind<Result, Choices> {
+interface ImportKind<Result, Choices> {
   /** Takes a multipart `file` and `choices`, and saves with `?save=true`. */
   path: string;
   schema: z.ZodType<Result>;

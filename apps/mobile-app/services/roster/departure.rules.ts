@@ -2,7 +2,7 @@ import type { RosterEntry } from "@nurse-call/models";
 
 type OtherHours = "expected" | "working" | "worked";
 
-export type Departure =
+type Departure =
   | { kind: "unplanned" | "notWorked" | "neverConfirmed" }
   | { kind: "instead"; label: string; startsAt: string }
   | { kind: OtherHours; startsAt: string; endsAt: string };

@@ -1,5 +1,5 @@
 import { overlapOf, type RosterDifference } from "@nurse-call/models";
-import { addTo } from "../sets";
+import { addTo, groupBy } from "../sets";
 import type { NewRosterEntry, RosterEntryRecord } from "./roster-entry-record";
 import {
   hasSameHours,
@@ -101,4 +101,32 @@ export function rosterComparer(scope: RosterFileScope, now: number) {
   }
 
   return { note, add, differenceOf };
+}
+
+/**
+ * Pairs each removal with whoever the file adds in its place, who takes over its rooms as they stand.
+ * A shift that is under way is never taken off with nobody in its place: a lead has put her there
+ * since the file was written, or the file's own person has left.
+ */
+export function withSuccessors(
+  differences: Difference[],
+  added: RosterLine[],
+  now: number
+): (Difference & { successor?: RosterLine })[] {
+  if (differences.length === 0) return [];
+  const placeOf = (one: RosterLine | RosterEntryRecord) =>
+    `${one.assignmentId} ${one.date}`;
+  const arriving = groupBy(added, placeOf);
+  const taken = new Set<RosterLine>();
+  return differences.flatMap((difference) => {
+    const { kind, entry } = difference;
+    if (kind === "hours") return [difference];
+    const successor = arriving
+      .get(placeOf(entry))
+      ?.find((line) => !taken.has(line) && isSameShift(line, entry));
+    if (successor) taken.add(successor);
+    return successor || entry.startsAt > now
+      ? [{ ...difference, successor }]
+      : [];
+  });
 }

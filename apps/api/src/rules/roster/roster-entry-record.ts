@@ -5,10 +5,15 @@ export interface NewRosterEntry extends Period {
   userId: string;
   assignmentId: string;
   shiftId: string | null;
+  /** The rooms of the entry that it replaces, in place of its assignment's. */
+  handedRoomIds?: string[];
 }
 
 /** One person's shift, as a lead plans it. The ShiftAssignment that it first becomes shares its id. */
-export interface RosterEntryRecord extends NewRosterEntry {
+export interface RosterEntryRecord extends Omit<
+  NewRosterEntry,
+  "handedRoomIds"
+> {
   id: string;
   siteId: string;
   /** The site's day on which its shift begins: a night from 00:30 is the day before's. */

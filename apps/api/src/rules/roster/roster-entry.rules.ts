@@ -70,7 +70,7 @@ export function isOnRoster(shift: ShiftAssignmentRecord): boolean {
 }
 
 /** The run of a pattern that some hours belong to, and the day on which it begins. */
-export function nearestRun(
+function nearestRun(
   pattern: Pick<Shift, "startTime" | "endTime">,
   period: Period,
   timeZone: string

@@ -9,7 +9,7 @@ interface Named {
   username: string;
 }
 
-export interface NameMatcher<Person> {
+interface NameMatcher<Person> {
   /** Who has this name or username, however it is written. Deactivated people are included. */
   same: (text: string) => Person[];
   /** Who might be meant, the likeliest first. Only a person may choose among these. */

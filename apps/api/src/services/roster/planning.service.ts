@@ -47,7 +47,7 @@ export function draftEntry(
     date,
     ownHours,
     label,
-    roomIds,
+    roomIds: line.handedRoomIds ?? roomIds,
     roleIds,
     wardId,
     siteId: tx.siteId,
@@ -103,7 +103,8 @@ export async function removeEntry(tx: Tx, entry: RosterEntryRecord) {
 async function retimeEntry(
   tx: Tx,
   before: RosterEntryRecord,
-  hours: NonNullable<RosterRevision["to"]>
+  hours: NonNullable<RosterRevision["to"]>,
+  { undoesShortening = false } = {}
 ): Promise<void> {
   const entry = withHours(before, hours, tx.world.directory);
   await saveEntry(tx, before, entry);
@@ -116,14 +117,16 @@ async function retimeEntry(
     const startsAt = hasBegun
       ? shift.startsAt
       : Math.max(entry.startsAt, tx.now);
+    const isShortened = shift.endsAt < before.endsAt && !undoesShortening;
+    const ownEnd = isShortened ? Math.min : Math.max;
     const endsAt =
-      shift.endsAt > before.endsAt
-        ? Math.max(shift.endsAt, entry.endsAt)
+      isShortened || shift.endsAt > before.endsAt
+        ? ownEnd(shift.endsAt, entry.endsAt)
         : entry.endsAt;
     await applyToShiftAssignment(
       tx,
       shift,
-      endsAt <= tx.now
+      endsAt <= Math.max(startsAt, tx.now)
         ? { type: "end", why: "ended" }
         : {
             type: "retime",
@@ -171,7 +174,8 @@ export async function planAgain(
         : entry.startsAt,
     endsAt: Math.max(entry.endsAt, wanted.endsAt),
   };
-  if (!hasSameHours(entry, hours)) await retimeEntry(tx, entry, hours);
+  if (!hasSameHours(entry, hours))
+    await retimeEntry(tx, entry, hours, { undoesShortening: true });
   const live = await liveFor(tx, entry.id);
   return (
     live.find(({ assignmentId }) => assignmentId === entry.assignmentId) ??

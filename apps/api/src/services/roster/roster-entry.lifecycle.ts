@@ -5,7 +5,7 @@ import type { RosterEntryRecord } from "../../rules/roster/roster-entry-record";
 import { record, type Keeping } from "../engine/recording";
 import type { Scope, Tx } from "../engine/transaction";
 
-export const rosterEntries: Keeping<RosterEntryRecord> = {
+const rosterEntries: Keeping<RosterEntryRecord> = {
   entityType: "roster_entry",
   store: rosterEntryStore,
   deadlinesOf: () => ({}),

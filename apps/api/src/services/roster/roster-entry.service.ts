@@ -199,8 +199,9 @@ export function revisionOf(
 
 function storedForm(change: Change): Change {
   if ("was" in change) return change;
-  const { userId, assignmentId, shiftId, startsAt, endsAt } = change;
-  return { userId, assignmentId, shiftId, startsAt, endsAt };
+  const { userId, assignmentId, shiftId, startsAt, endsAt, handedRoomIds } =
+    change;
+  return { userId, assignmentId, shiftId, startsAt, endsAt, handedRoomIds };
 }
 
 /** Soonest first, with a revision ahead of any addition that it makes room for. */

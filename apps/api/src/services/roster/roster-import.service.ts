@@ -10,6 +10,7 @@ import {
 } from "@nurse-call/models";
 import type { z } from "zod";
 import type { Directory } from "../../rules/engine/directory";
+import { withSuccessors } from "../../rules/roster/roster-differences.rules";
 import { conflict } from "../../rules/refusal";
 import type { RosterLine } from "../../rules/roster/roster-file";
 import { read, type Context } from "../engine/context";
@@ -58,9 +59,9 @@ export async function importRoster(
   const { problems, reading } = file;
   const scope = await read(context);
   const { directory } = scope.world;
-  const differences = await findDifferences(scope, file);
+  const found = await findDifferences(scope, file);
   const retimed = new Set(
-    differences.flatMap(({ kind, lines }) => (kind === "hours" ? lines : []))
+    found.flatMap(({ kind, lines }) => (kind === "hours" ? lines : []))
   );
   const added: Judged<RosterLine>[] = [];
   const skipped: Judged<RosterLine>[] = [];
@@ -74,6 +75,7 @@ export async function importRoster(
   }
 
   const additions = added.map(({ entry }) => entry);
+  const differences = withSuccessors(found, additions, scope.now);
   const fingerprint = await fingerprintOf(additions, differences);
   const saved = save && problems.length === 0;
   const kept = new Set(apply?.keepIds);
@@ -83,7 +85,15 @@ export async function importRoster(
   const changed = applied.filter(({ kind }) => kind === "hours").length;
   const removed = applied.length - changed;
   if (saved) {
-    const changes = [...additions, ...applied.flatMap(changesFor)];
+    const handed = new Map(
+      applied.map(({ successor, entry }) => [successor, entry.roomIds])
+    );
+    const changes = [
+      ...additions.map((line) =>
+        handed.has(line) ? { ...line, handedRoomIds: handed.get(line) } : line
+      ),
+      ...applied.flatMap(changesFor),
+    ];
     // A repeat after a lost answer has nothing left to do, and is not refused.
     if (apply && apply.fingerprint !== fingerprint && changes.length > 0)
       throw conflict("preview_outdated", "roster_difference.outdated");

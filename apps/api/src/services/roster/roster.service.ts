@@ -34,7 +34,7 @@ import {
 } from "../shifts/shift-assignment.lifecycle";
 import { removeEntry } from "./planning.service";
 
-export interface RosterLine {
+interface RosterLine {
   date: string;
   plan: RosterEntryRecord | null;
   /** The one that is running or to come, or else the last. */

@@ -149,7 +149,12 @@ async function keepPlan(
   if (entry.startsAt <= tx.now) return;
   if (event.type === "end" && event.why === "deactivated")
     return saveEntry(tx, entry, { ...entry, active: false });
-  // Someone who came early and left again is still expected.
+  // Someone who came early and left again is still expected, unless a lead sent her home.
+  const isSentHome =
+    event.type === "end" &&
+    event.why === "ended" &&
+    ![null, after.userId].includes(tx.actorId);
+  if (isSentHome) return;
   if (before.phase !== "upcoming" && (await liveFor(tx, entry.id)).length === 0)
     await awaitEntry(tx, entry);
 }
