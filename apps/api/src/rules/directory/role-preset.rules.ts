@@ -8,13 +8,10 @@ import {
   type Role,
   type RolePresetKey,
 } from "@nurse-call/models";
-import { isDeepStrictEqual } from "node:util";
 import { foldText } from "../table/fold-text";
 
-const inAnyOrder = (duties: Duties) => ({
-  ...duties,
-  firstFor: new Set(duties.firstFor),
-});
+const comparable = ({ firstFor, emergencyTeam, duressTeam }: Duties) =>
+  [emergencyTeam, duressTeam, ...firstFor.toSorted()].join();
 
 function stepFor(wanted: PresetRole, roles: readonly Role[]): PresetStep {
   const namesakes = roles.filter(
@@ -27,7 +24,7 @@ function stepFor(wanted: PresetRole, roles: readonly Role[]): PresetStep {
   }
   const present = dutiesSchema.parse(role);
   const { duties = present } = wanted;
-  const isSame = isDeepStrictEqual(inAnyOrder(present), inAnyOrder(duties));
+  const isSame = comparable(present) === comparable(duties);
   const ifActive = isSame ? "none" : "change";
   return {
     effect: role.active ? ifActive : "reactivate",

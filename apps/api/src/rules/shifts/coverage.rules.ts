@@ -26,7 +26,7 @@ export interface RoomCoverage {
 /** Every room in use, by the same answer to "who holds this" that routes its calls. */
 export function roomCoverage({ world, presence }: Situation): RoomCoverage[] {
   const { directory, staffing } = world;
-  const { fromRoom } = missingRoles(world, presence);
+  const rolesMissing = missingRoles(world, presence);
   const stateOf = (holderIds: string[]): CoverageState => {
     if (holderIds.length === 0) return "uncovered";
     const working = staffing.onShiftAmong(holderIds, "skipBreaks");
@@ -40,7 +40,7 @@ export function roomCoverage({ world, presence }: Situation): RoomCoverage[] {
     .filter((room) => room.active)
     .map((room) => {
       const holderIds = staffing.holders({ roomId: room.id }, "throughBreaks");
-      const missing = fromRoom(room.wardId, holderIds);
+      const missing = rolesMissing.fromRoom(room.wardId, holderIds);
       return { room, holderIds, missing, state: stateOf(holderIds) };
     });
 }

@@ -10,10 +10,7 @@ import {
   type Room,
 } from "@nurse-call/models";
 import type { z } from "zod";
-import {
-  roomCoverage,
-  shortfallsOf,
-} from "../../rules/shifts/coverage.rules";
+import { roomCoverage, shortfallsOf } from "../../rules/shifts/coverage.rules";
 import { missingRoles } from "../../rules/shifts/missing-roles.rules";
 import { canBeReached } from "../../rules/shifts/reach.rules";
 import { groupBy, union } from "../../rules/sets";
