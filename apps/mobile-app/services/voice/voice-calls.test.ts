@@ -166,14 +166,14 @@ test("a refused call shows why, and a denied microphone rings nobody", async () 
 
 test("log out ends the call and forgets what was typed", async () => {
   const phone = await phoneWhoseCallWasAnswered();
-  const { keepDraft, useUnsentClips } = require("./unsent-clips.store");
+  const { keepDraft, useDrafts } = require("@/services/messages/drafts.store");
   keepDraft("new", { text: "Bed 3 needs", roomCode: "" });
   phone.logOut();
   await pass(0);
   expect([
     phone.view(),
     phone.lines[0].isOpen,
-    useUnsentClips.getState().drafts,
+    useDrafts.getState().drafts,
   ]).toEqual([null, false, {}]);
 });
 
