@@ -27,6 +27,18 @@ export async function unfinishedNurseCalls(
   return (await unfinished(db, siteId).execute()).map(nurseCallStore.fromRow);
 }
 
+/** Reading whole calls would hold up the site's timers when thousands are open. */
+export async function unfinishedRoutings(db: Db, siteId: string) {
+  const rows = await unfinished(db, siteId)
+    .clearSelect()
+    .select(["id", "routing"])
+    .execute();
+  return rows.map(({ id, routing }) => ({
+    id,
+    routing: JSON.parse(routing) as NurseCallRecord["routing"],
+  }));
+}
+
 /** Those that a change to these rooms' holders, or to these people, could route differently. */
 export async function unfinishedNurseCallsTouching(
   db: Db,

@@ -1,6 +1,7 @@
 import {
   unfinishedNurseCalls,
   unfinishedNurseCallsTouching,
+  unfinishedRoutings,
 } from "../../repositories/nurse-call.repository";
 import type { NurseCallRecord } from "../../rules/nurse-call/nurse-call-record";
 import { union } from "../../rules/sets";
@@ -49,7 +50,7 @@ export const nurseCallAlarm: Alarm = {
   payloadOf: async (scope, id) => ({
     request: presentNurseCall(await requireNurseCall(scope, id), scope.world),
   }),
-  unfinished: ({ db, siteId }) => unfinishedNurseCalls(db, siteId),
+  unfinished: ({ db, siteId }) => unfinishedRoutings(db, siteId),
   change: changeNurseCall,
   async reroute(tx) {
     for (const call of await callsAffected(tx))
